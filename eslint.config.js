@@ -1,0 +1,82 @@
+const { readdirSync } = require('node:fs');
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+/** Forbids each layer to import the layers listed before it. */
+function restrictLayers(layers) {
+  return layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1) }));
+}
+
+const APP_DATA_LAYERS = ['src/screens', 'src/hooks', 'src/services', 'src/db'];
+const SHIPPED_PATHS = ['index.ts', 'App.tsx', 'src', 'domain', 'backend', 'admin'];
+
+const IMPORT_ZONES = [
+  ...restrictLayers(APP_DATA_LAYERS),
+  ...restrictLayers(['backend/src/api', 'backend/src/services', 'backend/src/db']),
+  ...restrictLayers(['backend/src/tasks', 'backend/src/services', 'backend/src/providers']),
+  { target: 'backend/src/db', from: 'backend/src/tasks' },
+  { target: 'backend/src/providers', from: 'backend/src/api' },
+  ...readdirSync('src/screens').map((area) => ({
+    target: `src/screens/${area}`,
+    from: 'src/screens',
+    except: [area],
+  })),
+  { target: APP_DATA_LAYERS, from: 'src/navigation', except: ['routes.ts'] },
+  {
+    target: ['src/components', 'src/stores', 'src/device', 'src/theme', 'src/i18n'],
+    from: [...APP_DATA_LAYERS, 'src/navigation'],
+  },
+  { target: 'src/navigation/routes.ts', from: APP_DATA_LAYERS },
+  { target: 'domain', from: ['src', 'backend', 'admin'] },
+  { target: 'backend', from: ['src', 'admin'] },
+  { target: ['src', 'App.tsx'], from: ['backend', 'admin'] },
+  { target: 'admin', from: ['backend', 'src/navigation', 'src/screens', 'src/hooks', 'src/db'] },
+  {
+    target: ['App.tsx', 'src/!(device)/**', 'src/device/web', 'admin', 'dev/browser'],
+    from: 'src/device/native',
+  },
+  { target: SHIPPED_PATHS, from: ['dev', 'test', 'bench'] },
+];
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'test-results', 'playwright-report']),
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    rules: {
+      'no-empty': 'error',
+      'no-nested-ternary': 'error',
+      // The type checker covers these rules, which parse every imported package.
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}', 'admin/**/*.tsx'],
+    ignores: ['src/theme/**', ...TEST_FILES],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Colours come from src/theme.',
+        },
+      ],
+    },
+  },
+]);
