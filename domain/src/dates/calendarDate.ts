@@ -1,0 +1,49 @@
+import { lightFormat, parseISO } from 'date-fns';
+
+/** A day with no time or zone, as `YYYY-MM-DD`. String order is chronological order. */
+export type CalendarDate = string;
+
+export const MS_PER_DAY = 86_400_000;
+
+/** Returns the UTC day of `epochMs`. Day arithmetic runs in UTC, which has no clock changes. */
+export function getUtcDate(epochMs: number): CalendarDate {
+  return new Date(epochMs).toISOString().slice(0, 10);
+}
+
+export function isCalendarDate(text: string): boolean {
+  const epochMs = Date.parse(text);
+  return !Number.isNaN(epochMs) && getUtcDate(epochMs) === text;
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return getUtcDate(Date.parse(date) + dayCount * MS_PER_DAY);
+}
+
+/** Returns `to - from` in days; negative when `to` is earlier. */
+export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
+  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
+}
+
+export function listCalendarDates(startDate: CalendarDate, dayCount: number): CalendarDate[] {
+  return Array.from({ length: dayCount }, (_, index) => addCalendarDays(startDate, index));
+}
+
+/** Returns 1 for Monday through 7 for Sunday. */
+export function getIsoWeekday(date: CalendarDate): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
+/** Returns the Monday on or before `date`. */
+export function getWeekStart(date: CalendarDate): CalendarDate {
+  return addCalendarDays(date, 1 - getIsoWeekday(date));
+}
+
+/** Returns the day of `instant` in the process's time zone. */
+export function getLocalDate(instant: Date): CalendarDate {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+/** Returns the start of `date` in the process's time zone, for pickers and date formatters. */
+export function getLocalMidnight(date: CalendarDate): Date {
+  return parseISO(date);
+}
