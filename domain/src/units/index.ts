@@ -1,0 +1,3 @@
+export * from './conversion';
+export * from './formatting';
+export * from './parsing';

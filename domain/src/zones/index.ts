@@ -1,0 +1,2 @@
+export * from './intensity';
+export * from './zones';
