@@ -1,0 +1,91 @@
+import type { CalendarDate } from '@taperline/domain/dates';
+import type { Position } from '@taperline/domain/records';
+import { createContext, useContext, type ComponentType } from 'react';
+import type { Billing } from './billing';
+import type { MapProps } from './map';
+
+export interface TokenStorage {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  readBytes(): Promise<Uint8Array>;
+  /** The value to append to a `FormData` for a multipart upload. */
+  blob: Blob;
+}
+
+export interface FilePicker {
+  /** Resolves to null when the athlete cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  content: { text: string } | { uri: string };
+}
+
+export interface ShareSheet {
+  shareFile(file: SharedFile): Promise<void>;
+}
+
+export type PositionResult =
+  { status: 'found'; position: Position } | { status: 'denied' | 'unavailable' };
+
+export interface Geolocation {
+  /** Requests permission if needed. Resolves to `unavailable` when no fix arrives in time. */
+  requestPosition(): Promise<PositionResult>;
+}
+
+export interface Reminder {
+  id: string;
+  title: string;
+  body: string;
+  dueAt: string;
+}
+
+export interface Reminders {
+  requestPermission(): Promise<boolean>;
+  /** Cancels every scheduled reminder and schedules `reminders`. */
+  replaceReminders(reminders: readonly Reminder[]): Promise<void>;
+}
+
+/** The picker is open for as long as it is mounted. */
+export interface DatePickerProps {
+  title: string;
+  value: CalendarDate;
+  minDate?: CalendarDate;
+  maxDate?: CalendarDate;
+  onConfirm: (date: CalendarDate) => void;
+  onDismiss: () => void;
+}
+
+/** What the app needs of the phone. An entry point passes one to `<App>`. */
+export interface Device {
+  tokenStorage: TokenStorage;
+  filePicker: FilePicker;
+  shareSheet: ShareSheet;
+  geolocation: Geolocation;
+  reminders: Reminders;
+  MapView: ComponentType<MapProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+  /** Absent when the build has no store. */
+  billing?: Billing;
+}
+
+/** The admin screen provides only the adapters that it uses. */
+export const DeviceContext = createContext<Partial<Device>>({});
+
+export function useDevice<Name extends Exclude<keyof Device, 'billing'>>(name: Name): Device[Name] {
+  const adapter = useContext(DeviceContext)[name];
+  if (!adapter) throw new Error(`DeviceContext has no "${name}" adapter`);
+  return adapter;
+}
+
+export function useBilling(): Billing | undefined {
+  return useContext(DeviceContext).billing;
+}

@@ -1,0 +1,3 @@
+export * from './billing';
+export * from './device';
+export * from './map';

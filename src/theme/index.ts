@@ -1,0 +1,5 @@
+export * from './metrics';
+export * from './palettes';
+export * from './ThemeProvider';
+export * from './typography';
+export * from './useTheme';
