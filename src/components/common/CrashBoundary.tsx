@@ -1,0 +1,32 @@
+import { Component, type ReactNode } from 'react';
+import { i18n } from '@/i18n';
+import { Screen } from './Screen';
+import { Column } from './Stack';
+import { FailureMessage } from './StatusMessage';
+
+interface CrashState {
+  hasCrashed: boolean;
+}
+
+/** Replaces a tree that threw during render with a message and a retry. React logs the error. */
+export class CrashBoundary extends Component<{ children: ReactNode }, CrashState> {
+  override state: CrashState = { hasCrashed: false };
+
+  static getDerivedStateFromError(): CrashState {
+    return { hasCrashed: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasCrashed) return this.props.children;
+    return (
+      <Screen>
+        <Column fill justify="center">
+          <FailureMessage
+            message={i18n.t('common.errors.crash')}
+            onRetry={() => this.setState({ hasCrashed: false })}
+          />
+        </Column>
+      </Screen>
+    );
+  }
+}

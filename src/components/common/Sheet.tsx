@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { UnitsProvider, useUnits } from '@/i18n/units';
+import { defineStyles, RADIUS, SPACE } from '@/theme';
+import { IconButton } from './Button';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { useHardwareBack } from './useHardwareBack';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Renders above the navigator, in the caller's units. Other contexts of the caller are lost. */
+export function SheetPortal({ children }: { children: ReactNode }): ReactNode {
+  const { system } = useUnits();
+  return (
+    <Portal>
+      <UnitsProvider system={system}>{children}</UnitsProvider>
+    </Portal>
+  );
+}
+
+export function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useHardwareBack(onClose);
+  return (
+    <Animated.View entering={FadeIn.duration(150)} style={StyleSheet.absoluteFill}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { paddingTop: insets.top + SPACE.xl }]}
+      >
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.handle} />
+          <Row style={styles.header}>
+            <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              tone="secondary"
+              label={t('common.actions.close')}
+              onPress={onClose}
+            />
+          </Row>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.content}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+/** A bottom sheet, open for as long as it is mounted. For one with fields, use `FormSheet`. */
+export function Sheet(props: SheetProps): ReactNode {
+  return (
+    <SheetPortal>
+      <SheetPanel {...props} />
+    </SheetPortal>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  container: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: SPACE.sm,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.inputBorder,
+  },
+  header: { paddingLeft: SPACE.gutter, paddingRight: SPACE.sm, paddingVertical: SPACE.xs },
+  title: { flex: 1 },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.lg },
+}));
