@@ -1,0 +1,63 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CalendarDate } from '@taperline/domain/dates';
+
+export type RaceTabName = 'plan' | 'pacing' | 'nutrition' | 'raceWeek';
+
+export type HomeRoutes = {
+  Home: undefined;
+};
+
+export type RacesRoutes = {
+  Races: { view?: 'find' | 'mine' } | undefined;
+};
+
+export type CalendarRoutes = {
+  Calendar: { date?: CalendarDate } | undefined;
+};
+
+export type ProgressRoutes = {
+  Progress: { view?: 'load' | 'activities' } | undefined;
+};
+
+export type YouRoutes = {
+  You: undefined;
+};
+
+export type TabRoutes = {
+  HomeTab: NavigatorScreenParams<HomeRoutes> | undefined;
+  RacesTab: NavigatorScreenParams<RacesRoutes> | undefined;
+  CalendarTab: NavigatorScreenParams<CalendarRoutes> | undefined;
+  ProgressTab: NavigatorScreenParams<ProgressRoutes> | undefined;
+  YouTab: NavigatorScreenParams<YouRoutes> | undefined;
+};
+
+/** Screens that any tab can open. They cover the tab bar. */
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Paywall: { raceId?: string } | undefined;
+
+  RaceDetail: { catalogueRaceId: string };
+  RaceForm: { raceId?: string } | undefined;
+  Race: { raceId: string; tab?: RaceTabName };
+
+  PlanGenerator: { raceId: string };
+
+  WorkoutBuilder: { workoutId?: string; date?: CalendarDate };
+};
+
+export type StackRoutes = RootRoutes &
+  HomeRoutes &
+  RacesRoutes &
+  CalendarRoutes &
+  ProgressRoutes &
+  YouRoutes;
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RootRoutes {}
+  }
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { LargeTitleBar, Screen } from '@/components/common';
+import { StackNavigator, StackScreen } from './stack';
+
+function TitleScreen({ route }: { route: { name: string } }): ReactNode {
+  return (
+    <Screen>
+      <LargeTitleBar title={route.name} />
+    </Screen>
+  );
+}
+
+export function HomeTabStack(): ReactNode {
+  return (
+    <StackNavigator>
+      <StackScreen name="Home" component={TitleScreen} />
+    </StackNavigator>
+  );
+}
+
+export function RacesTabStack(): ReactNode {
+  return (
+    <StackNavigator>
+      <StackScreen name="Races" component={TitleScreen} />
+    </StackNavigator>
+  );
+}
+
+export function CalendarTabStack(): ReactNode {
+  return (
+    <StackNavigator>
+      <StackScreen name="Calendar" component={TitleScreen} />
+    </StackNavigator>
+  );
+}
+
+export function ProgressTabStack(): ReactNode {
+  return (
+    <StackNavigator>
+      <StackScreen name="Progress" component={TitleScreen} />
+    </StackNavigator>
+  );
+}
+
+export function YouTabStack(): ReactNode {
+  return (
+    <StackNavigator>
+      <StackScreen name="You" component={TitleScreen} />
+    </StackNavigator>
+  );
+}
