@@ -1,0 +1,31 @@
+import type { CoursePoint, Position } from '../records';
+
+const EARTH_RADIUS_KM = 6371.0088;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+const { asin, cos, min, sin, sqrt } = Math;
+
+/** A point with its distance along the course. Consecutive points with equal `km` mark a gap. */
+export interface MeasuredPoint extends Position {
+  eleM: number;
+  km: number;
+}
+
+/** Returns the great-circle distance between two positions. */
+export function computeDistanceKm(from: Position, to: Position): number {
+  const sinHalfLat = sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
+  const sinHalfLon = sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
+  const cosProduct = cos(from.lat * RADIANS_PER_DEGREE) * cos(to.lat * RADIANS_PER_DEGREE);
+  const haversine = sinHalfLat * sinHalfLat + cosProduct * sinHalfLon * sinHalfLon;
+  return 2 * EARTH_RADIUS_KM * asin(min(1, sqrt(haversine)));
+}
+
+/** Returns `points` with a non-decreasing `km` on each, measured wherever none is stored. */
+export function measurePoints(points: readonly CoursePoint[]): MeasuredPoint[] {
+  let previous: MeasuredPoint | undefined;
+  return points.map((point) => {
+    const km = point.km ?? (previous ? previous.km + computeDistanceKm(previous, point) : 0);
+    const { lat, lon, eleM } = point;
+    previous = { lat, lon, eleM, km: Math.max(km, previous?.km ?? 0) };
+    return previous;
+  });
+}

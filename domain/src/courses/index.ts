@@ -1,0 +1,6 @@
+export * from './buildCourse';
+export * from './courseError';
+export * from './downsample';
+export * from './geometry';
+export * from './interpolation';
+export * from './transform';
