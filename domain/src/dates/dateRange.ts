@@ -1,0 +1,34 @@
+import {
+  addCalendarDays,
+  countDaysBetween,
+  getWeekStart,
+  listCalendarDates,
+  type CalendarDate,
+} from './calendarDate';
+
+/** Both ends are inclusive. */
+export interface DateRange {
+  from: CalendarDate;
+  to: CalendarDate;
+}
+
+export function isInDateRange(date: CalendarDate, { from, to }: DateRange): boolean {
+  return date >= from && date <= to;
+}
+
+export function filterByDateRange<Item extends { date: CalendarDate }>(
+  items: readonly Item[],
+  range: DateRange,
+): Item[] {
+  return items.filter(({ date }) => isInDateRange(date, range));
+}
+
+export function listRangeDates({ from, to }: DateRange): CalendarDate[] {
+  return listCalendarDates(from, countDaysBetween(from, to) + 1);
+}
+
+/** Returns Monday to Sunday of the week that contains `date`. */
+export function getWeekRange(date: CalendarDate): DateRange {
+  const from = getWeekStart(date);
+  return { from, to: addCalendarDays(from, 6) };
+}

@@ -1,0 +1,4 @@
+export * from './dailyLoad';
+export * from './fitness';
+export * from './intensity';
+export * from './sessions';
