@@ -1,3 +1,4 @@
 export * from './billing';
 export * from './device';
 export * from './map';
+export * from './views';

@@ -97,3 +97,14 @@ export function parseQuantity(text: string, quantity: Quantity, system: UnitSyst
   const values = isPace ? parseDuration(figure, 'minutes') : parseNumber(figure);
   return values.map((value) => value * unit.factor);
 }
+
+/** Parses `7:30`, `730`, `7h30` or `7.30 pm` into `HH:mm`. Returns null when malformed. */
+export function parseTimeOfDay(text: string): string | null {
+  const match = /^(\d\d??)[:.,h]?([0-5]\d)?(am|pm)?$/.exec(text.replace(/\s/g, '').toLowerCase());
+  if (!match) return null;
+  const [, hourText, minuteText = '00', period] = match;
+  const typedHour = Number(hourText);
+  if (typedHour > (period ? 12 : 23)) return null;
+  const hour = period ? (typedHour % 12) + (period === 'pm' ? 12 : 0) : typedHour;
+  return `${String(hour).padStart(2, '0')}:${minuteText}`;
+}

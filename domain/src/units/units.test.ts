@@ -6,6 +6,7 @@ import {
   parseDuration,
   parseNumber,
   parseQuantity,
+  parseTimeOfDay,
 } from '.';
 
 const metric = createUnitFormatter('metric', 'en-GB');
@@ -97,4 +98,15 @@ describe('parsing', () => {
     );
     expect(shown).toEqual(typed);
   });
+});
+
+it.each([
+  ['730', '07:30'],
+  ['0730', '07:30'],
+  ['7.30 PM', '19:30'],
+  ['12am', '00:00'],
+  ['18', '18:00'],
+  ['24:00', null],
+])('reads time of day %j as %j', (text, expected) => {
+  expect(parseTimeOfDay(text)).toBe(expected);
 });

@@ -11,24 +11,14 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { useHardwareBack } from './useHardwareBack';
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   onClose: () => void;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-/** Renders above the navigator, in the caller's units. Other contexts of the caller are lost. */
-export function SheetPortal({ children }: { children: ReactNode }): ReactNode {
-  const { system } = useUnits();
-  return (
-    <Portal>
-      <UnitsProvider system={system}>{children}</UnitsProvider>
-    </Portal>
-  );
-}
-
-export function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode {
+function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -71,10 +61,14 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps): Re
 
 /** A bottom sheet, open for as long as it is mounted. For one with fields, use `FormSheet`. */
 export function Sheet(props: SheetProps): ReactNode {
+  // A portal renders outside the caller's contexts, so the caller's units are provided again.
+  const { system } = useUnits();
   return (
-    <SheetPortal>
-      <SheetPanel {...props} />
-    </SheetPortal>
+    <Portal>
+      <UnitsProvider system={system}>
+        <SheetPanel {...props} />
+      </UnitsProvider>
+    </Portal>
   );
 }
 

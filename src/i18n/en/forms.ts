@@ -2,7 +2,9 @@ export const forms = {
   chooseDate: 'Choose a date',
   choose: 'Choose',
   search: 'Search',
+  placeholders: { hours: 'h:mm:ss', minutes: 'm:ss', timeOfDay: 'hh:mm' },
   errors: {
+    summary: 'Check the marked fields.',
     required: 'Please fill this in.',
     invalid: 'That doesn’t look right.',
     tooLong: 'Use at most {{max}} characters.',

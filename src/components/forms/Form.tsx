@@ -1,0 +1,128 @@
+import { FormikProvider, getIn, setIn, useFormik, type FormikErrors } from 'formik';
+import type { TFunction } from 'i18next';
+import { createContext, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
+import { presentToast } from '@/stores/toasts';
+
+/** `Value` while it is being edited: any number can be null (empty) or NaN (unparsable text). */
+export type Draft<Value> = Value extends number
+  ? Value | null
+  : Value extends object
+    ? { [Name in keyof Value]: Draft<Value[Name]> }
+    : Value;
+
+export type FormValues<Schema extends AnyObjectSchema> = {
+  [Name in keyof InferType<Schema>]: Draft<InferType<Schema>[Name]>;
+};
+
+interface FormOptions<Schema extends AnyObjectSchema> {
+  /** Built from the record's own fields. The message of a custom test is shown as it is. */
+  schema: Schema;
+  initialValues: FormValues<Schema>;
+  /** Receives valid values in stored units. A rejection shows a toast and keeps the input. */
+  onSubmit: (values: InferType<Schema>) => Promise<unknown> | void;
+}
+
+export type FormHandle<Schema extends AnyObjectSchema> = ReturnType<
+  typeof useFormik<FormValues<Schema>>
+> & {
+  schema: Schema;
+  hasUnsavedChanges: boolean;
+  /** Submits, or reveals every error. Use it as the `onPress` of the main action. */
+  requestSubmit: () => Promise<void>;
+};
+
+export const FormSchemaContext = createContext<AnyObjectSchema | null>(null);
+
+function describeViolation({ type, params = {}, message }: ValidationError, t: TFunction): string {
+  const { value, min, max } = params;
+  switch (type) {
+    case 'required':
+    case 'optionality':
+    case 'nullable':
+      return t('forms.errors.required');
+    case 'integer':
+      return t('forms.errors.integer');
+    case 'min':
+      return t('forms.errors.tooFew', { min });
+    case 'max':
+      return t(typeof value === 'string' ? 'forms.errors.tooLong' : 'forms.errors.tooMany', {
+        max,
+      });
+    case 'typeError':
+    case 'matches':
+    case 'oneOf':
+    case 'format':
+    case 'url':
+      return t(value === '' ? 'forms.errors.required' : 'forms.errors.invalid');
+    default:
+      return message;
+  }
+}
+
+function validateValues<Values>(
+  schema: AnyObjectSchema,
+  values: Values,
+  t: TFunction,
+): FormikErrors<Values> {
+  try {
+    schema.validateSync(values, { abortEarly: false });
+    return {};
+  } catch (error) {
+    if (!(error instanceof ValidationError)) throw error;
+    let errors: FormikErrors<Values> = {};
+    for (const violation of error.inner) {
+      const path = violation.path ?? '';
+      if (!getIn(errors, path)) errors = setIn(errors, path, describeViolation(violation, t));
+    }
+    return errors;
+  }
+}
+
+export function useForm<Schema extends AnyObjectSchema>({
+  schema,
+  initialValues,
+  onSubmit,
+}: FormOptions<Schema>): FormHandle<Schema> {
+  const { t } = useTranslation();
+  const formik = useFormik<FormValues<Schema>>({
+    initialValues,
+    validate: (values) => validateValues(schema, values, t),
+    onSubmit: async (values) => onSubmit(schema.cast(values)),
+  });
+
+  async function requestSubmit(): Promise<void> {
+    if (formik.isSubmitting) return;
+    if (!schema.isValidSync(formik.values))
+      presentToast({ tone: 'error', message: t('forms.errors.summary') });
+    try {
+      await formik.submitForm();
+    } catch (error) {
+      console.warn('Form submission failed', error);
+      presentToast({ tone: 'error', message: t('common.errors.save') });
+    }
+  }
+
+  return {
+    ...formik,
+    schema,
+    hasUnsavedChanges: formik.dirty && !formik.isSubmitting,
+    requestSubmit,
+  };
+}
+
+/** Connects the fields below it to `form`. */
+export function Form<Schema extends AnyObjectSchema>({
+  form,
+  children,
+}: {
+  form: FormHandle<Schema>;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <FormSchemaContext value={form.schema}>
+      <FormikProvider value={form}>{children}</FormikProvider>
+    </FormSchemaContext>
+  );
+}

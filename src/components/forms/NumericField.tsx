@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextBox, type TextBoxProps } from './TextField';
+import { useFieldRange, useFormField, type FieldProps } from './useFormField';
+
+export type NumericFieldProps = FieldProps &
+  Pick<TextBoxProps, 'placeholder' | 'autoFocus' | 'editable' | 'unit' | 'onSubmitEditing'>;
+
+/** Converts between a field's text and its stored number. */
+export interface NumberCodec {
+  /** Returns every value that `text` can mean. */
+  parseText: (text: string) => number[];
+  formatValue: (value: number) => string;
+  /** Returns true when `text` means its first value even though a second is in range. */
+  isUnambiguous?: (text: string) => boolean;
+  malformedMessage: string;
+}
+
+interface TypedInput {
+  text: string;
+  unit: string | undefined;
+  value: number | null;
+  error?: string;
+}
+
+/** The base of the number, duration and pace fields. Unparsable text sets the value to NaN. */
+export function NumericField({
+  name,
+  codec,
+  ...props
+}: NumericFieldProps & { codec: NumberCodec }): ReactNode {
+  const { t } = useTranslation();
+  const field = useFormField<number | null | undefined>(name);
+  const { min, max, isInteger } = useFieldRange(name);
+  const [lastInput, setLastInput] = useState<TypedInput | null>(null);
+
+  const value = field.value ?? null;
+  // Typed text stays on screen until the value or the unit changes from outside.
+  const isInputCurrent = Object.is(lastInput?.value, value) && lastInput?.unit === props.unit;
+  const input = isInputCurrent ? lastInput : null;
+
+  function interpretText(text: string): Pick<TypedInput, 'value' | 'error'> {
+    if (text.trim() === '') return { value: null };
+    const candidates = codec.parseText(text);
+    const [first = candidates[0], second] = candidates.filter(
+      (candidate) =>
+        candidate >= min && candidate <= max && (!isInteger || Number.isInteger(candidate)),
+    );
+    if (first === undefined) return { value: NaN, error: codec.malformedMessage };
+    if (second === undefined || codec.isUnambiguous?.(text)) return { value: first };
+    const meanings = { first: codec.formatValue(first), second: codec.formatValue(second) };
+    return { value: NaN, error: t('forms.errors.ambiguous', meanings) };
+  }
+
+  function handleChange(text: string): void {
+    const result = interpretText(text);
+    setLastInput({ text, unit: props.unit, ...result });
+    field.setValue(result.value);
+  }
+
+  function handleBlur(): void {
+    if (!input?.error) setLastInput(null);
+    field.markTouched();
+  }
+
+  function describeError(schemaError: string): string {
+    if (value !== null && (value < min || value > max)) {
+      return t('forms.errors.range', { min: codec.formatValue(min), max: codec.formatValue(max) });
+    }
+    return input?.error ?? schemaError;
+  }
+
+  const formattedValue = value === null || Number.isNaN(value) ? '' : codec.formatValue(value);
+  return (
+    <TextBox
+      // The decimal pad has no minus sign.
+      keyboardType={min < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
+      autoCorrect={false}
+      value={input?.text ?? formattedValue}
+      error={field.error && describeError(field.error)}
+      onChangeText={handleChange}
+      onBlur={handleBlur}
+      {...props}
+    />
+  );
+}

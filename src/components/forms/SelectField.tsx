@@ -1,0 +1,141 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { CONTROL_HEIGHT, defineStyles, FONT_FAMILIES, RADIUS, SPACE, useTheme } from '@/theme';
+import { Icon, Text, Touchable, type IconName, type Option } from '../common';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { PickerButton } from './PickerButton';
+import { useFormField, type FieldProps } from './useFormField';
+
+interface SelectOptions<Value> {
+  options: readonly Option<Value>[];
+  placeholder?: string;
+  icon?: IconName;
+  isSearchable?: boolean;
+}
+
+interface SelectProps<Value> extends SelectOptions<Value>, FieldFrameProps {
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+/**
+ * A dropdown that is not bound to a form. The library's trigger and rows take no accessibility
+ * role, so it positions and filters the list while the kit draws the controls.
+ */
+export function Select<Value>({
+  options,
+  value,
+  onChange,
+  placeholder,
+  icon,
+  isSearchable,
+  ...frame
+}: SelectProps<Value>): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const dropdownRef = useRef<IDropdownRef>(null);
+  const selected = options.find((option) => option.value === value);
+
+  function openList(): void {
+    Keyboard.dismiss();
+    dropdownRef.current?.open();
+  }
+
+  function selectOption(option: Option<Value>): void {
+    dropdownRef.current?.close();
+    onChange(option.value);
+  }
+
+  function renderOption(option: Option<Value>): ReactElement {
+    const isSelected = option.value === value;
+    return (
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => selectOption(option)}
+        style={styles.option}
+      >
+        {option.icon && <Icon name={option.icon} size={18} tone="secondary" />}
+        <Text weight={600} style={styles.optionLabel}>
+          {option.label}
+        </Text>
+        {isSelected && <Icon name="checkmark" size={18} tone="brand" />}
+      </Touchable>
+    );
+  }
+
+  return (
+    <FieldFrame {...frame}>
+      <View>
+        <View style={styles.anchor}>
+          <Dropdown
+            ref={dropdownRef}
+            // The library writes an index into each item.
+            data={options.map((option) => ({ ...option }))}
+            labelField="label"
+            valueField="value"
+            placeholder=""
+            renderRightIcon={() => null}
+            renderItem={renderOption}
+            onChange={selectOption}
+            search={isSearchable}
+            searchPlaceholder={t('forms.search')}
+            searchPlaceholderTextColor={colors.textMuted}
+            activeColor={colors.card}
+            inverted={false}
+            autoScroll={false}
+            style={styles.dropdown}
+            containerStyle={styles.list}
+            inputSearchStyle={styles.search}
+          />
+        </View>
+        <PickerButton
+          label={frame.label}
+          icon={selected?.icon ?? icon}
+          valueText={selected?.label}
+          placeholder={placeholder ?? t('forms.choose')}
+          isInvalid={!!frame.error}
+          onPress={openList}
+        />
+      </View>
+    </FieldFrame>
+  );
+}
+
+export function SelectField<Value>({
+  name,
+  ...props
+}: FieldProps & SelectOptions<Value>): ReactNode {
+  const field = useFormField<Value | null>(name);
+  return <Select value={field.value} error={field.error} onChange={field.setValue} {...props} />;
+}
+
+const useStyles = defineStyles((colors) => ({
+  anchor: { position: 'absolute', inset: 0 },
+  dropdown: { flex: 1 },
+  list: {
+    minWidth: 160,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.card,
+  },
+  search: {
+    borderColor: colors.inputBorder,
+    borderRadius: RADIUS.thumbnail,
+    color: colors.text,
+    fontFamily: FONT_FAMILIES[400],
+  },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: SPACE.md,
+  },
+  optionLabel: { flex: 1 },
+}));
