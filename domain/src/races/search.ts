@@ -1,0 +1,61 @@
+import * as yup from 'yup';
+import type { CalendarDate } from '../dates';
+import {
+  defineCalendarDate,
+  defineEnum,
+  defineInteger,
+  defineList,
+  defineText,
+  MAX_NAME_LENGTH,
+  RACE_SPORTS,
+} from '../records';
+import { raceSummarySchema, type RaceSummary } from './catalogueRace';
+import { getCountryName } from './countries';
+import { foldText } from './folding';
+
+export const RACE_PAGE_SIZE = 20;
+export const MAX_RACE_PAGE_SIZE = 100;
+
+const cursorField = defineText(47).matches(
+  /^\d{4}-\d\d-\d\d_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/,
+);
+
+export const raceSearchSchema = yup.object({
+  /** Every word must occur in the race's search text, in any order. */
+  q: defineText(MAX_NAME_LENGTH).optional(),
+  sport: defineEnum(RACE_SPORTS).optional(),
+  from: defineCalendarDate().optional(),
+  to: defineCalendarDate().optional(),
+  /** An ISO 3166-1 code or an English name. */
+  country: defineText(MAX_NAME_LENGTH).optional(),
+  /** The `nextCursor` of the previous page. */
+  cursor: cursorField.optional(),
+  limit: defineInteger(1, MAX_RACE_PAGE_SIZE).optional(),
+});
+export type RaceSearch = yup.InferType<typeof raceSearchSchema>;
+export type RaceFilter = Omit<RaceSearch, 'cursor' | 'limit'>;
+
+export const racePageSchema = yup.object({
+  races: defineList(raceSummarySchema, MAX_RACE_PAGE_SIZE),
+  nextCursor: cursorField.nullable(),
+});
+export type RacePage = yup.InferType<typeof racePageSchema>;
+
+/** Returns the text that the server and the offline cache match the words of `q` against. */
+export function buildSearchText(race: Pick<RaceSummary, 'name' | 'city' | 'country'>): string {
+  return foldText(`${race.name} ${race.city ?? ''} ${getCountryName(race.country)}`);
+}
+
+/** Results are ordered by `date`, then `id`. A cursor is the sort key of a page's last race. */
+export function parseRaceCursor(cursor: string): { date: CalendarDate; id: string } {
+  const [date = '', id = ''] = cursor.split('_');
+  return { date, id };
+}
+
+/** Builds a page from up to `limit + 1` ordered rows. The extra row signals a next page. */
+export function buildRacePage(rows: RaceSummary[], limit: number): RacePage {
+  const races = rows.slice(0, limit);
+  const lastRace = races.at(-1);
+  const nextCursor = lastRace && rows.length > limit ? `${lastRace.date}_${lastRace.id}` : null;
+  return { races, nextCursor };
+}

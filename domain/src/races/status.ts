@@ -1,0 +1,54 @@
+import { parseISO } from 'date-fns';
+import {
+  addCalendarDays,
+  getDateInZone,
+  getInstantInZone,
+  getLocalDate,
+  type CalendarDate,
+} from '../dates';
+import type { PlannedRace, RaceStatus } from '../records';
+
+export type RaceSchedule = Pick<PlannedRace, 'date' | 'startTime' | 'timeZone' | 'cutoffMin'>;
+
+/** `awaitingResult` is a race that is still stored as planned after its day and cutoff ended. */
+export type DerivedRaceStatus = RaceStatus | 'awaitingResult';
+
+const MIDNIGHT = '00:00';
+
+/** A null `timeZone` means the process's time zone. */
+function getInstant(date: CalendarDate, time: string, timeZone: string | null): Date {
+  return timeZone ? getInstantInZone(date, time, timeZone) : parseISO(`${date}T${time}`);
+}
+
+/** Returns the instant of the start, or null when the race has no `startTime`. */
+export function getRaceStart(race: Omit<RaceSchedule, 'cutoffMin'>): Date | null {
+  return race.startTime ? getInstant(race.date, race.startTime, race.timeZone) : null;
+}
+
+/** Returns the calendar date at the race's location at the instant `now`. */
+export function getDateAtRace(race: Pick<RaceSchedule, 'timeZone'>, now: Date): CalendarDate {
+  return race.timeZone ? getDateInZone(now, race.timeZone) : getLocalDate(now);
+}
+
+/** Returns the interval from the start of race day to the later of its end and the cutoff. */
+export function getRacingInterval(race: RaceSchedule): { startMs: number; endMs: number } {
+  const dayStart = getInstant(race.date, MIDNIGHT, race.timeZone);
+  const dayEnd = getInstant(addCalendarDays(race.date, 1), MIDNIGHT, race.timeZone);
+  const cutoffMs = (getRaceStart(race) ?? dayStart).getTime() + (race.cutoffMin ?? 0) * 60_000;
+  return { startMs: dayStart.getTime(), endMs: Math.max(dayEnd.getTime(), cutoffMs) };
+}
+
+/** Returns whether the race has no stored outcome: it is not finished, DNF or cancelled. */
+export function isRaceOpen(race: Pick<PlannedRace, 'status'>): boolean {
+  return race.status === 'planned' || race.status === 'racing';
+}
+
+export function getRaceStatus(
+  race: RaceSchedule & Pick<PlannedRace, 'status'>,
+  now: Date,
+): DerivedRaceStatus {
+  if (!isRaceOpen(race)) return race.status;
+  const { startMs, endMs } = getRacingInterval(race);
+  if (now.getTime() < startMs) return 'planned';
+  return now.getTime() < endMs ? 'racing' : 'awaitingResult';
+}
