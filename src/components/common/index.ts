@@ -22,6 +22,7 @@ export * from './SportIcon';
 export * from './Stack';
 export * from './StatusMessage';
 export * from './Stepper';
+export * from './Table';
 export * from './Text';
 export * from './TitleBar';
 export * from './tones';

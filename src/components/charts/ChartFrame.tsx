@@ -1,0 +1,107 @@
+import { scaleLinear } from 'd3-scale';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { SPACE, useTheme } from '@/theme';
+import type { Axis } from './axes';
+import { ChartLabel, LABEL_HEIGHT, ValueAxisLabel } from './ChartLabel';
+import { ChartScalesContext } from './scales';
+import { useMeasuredWidth } from './useMeasuredWidth';
+
+const VALUE_LABEL_WIDTH = 34;
+/** Keeps a stroke on the edge of an unlabelled plot area from being clipped. */
+const STROKE_INSET = 2;
+
+export interface ChartFrameProps {
+  /** The accessible name. It should state what the chart shows, with its main figures. */
+  label: string;
+  height: number;
+  xAxis: Axis;
+  /** Each of its ticks has a grid line. */
+  yAxis: Axis;
+  /** Space around the plot area in dp, for long axis labels or labels above the marks. */
+  insets?: { left?: number; top?: number; right?: number };
+  /** Called with the x value under the finger, on touch and while dragging. */
+  onScrub?: (x: number) => void;
+  /** `ChartLabel`s or other native views, drawn above the marks. */
+  overlay?: ReactNode;
+  /** SVG marks, which get their scales from `useChartScales`. */
+  children: ReactNode;
+}
+
+/** Fills its parent's width and draws the grid lines and axis labels around its marks. */
+export function ChartFrame({
+  label,
+  height,
+  xAxis,
+  yAxis,
+  insets,
+  onScrub,
+  overlay,
+  children,
+}: ChartFrameProps): ReactNode {
+  const { colors } = useTheme();
+  const [width, onLayout] = useMeasuredWidth();
+
+  const verticalInset = yAxis.ticks ? LABEL_HEIGHT / 2 : STROKE_INSET;
+  const left = insets?.left ?? (yAxis.ticks ? VALUE_LABEL_WIDTH : 0);
+  const right = width - (insets?.right ?? 0);
+  const top = insets?.top ?? verticalInset;
+  const bottom = height - (xAxis.ticks ? LABEL_HEIGHT + SPACE.xs : verticalInset);
+  const scaleX = scaleLinear(xAxis.domain, [left, right]).clamp(true);
+  const scaleY = scaleLinear(yAxis.domain, [bottom, top]).clamp(true);
+
+  function handleTouch(event: GestureResponderEvent): void {
+    onScrub?.(scaleX.invert(event.nativeEvent.locationX));
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={{ height }}
+      onLayout={onLayout}
+      onStartShouldSetResponder={() => onScrub !== undefined}
+      onResponderGrant={handleTouch}
+      onResponderMove={handleTouch}
+    >
+      {width > 0 && (
+        <ChartScalesContext value={{ scaleX, scaleY, left, right, top, bottom }}>
+          <View style={styles.canvas}>
+            <Svg width={width} height={height}>
+              {yAxis.ticks?.map(({ value, isEmphasized }) => (
+                <Line
+                  key={value}
+                  x1={left}
+                  x2={right}
+                  y1={scaleY(value)}
+                  y2={scaleY(value)}
+                  stroke={isEmphasized ? colors.inputBorder : colors.cardBorder}
+                />
+              ))}
+              {children}
+            </Svg>
+            {yAxis.ticks?.map((tick) => (
+              <ValueAxisLabel key={tick.value} {...tick} />
+            ))}
+            {xAxis.ticks?.map((tick) => (
+              <ChartLabel
+                key={tick.value}
+                x={tick.value}
+                text={tick.label}
+                isEmphasized={tick.isEmphasized}
+              />
+            ))}
+            {overlay}
+          </View>
+        </ChartScalesContext>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Without pointer events here, `locationX` is always relative to the frame.
+  canvas: { flex: 1, overflow: 'hidden', pointerEvents: 'none' },
+});

@@ -1,0 +1,13 @@
+export * from './axes';
+export * from './ChartAnnotations';
+export * from './ChartBars';
+export * from './ChartFrame';
+export { ChartLabel } from './ChartLabel';
+export * from './ChartLine';
+export type { ChartPoint } from './downsample';
+export * from './ElevationChart';
+export * from './Legend';
+export * from './RouteOutline';
+export { useChartScales } from './scales';
+export * from './ShareBar';
+export * from './useMeasuredWidth';

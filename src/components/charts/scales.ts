@@ -1,0 +1,20 @@
+import type { ScaleLinear } from 'd3-scale';
+import { createContext, useContext } from 'react';
+
+/** The scales from data values to dp, and the edges of the plot area in dp. */
+export interface ChartScales {
+  scaleX: ScaleLinear<number, number>;
+  scaleY: ScaleLinear<number, number>;
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+export const ChartScalesContext = createContext<ChartScales | null>(null);
+
+export function useChartScales(): ChartScales {
+  const scales = useContext(ChartScalesContext);
+  if (!scales) throw new Error('useChartScales requires a ChartFrame ancestor');
+  return scales;
+}

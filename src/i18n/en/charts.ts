@@ -1,0 +1,3 @@
+export const charts = {
+  elevation: 'Elevation profile over {{distance}}, between {{lowest}} and {{highest}}',
+};
