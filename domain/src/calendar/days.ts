@@ -1,0 +1,70 @@
+import { group, sum } from 'd3-array';
+import { listRangeDates, type CalendarDate, type DateRange } from '../dates';
+import { listCompletedSessions, type CompletedSession, type TrainingLog } from '../load';
+import type { PlannedRace, Workout } from '../records';
+
+export interface CalendarDay {
+  date: CalendarDate;
+  races: PlannedRace[];
+  workouts: Workout[];
+  sessions: CompletedSession<Workout>[];
+}
+
+export interface CalendarRecords extends TrainingLog<Workout> {
+  races: readonly PlannedRace[];
+}
+
+export interface TrainingTotals {
+  durationMin: number;
+  load: number;
+  workoutCount: number;
+}
+
+const getDate = (item: { date: CalendarDate }): CalendarDate => item.date;
+
+export function listCalendarDays(records: CalendarRecords, range: DateRange): CalendarDay[] {
+  const racesByDate = group(
+    records.races.filter(({ status }) => status !== 'cancelled'),
+    getDate,
+  );
+  const workoutsByDate = group(records.workouts, getDate);
+  const sessionsByDate = group(listCompletedSessions(records), getDate);
+  return listRangeDates(range).map((date) => ({
+    date,
+    races: racesByDate.get(date) ?? [],
+    workouts: workoutsByDate.get(date) ?? [],
+    sessions: sessionsByDate.get(date) ?? [],
+  }));
+}
+
+/** Sums the estimates of every workout, whatever its status. */
+export function sumPlannedTraining(days: readonly CalendarDay[]): TrainingTotals {
+  const workouts = days.flatMap((day) => day.workouts);
+  return {
+    durationMin: sum(workouts, (workout) => workout.estDurationMin),
+    load: sum(workouts, (workout) => workout.estLoad),
+    workoutCount: workouts.length,
+  };
+}
+
+/** Duration and load include activities that no workout planned. */
+export function sumCompletedTraining(days: readonly CalendarDay[]): TrainingTotals {
+  const sessions = days.flatMap((day) => day.sessions);
+  const workouts = days.flatMap((day) => day.workouts);
+  return {
+    durationMin: sum(sessions, (session) => session.durationSec) / 60,
+    load: sum(sessions, (session) => session.load),
+    workoutCount: workouts.filter(({ status }) => status === 'done').length,
+  };
+}
+
+/** Returns the measured duration and load of `workout` if it has them, else its estimates. */
+export function getWorkoutVolume(
+  workout: Workout,
+  day: CalendarDay,
+): Pick<TrainingTotals, 'durationMin' | 'load'> {
+  const session = day.sessions.find((candidate) => candidate.workout?.id === workout.id);
+  return session
+    ? { durationMin: session.durationSec / 60, load: session.load }
+    : { durationMin: workout.estDurationMin, load: workout.estLoad };
+}
