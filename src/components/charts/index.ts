@@ -11,3 +11,4 @@ export * from './RouteOutline';
 export { useChartScales } from './scales';
 export * from './ShareBar';
 export * from './useMeasuredWidth';
+export * from './WorkoutShapeChart';

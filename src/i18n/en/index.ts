@@ -1,3 +1,4 @@
 export { charts } from './charts';
 export { common } from './common';
 export { forms } from './forms';
+export { workouts } from './workouts';

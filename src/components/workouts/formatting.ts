@@ -1,0 +1,64 @@
+import type { EnduranceSport, EnduranceStep, StrengthSet } from '@taperline/domain/records';
+import { formatClockTime, formatMinutes, type UnitFormatter } from '@taperline/domain/units';
+import { getTargetRange } from '@taperline/domain/workouts';
+import { getMetricQuantity, type ZoneSettings } from '@taperline/domain/zones';
+import { i18n } from '@/i18n';
+
+const STEP_DISTANCE_DECIMALS = 3;
+
+/** Returns text such as `60 min · Load 62`. */
+export function formatWorkoutVolume({
+  durationMin,
+  load,
+}: {
+  durationMin: number;
+  load: number;
+}): string {
+  return i18n.t('workouts.volume', {
+    duration: formatMinutes(durationMin),
+    load: Math.round(load),
+  });
+}
+
+export function formatStepDistance(
+  distanceM: number,
+  sport: EnduranceSport,
+  units: UnitFormatter,
+): string {
+  const usesShortUnit = sport === 'swim' || (units.system === 'metric' && distanceM < 1000);
+  return usesShortUnit
+    ? units.formatQuantity('swimDistance', distanceM)
+    : units.formatQuantity('distance', distanceM / 1000, STEP_DISTANCE_DECIMALS);
+}
+
+/** Returns text such as `5:00`, `400 m` or `3.1 mi`. */
+export function formatStepLength(
+  { durationSec, distanceM = 0 }: EnduranceStep,
+  sport: EnduranceSport,
+  units: UnitFormatter,
+): string {
+  return durationSec === undefined
+    ? formatStepDistance(distanceM, sport, units)
+    : formatClockTime(durationSec);
+}
+
+/** Returns text such as `Z4 · 4:15–4:31 /km`, `Z4` or `200–220 W`. */
+export function formatStepTarget(
+  { target }: Pick<EnduranceStep, 'target'>,
+  sport: EnduranceSport,
+  settings: ZoneSettings,
+  units: UnitFormatter,
+): string {
+  const parts: string[] = 'zone' in target ? [i18n.t('common.zone', { index: target.zone })] : [];
+  const range = getTargetRange(target, sport, settings);
+  if (range) {
+    const quantity = getMetricQuantity(sport, range.metric);
+    const ends = new Set([range.lower, range.upper].map((end) => units.formatValue(quantity, end)));
+    parts.push(`${[...ends].join('–')} ${units.getSymbol(quantity)}`);
+  }
+  return parts.join(' · ');
+}
+
+export function formatExerciseLoad({ loadKg }: StrengthSet, units: UnitFormatter): string {
+  return loadKg === 0 ? i18n.t('workouts.bodyWeight') : units.formatQuantity('weight', loadKg, 2);
+}
