@@ -1,7 +1,16 @@
 import { positionFields } from './course';
-import { defineEnum, defineFlag, defineId, defineInstant, defineName } from './fields';
+import {
+  defineEnum,
+  defineFlag,
+  defineId,
+  defineInstant,
+  defineInteger,
+  defineName,
+} from './fields';
+import { productIdField } from './nutritionPlan';
 
 export const CHECKLIST_KINDS = ['check', 'task'] as const;
+export type ChecklistKind = (typeof CHECKLIST_KINDS)[number];
 
 export const LOCATION_CATEGORIES = ['start', 'transition', 'parking', 'hotel', 'other'] as const;
 export type LocationCategory = (typeof LOCATION_CATEGORIES)[number];
@@ -12,6 +21,12 @@ export const checklistItemFields = {
   done: defineFlag(),
   kind: defineEnum(CHECKLIST_KINDS).default('check'),
   dueAt: defineInstant().nullable().default(null),
+  /** Sets the due date while `dueAt` is null, so that a template task moves with the race. */
+  daysBeforeRace: defineInteger(0, 365).nullable().default(null),
+  doneAt: defineInstant().nullable().default(null),
+  /** Set on an item that records how many servings of a fuel product were packed. */
+  productId: productIdField.nullable().default(null),
+  packedCount: defineInteger(0, 100_000).default(0),
 };
 
 export const savedLocationFields = {
