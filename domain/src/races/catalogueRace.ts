@@ -82,5 +82,6 @@ export const raceSummarySchema = catalogueRaceSchema
   .shape({
     /** The course as written by `encodeOutline`; null without a course. */
     outline: defineText(MAX_NOTE_LENGTH).nullable(),
+    outlineCredit: legCourseFields.credit,
   });
 export type RaceSummary = yup.InferType<typeof raceSummarySchema>;

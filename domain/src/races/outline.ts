@@ -25,3 +25,8 @@ export function decodeOutline(outline: string): Position[] {
     return { lat, lon };
   });
 }
+
+/** Returns the first sentence of a course's `credit`, for maps and thumbnails. */
+export function abbreviateCredit(credit: string): string {
+  return credit.split(/\.\s|\n/, 1).join('');
+}

@@ -51,3 +51,12 @@ export function findNearestPreset(sport: RaceSport, distanceKm: number): RacePre
     Math.abs(sum(preset.legs, (leg) => leg.km) - distanceKm),
   )!;
 }
+
+/** The distance that a form starts with for each sport. */
+export const DEFAULT_DISTANCES_KM: Record<RaceSport, number> = {
+  run: 10,
+  tri: 51.5,
+  bike: 100,
+  swimrun: 14.5,
+  multisport: 27.5,
+};

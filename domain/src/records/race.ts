@@ -19,6 +19,8 @@ import {
 } from './fields';
 import { LEG_SPORTS, RACE_SPORTS } from './sports';
 
+export const MIN_RACE_DISTANCE_KM = 0.1;
+
 export const TERRAINS = ['road', 'trail'] as const;
 export type Terrain = (typeof TERRAINS)[number];
 
@@ -45,7 +47,7 @@ export const raceEventFields = {
   name: defineName(),
   date: defineCalendarDate(),
   sport: defineEnum(RACE_SPORTS),
-  distanceKm: defineNumber(0.1, MAX_DISTANCE_KM),
+  distanceKm: defineNumber(MIN_RACE_DISTANCE_KM, MAX_DISTANCE_KM),
   /** Ordered legs. Empty for a race that has only a sport and a distance. */
   disciplines: defineList(raceLegSchema, MAX_LEG_COUNT).default([]),
   /** True when `disciplines` holds one total per sport instead of the legs in order. */

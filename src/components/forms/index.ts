@@ -7,6 +7,7 @@ export * from './FormScreen';
 export * from './FormSheet';
 export * from './numberFields';
 export * from './PickerButton';
+export * from './RaceFormatFields';
 export * from './SelectField';
 export * from './TextField';
 export * from './TimeOfDayField';
