@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextBox, type TextBoxProps } from './TextField';
 import { useFieldRange, useFormField, type FieldProps } from './useFormField';
+import { useTypedInput } from './useTypedInput';
 
 export type NumericFieldProps = FieldProps &
   Pick<TextBoxProps, 'placeholder' | 'autoFocus' | 'editable' | 'unit' | 'onSubmitEditing'>;
@@ -32,12 +33,9 @@ export function NumericField({
   const { t } = useTranslation();
   const field = useFormField<number | null | undefined>(name);
   const { min, max, isInteger } = useFieldRange(name);
-  const [lastInput, setLastInput] = useState<TypedInput | null>(null);
-
   const value = field.value ?? null;
-  // Typed text stays on screen until the value or the unit changes from outside.
-  const isInputCurrent = Object.is(lastInput?.value, value) && lastInput?.unit === props.unit;
-  const input = isInputCurrent ? lastInput : null;
+  const [typedInput, setTypedInput] = useTypedInput<TypedInput>(value);
+  const input = typedInput?.unit === props.unit ? typedInput : null;
 
   function interpretText(text: string): Pick<TypedInput, 'value' | 'error'> {
     if (text.trim() === '') return { value: null };
@@ -54,12 +52,12 @@ export function NumericField({
 
   function handleChange(text: string): void {
     const result = interpretText(text);
-    setLastInput({ text, unit: props.unit, ...result });
+    setTypedInput({ text, unit: props.unit, ...result });
     field.setValue(result.value);
   }
 
   function handleBlur(): void {
-    if (!input?.error) setLastInput(null);
+    if (!input?.error) setTypedInput(null);
     field.markTouched();
   }
 

@@ -4,6 +4,7 @@ import { SPACE, useTheme } from '@/theme';
 import { Icon, Text, type IconName } from '../common';
 import { FieldFrame, useInputStyles, type FieldFrameProps } from './FieldFrame';
 import { useFormField, type FieldProps } from './useFormField';
+import { useTypedInput } from './useTypedInput';
 
 export interface TextBoxProps
   extends FieldFrameProps, Omit<TextInputProps, 'style' | 'onBlur' | 'onFocus'> {
@@ -64,11 +65,18 @@ export function TextBox({
 
 export function TextField({ name, ...props }: FieldProps & TextBoxProps): ReactNode {
   const field = useFormField<string | null | undefined>(name);
+  const [typedInput, setTypedInput] = useTypedInput<{ value: string }>(field.value ?? '');
+
+  function handleChange(value: string): void {
+    setTypedInput({ value });
+    field.setValue(value);
+  }
+
   return (
     <TextBox
-      value={field.value ?? ''}
+      value={typedInput?.value ?? field.value ?? ''}
       error={field.error}
-      onChangeText={field.setValue}
+      onChangeText={handleChange}
       onBlur={field.markTouched}
       {...props}
     />
