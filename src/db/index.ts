@@ -1,0 +1,11 @@
+export { DATABASE_NAME, initializeDatabase, type Database } from './database';
+export { createKeyValueCache, DEVICE_OWNER_ID, type KeyValueCache } from './keyValueCache';
+export { SCHEMA_VERSION } from './migrations';
+export type { OutboxEntry } from './outbox';
+export { deleteOwnerData } from './ownerData';
+export { RecordWriteError, type RecordEdit, type RecordEditOf } from './recordEdits';
+export { decodeRecord, type RecordQuery } from './recordQueries';
+export { createRecordStore, type RecordStore } from './recordStore';
+export { createReplica, type Replica } from './replica';
+export { IN_JSON_LIST, upsertRows, type SqlDriver, type SqlRow, type SqlValue } from './sql';
+export type { RecordRef } from './stampedRecords';

@@ -1,0 +1,150 @@
+import { KIND_DEFINITIONS, RECORD_KINDS } from '@taperline/domain/records';
+import {
+  getNextStamp,
+  MAX_CLOCK_LEAD_MS,
+  mergeChange,
+  OLDEST_STAMP,
+  splitByStamp,
+  type StampedFields,
+  type SyncChange,
+} from '@taperline/domain/sync';
+import { group } from 'd3-array';
+import {
+  appendChanges,
+  deleteEntries,
+  listEntriesByStatus,
+  listEntriesOfRecords,
+  setEntryStatus,
+  updateEntry,
+  type LocalChange,
+} from './outbox';
+import { deleteServerCopies, findServerCopies, saveServerCopies } from './serverCopies';
+import type { OwnerScope } from './sql';
+import {
+  getRecordKey,
+  indexByRecordKey,
+  listStampedRecords,
+  purgeRecords,
+  saveStampedRecords,
+  type RecordRef,
+  type StampedRecord,
+} from './stampedRecords';
+
+// Each function here runs inside a transaction and returns the records whose rows it changed.
+
+/** Recomputes the rows of `refs` from their server copies and their outbox entries. */
+export async function rebuildRecords(
+  scope: OwnerScope,
+  refs: readonly RecordRef[],
+): Promise<readonly RecordRef[]> {
+  if (refs.length === 0) return refs;
+  const records = indexByRecordKey(await findServerCopies(scope, refs));
+  const entries = await listEntriesOfRecords(scope, refs);
+  for (const entry of entries) {
+    const key = getRecordKey(entry);
+    const current = records.get(key) ?? { fields: {}, stamps: {} };
+    records.set(key, { kind: entry.kind, id: entry.id, ...mergeChange(current, entry) });
+  }
+  const queuedKeys = new Set(entries.map(getRecordKey));
+  await saveStampedRecords(scope, [...records.values()]);
+  await purgeRecords(
+    scope,
+    refs.filter((ref) => !records.has(getRecordKey(ref))),
+  );
+  await deleteServerCopies(
+    scope,
+    refs.filter((ref) => !queuedKeys.has(getRecordKey(ref))),
+  );
+  return refs;
+}
+
+export async function storePulledRecords(
+  scope: OwnerScope,
+  records: readonly StampedRecord[],
+): Promise<readonly RecordRef[]> {
+  const queuedKeys = new Set((await listEntriesOfRecords(scope, records)).map(getRecordKey));
+  const byIsQueued = group(records, (record) => queuedKeys.has(getRecordKey(record)));
+  const queuedRecords = byIsQueued.get(true) ?? [];
+  await saveStampedRecords(scope, byIsQueued.get(false) ?? []);
+  await saveServerCopies(scope, queuedRecords);
+  await rebuildRecords(scope, queuedRecords);
+  return records;
+}
+
+/** True when `record` holds `change`, or a later write, in every field of `change`. */
+function includesChange(record: StampedFields | undefined, change: SyncChange): boolean {
+  return Object.keys(change.fields).every((name) => {
+    const stamp = record?.stamps[name];
+    return stamp !== undefined && stamp >= change.updatedAt;
+  });
+}
+
+/**
+ * After a complete pull, removes the answered changes that the server's records include. An
+ * acknowledged change that they lack was lost in a server restore, and becomes pending again.
+ */
+export async function settleAnsweredEntries(scope: OwnerScope): Promise<readonly RecordRef[]> {
+  const entries = await listEntriesByStatus(scope, ['acknowledged', 'refused']);
+  if (entries.length === 0) return [];
+  const copies = indexByRecordKey(await findServerCopies(scope, entries));
+  const byIsIncluded = group(entries, (entry) =>
+    includesChange(copies.get(getRecordKey(entry)), entry),
+  );
+  const settledEntries = byIsIncluded.get(true) ?? [];
+  const lostEntries = byIsIncluded.get(false)?.filter(({ status }) => status === 'acknowledged');
+  await setEntryStatus(scope, lostEntries ?? [], 'pending');
+  await deleteEntries(scope, settledEntries);
+  return rebuildRecords(scope, settledEntries);
+}
+
+/**
+ * Moves each stamp that is too far ahead for the server to the corrected time of its edit. Other
+ * stamps stay: the server may have applied them in a push whose response was lost.
+ */
+export async function correctFutureStamps(
+  scope: OwnerScope,
+  { serverTimeMs, clockOffsetMs }: { serverTimeMs: number; clockOffsetMs: number },
+): Promise<readonly RecordRef[]> {
+  const maxStamp = new Date(serverTimeMs + MAX_CLOCK_LEAD_MS).toISOString();
+  const unsentEntries = await listEntriesByStatus(scope, ['pending', 'refused']);
+  const futureEntries = unsentEntries.filter((entry) => entry.updatedAt > maxStamp);
+  const correctedStamps = new Map<string, string>();
+  for (const entry of futureEntries) {
+    const key = getRecordKey(entry);
+    const previousStamp = correctedStamps.get(key) ?? entry.previousStamp;
+    // The clock may have been set back since the edit, which cannot have been later than now.
+    const editTimeMs = Math.min(entry.deviceTimeMs + clockOffsetMs, serverTimeMs);
+    const updatedAt = getNextStamp(previousStamp, editTimeMs);
+    correctedStamps.set(key, updatedAt);
+    await updateEntry(scope, { ...entry, updatedAt, previousStamp });
+  }
+  return rebuildRecords(scope, futureEntries);
+}
+
+function convertToChanges(record: StampedRecord): LocalChange[] {
+  return splitByStamp(record).map((change) => ({
+    ...change,
+    kind: record.kind,
+    id: record.id,
+    deviceTimeMs: Date.parse(change.updatedAt),
+    previousStamp: OLDEST_STAMP,
+  }));
+}
+
+/** Queues every writable record with its original stamps, ahead of the existing entries. */
+export async function requeueAllRecords(scope: OwnerScope): Promise<void> {
+  const entries = await listEntriesByStatus(scope, ['pending', 'acknowledged', 'refused']);
+  const queuedKeys = new Set(entries.map(getRecordKey));
+  const serverCopies = await findServerCopies(scope, entries);
+  await deleteServerCopies(scope, entries);
+  await deleteEntries(scope, entries);
+
+  for (const kind of RECORD_KINDS) {
+    if (KIND_DEFINITIONS[kind].writer === 'server') continue;
+    const records = await listStampedRecords(scope, kind);
+    const syncedRecords = records.filter((record) => !queuedKeys.has(getRecordKey(record)));
+    await appendChanges(scope, syncedRecords.flatMap(convertToChanges));
+  }
+  await appendChanges(scope, serverCopies.flatMap(convertToChanges));
+  await appendChanges(scope, entries);
+}

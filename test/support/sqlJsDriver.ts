@@ -1,0 +1,39 @@
+import initSqlJs from 'sql.js';
+import type { SqlDriver } from '@/db';
+
+/** Opens a real in-memory SQLite database behind the expo-sqlite methods that the app uses. */
+export async function openSqlJsDriver(): Promise<SqlDriver & { closeAsync(): Promise<void> }> {
+  const { Database } = await initSqlJs();
+  const database = new Database();
+  return {
+    async execAsync(sql) {
+      database.exec(sql);
+    },
+    async runAsync(sql, params) {
+      database.run(sql, params);
+    },
+    async getAllAsync(sql, params) {
+      const statement = database.prepare(sql, params);
+      try {
+        const rows = [];
+        while (statement.step()) rows.push(statement.getAsObject());
+        return rows;
+      } finally {
+        statement.free();
+      }
+    },
+    async withTransactionAsync(task) {
+      database.exec('BEGIN');
+      try {
+        await task();
+        database.exec('COMMIT');
+      } catch (error) {
+        database.exec('ROLLBACK');
+        throw error;
+      }
+    },
+    async closeAsync() {
+      database.close();
+    },
+  };
+}
