@@ -4,7 +4,7 @@ export { SCHEMA_VERSION } from './migrations';
 export type { OutboxEntry } from './outbox';
 export { deleteOwnerData } from './ownerData';
 export { RecordWriteError, type RecordEdit, type RecordEditOf } from './recordEdits';
-export { decodeRecord, type RecordQuery } from './recordQueries';
+export { belongsToRace, decodeRecord, type RecordQuery } from './recordQueries';
 export { createRecordStore, type RecordStore } from './recordStore';
 export { createReplica, type Replica } from './replica';
 export { IN_JSON_LIST, upsertRows, type SqlDriver, type SqlRow, type SqlValue } from './sql';

@@ -27,6 +27,10 @@ const RACE_NOT_DELETED = `NOT EXISTS (
   WHERE race.owner_id = record.owner_id AND race.id = record.planned_race_id
     AND race.deleted_at IS NOT NULL)`;
 
+export function belongsToRace(kind: RecordKind): boolean {
+  return 'plannedRaceId' in KIND_DEFINITIONS[kind].fields;
+}
+
 function buildConditions(field: string, filter: FieldFilter<Scalar> | undefined): SqlFragment[] {
   const column = `"${getColumnName(field)}"`;
   if (filter === undefined) return [];
@@ -48,7 +52,7 @@ export function buildRecordSelect<Kind extends RecordKind>(
   kind: Kind,
   { where = {}, orderBy, descending = false, limit }: RecordQuery<Kind>,
 ): SqlFragment {
-  const { table, fields } = KIND_DEFINITIONS[kind];
+  const { table } = KIND_DEFINITIONS[kind];
   const columns = FIELD_COLUMNS[kind].map(({ column }) => `"${column}"`);
   const conditions = Object.entries(where).flatMap(([field, filter]) =>
     buildConditions(field, filter as FieldFilter<Scalar> | undefined),
@@ -59,7 +63,7 @@ export function buildRecordSelect<Kind extends RecordKind>(
     ...conditions.map(({ sql }) => `AND ${sql}`),
   ];
   const params = [ownerId, ...conditions.flatMap((condition) => condition.params)];
-  if ('plannedRaceId' in fields) clauses.push(`AND ${RACE_NOT_DELETED}`);
+  if (belongsToRace(kind)) clauses.push(`AND ${RACE_NOT_DELETED}`);
   if (orderBy) {
     const direction = descending ? 'DESC' : 'ASC';
     clauses.push(`ORDER BY "${getColumnName(orderBy)}" ${direction}, id ${direction}`);

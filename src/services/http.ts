@@ -54,7 +54,7 @@ export interface HttpClientOptions {
   baseUrl: string;
   getToken?: () => string | null;
   /** Called on a 401, before the request rejects. */
-  onUnauthorized?: (error: RequestError) => void;
+  onUnauthorized?: (error: RequestError) => Promise<void> | void;
 }
 
 const errorBodySchema = yup.object({ code: yup.string().required(), message: yup.string() });
@@ -99,7 +99,7 @@ export function createHttpClient({
   async function readError(response: Response): Promise<RequestError> {
     const { code, message } = parseBody(await response.text(), errorBodySchema, response.status);
     const error = new RequestError(code, message ?? code, response.status);
-    if (response.status === 401) onUnauthorized?.(error);
+    if (response.status === 401) await onUnauthorized?.(error);
     return error;
   }
 

@@ -44,6 +44,8 @@ export interface PullResponse {
   records: SyncRecord[];
   cursor: string;
   hasMore: boolean;
+  /** The number of records after this page, for a progress bar. Absent means 0. */
+  remainingCount?: number;
 }
 
 /** The code of the 409 response to a cursor from a history that the server no longer has. */
