@@ -149,6 +149,17 @@ CREATE TABLE nutrition_plans (
   intensity TEXT NOT NULL,
   sweat TEXT NOT NULL,
   hourly TEXT NOT NULL,
+  duration_source TEXT NOT NULL,
+  weight_kg REAL,
+  carb_grams_per_hour REAL,
+  sweat_loss_ml_per_hour REAL,
+  uses_caffeine INTEGER NOT NULL,
+  legs TEXT NOT NULL,
+  aid_stations TEXT NOT NULL,
+  product_ids TEXT NOT NULL,
+  hour_edits TEXT NOT NULL,
+  added_items TEXT NOT NULL,
+  removed_items TEXT NOT NULL,
   PRIMARY KEY (owner_id, id)
 );
 CREATE INDEX nutrition_plans_by_race ON nutrition_plans (owner_id, planned_race_id, id);
@@ -170,6 +181,10 @@ CREATE TABLE checklist_items (
   done INTEGER NOT NULL,
   kind TEXT NOT NULL,
   due_at TEXT,
+  days_before_race INTEGER,
+  done_at TEXT,
+  product_id TEXT,
+  packed_count INTEGER NOT NULL,
   PRIMARY KEY (owner_id, id)
 );
 CREATE INDEX checklist_items_by_race ON checklist_items (owner_id, planned_race_id, id);
