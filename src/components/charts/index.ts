@@ -5,6 +5,7 @@ export * from './ChartFrame';
 export { ChartLabel } from './ChartLabel';
 export * from './ChartLine';
 export type { ChartPoint } from './downsample';
+export * from './CourseMap';
 export * from './ElevationChart';
 export * from './Legend';
 export * from './RouteOutline';

@@ -1,3 +1,4 @@
 export const charts = {
+  courseMap: 'Course map',
   elevation: 'Elevation profile over {{distance}}, between {{lowest}} and {{highest}}',
 };

@@ -58,7 +58,6 @@ export const races = {
     start: 'Local start',
     cutoff: 'Cutoff',
     unknown: '–',
-    map: 'Course map',
     leg: 'Leg',
     elevation: 'Elevation',
     elevationEnds: 'Start {{start}} · Finish {{finish}}',
