@@ -20,8 +20,8 @@ const createWorkout = (status, fields = {}) => ({
   ...fields,
 });
 
-function createDay({ workouts = [], activities = [], races = [] }) {
-  return listCalendarDays({ workouts, activities, races }, { from: DATE, to: DATE })[0];
+function createDay({ workouts = [], activities = [], races = [], plans = [] }) {
+  return listCalendarDays({ workouts, activities, races, plans }, { from: DATE, to: DATE })[0];
 }
 
 it('includes skipped workouts in the planned totals', () => {
@@ -38,6 +38,11 @@ it('reports the measured volume of a matched workout', () => {
   const workout = createWorkout('done', { activityId: 'activity' });
   const day = createDay({ workouts: [workout], activities: [ACTIVITY] });
   expect(getWorkoutVolume(workout, day)).toEqual({ durationMin: 56, load: 55 });
+});
+
+it('finds the plan week of a day', () => {
+  const plans = [{ blocks: [{ phase: 'base', startDate: '2026-12-28', weeks: 4 }] }];
+  expect(createDay({ plans }).planWeek).toMatchObject({ phase: 'base', index: 1 });
 });
 
 describe('summarizeDay', () => {

@@ -1,10 +1,12 @@
 import { group, sum } from 'd3-array';
 import { listRangeDates, type CalendarDate, type DateRange } from '../dates';
 import { listCompletedSessions, type CompletedSession, type TrainingLog } from '../load';
-import type { PlannedRace, Workout } from '../records';
+import { listPlanWeeks, type PlanWeek } from '../plans';
+import type { PlannedRace, TrainingPlan, Workout } from '../records';
 
 export interface CalendarDay {
   date: CalendarDate;
+  planWeek: PlanWeek | undefined;
   races: PlannedRace[];
   workouts: Workout[];
   sessions: CompletedSession<Workout>[];
@@ -12,6 +14,8 @@ export interface CalendarDay {
 
 export interface CalendarRecords extends TrainingLog<Workout> {
   races: readonly PlannedRace[];
+  /** Active plans. Where two overlap, the first one applies. */
+  plans: readonly TrainingPlan[];
 }
 
 export interface TrainingTotals {
@@ -29,8 +33,10 @@ export function listCalendarDays(records: CalendarRecords, range: DateRange): Ca
   );
   const workoutsByDate = group(records.workouts, getDate);
   const sessionsByDate = group(listCompletedSessions(records), getDate);
+  const planWeeks = records.plans.flatMap((plan) => listPlanWeeks(plan.blocks));
   return listRangeDates(range).map((date) => ({
     date,
+    planWeek: planWeeks.find((week) => week.startDate <= date && date <= week.endDate),
     races: racesByDate.get(date) ?? [],
     workouts: workoutsByDate.get(date) ?? [],
     sessions: sessionsByDate.get(date) ?? [],

@@ -1,0 +1,87 @@
+import {
+  isWorkoutVisible,
+  listCalendarDays,
+  type CalendarDay,
+  type PlanContext,
+} from '@taperline/domain/calendar';
+import { addCalendarDays, type DateRange } from '@taperline/domain/dates';
+import type { Activity, TrainingPlan, Workout } from '@taperline/domain/records';
+import type { RecordStore } from './recordStore';
+
+/** How far past a date the race of its plan is searched for. */
+const MAX_PLAN_DAY_COUNT = 3 * 365;
+
+export interface StoredTrainingLog {
+  workouts: Workout[];
+  activities: Activity[];
+}
+
+function listDistinctIds(ids: readonly (string | null)[]): string[] {
+  return [...new Set(ids)].filter((id) => id !== null);
+}
+
+async function readPlanContext(
+  store: RecordStore,
+  workouts: readonly Workout[],
+): Promise<PlanContext> {
+  const planIds = listDistinctIds(workouts.map((workout) => workout.planId));
+  if (planIds.length === 0) return { plans: [], races: [] };
+  const sourcePlans = await store.listRecords('trainingPlan', { where: { id: planIds } });
+  const raceIds = listDistinctIds(sourcePlans.map((plan) => plan.plannedRaceId));
+  return {
+    plans: await store.listRecords('trainingPlan', { where: { plannedRaceId: raceIds } }),
+    races: await store.listRecords('plannedRace', { where: { id: raceIds } }),
+  };
+}
+
+/** Lists the workouts that the calendar shows in `range`, in date order. */
+export async function listVisibleWorkouts(
+  store: RecordStore,
+  range: DateRange,
+): Promise<Workout[]> {
+  const workouts = await store.listRecords('workout', { where: { date: range }, orderBy: 'date' });
+  const context = await readPlanContext(store, workouts);
+  return workouts.filter((workout) => isWorkoutVisible(workout, context));
+}
+
+/** Also reads an activity outside `range` if a workout inside it is matched to that activity. */
+export async function readTrainingLog(
+  store: RecordStore,
+  range: DateRange,
+): Promise<StoredTrainingLog> {
+  const workouts = await listVisibleWorkouts(store, range);
+  const activities = await store.listRecords('activity', { where: { localDate: range } });
+  const loadedIds = new Set(activities.map((activity) => activity.id));
+  const missingIds = listDistinctIds(workouts.map((workout) => workout.activityId)).filter(
+    (id) => !loadedIds.has(id),
+  );
+  if (missingIds.length > 0) {
+    activities.push(...(await store.listRecords('activity', { where: { id: missingIds } })));
+  }
+  return { workouts, activities };
+}
+
+/** Lists the active plans that overlap `range`, in the order of their races. */
+async function listActivePlans(store: RecordStore, range: DateRange): Promise<TrainingPlan[]> {
+  const races = await store.listRecords('plannedRace', {
+    where: { date: { from: range.from, to: addCalendarDays(range.to, MAX_PLAN_DAY_COUNT) } },
+    orderBy: 'date',
+  });
+  const planIds = listDistinctIds(
+    races.filter((race) => race.status !== 'cancelled').map((race) => race.activePlanId),
+  );
+  const plans = await store.listRecords('trainingPlan', {
+    where: { id: planIds, startDate: { to: range.to } },
+  });
+  return plans.sort((a, b) => planIds.indexOf(a.id) - planIds.indexOf(b.id));
+}
+
+export async function readCalendarDays(
+  store: RecordStore,
+  range: DateRange,
+): Promise<CalendarDay[]> {
+  const log = await readTrainingLog(store, range);
+  const races = await store.listRecords('plannedRace', { where: { date: range } });
+  const plans = await listActivePlans(store, range);
+  return listCalendarDays({ ...log, races, plans }, range);
+}

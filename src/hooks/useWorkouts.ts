@@ -1,0 +1,42 @@
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import type { CalendarDay } from '@taperline/domain/calendar';
+import type { DateRange } from '@taperline/domain/dates';
+import type { RecordKind, Workout } from '@taperline/domain/records';
+import {
+  listVisibleWorkouts,
+  readCalendarDays,
+  readTrainingLog,
+  type StoredTrainingLog,
+} from '@/db/trainingQueries';
+import { useRecordQuery } from './useRecords';
+
+const WORKOUT_KINDS: RecordKind[] = ['workout', 'trainingPlan', 'plannedRace'];
+const TRAINING_KINDS: RecordKind[] = [...WORKOUT_KINDS, 'activity'];
+
+/** The workouts that the calendar shows in `range`, in date order. */
+export function useWorkouts(range: DateRange): UseQueryResult<Workout[]> {
+  return useRecordQuery({
+    queryKey: ['visibleWorkouts', range],
+    kinds: WORKOUT_KINDS,
+    read: (store) => listVisibleWorkouts(store, range),
+  });
+}
+
+/** The visible workouts and the activities of `range`, for the functions of `domain/load`. */
+export function useTrainingLog(range: DateRange): UseQueryResult<StoredTrainingLog> {
+  return useRecordQuery({
+    queryKey: ['trainingLog', range],
+    kinds: TRAINING_KINDS,
+    read: (store) => readTrainingLog(store, range),
+  });
+}
+
+/** While a new `range` loads, `data` holds the days of the previous one. */
+export function useCalendarDays(range: DateRange): UseQueryResult<CalendarDay[]> {
+  return useRecordQuery({
+    queryKey: ['calendarDays', range],
+    kinds: TRAINING_KINDS,
+    read: (store) => readCalendarDays(store, range),
+    placeholderData: keepPreviousData,
+  });
+}
