@@ -4,6 +4,8 @@ import { DEVICE_LOCALE } from './locale';
 
 /** Each comment is an example in en-GB. */
 const STYLE_OPTIONS = {
+  /** 19 */
+  day: { day: 'numeric' },
   /** 19 Apr */
   dayMonth: { day: 'numeric', month: 'short' },
   /** 19 Apr 2027 */

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { LargeTitleBar, Screen } from '@/components/common';
+import { CalendarScreen } from '@/screens/calendar/CalendarScreen';
+import { ProgressScreen } from '@/screens/progress/ProgressScreen';
 import { StackNavigator, StackScreen } from './stack';
 
 function TitleScreen({ route }: { route: { name: string } }): ReactNode {
@@ -29,7 +31,7 @@ export function RacesTabStack(): ReactNode {
 export function CalendarTabStack(): ReactNode {
   return (
     <StackNavigator>
-      <StackScreen name="Calendar" component={TitleScreen} />
+      <StackScreen name="Calendar" component={CalendarScreen} />
     </StackNavigator>
   );
 }
@@ -37,7 +39,7 @@ export function CalendarTabStack(): ReactNode {
 export function ProgressTabStack(): ReactNode {
   return (
     <StackNavigator>
-      <StackScreen name="Progress" component={TitleScreen} />
+      <StackScreen name="Progress" component={ProgressScreen} />
     </StackNavigator>
   );
 }

@@ -8,6 +8,7 @@ import {
   getTrailingRange,
   listCompletedSessions,
   sumCompletedLoad,
+  summarizeLoad,
 } from '.';
 
 const TODAY = '2027-01-07';
@@ -142,5 +143,20 @@ describe('intensity split', () => {
 
   it('rounds percentages to a sum of 100', () => {
     expect(computePercentages([1, 1, 1])).toEqual([34, 33, 33]);
+  });
+});
+
+it('totals the 7 and 28 days that end today', () => {
+  const dailyLoads = listCalendarDates('2026-12-01', 60).map((date) => ({
+    date,
+    completedLoad: 10,
+    plannedLoad: 5,
+  }));
+  expect(summarizeLoad(dailyLoads, TODAY)).toEqual({
+    sevenDayLoad: 70,
+    previousSevenDayLoad: 70,
+    twentyEightDayLoad: 280,
+    meanWeeklyLoad: 70,
+    plannedTodayLoad: 5,
   });
 });

@@ -1,3 +1,4 @@
 export * from './estimate';
+export * from './keySteps';
 export * from './steps';
 export * from './targets';

@@ -1,6 +1,8 @@
+export { calendar } from './calendar';
 export { charts } from './charts';
 export { common } from './common';
 export { forms } from './forms';
-export { workouts } from './workouts';
+export { load } from './load';
 export { races } from './races';
 export { sync } from './sync';
+export { workouts } from './workouts';

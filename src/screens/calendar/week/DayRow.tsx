@@ -1,0 +1,72 @@
+import { summarizeDay, type CalendarDay } from '@taperline/domain/calendar';
+import type { CalendarDate } from '@taperline/domain/dates';
+import type { Workout } from '@taperline/domain/records';
+import type { ReactNode } from 'react';
+import { Column, Row, Text } from '@/components/common';
+import { useToday } from '@/hooks';
+import { formatCalendarDate } from '@/i18n/dates';
+import { defineStyles, RADIUS } from '@/theme';
+import { ActivityEntry, RaceEntry, RestEntry } from './entries';
+import { ENTRY_HEIGHT } from './EntryCard';
+import { WorkoutEntry } from './WorkoutEntry';
+
+function DateLabel({ date }: { date: CalendarDate }): ReactNode {
+  const styles = useStyles();
+  const isToday = date === useToday();
+  return (
+    <Column
+      accessible
+      align="center"
+      justify="center"
+      style={[styles.date, isToday && styles.today]}
+    >
+      <Text
+        variant="micro"
+        weight={700}
+        tone={isToday ? 'onBrand' : 'muted'}
+        maxFontSizeMultiplier={1.2}
+        style={styles.weekday}
+      >
+        {formatCalendarDate(date, 'weekday')}
+      </Text>
+      <Text variant="title" tone={isToday ? 'onBrand' : 'default'} maxFontSizeMultiplier={1.2}>
+        {formatCalendarDate(date, 'day')}
+      </Text>
+    </Column>
+  );
+}
+
+interface DayRowProps {
+  day: CalendarDay;
+  onOpenMenu: (workout: Workout) => void;
+}
+
+export function DayRow({ day, onOpenMenu }: DayRowProps): ReactNode {
+  const unplannedActivities = day.sessions.flatMap(({ activity, workout }) =>
+    activity && !workout ? activity : [],
+  );
+  const isRestDay = day.workouts.length === 0 && summarizeDay(day).state === 'rest';
+  return (
+    <Row gap="sm" align="flex-start" role="group" aria-label={formatCalendarDate(day.date, 'long')}>
+      <DateLabel date={day.date} />
+      <Column fill gap="sm">
+        {day.races.map((race) => (
+          <RaceEntry key={race.id} race={race} />
+        ))}
+        {day.workouts.map((workout) => (
+          <WorkoutEntry key={workout.id} workout={workout} day={day} onOpenMenu={onOpenMenu} />
+        ))}
+        {unplannedActivities.map((activity) => (
+          <ActivityEntry key={activity.id} activity={activity} />
+        ))}
+        {isRestDay && <RestEntry />}
+      </Column>
+    </Row>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  date: { width: 40, height: ENTRY_HEIGHT, borderRadius: RADIUS.input },
+  today: { backgroundColor: colors.brand },
+  weekday: { textTransform: 'uppercase' },
+}));

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Column, Text, Touchable } from '@/components/common';
+import { defineStyles, RADIUS, SPACE } from '@/theme';
+
+export const ENTRY_HEIGHT = 58;
+
+interface EntryCardProps {
+  leading: ReactNode;
+  title: string;
+  detail: string;
+  isStruckThrough?: boolean;
+  style?: StyleProp<ViewStyle>;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  /** Controls beside the pressable area. */
+  children?: ReactNode;
+}
+
+/** One workout, race or activity in a day's list. */
+export function EntryCard({
+  leading,
+  title,
+  detail,
+  isStruckThrough,
+  style,
+  onPress,
+  onLongPress,
+  children,
+}: EntryCardProps): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <>
+      {leading}
+      <Column fill>
+        <Text
+          variant="strong"
+          tone={isStruckThrough ? 'secondary' : 'default'}
+          numberOfLines={2}
+          style={isStruckThrough && styles.struckThrough}
+        >
+          {title}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {detail}
+        </Text>
+      </Column>
+    </>
+  );
+  return (
+    <View style={[styles.card, style]}>
+      {onPress ? (
+        <Touchable
+          aria-label={`${title}, ${detail}`}
+          onPress={onPress}
+          onLongPress={onLongPress}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    minHeight: ENTRY_HEIGHT,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.card,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: SPACE.sm,
+    paddingVertical: SPACE.sm,
+  },
+  struckThrough: { textDecorationLine: 'line-through' },
+}));

@@ -1,0 +1,68 @@
+import { getWorkoutVolume, type CalendarDay } from '@taperline/domain/calendar';
+import type { Workout } from '@taperline/domain/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon, IconButton, SportDisc, Text, Touchable } from '@/components/common';
+import { formatWorkoutVolume, WORKOUT_STATUS_ICONS } from '@/components/workouts';
+import { useToday } from '@/hooks';
+import { defineStyles } from '@/theme';
+import { useWorkoutActions } from '../useWorkoutActions';
+import { EntryCard } from './EntryCard';
+
+function StatusCheckbox({ workout }: { workout: Workout }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { setStatus } = useWorkoutActions();
+  const isDone = workout.status === 'done';
+  const tone = isDone ? 'success' : 'secondary';
+  const statusText = t(`workouts.status.${workout.status}`);
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isDone}
+      aria-label={`${workout.title}: ${statusText}`}
+      onPress={() => setStatus(workout, isDone ? 'planned' : 'done')}
+      style={styles.status}
+    >
+      <Icon name={WORKOUT_STATUS_ICONS[workout.status]} size={22} tone={tone} />
+      <Text variant="micro" weight={600} tone={tone} maxFontSizeMultiplier={1.2}>
+        {statusText}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface WorkoutEntryProps {
+  workout: Workout;
+  day: CalendarDay;
+  onOpenMenu: (workout: Workout) => void;
+}
+
+export function WorkoutEntry({ workout, day, onOpenMenu }: WorkoutEntryProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isDueToday = workout.date === useToday() && workout.status === 'planned';
+  return (
+    <EntryCard
+      leading={<SportDisc sport={workout.sport} size={34} />}
+      title={workout.title}
+      detail={formatWorkoutVolume(getWorkoutVolume(workout, day))}
+      isStruckThrough={workout.status === 'skipped'}
+      style={isDueToday && styles.dueToday}
+      onPress={() => onOpenMenu(workout)}
+    >
+      <StatusCheckbox workout={workout} />
+      <IconButton
+        icon="ellipsis-vertical"
+        tone="muted"
+        label={t('calendar.optionsFor', { title: workout.title })}
+        onPress={() => onOpenMenu(workout)}
+      />
+    </EntryCard>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  status: { minWidth: 48, alignItems: 'center' },
+  dueToday: { borderColor: colors.brandStroke },
+}));

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ActivitySummary } from '@taperline/domain/load';
+import type { PlannedRace } from '@taperline/domain/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon, IconDisc, Row, SportDisc, Text } from '@/components/common';
+import { formatWorkoutVolume } from '@/components/workouts';
+import { useUnits } from '@/i18n/units';
+import { applyOpacity, defineStyles, RADIUS, SPACE } from '@/theme';
+import { ENTRY_HEIGHT, EntryCard } from './EntryCard';
+
+export function RaceEntry({ race }: { race: PlannedRace }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const units = useUnits();
+  return (
+    <EntryCard
+      leading={<IconDisc name="flag" size={34} />}
+      title={race.name}
+      detail={t('calendar.raceDay', {
+        distance: units.formatQuantity('distance', race.distanceKm),
+      })}
+      style={useStyles().race}
+      onPress={() => navigation.navigate('Race', { raceId: race.id })}
+    />
+  );
+}
+
+export function ActivityEntry({ activity }: { activity: ActivitySummary }): ReactNode {
+  const { t } = useTranslation();
+  const volume = { durationMin: activity.durationSec / 60, load: activity.load };
+  return (
+    <EntryCard
+      leading={<SportDisc sport={activity.sport} size={34} />}
+      title={t('calendar.unplannedActivity', { sport: t(`common.sports.${activity.sport}`) })}
+      detail={formatWorkoutVolume(volume)}
+    />
+  );
+}
+
+export function RestEntry(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row style={useStyles().rest}>
+      <Icon name="moon-outline" tone="muted" />
+      <Text tone="secondary">{t('calendar.restDay')}</Text>
+    </Row>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  race: { borderColor: colors.brandStroke, backgroundColor: applyOpacity(colors.brand, 0.12) },
+  rest: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.lg,
+    minHeight: ENTRY_HEIGHT,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.md,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: applyOpacity(colors.inputBorder, 0.5),
+    borderRadius: RADIUS.input,
+  },
+}));

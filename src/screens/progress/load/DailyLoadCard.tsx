@@ -1,0 +1,45 @@
+import type { CalendarDate } from '@taperline/domain/dates';
+import type { DailyLoad } from '@taperline/domain/load';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DailyLoadChart, Legend } from '@/components/charts';
+import { Card, CardHeader } from '@/components/common';
+import { formatCalendarDate } from '@/i18n/dates';
+import { useTheme } from '@/theme';
+
+const DAYS_PER_TICK = 7;
+
+export function DailyLoadCard({
+  dailyLoads,
+  today,
+}: {
+  dailyLoads: readonly DailyLoad[];
+  today: CalendarDate;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const ticks = dailyLoads.flatMap(({ date }, index) =>
+    index % DAYS_PER_TICK === 0
+      ? { value: index, label: formatCalendarDate(date, 'dayMonth') }
+      : [],
+  );
+  return (
+    <Card>
+      <CardHeader title={t('load.daily.title')}>
+        <Legend
+          items={[
+            { label: t('load.daily.recent'), color: colors.brandStroke },
+            { label: t('load.daily.planned'), color: colors.brandStroke, isOutlined: true },
+          ]}
+        />
+      </CardHeader>
+      <DailyLoadChart
+        hasValueAxis
+        dailyLoads={dailyLoads}
+        today={today}
+        ticks={ticks}
+        height={136}
+      />
+    </Card>
+  );
+}
