@@ -67,7 +67,17 @@ export const KIND_DEFINITIONS = {
     table: 'pacing_plans',
     fields: pacingPlanFields,
     writer: 'proAthlete',
-    fieldGroups: [['effortType', 'effortValue', 'transitionSec', 'segments', 'finishSec']],
+    fieldGroups: [
+      [
+        'effortType',
+        'effortValue',
+        'sportEfforts',
+        'targetFinishSec',
+        'transitionSec',
+        'segments',
+        'finishSec',
+      ],
+    ],
   }),
   nutritionPlan: defineKind({
     table: 'nutrition_plans',
