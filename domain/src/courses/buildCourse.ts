@@ -1,11 +1,12 @@
-import { max, pairs, sum } from 'd3-array';
-import { MAX_DISTANCE_KM, type Checkpoint, type Position } from '../records';
+import { max, merge, pairs, sum } from 'd3-array';
+import type { Checkpoint, CoursePoint, Position } from '../records';
 import { computeAscentM } from './ascent';
 import { cleanElevations } from './cleanElevations';
 import { CourseError } from './courseError';
 import { downsamplePoints } from './downsample';
 import { computeDistanceKm, type MeasuredPoint } from './geometry';
 
+const MIN_COURSE_KM = 0.001;
 const LONG_GAP_KM = 0.2;
 /** Devices write values outside this range, such as -9999, for an unknown elevation. */
 const MIN_ELEVATION_M = -500;
@@ -17,7 +18,10 @@ export interface RawPoint extends Position {
 }
 
 export type CourseWarning =
-  { code: 'noElevation' } | { code: 'segmentGap'; gapCount: number; longestGapKm: number };
+  | { code: 'noElevation' }
+  | { code: 'segmentGap'; gapCount: number; longestGapKm: number }
+  | { code: 'invalidPoints'; pointCount: number }
+  | { code: 'tooManyCheckpoints' };
 
 /** The fields that describe a course's shape in the `course` record and in the catalogue. */
 export interface MeasuredCourse {
@@ -29,31 +33,6 @@ export interface MeasuredCourse {
 
 export interface BuiltCourse extends MeasuredCourse {
   warnings: CourseWarning[];
-}
-
-/** Drops 0,0 positions and repeats of a position, so that `km` increases strictly. */
-function measureSegment(rawPoints: readonly RawPoint[], startKm: number): MeasuredPoint[] {
-  const points: MeasuredPoint[] = [];
-  let previous: MeasuredPoint | undefined;
-  for (const rawPoint of rawPoints) {
-    const { lat, lon, eleM } = rawPoint;
-    if (lat === 0 && lon === 0) continue;
-    const km = previous ? previous.km + computeDistanceKm(previous, rawPoint) : startKm;
-    if (km === previous?.km) continue;
-    const isKnown = eleM != null && eleM >= MIN_ELEVATION_M && eleM <= MAX_ELEVATION_M;
-    previous = { lat, lon, eleM: isKnown ? eleM : NaN, km };
-    points.push(previous);
-  }
-  return points;
-}
-
-function measureSegments(rawSegments: readonly (readonly RawPoint[])[]): MeasuredPoint[][] {
-  const segments: MeasuredPoint[][] = [];
-  for (const rawPoints of rawSegments) {
-    const segment = measureSegment(rawPoints, segments.at(-1)?.at(-1)?.km ?? 0);
-    if (segment.length > 1) segments.push(segment);
-  }
-  return segments;
 }
 
 /** Gives segments with no elevation at all the last known one, or else the first, or else 0. */
@@ -75,32 +54,60 @@ function listGapWarnings(segments: MeasuredPoint[][]): CourseWarning[] {
 }
 
 /**
- * Measures, cleans and downsamples consecutive track segments. A gap between two segments adds
- * neither distance nor ascent.
- *
- * @throws CourseError when the course has no length or is longer than `MAX_DISTANCE_KM`.
+ * Measures points as they arrive, so that a large file is never held twice. A gap between two
+ * segments adds neither distance nor ascent.
  */
-export function buildCourse(rawSegments: readonly (readonly RawPoint[])[]): BuiltCourse {
-  const segments = measureSegments(rawSegments);
-  const totalKm = segments.at(-1)?.at(-1)?.km ?? 0;
-  if (totalKm < 0.001) throw new CourseError('zeroLength', 'The course is shorter than 1 m');
-  if (totalKm > MAX_DISTANCE_KM) {
-    throw new CourseError('courseTooLong', `totalKm ${totalKm} exceeds ${MAX_DISTANCE_KM}`);
+export class CourseBuilder {
+  /** The length of the segments that have ended. */
+  totalKm = 0;
+  private readonly segments: MeasuredPoint[][] = [];
+  private segment: MeasuredPoint[] = [];
+  private previous: MeasuredPoint | undefined;
+
+  /** Drops a 0,0 position and a repeated one, so that `km` increases strictly in a segment. */
+  addPoint(point: RawPoint): void {
+    const { previous } = this;
+    const { lat, lon, eleM } = point;
+    if (lat === 0 && lon === 0) return;
+    const km = previous ? previous.km + computeDistanceKm(previous, point) : this.totalKm;
+    if (km === previous?.km) return;
+    const isKnown = eleM != null && eleM >= MIN_ELEVATION_M && eleM <= MAX_ELEVATION_M;
+    this.previous = { lat, lon, eleM: isKnown ? eleM : NaN, km };
+    this.segment.push(this.previous);
   }
 
-  segments.forEach(cleanElevations);
-  const points = segments.flat();
-  fillUnknownElevations(points);
-  const firstEleM = points[0]?.eleM;
-  const isFlat = points.every((point) => point.eleM === firstEleM);
-  const warnings = listGapWarnings(segments);
-  if (isFlat) warnings.push({ code: 'noElevation' });
+  endSegment(): void {
+    if (this.segment.length > 1) this.segments.push(this.segment);
+    this.totalKm = this.previous?.km ?? this.totalKm;
+    this.segment = [];
+    this.previous = undefined;
+  }
 
-  return {
-    points: downsamplePoints(points),
-    checkpoints: [],
-    totalKm,
-    ascentM: isFlat ? 0 : Math.round(sum(segments, computeAscentM)),
-    warnings,
-  };
+  /** Cleans and downsamples the ended segments. Throws a `CourseError` when they have no length. */
+  build(): BuiltCourse {
+    const { segments, totalKm } = this;
+    if (totalKm < MIN_COURSE_KM) throw new CourseError('zeroLength', `totalKm is ${totalKm}`);
+
+    segments.forEach(cleanElevations);
+    const points = downsamplePoints(merge<MeasuredPoint>(segments));
+    const ascentM = Math.round(sum(segments, computeAscentM));
+    fillUnknownElevations(points);
+    const warnings = listGapWarnings(segments);
+    if (!hasElevationChange(points)) warnings.push({ code: 'noElevation' });
+    return { points, checkpoints: [], totalKm, ascentM, warnings };
+  }
+}
+
+export function hasElevationChange(points: readonly CoursePoint[]): boolean {
+  return points.some((point) => point.eleM !== points[0]?.eleM);
+}
+
+/** Builds a course from consecutive segments. Throws a `CourseError` when they have no length. */
+export function buildCourse(rawSegments: readonly (readonly RawPoint[])[]): BuiltCourse {
+  const builder = new CourseBuilder();
+  for (const rawPoints of rawSegments) {
+    for (const point of rawPoints) builder.addPoint(point);
+    builder.endSegment();
+  }
+  return builder.build();
 }

@@ -9,8 +9,7 @@ export type CourseErrorCode =
   | 'waypointsOnly'
   | 'noPoints'
   | 'singlePoint'
-  | 'zeroLength'
-  | 'courseTooLong';
+  | 'zeroLength';
 
 /** Input that holds no usable course. The app turns `code` into the athlete's words. */
 export class CourseError extends Error {

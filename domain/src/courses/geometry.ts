@@ -1,7 +1,8 @@
 import type { CoursePoint, Position } from '../records';
 
 const EARTH_RADIUS_KM = 6371.0088;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 const { asin, cos, min, sin, sqrt } = Math;
 
 /** A point with its distance along the course. Consecutive points with equal `km` mark a gap. */

@@ -4,3 +4,5 @@ export * from './downsample';
 export * from './geometry';
 export * from './interpolation';
 export * from './transform';
+export * from './courseFromGpx';
+export { assertGpxSize, MAX_GPX_BYTES } from './gpxDocument';

@@ -1,0 +1,71 @@
+import { CourseError } from './courseError';
+
+const COMMENT_START = '<!--';
+const CDATA_START = '<![CDATA[';
+const CDATA_END = ']]>';
+const MAX_CODE_POINT = 0x10ffff;
+
+const PREDEFINED_ENTITIES: Record<string, string> = {
+  '&amp;': '&',
+  '&lt;': '<',
+  '&gt;': '>',
+  '&quot;': '"',
+  '&apos;': "'",
+};
+
+/** Returns the index just after the next `terminator`. */
+function skipPast(xml: string, terminator: string, fromIndex: number): number {
+  const index = xml.indexOf(terminator, fromIndex);
+  if (index < 0) throw new CourseError('truncatedFile', `No "${terminator}" after ${fromIndex}`);
+  return index + terminator.length;
+}
+
+function skipDoctype(xml: string, startIndex: number): number {
+  const endIndex = skipPast(xml, '>', startIndex);
+  const hasInternalSubset = xml.slice(startIndex, endIndex).includes('[');
+  return hasInternalSubset ? skipPast(xml, '>', skipPast(xml, ']', startIndex)) : endIndex;
+}
+
+/** Searches for the rare `!` first: a search for `<!` would stop at every tag. */
+function findDeclaration(xml: string, fromIndex: number): number {
+  const markIndex = xml.indexOf('!', fromIndex);
+  return markIndex < 0 ? -1 : xml.indexOf('<!', markIndex - 1);
+}
+
+/**
+ * Removes comments and the DOCTYPE and turns CDATA sections into escaped text, so that every
+ * remaining `<` starts a tag.
+ */
+export function removeDeclarations(xml: string): string {
+  const parts: string[] = [];
+  let endIndex = 0;
+  for (let index = findDeclaration(xml, 0); index >= 0; index = findDeclaration(xml, endIndex)) {
+    parts.push(xml.slice(endIndex, index));
+    if (xml.startsWith(CDATA_START, index)) {
+      endIndex = skipPast(xml, CDATA_END, index);
+      const text = xml.slice(index + CDATA_START.length, endIndex - CDATA_END.length);
+      parts.push(text.replaceAll('&', '&amp;').replaceAll('<', '&lt;'));
+    } else if (xml.startsWith(COMMENT_START, index)) {
+      endIndex = skipPast(xml, '-->', index + COMMENT_START.length);
+    } else {
+      endIndex = skipDoctype(xml, index);
+    }
+  }
+  return parts.join('') + xml.slice(endIndex);
+}
+
+export function removeNamespacePrefixes(xml: string): string {
+  return xml.replace(/(<\/?)[\w.-]+:/g, '$1');
+}
+
+function decodeEntity(entity: string, numericReference?: string): string {
+  if (!numericReference) return PREDEFINED_ENTITIES[entity] ?? entity;
+  // The leading zero turns `x41` into the hexadecimal literal `0x41`.
+  const codePoint = Number(`0${numericReference}`);
+  return codePoint <= MAX_CODE_POINT ? String.fromCodePoint(codePoint) : entity;
+}
+
+/** Expands XML's five predefined entities and numeric references. Any other entity stays text. */
+export function decodeEntities(text: string): string {
+  return text.replace(/&(?:[a-z]+|#(\d+|x[\da-f]+));/gi, decodeEntity);
+}
