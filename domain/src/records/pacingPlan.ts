@@ -46,7 +46,7 @@ export const pacingPlanFields = {
   targetFinishSec: effortFields.effortValue.nullable().default(null),
   transitionSec: defineList(transitionSecSchema, MAX_LEG_COUNT).default([]),
   /** The share of the steep-ground allowance that trail run legs get. */
-  steepGroundPct: defineNumber(0, 300).default(100),
+  steepGroundPct: defineNumber(0, 200).default(100),
   fadePct: defineNumber(0, 100).default(0),
   includesStops: yup.boolean().defined().default(true),
   topSpeedMps: defineNumber(20 / 3.6, 120 / 3.6).default(DEFAULT_TOP_SPEED_MPS),

@@ -1,0 +1,5 @@
+export * from './gradeFactors';
+export * from './planPacing';
+export * from './power';
+export { getElapsedSecAtKm, getKmAtElapsedSec, listLegSegments } from './timeline';
+export type * from './types';
