@@ -1,1 +1,3 @@
 export type { RecordKind, RecordOf } from './records';
+export { courseFromGpx } from './courses';
+export { planPacing } from './pacing';
