@@ -1,0 +1,46 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { HttpError } from '../core/errors';
+import type { User } from '../db/users';
+import { isProUser } from '../services/accounts';
+import type { ServerContext } from '../services/context';
+import { enforceRateLimit, type RateLimit } from '../services/rateLimits';
+import { authenticateToken } from '../services/sessions';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Who may call the route. The default is `user`. */
+    access?: 'public' | 'user' | 'pro' | 'editor';
+    /** Counted per user and route. */
+    rateLimit?: RateLimit;
+  }
+
+  interface FastifyRequest {
+    /** The owner of the bearer token. Not set on `public` routes. */
+    user: User;
+  }
+}
+
+/** Returns an empty string if the request has no bearer token. */
+export function getBearerToken(request: FastifyRequest): string {
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+/** Enforces each route's `config.access` and `config.rateLimit` before its body is read. */
+export function registerGuards(app: FastifyInstance, context: ServerContext): void {
+  app.decorateRequest('user');
+
+  app.addHook('onRequest', async (request) => {
+    const { access = 'user', rateLimit, url } = request.routeOptions.config;
+    if (access === 'public' || request.is404) return;
+
+    const user = await authenticateToken(context, getBearerToken(request));
+    if (access === 'pro' && !isProUser(user)) {
+      throw new HttpError(403, 'pro_required', 'This route requires Pro.');
+    }
+    if (access === 'editor' && !user.isEditor) {
+      throw new HttpError(403, 'editor_required', 'This route requires the editor role.');
+    }
+    if (rateLimit) await enforceRateLimit(context, `${url}:${user.id}`, rateLimit);
+    request.user = user;
+  });
+}

@@ -1,0 +1,14 @@
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from '../services/context';
+import { registerAccountRoutes } from './accountRoutes';
+import { registerSyncRoutes } from './syncRoutes';
+import { registerSystemRoutes } from './systemRoutes';
+
+type RouteGroup = (app: FastifyInstance, context: ServerContext) => void | Promise<void>;
+
+/** Each group gets its own Fastify scope, so its plugins and hooks affect no other group. */
+export const ROUTE_GROUPS: RouteGroup[] = [
+  registerSystemRoutes,
+  registerAccountRoutes,
+  registerSyncRoutes,
+];

@@ -1,0 +1,21 @@
+import type pg from 'pg';
+import type { Logger } from '../core/logger';
+import type { Settings } from '../core/settings';
+import type { Database } from '../db/database';
+import type { EntitlementSource } from '../providers/entitlementSource';
+import type { Mailer } from '../providers/mailer';
+
+/** What an entry point passes to `createServer`. */
+export interface ServerDependencies {
+  settings: Settings;
+  logger: Logger;
+  mailer: Mailer;
+  /** Without one, only an operator can grant Pro. */
+  entitlementSource?: EntitlementSource;
+}
+
+export interface ServerContext extends ServerDependencies {
+  database: Database;
+  /** The pool under `database`, for named statements and the job queue. */
+  pool: pg.Pool;
+}

@@ -1,0 +1,59 @@
+import { CURSOR_INVALID_CODE, type PullResponse } from '@taperline/domain/sync';
+import { AccountDeletedError, HttpError } from '../core/errors';
+import { readRecordPage } from '../db/recordPages';
+import type { SyncPosition } from '../db/records';
+import type { User } from '../db/users';
+import type { ServerContext } from './context';
+
+export interface PullRequest {
+  since?: string;
+  receipt?: string;
+}
+
+const CURSOR_PATTERN = /^(\d{1,15})\.([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
+
+/**
+ * A restored backup reuses version numbers but never commit ids, so the commit id in a cursor
+ * shows whether the phone has seen a history that the server has lost.
+ */
+function formatCursor({ syncVersion, syncCommitId }: SyncPosition): string {
+  return `${syncVersion}.${syncCommitId}`;
+}
+
+function parseCursor(cursor: string): SyncPosition {
+  const [, version, syncCommitId] = CURSOR_PATTERN.exec(cursor) ?? [];
+  if (!syncCommitId) {
+    throw new HttpError(400, 'invalid_request', 'since is not a cursor', { field: 'since' });
+  }
+  return { syncVersion: Number(version), syncCommitId };
+}
+
+export async function pullRecords(
+  { pool }: ServerContext,
+  user: User,
+  { since, receipt }: PullRequest,
+): Promise<PullResponse> {
+  // Authentication has read the user's position, so an up-to-date phone needs no second query.
+  const isReceiptCurrent = receipt === undefined || receipt === user.syncCommitId;
+  if (since === formatCursor(user) && isReceiptCurrent) {
+    return { records: [], cursor: since, hasMore: false };
+  }
+
+  const position = since ? parseCursor(since) : undefined;
+  const afterVersion = position?.syncVersion ?? 0;
+  const commitIds = [position?.syncCommitId, receipt].filter((id) => id !== undefined);
+  const page = await readRecordPage(pool, user.id, afterVersion, commitIds);
+  if (!page) throw new AccountDeletedError();
+  if (!page.hasAllCommits || afterVersion > page.syncVersion) {
+    const message =
+      'since or receipt is not in the history of this server. Push all records again.';
+    throw new HttpError(409, CURSOR_INVALID_CODE, message);
+  }
+
+  const syncVersion = page.lastVersion ?? page.syncVersion;
+  return {
+    records: page.records,
+    cursor: formatCursor({ syncVersion, syncCommitId: page.syncCommitId }),
+    hasMore: syncVersion < page.syncVersion,
+  };
+}

@@ -1,0 +1,84 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { addYears } from 'date-fns/addYears';
+import type { InjectOptions, LightMyRequestResponse } from 'fastify';
+import { createLogger } from '../../backend/src/core/logger';
+import type { Settings } from '../../backend/src/core/settings';
+import { createServer, type Server } from '../../backend/src/createServer';
+import { findOrCreateUser, updateUser } from '../../backend/src/db/users';
+import type { MailMessage } from '../../backend/src/providers/mailer';
+import type { ServerDependencies } from '../../backend/src/services/context';
+import { createSession } from '../../backend/src/services/sessions';
+import { createTestDatabase } from './testDatabase';
+
+export interface TestUser {
+  id: string;
+  email: string;
+  token: string;
+  /** Sends a request with the user's token, without a socket. */
+  request(
+    method: InjectOptions['method'],
+    url: string,
+    payload?: InjectOptions['payload'],
+  ): Promise<LightMyRequestResponse>;
+}
+
+export interface TestServer extends Server {
+  sentMail: MailMessage[];
+  createUser(options?: { email?: string; pro?: boolean; editor?: boolean }): Promise<TestUser>;
+  /** Listens on an ephemeral loopback port and returns the server's URL. */
+  listen(): Promise<string>;
+  close(): Promise<void>;
+}
+
+type TestServerOptions = Partial<Omit<ServerDependencies, 'settings'>> & {
+  settings?: Partial<Settings>;
+};
+
+/** Starts the real server. Without `settings.databaseUrl` it has its own database until `close`. */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const ownDatabase = options.settings?.databaseUrl ? undefined : await createTestDatabase();
+  const sentMail: MailMessage[] = [];
+  const { app, context } = await createServer({
+    logger: createLogger(process.env.LOG_LEVEL ?? 'error'),
+    mailer: {
+      async sendMail(message) {
+        sentMail.push(message);
+      },
+    },
+    ...options,
+    settings: {
+      databaseUrl: ownDatabase?.url ?? '',
+      publicUrl: 'http://127.0.0.1',
+      secretKey: randomBytes(32),
+      appOrigins: [],
+      trustedProxies: [],
+      ...options.settings,
+    },
+  });
+
+  return {
+    app,
+    context,
+    sentMail,
+    async createUser({ email = `${randomUUID()}@example.com`, pro = false, editor = false } = {}) {
+      const { id } = await findOrCreateUser(context.database, email);
+      const user = await updateUser(context.database, id, {
+        isEditor: editor,
+        grantedProExpiresAt: pro ? addYears(new Date(), 1) : null,
+      });
+      const { token } = await createSession(context, user);
+      const headers = { authorization: `Bearer ${token}` };
+      return {
+        id,
+        email,
+        token,
+        request: (method, url, payload) => app.inject({ method, url, payload, headers }),
+      };
+    },
+    listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
+    async close() {
+      await app.close();
+      await ownDatabase?.drop();
+    },
+  };
+}
