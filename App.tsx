@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { KitProvider } from '@/components/common';
 import { DeviceContext, type Device } from '@/device';
 import { AppNavigator } from '@/navigation/AppNavigator';
@@ -11,17 +10,17 @@ function ThemedStatusBar(): ReactNode {
   return <StatusBar style={useTheme().scheme === 'dark' ? 'light' : 'dark'} />;
 }
 
-export function App({ device }: { device: Device }): ReactNode {
+export function App({ device }: { device: Device; apiUrl: string }): ReactNode {
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
+      <device.SafeAreaProvider>
         <DeviceContext value={device}>
           <KitProvider>
             <ThemedStatusBar />
             <AppNavigator />
           </KitProvider>
         </DeviceContext>
-      </SafeAreaProvider>
+      </device.SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

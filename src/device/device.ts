@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@taperline/domain/dates';
 import type { Position } from '@taperline/domain/records';
-import { createContext, useContext, type ComponentType } from 'react';
+import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
 import type { Billing } from './billing';
 import type { MapProps } from './map';
 
@@ -36,8 +36,10 @@ export interface ShareSheet {
 export type PositionResult =
   { status: 'found'; position: Position } | { status: 'denied' | 'unavailable' };
 
+export const POSITION_TIMEOUT_MS = 15_000;
+
 export interface Geolocation {
-  /** Requests permission if needed. Resolves to `unavailable` when no fix arrives in time. */
+  /** Requests permission if needed. Resolves to `unavailable` after `POSITION_TIMEOUT_MS`. */
   requestPosition(): Promise<PositionResult>;
 }
 
@@ -73,6 +75,7 @@ export interface Device {
   reminders: Reminders;
   MapView: ComponentType<MapProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  SafeAreaProvider: ComponentType<{ children: ReactNode }>;
   /** Absent when the build has no store. */
   billing?: Billing;
 }

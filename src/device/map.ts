@@ -1,4 +1,5 @@
 import type { Position } from '@taperline/domain/records';
+import { extent } from 'd3-array';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export interface MapMarker {
@@ -27,4 +28,51 @@ export interface MapProps {
   /** When set, `vertex` and `pin` markers can be dragged. */
   onMarkerDragEnd?: (markerId: string, position: Position) => void;
   style?: StyleProp<ViewStyle>;
+}
+
+export interface MapRegion {
+  center: Position;
+  latitudeSpan: number;
+  longitudeSpan: number;
+}
+
+const WORLD_REGION: MapRegion = {
+  center: { lat: 30, lon: 0 },
+  latitudeSpan: 100,
+  longitudeSpan: 100,
+};
+const MARGIN_FACTOR = 1.25;
+/** About 1 km, the view around a single position. */
+const MIN_SPAN_DEGREES = 0.01;
+
+/** Wraps `degrees` into the range -180 to 180. */
+export function wrapLongitude(degrees: number): number {
+  return degrees - 360 * Math.round(degrees / 360);
+}
+
+/** Returns the region that shows every route and marker, with a margin. */
+export function computeContentRegion({
+  routes = [],
+  markers = [],
+  initialCenter,
+}: Pick<MapProps, 'routes' | 'markers' | 'initialCenter'>): MapRegion {
+  const positions = [
+    ...routes.flatMap((route) => route.points),
+    ...markers.map((marker) => marker.position),
+  ];
+  const origin = positions[0] ?? initialCenter;
+  if (!origin) return WORLD_REGION;
+
+  const [south = origin.lat, north = origin.lat] = extent(positions, ({ lat }) => lat);
+  // Offsets from `origin` keep content that crosses the antimeridian contiguous.
+  const [west = 0, east = 0] = extent(positions, ({ lon }) => wrapLongitude(lon - origin.lon));
+  return {
+    center: { lat: (south + north) / 2, lon: wrapLongitude(origin.lon + (west + east) / 2) },
+    latitudeSpan: Math.max((north - south) * MARGIN_FACTOR, MIN_SPAN_DEGREES),
+    longitudeSpan: Math.max((east - west) * MARGIN_FACTOR, MIN_SPAN_DEGREES),
+  };
+}
+
+export function isDraggableMarker({ variant }: MapMarker): boolean {
+  return variant === 'vertex' || variant === 'pin';
 }

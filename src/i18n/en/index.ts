@@ -1,6 +1,7 @@
 export { calendar } from './calendar';
 export { charts } from './charts';
 export { common } from './common';
+export { device } from './device';
 export { forms } from './forms';
 export { load } from './load';
 export { races } from './races';

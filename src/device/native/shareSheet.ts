@@ -1,0 +1,30 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { ShareSheet } from '../device';
+
+/** Characters that are reserved in a file name or a file URI. */
+const RESERVED_CHARACTERS = /[\\/:*?"<>|#%[\]{}^`]/g;
+
+/**
+ * Returns an empty directory for the outgoing file. The previous file is deleted now and not after
+ * its own share, because an Android app may read it after `shareAsync` resolves.
+ */
+function resetShareDirectory(): Directory {
+  const directory = new Directory(Paths.cache, 'outgoing');
+  if (directory.exists) directory.delete();
+  directory.create();
+  return directory;
+}
+
+export const shareSheet: ShareSheet = {
+  async shareFile({ name, mimeType, content }) {
+    const file = new File(resetShareDirectory(), name.replace(RESERVED_CHARACTERS, '-'));
+    if ('text' in content) {
+      file.create();
+      file.write(content.text);
+    } else {
+      await new File(content.uri).copy(file);
+    }
+    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+};

@@ -1,0 +1,4 @@
+export * from './filePicker';
+export * from './SvgMap';
+export * from './tokenStorage';
+export * from './WebDatePicker';
