@@ -1,0 +1,21 @@
+import { create } from 'zustand';
+import type { SharedFile, ShareSheet } from '@/device';
+
+interface ShareRequest {
+  file: SharedFile;
+  closeSheet: () => void;
+}
+
+export const useShareRequest = create<{ request: ShareRequest | null }>(() => ({ request: null }));
+
+/** Opens `ShareSheetHost`. Like the system sheet, it resolves when the sheet closes. */
+export const shareSheet: ShareSheet = {
+  shareFile: (file) =>
+    new Promise((resolve) => {
+      function closeSheet(): void {
+        useShareRequest.setState({ request: null });
+        resolve();
+      }
+      useShareRequest.setState({ request: { file, closeSheet } });
+    }),
+};

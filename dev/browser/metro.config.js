@@ -1,0 +1,7 @@
+const { createMetroConfig } = require('../common/metroConfig');
+
+const config = createMetroConfig(__dirname);
+// expo-sqlite runs as WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

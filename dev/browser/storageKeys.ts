@@ -1,0 +1,7 @@
+/** The `localStorage` keys of the browser entry. The browser tests read and write them too. */
+export const STORAGE_KEYS = {
+  apiUrl: 'taperline.apiUrl',
+  token: 'taperline.token',
+  purchaseOutcome: 'taperline.purchaseOutcome',
+  reminders: 'taperline.reminders',
+} as const;

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('../common/metroConfig');
+
+module.exports = createMetroConfig(__dirname);
