@@ -1,0 +1,48 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { STORAGE_KEYS } from '../../dev/browser/storageKeys';
+import type { Reminder } from '../../src/device';
+import { readMailedCode } from './api';
+
+/** Presses "Sign in" and completes the popup with the code that the server mails to `email`. */
+export async function signInByMail(page: Page, email: string) {
+  const previousCode = await readMailedCode(email);
+  const popupPromise = page.waitForEvent('popup');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  const popup = await popupPromise;
+  await popup.getByLabel('Email address').fill(email);
+  await popup.getByRole('button', { name: 'Send code' }).click();
+  await expect.poll(() => readMailedCode(email)).not.toBe(previousCode);
+  await popup.getByLabel('Sign-in code').fill((await readMailedCode(email))!);
+  await popup.getByRole('button', { name: 'Sign in' }).click();
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Presses `trigger` and confirms `date` (`YYYY-MM-DD`) in the date picker. */
+export async function pickDate(trigger: Locator, date: string) {
+  await trigger.click();
+  const dialog = trigger.page().getByRole('dialog').last();
+  await dialog.getByLabel('Type a date').fill(date);
+  await dialog.getByRole('button', { name: 'Done' }).click();
+}
+
+/** Presses `trigger` and answers the file picker with a file. */
+export async function pickFile(trigger: Locator, name: string, content: string | Uint8Array) {
+  const chooserPromise = trigger.page().waitForEvent('filechooser');
+  await trigger.click();
+  const chooser = await chooserPromise;
+  await chooser.setFiles({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
+}
+
+export function readScheduledReminders(page: Page): Promise<Reminder[]> {
+  return page.evaluate(
+    (key) => JSON.parse(localStorage.getItem(key) ?? '[]'),
+    STORAGE_KEYS.reminders,
+  );
+}
