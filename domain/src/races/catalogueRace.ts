@@ -85,3 +85,13 @@ export const raceSummarySchema = catalogueRaceSchema
     outlineCredit: legCourseFields.credit,
   });
 export type RaceSummary = yup.InferType<typeof raceSummarySchema>;
+
+export const MAX_VERSION_ID_COUNT = 100;
+
+export const raceVersionsSchema = yup.object({
+  versions: defineList(catalogueRaceSchema.pick(['id', 'version']), MAX_VERSION_ID_COUNT),
+});
+export type RaceVersion = Pick<CatalogueRace, 'id' | 'version'>;
+
+export const RACE_NOT_FOUND_CODE = 'race_not_found';
+export const VERSION_CONFLICT_CODE = 'version_conflict';

@@ -1,5 +1,6 @@
 export * from './catalogueRace';
 export * from './countries';
+export * from './durations';
 export * from './folding';
 export * from './legKinds';
 export * from './legs';

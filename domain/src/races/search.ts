@@ -14,7 +14,7 @@ import { getCountryName } from './countries';
 import { foldText } from './folding';
 
 export const RACE_PAGE_SIZE = 20;
-export const MAX_RACE_PAGE_SIZE = 100;
+export const MAX_RACE_PAGE_SIZE = 200;
 
 const cursorField = defineText(47).matches(
   /^\d{4}-\d\d-\d\d_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/,
@@ -58,4 +58,16 @@ export function buildRacePage(rows: RaceSummary[], limit: number): RacePage {
   const lastRace = races.at(-1);
   const nextCursor = lastRace && rows.length > limit ? `${lastRace.date}_${lastRace.id}` : null;
   return { races, nextCursor };
+}
+
+/** Lists each race once. A race whose date changed between two requests can be in both pages. */
+export function mergeRacePages(pages: readonly RacePage[]): RaceSummary[] {
+  const races = pages.flatMap((page) => page.races);
+  return [...new Map(races.map((race) => [race.id, race])).values()];
+}
+
+/** Sets an absent `from` to `today`, unless `to` asks for past races. */
+export function applyUpcomingDefault(search: RaceSearch, today: CalendarDate): RaceSearch {
+  const endsInPast = search.to !== undefined && search.to < today;
+  return endsInPast ? search : { ...search, from: search.from ?? today };
 }

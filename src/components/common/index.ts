@@ -28,4 +28,5 @@ export * from './TitleBar';
 export * from './tones';
 export * from './Touchable';
 export * from './useAsyncAction';
+export * from './useDebouncedValue';
 export * from './useHardwareBack';

@@ -239,6 +239,16 @@ CREATE TABLE server_copies (
   PRIMARY KEY (owner_id, record_key)
 );
 
+CREATE TABLE catalogue_summaries (
+  id TEXT PRIMARY KEY,
+  date TEXT NOT NULL,
+  sport TEXT NOT NULL,
+  country TEXT NOT NULL,
+  search_text TEXT NOT NULL,
+  summary TEXT NOT NULL
+);
+CREATE INDEX catalogue_summaries_by_date ON catalogue_summaries (date, id);
+
 CREATE TABLE key_values (
   owner_id TEXT NOT NULL,
   key TEXT NOT NULL,

@@ -1,0 +1,55 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { getRaceStatus, type DerivedRaceStatus } from '@taperline/domain/races';
+import type { Course, PlannedRace } from '@taperline/domain/records';
+import { useMemo } from 'react';
+import type { Loadable } from '@/components/common';
+import { useClockValue } from './useClock';
+import { useRecordQuery, useRecords } from './useRecords';
+
+export function useRaceStatus(race: PlannedRace): DerivedRaceStatus {
+  return useClockValue((now) => getRaceStatus(race, now));
+}
+
+/** Returns the races without an outcome whose current status is in `statuses`, soonest first. */
+export function useOpenRaces(statuses: readonly DerivedRaceStatus[]): Loadable<PlannedRace[]> {
+  const {
+    data: openRaces,
+    isError,
+    refetch,
+  } = useRecords('plannedRace', {
+    where: { status: ['planned', 'racing'] },
+    orderBy: 'date',
+  });
+  const matchingIds = useClockValue((now) =>
+    (openRaces ?? [])
+      .filter((race) => statuses.includes(getRaceStatus(race, now)))
+      .map((race) => race.id)
+      .join(),
+  );
+  const data = useMemo(
+    () => openRaces?.filter((race) => matchingIds.includes(race.id)),
+    [openRaces, matchingIds],
+  );
+  return { data, isError, refetch };
+}
+
+export function useUpcomingRaces(): Loadable<PlannedRace[]> {
+  return useOpenRaces(['planned', 'racing']);
+}
+
+/** `data` is the course of the race's longest leg, or null when no leg has a course. */
+export function useMainCourse(race: Pick<PlannedRace, 'id'>): UseQueryResult<Course | null> {
+  return useRecordQuery({
+    queryKey: ['mainCourse', race.id],
+    kinds: ['course'],
+    read: async (store) => {
+      const [course] = await store.listRecords('course', {
+        where: { plannedRaceId: race.id },
+        orderBy: 'totalKm',
+        descending: true,
+        limit: 1,
+      });
+      return course ?? null;
+    },
+  });
+}
