@@ -1,6 +1,8 @@
 import { defineEnum, defineInteger, defineList, defineNumber } from './fields';
 import { ENDURANCE_SPORTS, RACE_SPORTS } from './sports';
 
+export const PROFILE_SPORTS = [...RACE_SPORTS, 'swim'] as const;
+
 export const EXPERIENCE_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export type Experience = (typeof EXPERIENCE_LEVELS)[number];
 
@@ -12,7 +14,7 @@ export type ZoneMetric = (typeof ZONE_METRICS)[number];
 
 /** Every pace in every record is in seconds per kilometre, swim paces included. */
 export const profileFields = {
-  sports: defineList(defineEnum([...RACE_SPORTS, 'swim'] as const), 10).default([]),
+  sports: defineList(defineEnum(PROFILE_SPORTS), 10).default([]),
   experience: defineEnum(EXPERIENCE_LEVELS).nullable().default(null),
   weeklyHours: defineInteger(1, 25).nullable().default(null),
   weightKg: defineNumber(30, 200).nullable().default(null),

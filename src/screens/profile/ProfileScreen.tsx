@@ -1,0 +1,31 @@
+import { applyFieldDefaults, PROFILE_ID } from '@taperline/domain/records';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormScreen, useForm } from '@/components/forms';
+import { useProfile, useRecordWriter } from '@/hooks';
+import type { ScreenProps } from '@/navigation/routes';
+import { presentToast } from '@/stores/toasts';
+import { ThresholdFields, TrainingFields } from './ProfileFields';
+import { profileSchema, selectEditedValues, type ProfileValues } from './profileForm';
+
+export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const writeRecords = useRecordWriter();
+  const [initialValues] = useState(() => applyFieldDefaults('profile', profile));
+
+  async function saveProfile(values: ProfileValues): Promise<void> {
+    const fields = selectEditedValues(values, initialValues);
+    await writeRecords([{ action: 'update', kind: 'profile', id: PROFILE_ID, fields }]);
+    presentToast({ tone: 'success', message: t('profile.saved') });
+    navigation.goBack();
+  }
+
+  const form = useForm({ schema: profileSchema, initialValues, onSubmit: saveProfile });
+  return (
+    <FormScreen title={t('profile.title')} form={form}>
+      <TrainingFields />
+      <ThresholdFields />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  LargeTitleBar,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScreenBody,
+  TextButton,
+} from '@/components/common';
+import { usePullToRefresh } from '@/hooks';
+import { useSignOut } from '@/hooks/useSignOut';
+import { useSubscriptionLabel } from '@/hooks/useSubscriptionLabel';
+import type { ScreenProps } from '@/navigation/routes';
+import { DisplayRow } from './DisplayRow';
+import { ProfileCard } from './ProfileCard';
+
+export function YouScreen({ navigation }: ScreenProps<'You'>): ReactNode {
+  const { t } = useTranslation();
+  const refresh = usePullToRefresh();
+  const signOut = useSignOut();
+  const subscriptionLabel = useSubscriptionLabel();
+  return (
+    <Screen>
+      <LargeTitleBar title={t('common.tabs.you')}>
+        <TextButton tone="secondary" label={t('auth.signOut.action')} onPress={signOut} />
+      </LargeTitleBar>
+      <ScreenBody refresh={refresh}>
+        <ProfileCard onPress={() => navigation.navigate('Profile')} />
+        <RowGroup title={t('you.settings')}>
+          <ListRow
+            icon="star-outline"
+            title={t('subscription.title')}
+            value={subscriptionLabel}
+            onPress={() => navigation.navigate('Subscription')}
+          />
+          <DisplayRow />
+        </RowGroup>
+      </ScreenBody>
+    </Screen>
+  );
+}
