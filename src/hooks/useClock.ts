@@ -1,4 +1,4 @@
-import { hasActivePro } from '@/stores/account';
+import { hasActivePro } from '@taperline/domain/accounts';
 import { getLocalDate, type CalendarDate } from '@taperline/domain/dates';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';

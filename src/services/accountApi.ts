@@ -1,4 +1,4 @@
-import type { Account, SessionResponse } from '@/stores/account';
+import type { Account, SessionResponse } from '@taperline/domain/accounts';
 import * as yup from 'yup';
 import type { HttpClient } from './http';
 

@@ -1,4 +1,4 @@
-import { hasActivePro, type Account } from '@/stores/account';
+import { hasActivePro, type Account } from '@taperline/domain/accounts';
 import type { RecordKind } from '@taperline/domain/records';
 import {
   createKeyValueCache,

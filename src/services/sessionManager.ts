@@ -1,4 +1,4 @@
-import { ACCOUNT_DELETED_CODE, type Account } from '@/stores/account';
+import { ACCOUNT_DELETED_CODE, type Account } from '@taperline/domain/accounts';
 import { createKeyValueCache, deleteOwnerData, DEVICE_OWNER_ID, type Database } from '@/db';
 import type { TokenStorage } from '@/device';
 import { useSession, type Session, type SessionEndReason } from '@/stores/session';

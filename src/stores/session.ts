@@ -1,4 +1,4 @@
-import type { Account } from '@/stores/account';
+import type { Account } from '@taperline/domain/accounts';
 import { create } from 'zustand';
 
 export interface Session {

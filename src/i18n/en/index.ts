@@ -1,9 +1,13 @@
+export { auth } from './auth';
 export { calendar } from './calendar';
 export { charts } from './charts';
 export { common } from './common';
 export { device } from './device';
 export { forms } from './forms';
 export { load } from './load';
+export { profile } from './profile';
 export { races } from './races';
+export { subscription } from './subscription';
 export { sync } from './sync';
 export { workouts } from './workouts';
+export { you } from './you';
