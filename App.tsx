@@ -3,21 +3,21 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KitProvider } from '@/components/common';
 import { DeviceContext, type Device } from '@/device';
-import { AppNavigator } from '@/navigation/AppNavigator';
+import { RootGate } from '@/navigation/RootGate';
 import { useTheme } from '@/theme';
 
 function ThemedStatusBar(): ReactNode {
   return <StatusBar style={useTheme().scheme === 'dark' ? 'light' : 'dark'} />;
 }
 
-export function App({ device }: { device: Device; apiUrl: string }): ReactNode {
+export function App({ device, apiUrl }: { device: Device; apiUrl: string }): ReactNode {
   return (
     <GestureHandlerRootView>
       <device.SafeAreaProvider>
         <DeviceContext value={device}>
           <KitProvider>
             <ThemedStatusBar />
-            <AppNavigator />
+            <RootGate apiUrl={apiUrl} />
           </KitProvider>
         </DeviceContext>
       </device.SafeAreaProvider>

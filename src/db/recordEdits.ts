@@ -30,10 +30,11 @@ export class RecordWriteError extends Error {
   }
 }
 
+/** Deleting a Pro record, and undoing that, need no subscription. */
 export function assertEditAllowed(edit: RecordEdit, isPro: boolean): void {
   const { writer } = KIND_DEFINITIONS[edit.kind];
   if (writer === 'server') throw new RecordWriteError('not_writable', edit);
-  if (writer === 'proAthlete' && !isPro && edit.action !== 'delete') {
+  if (writer === 'proAthlete' && !isPro && 'fields' in edit) {
     throw new RecordWriteError('pro_required', edit);
   }
 }

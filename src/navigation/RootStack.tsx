@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { PaywallScreen } from '@/screens/subscription/PaywallScreen';
 import { StackNavigator, StackScreen } from './stack';
 import { Tabs } from './Tabs';
 
@@ -6,6 +8,12 @@ export function RootStack(): ReactNode {
   return (
     <StackNavigator>
       <StackScreen name="Tabs" component={Tabs} />
+      <StackScreen
+        name="Paywall"
+        component={PaywallScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      <StackScreen name="Profile" component={ProfileScreen} />
     </StackNavigator>
   );
 }

@@ -22,6 +22,7 @@ export type ProgressRoutes = {
 
 export type YouRoutes = {
   You: undefined;
+  Subscription: undefined;
 };
 
 export type TabRoutes = {
@@ -36,6 +37,7 @@ export type TabRoutes = {
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Paywall: { raceId?: string } | undefined;
+  Profile: undefined;
 
   RaceDetail: { catalogueRaceId: string };
   RaceForm: { raceId?: string } | undefined;

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { LargeTitleBar, Screen } from '@/components/common';
 import { CalendarScreen } from '@/screens/calendar/CalendarScreen';
 import { ProgressScreen } from '@/screens/progress/ProgressScreen';
+import { SubscriptionScreen } from '@/screens/subscription/SubscriptionScreen';
+import { YouScreen } from '@/screens/you/YouScreen';
 import { StackNavigator, StackScreen } from './stack';
 
 function TitleScreen({ route }: { route: { name: string } }): ReactNode {
@@ -47,7 +49,8 @@ export function ProgressTabStack(): ReactNode {
 export function YouTabStack(): ReactNode {
   return (
     <StackNavigator>
-      <StackScreen name="You" component={TitleScreen} />
+      <StackScreen name="You" component={YouScreen} />
+      <StackScreen name="Subscription" component={SubscriptionScreen} />
     </StackNavigator>
   );
 }
