@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { RaceDetailScreen } from '@/screens/races/RaceDetailScreen';
+import { RaceFormScreen } from '@/screens/races/RaceFormScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { PaywallScreen } from '@/screens/subscription/PaywallScreen';
 import { StackNavigator, StackScreen } from './stack';
@@ -8,6 +10,8 @@ export function RootStack(): ReactNode {
   return (
     <StackNavigator>
       <StackScreen name="Tabs" component={Tabs} />
+      <StackScreen name="RaceDetail" component={RaceDetailScreen} />
+      <StackScreen name="RaceForm" component={RaceFormScreen} />
       <StackScreen
         name="Paywall"
         component={PaywallScreen}

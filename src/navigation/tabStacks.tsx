@@ -4,6 +4,7 @@ import { CalendarScreen } from '@/screens/calendar/CalendarScreen';
 import { ProgressScreen } from '@/screens/progress/ProgressScreen';
 import { SubscriptionScreen } from '@/screens/subscription/SubscriptionScreen';
 import { YouScreen } from '@/screens/you/YouScreen';
+import { RacesScreen } from '@/screens/races/RacesScreen';
 import { StackNavigator, StackScreen } from './stack';
 
 function TitleScreen({ route }: { route: { name: string } }): ReactNode {
@@ -25,7 +26,7 @@ export function HomeTabStack(): ReactNode {
 export function RacesTabStack(): ReactNode {
   return (
     <StackNavigator>
-      <StackScreen name="Races" component={TitleScreen} />
+      <StackScreen name="Races" component={RacesScreen} />
     </StackNavigator>
   );
 }

@@ -1,5 +1,6 @@
 import type { NumberSchema } from 'yup';
 import { defineInteger, MAX_DURATION_SEC } from '../records';
+import { sumLegDistances } from './legs';
 
 const FASTEST_SEC_PER_KM = 45;
 const SLOWEST_SEC_PER_KM = 3600;
@@ -17,4 +18,14 @@ export function defineRaceDuration(distanceKm: number, unit: 'sec' | 'min'): Num
     MAX_DURATION_SEC,
   );
   return defineInteger(Math.ceil(minSec / secPerUnit), Math.floor(maxSec / secPerUnit));
+}
+
+/** Returns an optional `defineRaceDuration` for the legs in the sibling field `disciplines`. */
+export function defineDurationForLegs(unit: 'sec' | 'min'): NumberSchema<number | null> {
+  return defineInteger(1, MAX_DURATION_SEC)
+    .nullable()
+    .when('disciplines', ([legs], schema) => {
+      const distanceKm = sumLegDistances(legs ?? []);
+      return distanceKm > 0 ? defineRaceDuration(distanceKm, unit).nullable() : schema;
+    });
 }

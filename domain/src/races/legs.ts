@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
 import type { LegSport, PlannedRace, RaceLeg, RaceSport } from '../records';
+import type { CatalogueRace } from './catalogueRace';
 import { findNearestPreset } from './presets';
 
 export type RaceFormat = Pick<PlannedRace, 'sport' | 'distanceKm' | 'disciplines'>;
@@ -36,4 +37,18 @@ export function sumLegsBySport(legs: readonly RaceLeg[]): { sport: LegSport; km:
     sport,
     km: sumLegDistances(legs.filter((leg) => leg.sport === sport)),
   }));
+}
+
+/** Returns the published ascent, else the measured one if every land leg has a course, else null. */
+export function getRaceAscentM(
+  race: RaceFormat & Pick<CatalogueRace, 'ascentM' | 'courses'>,
+): number | null {
+  if (race.ascentM !== null) return race.ascentM;
+  const isFullyMeasured = getRaceLegs(race).every(
+    (leg, index) =>
+      leg.sport === 'swim' || race.courses.some((course) => course.legIndex === index),
+  );
+  // A course without elevations measures 0, which means unknown.
+  const measuredM = sum(race.courses, (course) => course.ascentM);
+  return isFullyMeasured && measuredM > 0 ? measuredM : null;
 }

@@ -1,4 +1,4 @@
-import { useField, useFormikContext } from 'formik';
+import { getIn, useField, useFormikContext } from 'formik';
 import { useContext } from 'react';
 import { reach, type SchemaDescription } from 'yup';
 import { FormSchemaContext } from './Form';
@@ -39,7 +39,9 @@ export function useFieldRange(name: string): { min: number; max: number; isInteg
   const schema = useContext(FormSchemaContext);
   const { values } = useFormikContext();
   if (!schema) throw new Error(`Field "${name}" is outside a <Form>`);
-  const { tests } = reach(schema, name, values).describe() as SchemaDescription;
+  // The parent resolves a range that depends on a sibling field through `when`.
+  const parent = getIn(values, name.split('.').slice(0, -1).join('.'));
+  const { tests } = reach(schema, name, values).describe({ parent }) as SchemaDescription;
   const findLimit = (limit: string): unknown =>
     tests.find((test) => test.name === limit)?.params?.[limit];
   return {

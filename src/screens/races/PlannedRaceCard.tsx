@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { countDaysBetween } from '@taperline/domain/dates';
+import type { DerivedRaceStatus } from '@taperline/domain/races';
+import type { PlannedRace } from '@taperline/domain/records';
+import { formatClockTime } from '@taperline/domain/units';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Text, type Tone } from '@/components/common';
+import { useToday } from '@/hooks';
+import { useMainCourse, useRaceStatus } from '@/hooks/useRaces';
+import { RaceCard } from './RaceCard';
+
+const STATUS_TONES: Record<DerivedRaceStatus, Tone> = {
+  planned: 'default',
+  racing: 'brand',
+  awaitingResult: 'warning',
+  finished: 'success',
+  dnf: 'error',
+  cancelled: 'secondary',
+};
+
+export function PlannedRaceCard({ race }: { race: PlannedRace }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const status = useRaceStatus(race);
+  const course = useMainCourse(race).data;
+  const dayCount = Math.max(0, countDaysBetween(useToday(), race.date));
+  return (
+    <RaceCard
+      race={race}
+      outline={course?.points}
+      badge={<Badge tone={STATUS_TONES[status]} label={t(`races.statuses.${status}`)} />}
+      onPress={() => navigation.navigate('Race', { raceId: race.id })}
+    >
+      {status === 'planned' && (
+        <Text variant="label" weight={700} tone="brand">
+          {t('common.daysToGo', { count: dayCount })}
+        </Text>
+      )}
+      {status === 'finished' && race.resultTimeSec !== null && (
+        <Text variant="strong" isTabular>
+          {formatClockTime(race.resultTimeSec)}
+        </Text>
+      )}
+    </RaceCard>
+  );
+}

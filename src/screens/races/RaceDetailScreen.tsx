@@ -1,0 +1,120 @@
+import { getCountryName, isSingleSport, type CatalogueRace } from '@taperline/domain/races';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Badge,
+  Column,
+  Notice,
+  PendingContent,
+  Row,
+  Screen,
+  ScreenBody,
+  SPORT_ICON_NAMES,
+  StatusMessage,
+  Text,
+  TitleBar,
+} from '@/components/common';
+import { useCatalogueRace } from '@/hooks/useCatalogue';
+import { formatCalendarDate } from '@/i18n/dates';
+import { formatRaceLocation, joinFacts } from '@/i18n/races';
+import type { ScreenProps } from '@/navigation/routes';
+import { AddRaceButton } from './AddRaceButton';
+import { CourseCredits, CourseOverview, CourseProfile } from './RaceCourseSections';
+import { RaceFigures, RaceInformation } from './RaceFactSections';
+
+const SKELETON_HEIGHTS = [200, 56, 64, 176];
+
+function RaceHeading({ race }: { race: CatalogueRace }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column gap="xs">
+      <Row gap="sm">
+        <Text variant="headline" role="heading" style={styles.name}>
+          {race.name}
+        </Text>
+        <Badge
+          tone="brand"
+          icon={isSingleSport(race.sport) ? SPORT_ICON_NAMES[race.sport] : undefined}
+          label={t(`common.sports.${race.sport}`)}
+        />
+      </Row>
+      <Text variant="caption" tone="secondary">
+        {joinFacts(
+          formatCalendarDate(race.date, 'weekdayDateYear'),
+          formatRaceLocation(race.city, getCountryName(race.country)),
+        )}
+      </Text>
+      {!race.isDateConfirmed && (
+        <Row wrap gap="sm">
+          <Badge tone="warning" label={t('races.dateUnconfirmed')} />
+          <Text variant="micro" tone="secondary">
+            {t('races.detail.confirmDate')}
+          </Text>
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+function RaceDetailBody({
+  catalogueRaceId,
+  onBack,
+}: {
+  catalogueRaceId: string;
+  onBack: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const source = useCatalogueRace(catalogueRaceId);
+  if (!source.data) {
+    return (
+      <ScreenBody>
+        <PendingContent
+          source={source}
+          skeletonHeights={SKELETON_HEIGHTS}
+          errorMessage={t('races.detail.failed')}
+        />
+      </ScreenBody>
+    );
+  }
+  const { race, isFromCache } = source.data;
+  if (!race) {
+    return (
+      <ScreenBody>
+        <StatusMessage
+          icon="flag-outline"
+          message={t('races.detail.removed')}
+          action={{ label: t('common.actions.close'), onPress: onBack }}
+        />
+      </ScreenBody>
+    );
+  }
+  return (
+    <ScreenBody footer={<AddRaceButton race={race} />}>
+      {isFromCache && (
+        <Notice tone="warning" icon="cloud-offline-outline" message={t('races.detail.offline')} />
+      )}
+      <CourseOverview race={race} />
+      <RaceHeading race={race} />
+      <RaceFigures race={race} />
+      <CourseProfile race={race} />
+      <RaceInformation race={race} />
+      <CourseCredits race={race} />
+    </ScreenBody>
+  );
+}
+
+export function RaceDetailScreen({ route, navigation }: ScreenProps<'RaceDetail'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <TitleBar title={t('races.detail.title')} onBack={navigation.goBack} />
+      <RaceDetailBody
+        catalogueRaceId={route.params.catalogueRaceId}
+        onBack={() => navigation.goBack()}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flex: 1 } });

@@ -1,0 +1,75 @@
+import { RACE_PRIORITIES, type PlannedRace } from '@taperline/domain/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PendingContent, Row, Screen, ScreenBody, TitleBar } from '@/components/common';
+import {
+  DateField,
+  DurationField,
+  FormScreen,
+  RaceFormatFields,
+  SegmentedField,
+  TextField,
+  TimeOfDayField,
+} from '@/components/forms';
+import { useRecord, useToday } from '@/hooks';
+import type { ScreenProps } from '@/navigation/routes';
+import { useRaceForm } from './useRaceForm';
+
+/** Edits `race`, or adds a custom race when it is null. */
+function RaceForm({ race }: { race: PlannedRace | null }): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const form = useRaceForm(race);
+  return (
+    <FormScreen
+      title={t(race ? 'races.form.editTitle' : 'races.form.addTitle')}
+      submitLabel={t(race ? 'common.actions.save' : 'races.form.add')}
+      form={form}
+    >
+      <TextField name="name" label={t('races.form.name')} autoCapitalize="words" />
+      <DateField name="date" label={t('races.form.date')} minDate={race ? undefined : today} />
+      <RaceFormatFields />
+      <Row gap="md" align="flex-start">
+        <TimeOfDayField fill name="startTime" label={t('races.form.startTime')} />
+        <DurationField
+          fill
+          name="cutoffMin"
+          scale="hours"
+          valueUnit="min"
+          label={t('races.form.cutoff')}
+        />
+      </Row>
+      <DurationField
+        name="goalTimeSec"
+        scale="hours"
+        label={t('races.form.goalTime')}
+        hint={t('races.form.goalTimeHint')}
+      />
+      <SegmentedField
+        name="priority"
+        label={t('races.form.priority')}
+        hint={t(`races.form.priorityHints.${form.values.priority}`)}
+        options={RACE_PRIORITIES.map((priority) => ({
+          value: priority,
+          label: t('races.mine.priority', { priority }),
+        }))}
+      />
+    </FormScreen>
+  );
+}
+
+export function RaceFormScreen({ route, navigation }: ScreenProps<'RaceForm'>): ReactNode {
+  const { t } = useTranslation();
+  const raceId = route.params?.raceId ?? null;
+  const race = useRecord('plannedRace', raceId);
+  if (raceId === null) return <RaceForm race={null} />;
+  if (race.data !== undefined) return <RaceForm race={race.data} />;
+  return (
+    <Screen>
+      <TitleBar title={t('races.form.editTitle')} onBack={navigation.goBack} />
+      <ScreenBody>
+        <PendingContent source={race} skeletonHeights={[70, 70, 160]} />
+      </ScreenBody>
+    </Screen>
+  );
+}

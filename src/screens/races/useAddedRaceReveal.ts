@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { presentToast } from '@/stores/toasts';
+
+/** Returns a function that confirms a newly added race and returns to My races. */
+export function useAddedRaceReveal(): (raceName: string) => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return function revealAddedRace(raceName) {
+    presentToast({ tone: 'success', message: t('races.detail.added', { name: raceName }) });
+    navigation.navigate(
+      'Tabs',
+      { screen: 'RacesTab', params: { screen: 'Races', params: { view: 'mine' } } },
+      { pop: true },
+    );
+  };
+}

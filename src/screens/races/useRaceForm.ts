@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  DEFAULT_DISTANCES_KM,
+  defineDurationForLegs,
+  getRaceLegs,
+  hasLegTotals,
+  sumLegDistances,
+} from '@taperline/domain/races';
+import {
+  applyFieldDefaults,
+  plannedRaceFields,
+  type FieldsOf,
+  type NewFieldsOf,
+  type PlannedRace,
+} from '@taperline/domain/records';
+import { useTranslation } from 'react-i18next';
+import * as yup from 'yup';
+import { useForm, useRaceFormatShape, type FormHandle } from '@/components/forms';
+import { createRecordId, useAccount, useToday } from '@/hooks';
+import { buildStaleCourseEdits } from '@/services/raceEdits';
+import { useAddedRaceReveal } from './useAddedRaceReveal';
+
+const baseSchema = yup
+  .object(plannedRaceFields)
+  .pick([
+    'name',
+    'date',
+    'sport',
+    'disciplines',
+    'legsAreTotals',
+    'startTime',
+    'cutoffMin',
+    'goalTimeSec',
+    'priority',
+  ]);
+type RaceFormValues = yup.InferType<typeof baseSchema>;
+type RaceFormSchema = yup.ObjectSchema<RaceFormValues>;
+
+const BLANK_RACE = applyFieldDefaults('plannedRace', {
+  name: '',
+  date: '',
+  sport: 'run',
+  distanceKm: DEFAULT_DISTANCES_KM.run,
+});
+
+function useRaceFormSchema(isNewRace: boolean): RaceFormSchema {
+  const { t } = useTranslation();
+  const today = useToday();
+  return baseSchema.shape({
+    ...useRaceFormatShape(),
+    name: plannedRaceFields.name.trim(),
+    date: plannedRaceFields.date.test(
+      'past',
+      t('races.form.datePast'),
+      (date) => !isNewRace || !date || date >= today,
+    ),
+    cutoffMin: defineDurationForLegs('min'),
+    goalTimeSec: defineDurationForLegs('sec'),
+  });
+}
+
+function getInitialValues(race: FieldsOf<'plannedRace'>): RaceFormValues {
+  const { name, date, sport, startTime, cutoffMin, priority } = race;
+  return {
+    name,
+    date,
+    sport,
+    startTime,
+    cutoffMin,
+    priority,
+    disciplines: getRaceLegs(race),
+    legsAreTotals: hasLegTotals(race),
+    goalTimeSec: race.goalType === 'time' ? race.goalTimeSec : null,
+  };
+}
+
+function buildRaceFields(values: RaceFormValues): NewFieldsOf<'plannedRace'> & RaceFormValues {
+  return {
+    ...values,
+    distanceKm: sumLegDistances(values.disciplines),
+    goalType: values.goalTimeSec === null ? 'finish' : 'time',
+  };
+}
+
+export function useRaceForm(race: PlannedRace | null): FormHandle<RaceFormSchema> {
+  const navigation = useNavigation();
+  const { store } = useAccount();
+  const revealAddedRace = useAddedRaceReveal();
+
+  async function addRace(values: RaceFormValues): Promise<void> {
+    const fields = buildRaceFields(values);
+    await store.writeRecords([
+      { action: 'create', kind: 'plannedRace', id: createRecordId(), fields },
+    ]);
+    revealAddedRace(fields.name);
+  }
+
+  async function updateRace(current: PlannedRace, values: RaceFormValues): Promise<void> {
+    const fields = buildRaceFields(values);
+    const courses = await store.listRecords('course', { where: { plannedRaceId: current.id } });
+    await store.writeRecords([
+      { action: 'update', kind: 'plannedRace', id: current.id, fields },
+      ...buildStaleCourseEdits(courses, current, fields),
+    ]);
+    navigation.goBack();
+  }
+
+  return useForm({
+    schema: useRaceFormSchema(race === null),
+    initialValues: getInitialValues(race ?? BLANK_RACE),
+    onSubmit: (values) => (race ? updateRace(race, values) : addRace(values)),
+  });
+}
