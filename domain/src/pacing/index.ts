@@ -1,5 +1,12 @@
-export * from './gradeFactors';
+export * from './courseLegs';
+export * from './efforts';
+export type { Athlete, UnsustainableEffort } from './endurance';
+export { computeRunGradeFactor, computeTrailGradeFactor } from './gradeFactors';
 export * from './planPacing';
+export * from './planRace';
 export * from './power';
+export * from './predictRace';
+export * from './segmentWindow';
+export * from './settings';
 export { getElapsedSecAtKm, getKmAtElapsedSec, listLegSegments } from './timeline';
 export type * from './types';

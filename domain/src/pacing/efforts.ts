@@ -1,0 +1,108 @@
+import { sum } from 'd3-array';
+import {
+  MAX_DURATION_SEC,
+  type EffortType,
+  type LegSport,
+  type SportEffort,
+  type UnitSystem,
+} from '../records';
+import { convertToStored, type Quantity } from '../units';
+import { supportsPower } from './power';
+import type { PacedLeg, PacingResult } from './types';
+
+export interface ValueRange {
+  min: number;
+  max: number;
+}
+
+const POWER_RANGE_W: ValueRange = { min: 30, max: 800 };
+const PACE_RANGES: Record<LegSport, ValueRange> = {
+  swim: { min: 450, max: 3600 },
+  bike: { min: 60, max: 720 },
+  run: { min: 120, max: 1800 },
+  other: { min: 60, max: 3600 },
+};
+
+const POWER_STEP_W = 5;
+const SPEED_STEP = 0.5;
+
+export function listEffortTypes(sport: LegSport): EffortType[] {
+  return supportsPower(sport) ? ['pace', 'power', 'time'] : ['pace', 'time'];
+}
+
+/** Returns the quantity in which athletes of `sport` say how fast they go. */
+export function getPaceQuantity(sport: LegSport): Extract<Quantity, 'pace' | 'swimPace' | 'speed'> {
+  if (sport === 'run') return 'pace';
+  return sport === 'swim' ? 'swimPace' : 'speed';
+}
+
+/** Converts s/km to the stored unit of `getPaceQuantity(sport)`. It is its own inverse. */
+export function convertSportPace(sport: LegSport, value: number): number {
+  return getPaceQuantity(sport) === 'speed' ? 1000 / value : value;
+}
+
+/** Returns the times in which a person could cover `legs`. */
+export function getTimeRange(legs: readonly PacedLeg[]): ValueRange {
+  const sumTimeSec = (bound: keyof ValueRange): number =>
+    sum(legs, (leg) => leg.distanceKm * PACE_RANGES[leg.sport][bound]);
+  const predictedSec = (legs.at(-1)?.endSec ?? 0) - (legs[0]?.startSec ?? 0);
+  return {
+    min: Math.ceil(sumTimeSec('min')),
+    max: Math.ceil(Math.min(Math.max(sumTimeSec('max'), 2 * predictedSec), MAX_DURATION_SEC)),
+  };
+}
+
+export function getEffortRange(
+  { sport, effortType }: SportEffort,
+  legs: readonly PacedLeg[],
+): ValueRange {
+  if (effortType === 'time') return getTimeRange(legs.filter((leg) => leg.sport === sport));
+  return effortType === 'power' ? POWER_RANGE_W : PACE_RANGES[sport];
+}
+
+/** Returns the effort of `effortType` that gives `sport` the times that it has in `result`. */
+export function getEquivalentEffort(
+  result: PacingResult,
+  sport: LegSport,
+  effortType: EffortType,
+): SportEffort {
+  const legs = result.legs.filter((leg) => leg.sport === sport);
+  const values = {
+    pace: legs[0]?.flatPaceSecPerKm,
+    power: legs[0]?.powerW,
+    time:
+      legs.length === result.legs.length
+        ? result.finishSec
+        : sum(legs, (leg) => leg.endSec - leg.startSec),
+  };
+  const effortValue = values[effortType];
+  if (!effortValue) throw new RangeError(`result has no ${effortType} for sport "${sport}"`);
+  return { sport, effortType, effortValue };
+}
+
+/** Rounds `effort` to a value that the athlete would type, then moves it by `stepCount` steps. */
+export function stepEffort(
+  effort: SportEffort,
+  stepCount: number,
+  system: UnitSystem,
+): SportEffort {
+  const { sport, effortType, effortValue } = effort;
+  const moveValue = (value: number, step: number): number =>
+    (Math.round(value / step) + stepCount) * step;
+  if (effortType === 'power')
+    return { ...effort, effortValue: moveValue(effortValue, POWER_STEP_W) };
+  if (effortType === 'time')
+    return { ...effort, effortValue: moveValue(effortValue, effortValue < 3600 ? 10 : 60) };
+
+  const quantity = getPaceQuantity(sport);
+  const step = convertToStored(quantity, quantity === 'speed' ? SPEED_STEP : 1, system);
+  return {
+    ...effort,
+    effortValue: convertSportPace(sport, moveValue(convertSportPace(sport, effortValue), step)),
+  };
+}
+
+/** Returns each sport of `legs` once, in order of first appearance. */
+export function listSports(legs: readonly { sport: LegSport }[]): LegSport[] {
+  return [...new Set(legs.map((leg) => leg.sport))];
+}

@@ -1,0 +1,29 @@
+import { extent, maxIndex } from 'd3-array';
+import type { PacedLeg, PacingSegment } from './types';
+
+const MIN_PACE_SPREAD_SEC = 1;
+
+/** Returns the index of the segment with the slowest pace, or null when the pace is even. */
+export function findSlowestIndex(segments: readonly PacingSegment[]): number | null {
+  const [fastest = 0, slowest = 0] = extent(segments, (segment) => segment.paceSecPerKm);
+  if (slowest - fastest < MIN_PACE_SPREAD_SEC) return null;
+  return maxIndex(segments, (segment) => segment.paceSecPerKm);
+}
+
+/** Returns `count` consecutive segments, centred on `centerIndex` as far as the ends allow. */
+export function sliceSegmentWindow(
+  segments: readonly PacingSegment[],
+  centerIndex: number,
+  count: number,
+): PacingSegment[] {
+  const startIndex = Math.max(
+    0,
+    Math.min(centerIndex - Math.floor(count / 2), segments.length - count),
+  );
+  return segments.slice(startIndex, startIndex + count);
+}
+
+/** Returns the mean pace of `leg` in s/km, without its stops. */
+export function getMovingPace(leg: PacedLeg): number {
+  return (leg.endSec - leg.startSec - leg.allowanceSec.stops) / leg.distanceKm;
+}

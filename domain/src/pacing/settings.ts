@@ -1,0 +1,174 @@
+import { greatest } from 'd3-array';
+import {
+  DEFAULT_TOP_SPEED_MPS,
+  MAX_DURATION_SEC,
+  type FieldsOf,
+  type LegSport,
+  type PlannedRace,
+  type RaceSport,
+  type SportEffort,
+} from '../records';
+import type { CourseLeg } from './courseLegs';
+import { getEquivalentEffort, listEffortTypes, listSports, stepEffort } from './efforts';
+import { getExertionSec, getSportThreshold, suggestEffort, type Athlete } from './endurance';
+import { planRace, type PacingSettings } from './planRace';
+import type { PacingResult } from './types';
+
+export type SavedPacingPlan = Omit<FieldsOf<'pacingPlan'>, 'plannedRaceId'>;
+
+/** Everything but the athlete's settings that a prediction depends on. */
+export interface PacingContext {
+  race: FieldsOf<'plannedRace'>;
+  legs: CourseLeg[];
+  athlete: Athlete;
+}
+
+export const DEFAULT_TRANSITION_SEC: Record<RaceSport, number> = {
+  run: 0,
+  bike: 0,
+  tri: 180,
+  multisport: 90,
+  swimrun: 25,
+};
+
+const DEFAULT_SETTINGS: PacingSettings = {
+  sportEfforts: [],
+  targetFinishSec: null,
+  transitionSec: [],
+  steepGroundPct: 100,
+  fadePct: 0,
+  includesStops: true,
+  topSpeedMps: DEFAULT_TOP_SPEED_MPS,
+  flatLegCheckpoints: [],
+};
+
+/** An effort depends on the race's duration, and the duration on the effort. */
+const SUGGESTION_ITERATION_COUNT = 2;
+
+function findMainSport(legs: readonly CourseLeg[]): LegSport | undefined {
+  return greatest(legs, (leg) => leg.totalKm)?.sport;
+}
+
+/** The goal is the best evidence of an athlete's level when there is no threshold. */
+function getFallbackGoalSec({ race, legs, athlete }: PacingContext): number | null {
+  const hasThreshold = legs.some((leg) => getSportThreshold(athlete, leg.sport) !== null);
+  return hasThreshold ? null : getGoalSec(race);
+}
+
+export function getGoalSec(race: Pick<PlannedRace, 'goalType' | 'goalTimeSec'>): number | null {
+  return race.goalType === 'time' ? race.goalTimeSec : null;
+}
+
+/** Returns a starting effort for each sport, from the athlete's thresholds and the race's length. */
+export function suggestEfforts(context: PacingContext, settings: PacingSettings): SportEffort[] {
+  const { legs, athlete } = context;
+  const planEfforts = (sportEfforts: SportEffort[], targetFinishSec: number | null): PacingResult =>
+    planRace(legs, { ...settings, sportEfforts, targetFinishSec }, athlete.weightKg);
+
+  let efforts = listSports(legs).map((sport) => suggestEffort(athlete, sport, 3600));
+  for (let iteration = 0; iteration < SUGGESTION_ITERATION_COUNT; iteration++) {
+    const result = planEfforts(efforts, null);
+    // A ride is paced for the whole race, so that something is left for the legs after it.
+    efforts = efforts.map(({ sport }) =>
+      suggestEffort(
+        athlete,
+        sport,
+        sport === 'bike' ? result.finishSec : getExertionSec(result, sport),
+      ),
+    );
+  }
+  const result = planEfforts(efforts, getFallbackGoalSec(context));
+  return efforts.map(({ sport, effortType }) =>
+    stepEffort(getEquivalentEffort(result, sport, effortType), 0, athlete.units ?? 'metric'),
+  );
+}
+
+/** Reads a plan that has only `effortType` and `effortValue` as the main sport's effort or the finish time. */
+function readSettings(plan: SavedPacingPlan, legs: readonly CourseLeg[]): PacingSettings {
+  const {
+    effortType,
+    effortValue,
+    sportEfforts,
+    targetFinishSec,
+    transitionSec,
+    steepGroundPct,
+    fadePct,
+    includesStops,
+    topSpeedMps,
+    flatLegCheckpoints,
+  } = plan;
+  const settings = {
+    sportEfforts,
+    targetFinishSec,
+    transitionSec,
+    steepGroundPct,
+    fadePct,
+    includesStops,
+    topSpeedMps,
+    flatLegCheckpoints,
+  };
+  const sport = findMainSport(legs);
+  if (sportEfforts.length > 0 || !sport) return settings;
+  if (effortType === 'time' && listSports(legs).length > 1)
+    return { ...settings, targetFinishSec: effortValue };
+  return { ...settings, sportEfforts: [{ sport, effortType, effortValue }] };
+}
+
+/** Fits `plan` to the race's present legs: one effort for each sport, one transition between legs. */
+export function resolveSettings(
+  context: PacingContext,
+  plan: SavedPacingPlan | null,
+): PacingSettings {
+  const { race, legs } = context;
+  const sports = listSports(legs);
+  const saved = plan ? readSettings(plan, legs) : DEFAULT_SETTINGS;
+  const settings = {
+    ...saved,
+    targetFinishSec: sports.length > 1 ? saved.targetFinishSec : null,
+    transitionSec: legs
+      .slice(1)
+      .map((_, index) => saved.transitionSec[index] ?? DEFAULT_TRANSITION_SEC[race.sport]),
+  };
+  const savedEfforts = sports.map((sport) =>
+    saved.sportEfforts.find(
+      (effort) => effort.sport === sport && listEffortTypes(sport).includes(effort.effortType),
+    ),
+  );
+  const sportEfforts = savedEfforts.every((effort) => effort !== undefined)
+    ? savedEfforts
+    : suggestEfforts(context, settings).map(
+        (suggestion, index) => savedEfforts[index] ?? suggestion,
+      );
+  return { ...settings, sportEfforts };
+}
+
+export function createSavedPlan(
+  legs: readonly CourseLeg[],
+  settings: PacingSettings,
+  result: PacingResult,
+): SavedPacingPlan {
+  const mainSport = findMainSport(legs);
+  const mainEffort = settings.sportEfforts.find((effort) => effort.sport === mainSport);
+  if (!mainEffort) throw new RangeError(`sportEfforts has no entry for "${mainSport}"`);
+  return {
+    ...settings,
+    effortType: mainEffort.effortType,
+    effortValue: mainEffort.effortValue,
+    segments: result.segments.map(({ km, gradePct, timeSec }) => ({ km, gradePct, timeSec })),
+    finishSec: Math.min(result.finishSec, MAX_DURATION_SEC),
+  };
+}
+
+/** Engines differ in the last digits of `Math` functions, which must not make phones rewrite a plan. */
+const TIME_TOLERANCE_SEC = 0.01;
+
+export function hasSameTimes(first: SavedPacingPlan, second: SavedPacingPlan): boolean {
+  const isClose = (a: number, b = NaN): boolean => Math.abs(a - b) < TIME_TOLERANCE_SEC;
+  return (
+    isClose(first.finishSec, second.finishSec) &&
+    first.segments.length === second.segments.length &&
+    first.segments.every((segment, index) =>
+      isClose(segment.timeSec, second.segments[index]?.timeSec),
+    )
+  );
+}
