@@ -100,7 +100,7 @@ CREATE TABLE workouts (
   PRIMARY KEY (owner_id, id)
 );
 CREATE INDEX workouts_by_date ON workouts (owner_id, date, id);
-CREATE INDEX workouts_by_plan ON workouts (owner_id, plan_id, id);
+CREATE INDEX workouts_by_plan ON workouts (owner_id, plan_id, date, id);
 CREATE INDEX workouts_by_activity ON workouts (owner_id, activity_id, id);
 
 CREATE TABLE activities (

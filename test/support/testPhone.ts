@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { createRecordStore, createReplica, initializeDatabase, type Database } from '@/db';
+import { createSyncEngine } from '@/services/sync/engine';
+import type { SyncTransport } from '@/services/sync/transport';
+import { openSqlJsDriver } from './sqlJsDriver';
+
+export async function openTestDatabase() {
+  return initializeDatabase(await openSqlJsDriver());
+}
+
+interface TestPhoneOptions {
+  transport?: SyncTransport;
+  database?: Database;
+  ownerId?: string;
+  clockSkewMs?: number;
+  isPro?: boolean;
+}
+
+/** The app's record store and sync engine on SQLite. A test may change `settings` at any time. */
+export async function createTestPhone({
+  ownerId = 'athlete',
+  clockSkewMs = 0,
+  isPro = true,
+  ...options
+}: TestPhoneOptions = {}) {
+  const database = options.database ?? (await openTestDatabase());
+  const settings = { clockSkewMs, isPro };
+  const transport = { ...options.transport };
+  const getNowMs = () => Date.now() + settings.clockSkewMs;
+  const ignoreChange = async () => undefined;
+  const store = createRecordStore({
+    database,
+    ownerId,
+    getNowMs,
+    isPro: () => settings.isPro,
+    onWrite: ignoreChange,
+  });
+  const replica = createReplica({ database, ownerId, onChange: ignoreChange });
+  const pullProgress = [];
+  const engine = createSyncEngine({
+    replica,
+    transport,
+    getNowMs,
+    onPullProgress: (progress) => pullProgress.push(progress),
+  });
+
+  return {
+    ...store,
+    ...engine,
+    replica,
+    settings,
+    transport,
+    pullProgress,
+    async createRecord(kind, fields, id = randomUUID()) {
+      await store.writeRecords([{ action: 'create', kind, id, fields }]);
+      return id;
+    },
+    updateRecord: (kind, id, fields) =>
+      store.writeRecords([{ action: 'update', kind, id, fields }]),
+    deleteRecord: (kind, id) => store.writeRecords([{ action: 'delete', kind, id }]),
+  };
+}
+
+export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
