@@ -13,10 +13,10 @@ import {
   StatusMessage,
   Text,
 } from '@/components/common';
+import { RACE_LIST_SKELETON } from '@/components/races';
 import { usePullToRefresh, useRecords } from '@/hooks';
 import { SPACE } from '@/theme';
 import { PlannedRaceCard } from './PlannedRaceCard';
-import { RACE_LIST_SKELETON } from './RaceCard';
 
 interface RaceSection {
   key: 'upcoming' | 'past';

@@ -6,9 +6,9 @@ import { formatClockTime } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Text, type Tone } from '@/components/common';
+import { RaceCard } from '@/components/races';
 import { useToday } from '@/hooks';
 import { useMainCourse, useRaceStatus } from '@/hooks/useRaces';
-import { RaceCard } from './RaceCard';
 
 const STATUS_TONES: Record<DerivedRaceStatus, Tone> = {
   planned: 'default',

@@ -16,11 +16,10 @@ import {
   Text,
   useDebouncedValue,
 } from '@/components/common';
+import { CatalogueRaceCard, RACE_LIST_SKELETON } from '@/components/races';
 import { useIsOnline } from '@/hooks';
 import { useRaceSearch } from '@/hooks/useCatalogue';
 import { SPACE } from '@/theme';
-import { CatalogueRaceCard } from './CatalogueRaceCard';
-import { RACE_LIST_SKELETON } from './RaceCard';
 import { RaceFilters, type RaceFiltersProps } from './RaceFilters';
 
 function ResultsHeader({ races, hasMore }: { races: RaceSummary[]; hasMore: boolean }): ReactNode {

@@ -1,3 +1,4 @@
+import { getLocalMidnight } from '@taperline/domain/dates';
 import {
   getRaceLegs,
   sumLegsBySport,
@@ -5,10 +6,10 @@ import {
   type RaceFormat,
 } from '@taperline/domain/races';
 import type { Position } from '@taperline/domain/records';
+import { isThisYear } from 'date-fns';
 import type { ReactNode } from 'react';
 import { RouteThumbnail } from '@/components/charts';
 import { Card, Column, Row, SportIcon, Text } from '@/components/common';
-import { useToday } from '@/hooks';
 import { formatCalendarDate } from '@/i18n/dates';
 import { formatRaceLocation, joinFacts } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
@@ -44,7 +45,7 @@ function SportsThumbnail({ race }: { race: RaceFormat }): ReactNode {
 export function RaceCard({ race, outline, onPress, badge, children }: RaceCardProps): ReactNode {
   const styles = useStyles();
   const units = useUnits();
-  const isThisYear = race.date.startsWith(useToday().slice(0, 4));
+  const dateStyle = isThisYear(getLocalMidnight(race.date)) ? 'weekdayDate' : 'weekdayDateYear';
   return (
     <Card onPress={onPress} style={styles.card}>
       {outline ? (
@@ -66,9 +67,7 @@ export function RaceCard({ race, outline, onPress, badge, children }: RaceCardPr
           )}
         </Text>
         <Row wrap justify="space-between" style={styles.footer}>
-          <Text variant="label">
-            {formatCalendarDate(race.date, isThisYear ? 'weekdayDate' : 'weekdayDateYear')}
-          </Text>
+          <Text variant="label">{formatCalendarDate(race.date, dateStyle)}</Text>
           {children}
         </Row>
       </Column>

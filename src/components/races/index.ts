@@ -1,0 +1,2 @@
+export * from './CatalogueRaceCard';
+export * from './RaceCard';
