@@ -1,24 +1,16 @@
 import type { ReactNode } from 'react';
-import { LargeTitleBar, Screen } from '@/components/common';
 import { CalendarScreen } from '@/screens/calendar/CalendarScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
 import { ProgressScreen } from '@/screens/progress/ProgressScreen';
 import { SubscriptionScreen } from '@/screens/subscription/SubscriptionScreen';
 import { YouScreen } from '@/screens/you/YouScreen';
 import { RacesScreen } from '@/screens/races/RacesScreen';
 import { StackNavigator, StackScreen } from './stack';
 
-function TitleScreen({ route }: { route: { name: string } }): ReactNode {
-  return (
-    <Screen>
-      <LargeTitleBar title={route.name} />
-    </Screen>
-  );
-}
-
 export function HomeTabStack(): ReactNode {
   return (
     <StackNavigator>
-      <StackScreen name="Home" component={TitleScreen} />
+      <StackScreen name="Home" component={HomeScreen} />
     </StackNavigator>
   );
 }

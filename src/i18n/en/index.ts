@@ -4,6 +4,7 @@ export { charts } from './charts';
 export { common } from './common';
 export { device } from './device';
 export { forms } from './forms';
+export { home } from './home';
 export { load } from './load';
 export { profile } from './profile';
 export { races } from './races';

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, MenuSheet, type MenuItem } from '@/components/common';
+import { RACE_FINDER_PARAMS } from './tabParams';
+
+export function AddMenuButton(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const items: MenuItem[] = [
+    {
+      title: t('home.findRace'),
+      icon: 'search',
+      onPress: () => navigate('Tabs', RACE_FINDER_PARAMS),
+    },
+    { title: t('home.addCustomRace'), icon: 'flag-outline', onPress: () => navigate('RaceForm') },
+  ];
+  return (
+    <>
+      <IconButton
+        icon="add"
+        variant="surface"
+        label={t('common.actions.add')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <MenuSheet title={t('common.actions.add')} items={items} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}

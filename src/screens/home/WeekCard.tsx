@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  sumCompletedTraining,
+  summarizeDay,
+  sumPlannedTraining,
+  type CalendarDay,
+  type DaySummary,
+} from '@taperline/domain/calendar';
+import { formatMinutes } from '@taperline/domain/units';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, CardHeader, Icon, Row, SportIcon, Text, Touchable } from '@/components/common';
+import { WORKOUT_STATUS_ICONS } from '@/components/workouts';
+import { useToday } from '@/hooks';
+import { formatCalendarDate } from '@/i18n/dates';
+import { defineStyles, RADIUS, SPACE, useTheme } from '@/theme';
+import { buildCalendarParams } from './tabParams';
+
+const STATE_ICONS = {
+  race: { name: 'flag', tone: 'brand' },
+  done: { name: WORKOUT_STATUS_ICONS.done, tone: 'success' },
+  skipped: { name: WORKOUT_STATUS_ICONS.skipped, tone: 'muted' },
+  rest: { name: 'moon-outline', tone: 'muted' },
+} as const;
+
+function DayIcon({ summary, color }: { summary: DaySummary; color?: string }): ReactNode {
+  if (summary.state === 'planned')
+    return <SportIcon sport={summary.sport} size={22} color={color} />;
+  return <Icon {...STATE_ICONS[summary.state]} size={22} color={color} />;
+}
+
+function DayButton({ day }: { day: CalendarDay }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isToday = day.date === useToday();
+  const summary = summarizeDay(day);
+  const stateText = t(`home.week.states.${summary.state}`);
+  const durationText = 'durationMin' in summary ? formatMinutes(summary.durationMin) : null;
+  const captionTone = durationText ? 'default' : 'muted';
+
+  return (
+    <Touchable
+      aria-label={[formatCalendarDate(day.date, 'weekdayLong'), stateText, durationText]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => navigation.navigate('Tabs', buildCalendarParams(day.date))}
+      style={[styles.day, isToday && styles.today]}
+    >
+      <Text
+        variant="micro"
+        weight={isToday ? 700 : 600}
+        tone={isToday ? 'onBrand' : 'secondary'}
+        maxFontSizeMultiplier={1.2}
+      >
+        {formatCalendarDate(day.date, 'weekday')}
+      </Text>
+      <DayIcon summary={summary} color={isToday ? colors.onBrand : undefined} />
+      <Text
+        variant="micro"
+        weight={durationText ? 600 : 400}
+        tone={isToday ? 'onBrand' : captionTone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {durationText ?? stateText}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function WeekCard({ days }: { days: readonly CalendarDay[] }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const plannedMin = sumPlannedTraining(days).durationMin;
+  const completed = formatMinutes(sumCompletedTraining(days).durationMin);
+  const progress =
+    plannedMin > 0
+      ? t('home.week.progress', { completed, planned: formatMinutes(plannedMin) })
+      : completed;
+  return (
+    <Card style={styles.card}>
+      <CardHeader title={t('home.week.title')} detail={progress} />
+      <Row align="stretch" justify="center" style={styles.days}>
+        {days.map((day) => (
+          <DayButton key={day.date} day={day} />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  card: { gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  days: { marginHorizontal: -SPACE.sm },
+  day: {
+    flex: 1,
+    // Seven 44 dp columns do not fit a 320 dp screen.
+    minWidth: 0,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.input,
+  },
+  today: { backgroundColor: colors.brand },
+}));

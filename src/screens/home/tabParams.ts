@@ -1,0 +1,18 @@
+import type { CalendarDate } from '@taperline/domain/dates';
+import type { RootRoutes } from '@/navigation/routes';
+
+type TabParams = RootRoutes['Tabs'];
+
+export const RACE_FINDER_PARAMS: TabParams = {
+  screen: 'RacesTab',
+  params: { screen: 'Races', params: { view: 'find' }, pop: true },
+};
+
+export const LOAD_VIEW_PARAMS: TabParams = {
+  screen: 'ProgressTab',
+  params: { screen: 'Progress', params: { view: 'load' }, pop: true },
+};
+
+export function buildCalendarParams(date: CalendarDate): TabParams {
+  return { screen: 'CalendarTab', params: { screen: 'Calendar', params: { date }, pop: true } };
+}

@@ -1,0 +1,42 @@
+import type { CalendarDay } from '@taperline/domain/calendar';
+import { addCalendarDays, getWeekRange, type CalendarDate } from '@taperline/domain/dates';
+import { computeDailyLoads, getTrailingRange, type DailyLoad } from '@taperline/domain/load';
+import type { PlannedRace, Workout } from '@taperline/domain/records';
+import { combineLoadables, type Loadable } from '@/components/common';
+import { useRecords } from '@/hooks';
+import { useUpcomingRaces } from '@/hooks/useRaces';
+import { useCalendarDays, useTrainingLog } from '@/hooks/useWorkouts';
+
+const LOOKAHEAD_DAY_COUNT = 14;
+
+interface HomeData {
+  nextRace: PlannedRace | undefined;
+  hasAnyRace: boolean;
+  /** Whether the days around today have a workout or an activity. */
+  hasTraining: boolean;
+  weekDays: CalendarDay[];
+  nextWorkout: Workout | undefined;
+  dailyLoads: DailyLoad[];
+}
+
+export function useHomeData(today: CalendarDate): Loadable<HomeData> {
+  const loadRange = getTrailingRange(today, 7);
+  const sources = combineLoadables({
+    upcomingRaces: useUpcomingRaces(),
+    anyRaces: useRecords('plannedRace', { limit: 1 }),
+    weekDays: useCalendarDays(getWeekRange(today)),
+    log: useTrainingLog({ from: loadRange.from, to: addCalendarDays(today, LOOKAHEAD_DAY_COUNT) }),
+  });
+  if (!sources.data) return { ...sources, data: undefined };
+
+  const { upcomingRaces, anyRaces, weekDays, log } = sources.data;
+  const data = {
+    nextRace: upcomingRaces[0],
+    hasAnyRace: anyRaces.length > 0,
+    hasTraining: log.workouts.length > 0 || log.activities.length > 0,
+    weekDays,
+    nextWorkout: log.workouts.find(({ date, status }) => date > today && status === 'planned'),
+    dailyLoads: computeDailyLoads(log, loadRange, today),
+  };
+  return { ...sources, data };
+}
