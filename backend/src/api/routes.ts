@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../services/context';
 import { registerAccountRoutes } from './accountRoutes';
+import { registerRaceRoutes } from './raceRoutes';
 import { registerSyncRoutes } from './syncRoutes';
 import { registerSystemRoutes } from './systemRoutes';
 
@@ -11,4 +12,5 @@ export const ROUTE_GROUPS: RouteGroup[] = [
   registerSystemRoutes,
   registerAccountRoutes,
   registerSyncRoutes,
+  registerRaceRoutes,
 ];

@@ -1,4 +1,5 @@
 import type { Generated, GeneratedAlways } from 'kysely';
+import type { CatalogueRacesTable } from './catalogueRaces';
 
 export interface UsersTable {
   id: Generated<string>;
@@ -65,5 +66,6 @@ export interface Tables {
   deletedAccountTokens: DeletedAccountTokensTable;
   signInAttempts: SignInAttemptsTable;
   rateLimits: RateLimitsTable;
+  catalogueRaces: CatalogueRacesTable;
   syncCommits: SyncCommitsTable;
 }

@@ -1,3 +1,4 @@
+export * from './catalogueCourses';
 export * from './catalogueRace';
 export * from './countries';
 export * from './durations';

@@ -14,3 +14,8 @@ export function deriveRecordId(kind: RecordKind, ...keyParts: (string | number)[
 }
 
 export const PROFILE_ID = deriveRecordId('profile');
+
+/** Returns the id of an imported catalogue race, so that importing it again finds the same row. */
+export function deriveCatalogueRaceId(slug: string): string {
+  return createNameBasedUuid(`catalogueRace:${slug}`, ID_NAMESPACE);
+}

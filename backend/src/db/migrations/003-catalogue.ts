@@ -1,0 +1,38 @@
+export const CATALOGUE_SQL = `
+create extension if not exists pg_trgm;
+
+create table catalogue_races (
+  id uuid primary key,
+  version integer not null,
+  revisions jsonb not null,
+  is_edited boolean not null,
+  deleted_at timestamptz,
+  name text not null,
+  date date not null,
+  is_date_confirmed boolean not null,
+  sport text not null,
+  distance_km double precision not null,
+  disciplines jsonb not null,
+  legs_are_totals boolean not null,
+  start_time text,
+  time_zone text,
+  cutoff_min integer,
+  ascent_m double precision,
+  city text,
+  country text not null,
+  lat double precision,
+  lon double precision,
+  website text,
+  info text not null,
+  courses jsonb not null,
+  search_text text not null,
+  summary json not null
+);
+
+create index catalogue_races_by_date on catalogue_races (date, id) where deleted_at is null;
+create index catalogue_races_by_country on catalogue_races (country, date, id)
+  where deleted_at is null;
+-- Without fastupdate there is no pending list, which every search would have to scan.
+create index catalogue_races_by_text on catalogue_races using gin (search_text gin_trgm_ops)
+  with (fastupdate = off) where deleted_at is null;
+`;

@@ -1,0 +1,38 @@
+import { measurePoints, scaleCourse } from '../courses';
+import type { CatalogueRace, CatalogueRaceFields, LegCourse, RaceSummary } from './catalogueRace';
+import { getRaceAscentM, getRaceLegs } from './legs';
+import { abbreviateCredit, encodeOutline, findMainCourse } from './outline';
+
+/** Scales `course` to `legKm`. A course of that length is returned as it is. */
+export function fitCourseToLeg(course: LegCourse, legKm: number): LegCourse {
+  if (course.totalKm === legKm) return course;
+  return scaleCourse({ ...course, points: measurePoints(course.points) }, legKm);
+}
+
+/** Orders the courses by leg and scales each to its leg's official distance. */
+export function fitCoursesToLegs(fields: CatalogueRaceFields): CatalogueRaceFields {
+  const courses = getRaceLegs(fields).flatMap((leg, legIndex) => {
+    const course = fields.courses.find((candidate) => candidate.legIndex === legIndex);
+    return course ? [fitCourseToLeg(course, leg.km)] : [];
+  });
+  return { ...fields, courses };
+}
+
+export function summarizeRace(race: CatalogueRace): RaceSummary {
+  const { id, name, date, isDateConfirmed, sport, distanceKm, disciplines, city, country } = race;
+  const course = findMainCourse(race.courses);
+  return {
+    id,
+    name,
+    date,
+    isDateConfirmed,
+    sport,
+    distanceKm,
+    disciplines,
+    city,
+    country,
+    ascentM: getRaceAscentM(race),
+    outline: course ? encodeOutline(course.points) : null,
+    outlineCredit: course?.credit ? abbreviateCredit(course.credit) : null,
+  };
+}
