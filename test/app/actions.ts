@@ -1,0 +1,36 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
+import { getLocalMidnight } from '@taperline/domain/dates';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
+
+/** Presses `trigger` and confirms `date` (`YYYY-MM-DD`) in the platform's date picker. */
+export async function pickDate(trigger: ReactTestInstance, date: string) {
+  if (Platform.OS === 'android') {
+    mockAndroidDialogDateChange(getLocalMidnight(date));
+    await userEvent.press(trigger);
+  } else {
+    await userEvent.press(trigger);
+    fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, getLocalMidnight(date));
+    await userEvent.press(screen.getByRole('button', { name: 'Done' }));
+  }
+}
+
+/** Makes the next call of the document picker return a file with `name` and `content`. */
+export function mockPickedFile(name: string, content: string | Uint8Array) {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(content);
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValueOnce({ canceled: false, assets: [{ name, uri: file.uri, lastModified: 0 }] });
+}
+
+export function pressMap({ lat, lon }: { lat: number; lon: number }) {
+  fireEvent.press(screen.getByTestId('map'), {
+    nativeEvent: { coordinate: { latitude: lat, longitude: lon } },
+  });
+}
