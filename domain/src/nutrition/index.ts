@@ -1,0 +1,34 @@
+export { MAX_CAFFEINE_DOSE_MG } from './caffeine';
+export {
+  BREAKFAST_GRAMS_PER_KG,
+  LOADING_GRAMS_PER_KG,
+  needsCarbLoading,
+  scaleBand,
+  SINGLE_SUGAR_LIMIT,
+  type Band,
+} from './carbohydrate';
+export * from './estimateTimeline';
+export * from './fuelPlan';
+export * from './fuelWarnings';
+export { addFuelItem, removeFuelItem, replaceFuelItem, type ItemEdits } from './itemEdits';
+export { buildNutrients, NUTRIENT_NAMES, type NutrientName } from './nutrients';
+export * from './packing';
+export * from './planFields';
+export * from './planNutrition';
+export {
+  getProductRole,
+  isGenericProduct,
+  listGenericProducts,
+  WATER_PRODUCT_ID,
+  type Product,
+  type ProductRole,
+} from './products';
+export { classifySweatLoss, computeSweatLoss, sweatTestFields } from './sweat';
+export {
+  getHourOfMinute,
+  getPositionAtMinute,
+  isInWater,
+  scaleTimeline,
+  type RacePosition,
+  type RaceTimeline,
+} from './timeline';

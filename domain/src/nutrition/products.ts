@@ -1,0 +1,52 @@
+import type { Nutrients } from '../records';
+
+/** One serving of a generic product or of one of the athlete's own. */
+export interface Product extends Nutrients {
+  id: string;
+  name: string;
+}
+
+/** Typical label values. Stored plans refer to these keys, so none may be renamed. */
+const GENERIC_SERVINGS = {
+  gel: { carbG: 25, fluidMl: 0, sodiumMg: 50, caffeineMg: 0 },
+  caffeineGel: { carbG: 25, fluidMl: 0, sodiumMg: 50, caffeineMg: 100 },
+  drinkMix: { carbG: 12, fluidMl: 200, sodiumMg: 150, caffeineMg: 0 },
+  chews: { carbG: 16, fluidMl: 0, sodiumMg: 35, caffeineMg: 0 },
+  bar: { carbG: 40, fluidMl: 0, sodiumMg: 120, caffeineMg: 0 },
+  banana: { carbG: 27, fluidMl: 0, sodiumMg: 0, caffeineMg: 0 },
+  cola: { carbG: 21, fluidMl: 200, sodiumMg: 20, caffeineMg: 20 },
+  water: { carbG: 0, fluidMl: 200, sodiumMg: 0, caffeineMg: 0 },
+  saltCapsule: { carbG: 0, fluidMl: 0, sodiumMg: 200, caffeineMg: 0 },
+  caffeineTablet: { carbG: 0, fluidMl: 0, sodiumMg: 0, caffeineMg: 50 },
+} satisfies Record<string, Nutrients>;
+
+export type GenericProductId = keyof typeof GENERIC_SERVINGS;
+
+export const WATER_PRODUCT_ID: GenericProductId = 'water';
+const AID_STATION_PRODUCT_IDS: readonly string[] = ['water', 'cola', 'banana'];
+
+export function listGenericProducts(getName: (id: GenericProductId) => string): Product[] {
+  const ids = Object.keys(GENERIC_SERVINGS) as GenericProductId[];
+  return ids.map((id) => ({ id, name: getName(id), ...GENERIC_SERVINGS[id] }));
+}
+
+export function isGenericProduct({ id }: Product): boolean {
+  return id in GENERIC_SERVINGS;
+}
+
+export function isServedAtAidStations({ id }: Product): boolean {
+  return AID_STATION_PRODUCT_IDS.includes(id);
+}
+
+export type ProductRole = 'caffeine' | 'sportsDrink' | 'plainDrink' | 'food' | 'salt';
+
+const MIN_DRINK_ML = 100;
+const MIN_ENERGY_CARB_G = 5;
+
+/** Returns what the schedule uses `product` for. */
+export function getProductRole({ carbG, fluidMl, caffeineMg }: Nutrients): ProductRole {
+  if (caffeineMg > 0) return 'caffeine';
+  const hasEnergy = carbG >= MIN_ENERGY_CARB_G;
+  if (fluidMl >= MIN_DRINK_ML) return hasEnergy ? 'sportsDrink' : 'plainDrink';
+  return hasEnergy ? 'food' : 'salt';
+}

@@ -1,0 +1,61 @@
+import { least } from 'd3-array';
+import type { Nutrients } from '../records';
+import { sumNutrient, type NutrientName } from './nutrients';
+import type { Product } from './products';
+
+/** The part of the carbohydrate that comes from drinks when foods and water are also selected. */
+const DRINK_CARB_FRACTION = 0.3;
+/** The changes to the number of drinks that are tried, in order of preference. */
+const DRINK_COUNT_OFFSETS = [0, 1, -1, 2, -2];
+
+/**
+ * Takes servings from `products` in rotation. Their total of `nutrient` is the one nearest to
+ * `amount`, except that fluid never exceeds it.
+ */
+export function selectServings(
+  products: readonly Product[],
+  nutrient: NutrientName,
+  amount: number,
+): Product[] {
+  const sources = products.filter((product) => product[nutrient] >= 1);
+  const minFraction = nutrient === 'fluidMl' ? 1 : 0.5;
+  const servings: Product[] = [];
+  let remaining = amount;
+  let next = sources[0];
+  while (next && remaining >= next[nutrient] * minFraction) {
+    servings.push(next);
+    remaining -= next[nutrient];
+    next = sources[servings.length % sources.length];
+  }
+  return servings;
+}
+
+interface CarbSources {
+  drinks: readonly Product[];
+  foods: readonly Product[];
+}
+
+/**
+ * Returns the servings of drinks and foods whose carbohydrate is nearest to `deficit.carbG`.
+ * Without `hasPlainDrink`, the drinks also have to supply the fluid.
+ */
+export function selectCarbServings(
+  products: CarbSources & { hasPlainDrink: boolean },
+  deficit: Nutrients,
+): CarbSources {
+  const allowedDrinks = selectServings(products.drinks, 'fluidMl', deficit.fluidMl);
+  const drinkFraction =
+    products.foods.length > 0 && products.hasPlainDrink ? DRINK_CARB_FRACTION : 1;
+  const preferredCount = Math.min(
+    selectServings(products.drinks, 'carbG', deficit.carbG * drinkFraction).length,
+    allowedDrinks.length,
+  );
+
+  const options = DRINK_COUNT_OFFSETS.map((offset) => {
+    const drinks = allowedDrinks.slice(0, Math.max(preferredCount + offset, 0));
+    const remainingG = deficit.carbG - sumNutrient(drinks, 'carbG');
+    const foods = selectServings(products.foods, 'carbG', remainingG);
+    return { drinks, foods, errorG: Math.abs(remainingG - sumNutrient(foods, 'carbG')) };
+  });
+  return least(options, ({ errorG }) => errorG) ?? { drinks: [], foods: [] };
+}
