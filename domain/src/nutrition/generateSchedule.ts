@@ -15,17 +15,26 @@ interface ScheduleRequest {
   products: readonly Product[];
 }
 
-/** Spreads `servings` over `slots`, in order, in proportion to each slot's deficit of `nutrient`. */
+interface WeightedSlot {
+  slot: Slot;
+  weight: number;
+}
+
+function weighByDeficit(slots: readonly Slot[], nutrient: NutrientName): WeightedSlot[] {
+  return slots.map((slot) => ({ slot, weight: slot.deficit[nutrient] }));
+}
+
+/** Adds `servings` in order, so that each slot's share of `nutrient` follows its weight. */
 function distributeServings(
-  slots: readonly Slot[],
+  weightedSlots: readonly WeightedSlot[],
   servings: readonly Product[],
   nutrient: NutrientName,
 ): void {
-  const scale = sumNutrient(servings, nutrient) / sum(slots, ({ deficit }) => deficit[nutrient]);
+  const scale = sumNutrient(servings, nutrient) / sum(weightedSlots, ({ weight }) => weight);
   const queue = [...servings];
   let accrued = 0;
-  for (const slot of slots) {
-    accrued += slot.deficit[nutrient] * scale;
+  for (const { slot, weight } of weightedSlots) {
+    accrued += weight * scale;
     while (queue[0] && accrued >= queue[0][nutrient] / 2) {
       accrued -= queue[0][nutrient];
       addServing(slot, queue[0]);
@@ -46,7 +55,7 @@ export function generateSchedule(request: ScheduleRequest): FuelItem[] {
 
   function fillDeficit(role: ProductRole, nutrient: NutrientName): void {
     const servings = selectServings(listProducts(role), nutrient, sumDeficits(slots)[nutrient]);
-    distributeServings(slots, servings, nutrient);
+    distributeServings(weighByDeficit(slots, nutrient), servings, nutrient);
   }
 
   scheduleCaffeine(slots, {
@@ -64,8 +73,10 @@ export function generateSchedule(request: ScheduleRequest): FuelItem[] {
     },
     sumDeficits(slots),
   );
-  distributeServings(slots, drinks, 'carbG');
-  distributeServings(slots, foods, 'carbG');
+  // Both use the same weights, so that foods stay evenly spaced instead of bunching between drinks.
+  const carbSlots = weighByDeficit(slots, 'carbG');
+  distributeServings(carbSlots, drinks, 'carbG');
+  distributeServings(carbSlots, foods, 'carbG');
 
   fillDeficit('plainDrink', 'fluidMl');
   fillDeficit('salt', 'sodiumMg');
