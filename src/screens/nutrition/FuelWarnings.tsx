@@ -1,0 +1,60 @@
+import {
+  listCaffeineWarnings,
+  listTargetWarnings,
+  MAX_CAFFEINE_DOSE_MG,
+  type FuelPlan,
+  type FuelWarning,
+} from '@taperline/domain/nutrition';
+import { formatHoursAndMinutes, type UnitFormatter } from '@taperline/domain/units';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/common';
+import { i18n } from '@/i18n';
+import { useUnits } from '@/i18n/units';
+import { formatNutrientAmount } from './formatting';
+
+export function describeWarning(warning: FuelWarning, units: UnitFormatter): string {
+  switch (warning.code) {
+    case 'caffeineOverCap':
+      return i18n.t('nutrition.warnings.caffeineOverCap', {
+        total: units.formatNumber(warning.totalMg),
+        cap: warning.capMg,
+      });
+    case 'caffeineDoseTooHigh':
+      return i18n.t('nutrition.warnings.caffeineDoseTooHigh', {
+        dose: units.formatNumber(warning.doseMg),
+        time: formatHoursAndMinutes(warning.minute),
+        max: MAX_CAFFEINE_DOSE_MG,
+      });
+    default:
+      return i18n.t(`nutrition.warnings.${warning.code}`, {
+        nutrient: i18n.t(`nutrition.nutrients.${warning.nutrient}`),
+        amount: formatNutrientAmount(warning.nutrient, warning.difference, units),
+        remedy: i18n.t(`nutrition.warnings.remedies.${warning.nutrient}`),
+      });
+  }
+}
+
+export function FuelWarnings({ plan }: { plan: FuelPlan }): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+
+  function renderWarnings(warnings: FuelWarning[], tone: 'error' | 'warning'): ReactNode {
+    return warnings
+      .map((warning) => describeWarning(warning, units))
+      .map((message) => <Notice key={message} tone={tone} message={message} />);
+  }
+
+  return (
+    <>
+      {renderWarnings(listCaffeineWarnings(plan), 'error')}
+      {renderWarnings(listTargetWarnings(plan), 'warning')}
+      {plan.carbShortfallG > 0 && (
+        <Notice
+          icon="swim"
+          message={t('nutrition.warnings.swimShortfall', { grams: plan.carbShortfallG })}
+        />
+      )}
+    </>
+  );
+}

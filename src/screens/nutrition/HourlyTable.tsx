@@ -1,0 +1,78 @@
+import { NUTRIENT_NAMES, type FuelPlan } from '@taperline/domain/nutrition';
+import type { Nutrients, NutritionHour } from '@taperline/domain/records';
+import { formatHoursAndMinutes } from '@taperline/domain/units';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, TableHeader, TableRow, type TableColumn } from '@/components/common';
+import { useUnits } from '@/i18n/units';
+import { formatNutrientValue, getNutrientUnit } from './formatting';
+import { HourSheet } from './HourSheet';
+
+const COLUMN_FLEX: Nutrients = { carbG: 0.85, fluidMl: 1.1, sodiumMg: 1.35, caffeineMg: 1.1 };
+
+export function HourlyTable({
+  plan,
+  isEditable,
+}: {
+  plan: FuelPlan;
+  isEditable: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const [selectedRow, setSelectedRow] = useState<NutritionHour | null>(null);
+  const { fields } = plan;
+  const editedHours = new Set(fields.hourEdits.map(({ hour }) => hour));
+
+  const columns: TableColumn[] = [
+    { title: t('nutrition.hourly.hour'), flex: 1.2 },
+    ...NUTRIENT_NAMES.map((name) => ({
+      title: t(`nutrition.hourly.columns.${name}`, { unit: getNutrientUnit(name, units) }),
+      flex: COLUMN_FLEX[name],
+    })),
+  ];
+
+  function formatHour(hour: number): string {
+    if (hour === 0) return t('nutrition.hourly.before');
+    if (hour * 60 <= fields.durationMin) return String(hour);
+    return t('nutrition.hourly.until', { time: formatHoursAndMinutes(fields.durationMin) });
+  }
+
+  function formatAmounts(amounts: Nutrients): string[] {
+    return NUTRIENT_NAMES.map((name) =>
+      amounts[name] > 0 ? formatNutrientValue(name, amounts[name], units) : '–',
+    );
+  }
+
+  return (
+    <Card isFlush>
+      <TableHeader columns={columns} />
+      {fields.hourly.map((row) => (
+        <TableRow
+          key={row.hour}
+          columns={columns}
+          cells={[formatHour(row.hour), ...formatAmounts(row)]}
+          variant={editedHours.has(row.hour) ? 'highlighted' : 'plain'}
+          onPress={isEditable ? () => setSelectedRow(row) : undefined}
+        />
+      ))}
+      <TableRow
+        variant="total"
+        columns={columns}
+        cells={[t('nutrition.hourly.target'), ...formatAmounts(plan.target)]}
+      />
+      <TableRow
+        variant="total"
+        columns={columns}
+        cells={[t('nutrition.hourly.planned'), ...formatAmounts(plan.planned)]}
+      />
+      {selectedRow && (
+        <HourSheet
+          fields={fields}
+          row={selectedRow}
+          isEdited={editedHours.has(selectedRow.hour)}
+          onClose={() => setSelectedRow(null)}
+        />
+      )}
+    </Card>
+  );
+}

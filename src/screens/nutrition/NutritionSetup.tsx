@@ -1,0 +1,36 @@
+import type { PlannedRace } from '@taperline/domain/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, ScreenBody, Text } from '@/components/common';
+import { Form } from '@/components/forms';
+import type { RaceFuel } from '@/hooks/useFuelPlan';
+import { SettingsFields } from './SettingsFields';
+import { useSettingsForm } from './useSettingsForm';
+
+/** Shown until the race has a nutrition plan. */
+export function NutritionSetup({ race, fuel }: { race: PlannedRace; fuel: RaceFuel }): ReactNode {
+  const { t } = useTranslation();
+  const form = useSettingsForm(race, fuel);
+  return (
+    <ScreenBody
+      footer={
+        <Button
+          isLarge
+          label={t('nutrition.setup.submit')}
+          isBusy={form.isSubmitting}
+          onPress={form.requestSubmit}
+        />
+      }
+    >
+      <Column gap="xs">
+        <Text variant="figure" role="heading">
+          {t('nutrition.setup.title')}
+        </Text>
+        <Text tone="secondary">{t('nutrition.setup.message')}</Text>
+      </Column>
+      <Form form={form}>
+        <SettingsFields durations={fuel.durations} />
+      </Form>
+    </ScreenBody>
+  );
+}

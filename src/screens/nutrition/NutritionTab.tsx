@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FuelPlan } from '@taperline/domain/nutrition';
+import type { PlannedRace } from '@taperline/domain/records';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PendingContent, ProNotice, ReadOnlyNotice, ScreenBody, Text } from '@/components/common';
+import { useIsPro, usePullToRefresh } from '@/hooks';
+import { useFuelPlan, type RaceFuel } from '@/hooks/useFuelPlan';
+import { FuelWarnings } from './FuelWarnings';
+import { HourlyTable } from './HourlyTable';
+import { NutritionSetup } from './NutritionSetup';
+import { PackingCard } from './PackingCard';
+import { SettingsSheet } from './SettingsSheet';
+import { TargetsCard } from './TargetsCard';
+import { TimelineCard } from './TimelineCard';
+
+interface NutritionOverviewProps {
+  race: PlannedRace;
+  fuel: RaceFuel;
+  plan: FuelPlan;
+  onUpgrade: () => void;
+}
+
+function NutritionOverview({ race, fuel, plan, onUpgrade }: NutritionOverviewProps): ReactNode {
+  const { t } = useTranslation();
+  const isPro = useIsPro();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <ScreenBody refresh={usePullToRefresh()}>
+      {!isPro && <ReadOnlyNotice onUpgrade={onUpgrade} />}
+      <TargetsCard plan={plan} onEdit={isPro ? () => setIsEditing(true) : undefined} />
+      <FuelWarnings plan={plan} />
+      <TimelineCard plan={plan} />
+      <HourlyTable plan={plan} isEditable={isPro} />
+      <PackingCard plan={plan} isEditable={isPro} />
+      <Text variant="caption" tone="secondary">
+        {t('nutrition.advice.practise')}
+      </Text>
+      {isEditing && <SettingsSheet race={race} fuel={fuel} onClose={() => setIsEditing(false)} />}
+    </ScreenBody>
+  );
+}
+
+export function NutritionTab({ race }: { race: PlannedRace }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isPro = useIsPro();
+  const source = useFuelPlan(race);
+  const fuel = source.data;
+  const openPaywall = (): void => navigation.navigate('Paywall', { raceId: race.id });
+
+  if (fuel?.plan)
+    return <NutritionOverview race={race} fuel={fuel} plan={fuel.plan} onUpgrade={openPaywall} />;
+  if (fuel && isPro) return <NutritionSetup race={race} fuel={fuel} />;
+  return (
+    <ScreenBody>
+      {fuel ? (
+        <ProNotice
+          title={t('nutrition.setup.title')}
+          message={t('nutrition.setup.message')}
+          onUpgrade={openPaywall}
+        />
+      ) : (
+        <PendingContent source={source} skeletonHeights={[120, 150, 280]} />
+      )}
+    </ScreenBody>
+  );
+}

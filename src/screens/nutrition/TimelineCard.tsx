@@ -1,0 +1,132 @@
+import { NUTRIENT_NAMES, type FuelPlan, type NutrientName } from '@taperline/domain/nutrition';
+import { formatHoursAndMinutes } from '@taperline/domain/units';
+import { group, range } from 'd3-array';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Circle, Polygon, Rect } from 'react-native-svg';
+import { ChartBand, ChartFrame, useChartScales, type Axis } from '@/components/charts';
+import { Card, CardHeader } from '@/components/common';
+import { useUnits } from '@/i18n/units';
+import { useTheme } from '@/theme';
+import { getMainNutrient, getNutrientColor } from './formatting';
+
+const LANE_HEIGHT = 24;
+const LANE_LABEL_WIDTH = 50;
+const MAX_MARK_WIDTH = 9;
+const MIN_MARK_WIDTH = 2;
+const MAX_HOUR_TICK_COUNT = 3;
+/** The time before the start is not to scale: it takes this fraction of the race's length. */
+const PRE_START_FRACTION = 0.2;
+
+interface Lane {
+  nutrient: NutrientName;
+  minutes: number[];
+}
+
+function listLanes({ entries, fields }: FuelPlan): Lane[] {
+  const entriesByNutrient = group(entries, ({ product }) => getMainNutrient(product));
+  const preStartX = -fields.durationMin * PRE_START_FRACTION;
+  return NUTRIENT_NAMES.flatMap((nutrient) => {
+    const minutes = entriesByNutrient
+      .get(nutrient)
+      ?.map(({ minute }) => (minute < 0 ? preStartX : minute));
+    return minutes ? { nutrient, minutes: [...new Set(minutes)] } : [];
+  });
+}
+
+function buildTimeAxis({ entries, fields: { durationMin } }: FuelPlan, startLabel: string): Axis {
+  const firstMinute = entries[0]?.minute ?? 0;
+  const preStartX = firstMinute < 0 ? -durationMin * PRE_START_FRACTION : 0;
+  const stepMin = Math.ceil(durationMin / 60 / (MAX_HOUR_TICK_COUNT + 1)) * 60;
+  const tickMinutes = [...range(stepMin, durationMin * 0.78, stepMin), durationMin];
+  return {
+    domain: [preStartX - durationMin * 0.05, durationMin],
+    ticks: [
+      ...(firstMinute < 0 ? [{ value: preStartX, label: formatHoursAndMinutes(firstMinute) }] : []),
+      { value: 0, label: startLabel },
+      ...tickMinutes.map((value) => ({ value, label: formatHoursAndMinutes(value) })),
+    ],
+  };
+}
+
+function LaneMarks({ nutrient, minutes, laneIndex }: Lane & { laneIndex: number }): ReactNode {
+  const { colors } = useTheme();
+  const { scaleX, scaleY, left, right } = useChartScales();
+  const fill = getNutrientColor(colors, nutrient);
+  const spacing = (right - left) / minutes.length;
+  const width = Math.max(Math.min(spacing / 2, MAX_MARK_WIDTH), MIN_MARK_WIDTH);
+  const y = scaleY(laneIndex);
+
+  return minutes.map((minute) => {
+    const x = scaleX(minute);
+    switch (nutrient) {
+      case 'carbG':
+        return (
+          <Rect
+            key={minute}
+            x={x - width / 2}
+            y={y - 8}
+            width={width}
+            height={16}
+            rx={width / 3}
+            fill={fill}
+          />
+        );
+      case 'caffeineMg':
+        return (
+          <Polygon
+            key={minute}
+            points={`${x},${y - 7} ${x + 7},${y} ${x},${y + 7} ${x - 7},${y}`}
+            fill={fill}
+          />
+        );
+      default:
+        return <Circle key={minute} cx={x} cy={y} r={width / 2} fill={fill} />;
+    }
+  });
+}
+
+export function TimelineCard({ plan }: { plan: FuelPlan }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatNumber } = useUnits();
+  const lanes = listLanes(plan);
+  if (lanes.length === 0) return null;
+
+  const swims = plan.fields.legs.filter(({ sport }) => sport === 'swim');
+  const laneAxis: Axis = {
+    domain: [lanes.length - 0.5, -0.5],
+    ticks: lanes.map(({ nutrient }, value) => ({
+      value,
+      label: t(`nutrition.timeline.lanes.${nutrient}`),
+    })),
+  };
+  const caffeineSummary =
+    plan.planned.caffeineMg > 0
+      ? t('nutrition.timeline.caffeine', {
+          total: formatNumber(plan.planned.caffeineMg),
+          cap: plan.caffeineCapMg,
+        })
+      : t('nutrition.timeline.noCaffeine');
+  const height = (lanes.length + 1) * LANE_HEIGHT;
+
+  return (
+    <Card>
+      <CardHeader title={t('nutrition.timeline.title')} detail={caffeineSummary} />
+      <ChartFrame
+        label={t('nutrition.timeline.label', { count: plan.entries.length })}
+        height={height}
+        xAxis={buildTimeAxis(plan, t('nutrition.start'))}
+        yAxis={laneAxis}
+        insets={{ left: LANE_LABEL_WIDTH, top: 0 }}
+      >
+        {swims.map(({ startMin, endMin }) => (
+          <ChartBand key={startMin} from={startMin} to={endMin} color={colors.sports.swim} />
+        ))}
+        {lanes.map((lane, laneIndex) => (
+          <LaneMarks key={lane.nutrient} laneIndex={laneIndex} {...lane} />
+        ))}
+      </ChartFrame>
+    </Card>
+  );
+}

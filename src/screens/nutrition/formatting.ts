@@ -1,0 +1,69 @@
+import {
+  getProductRole,
+  NUTRIENT_NAMES,
+  type NutrientName,
+  type Product,
+} from '@taperline/domain/nutrition';
+import type { UnitFormatter } from '@taperline/domain/units';
+import { i18n } from '@/i18n';
+import type { Palette } from '@/theme';
+
+export function getNutrientUnit(nutrient: NutrientName, units: UnitFormatter): string {
+  if (nutrient === 'fluidMl') return units.getSymbol('fluid');
+  return i18n.t(nutrient === 'carbG' ? 'nutrition.units.grams' : 'nutrition.units.milligrams');
+}
+
+export function formatNutrientValue(
+  nutrient: NutrientName,
+  amount: number,
+  units: UnitFormatter,
+): string {
+  return nutrient === 'fluidMl' ? units.formatValue('fluid', amount) : units.formatNumber(amount);
+}
+
+export function formatNutrientAmount(
+  nutrient: NutrientName,
+  amount: number,
+  units: UnitFormatter,
+): string {
+  return `${formatNutrientValue(nutrient, amount, units)} ${getNutrientUnit(nutrient, units)}`;
+}
+
+/** Lists what one serving holds of `nutrients`, such as `25 g carbs · 50 mg sodium`. */
+export function describeServing(
+  product: Product,
+  units: UnitFormatter,
+  nutrients: readonly NutrientName[] = NUTRIENT_NAMES,
+): string {
+  return nutrients
+    .filter((nutrient) => product[nutrient] > 0)
+    .map((nutrient) =>
+      i18n.t(`nutrition.amounts.${nutrient}`, {
+        amount: formatNutrientAmount(nutrient, product[nutrient], units),
+      }),
+    )
+    .join(' · ');
+}
+
+const MAIN_NUTRIENTS_BY_ROLE = {
+  food: 'carbG',
+  sportsDrink: 'fluidMl',
+  plainDrink: 'fluidMl',
+  salt: 'sodiumMg',
+  caffeine: 'caffeineMg',
+} as const;
+
+/** Returns the nutrient under which charts and lists show `product`. */
+export function getMainNutrient(product: Product): NutrientName {
+  return MAIN_NUTRIENTS_BY_ROLE[getProductRole(product)];
+}
+
+export function getNutrientColor(colors: Palette, nutrient: NutrientName): string {
+  const colorsByNutrient = {
+    carbG: colors.brandStroke,
+    fluidMl: colors.sports.swim,
+    sodiumMg: colors.sports.strength,
+    caffeineMg: colors.sports.bike,
+  };
+  return colorsByNutrient[nutrient];
+}
