@@ -1,0 +1,146 @@
+import { describe, expect, test } from 'vitest';
+import {
+  buildTestFuelPlan,
+  buildTimedLeg,
+  TRIATHLON_TIMELINE,
+} from '../../../test/support/nutrition';
+import {
+  estimateTimeline,
+  getPositionAtMinute,
+  listFuelToCarry,
+  listFuelToPack,
+  listTargetWarnings,
+  scaleTimeline,
+} from '.';
+
+function listMinutes(plan, isSelected) {
+  return plan.entries.filter(({ product }) => isSelected(product)).map(({ minute }) => minute);
+}
+
+function indexCounts(counts) {
+  return Object.fromEntries(counts.map(({ product, count }) => [product.id, count]));
+}
+
+describe('schedule', () => {
+  test('caffeine over 4 h is 45 min before the start and after 2:40', () => {
+    const minutes = listMinutes(buildTestFuelPlan(), ({ caffeineMg }) => caffeineMg > 0);
+    expect([...new Set(minutes)]).toEqual([-45, 170]);
+  });
+
+  test('the caffeine in gels and cola counts towards the cap', () => {
+    const plan = buildTestFuelPlan({ weightKg: 60, productIds: ['caffeineGel', 'cola'] });
+    expect(plan.planned.caffeineMg).toBe(180);
+  });
+
+  test('the sodium in other products replaces salt capsules', () => {
+    const saltyGel = {
+      id: 'salty',
+      name: 'Salty',
+      carbG: 25,
+      fluidMl: 0,
+      sodiumMg: 200,
+      caffeineMg: 0,
+    };
+    const plan = buildTestFuelPlan({ productIds: ['salty', 'saltCapsule'] }, [saltyGel]);
+    expect(indexCounts(listFuelToPack(plan))).toEqual({ salty: 12 });
+  });
+
+  test('a large drink is used alongside water', () => {
+    const bottle = {
+      id: 'bottle',
+      name: 'Bottle',
+      carbG: 80,
+      fluidMl: 500,
+      sodiumMg: 250,
+      caffeineMg: 0,
+    };
+    const plan = buildTestFuelPlan({ productIds: ['bottle', 'gel', 'water'] }, [bottle]);
+    expect(indexCounts(listFuelToPack(plan))).toEqual({ gel: 9, bottle: 1 });
+  });
+
+  test('a serving moves to a nearby aid station', () => {
+    const plan = buildTestFuelPlan({ aidStations: [{ name: 'Bridge', minute: 34.2 }] });
+    expect(plan.stops[2]).toMatchObject({ minute: 34, aidStationName: 'Bridge' });
+  });
+
+  test('the first serving of a triathlon is after the swim', () => {
+    expect(buildTestFuelPlan(TRIATHLON_TIMELINE).stops[1].minute).toBe(40);
+  });
+
+  test('the default products meet every target of a 4 h race', () => {
+    expect(listTargetWarnings(buildTestFuelPlan())).toEqual([]);
+  });
+
+  test('a target that the products cannot meet is reported', () => {
+    const plan = buildTestFuelPlan({ productIds: ['drinkMix'] });
+    expect(listTargetWarnings(plan)).toContainEqual({
+      code: 'underTarget',
+      nutrient: 'carbG',
+      difference: 156,
+    });
+  });
+
+  test.each([
+    [60, false],
+    [61, true],
+  ])('%d g/h needs mixed sugars: %s', (carbGramsPerHour, expected) => {
+    expect(buildTestFuelPlan({ carbGramsPerHour }).needsMixedSugars).toBe(expected);
+  });
+});
+
+describe('timeline', () => {
+  test('distance is interpolated between splits', () => {
+    const splits = [
+      { minute: 10, km: 1 },
+      { minute: 14, km: 2 },
+    ];
+    const legs = [{ sport: 'run', startMin: 0, endMin: 14, splits }];
+    expect(getPositionAtMinute({ legs }, 12).km).toBe(1.5);
+  });
+
+  test('a transition is at km 0 of the next leg', () => {
+    expect(getPositionAtMinute(TRIATHLON_TIMELINE, 42)).toEqual({
+      legIndex: 1,
+      sport: 'bike',
+      km: 0,
+    });
+  });
+
+  test('an estimate has the aid checkpoints at an even pace', () => {
+    const race = { sport: 'run', distanceKm: 40, disciplines: [], legsAreTotals: false };
+    const checkpoints = [
+      { name: 'Bridge', km: 10, aid: true },
+      { name: 'Summit', km: 20 },
+    ];
+    const timeline = estimateTimeline(race, [{ legIndex: 0, totalKm: 40, checkpoints }]);
+    expect(scaleTimeline(timeline, 200).aidStations).toEqual([{ name: 'Bridge', minute: 50 }]);
+  });
+});
+
+describe('packing', () => {
+  const runWithAid = {
+    durationMin: 120,
+    carbGramsPerHour: 81,
+    legs: [buildTimedLeg('run', 0, 120)],
+    aidStations: [{ name: 'Bridge', minute: 30 }],
+  };
+
+  test('a banana at an aid station is not packed', () => {
+    const plan = buildTestFuelPlan({ ...runWithAid, productIds: ['banana'] });
+    expect(plan.entries).toHaveLength(6);
+    expect(indexCounts(listFuelToPack(plan))).toEqual({ banana: 5 });
+  });
+
+  test('servings are divided at an aid station', () => {
+    const [leg] = listFuelToCarry(buildTestFuelPlan({ ...runWithAid, productIds: ['gel'] }));
+    expect(leg.sections.map(({ toName, counts }) => [toName, indexCounts(counts)])).toEqual([
+      ['Bridge', { gel: 2 }],
+      [null, { gel: 4 }],
+    ]);
+  });
+
+  test('a triathlon has fuel to carry on the bike and the run', () => {
+    const legs = listFuelToCarry(buildTestFuelPlan(TRIATHLON_TIMELINE));
+    expect(legs.map(({ sport }) => sport)).toEqual(['bike', 'run']);
+  });
+});
