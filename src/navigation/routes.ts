@@ -45,6 +45,8 @@ export type RootRoutes = {
 
   PlanGenerator: { raceId: string };
 
+  FuelProducts: { raceId: string };
+
   WorkoutBuilder: { workoutId?: string; date?: CalendarDate };
 };
 

@@ -122,7 +122,7 @@ test.each([
   ['the default generic products', undefined],
   ['all generic products', fc.constant(GENERIC_PRODUCT_IDS)],
 ])(
-  'with %s, a run or ride of 2 h or more is within 10%% of its carbohydrate target',
+  'with %s, a run or ride of 2 h or more is within 10 percent of its carbohydrate target',
   (_, productIds) => {
     assertForPlans({ ...LAND_RACES, minDurationMin: 120, productIds }, ({ target, planned }) => {
       expect(Math.abs(planned.carbG - target.carbG)).toBeLessThanOrEqual(target.carbG * 0.1);

@@ -1,4 +1,4 @@
-import { least } from 'd3-array';
+import { least, range } from 'd3-array';
 import type { Nutrients } from '../records';
 import { sumNutrient, type NutrientName } from './nutrients';
 import type { Product } from './products';
@@ -7,6 +7,8 @@ import type { Product } from './products';
 const DRINK_CARB_FRACTION = 0.3;
 /** The changes to the number of drinks that are tried, in order of preference. */
 const DRINK_COUNT_OFFSETS = [0, 1, -1, 2, -2];
+/** The search stops at the first combination that is this close to the target. */
+const ACCEPTABLE_ERROR_FRACTION = 0.04;
 
 /**
  * Takes servings from `products` in rotation. Their total of `nutrient` is the one nearest to
@@ -30,6 +32,14 @@ export function selectServings(
   return servings;
 }
 
+/** Returns `products` starting from each of its indexes. An empty list has one rotation. */
+function listRotations(products: readonly Product[]): Product[][] {
+  return range(Math.max(products.length, 1)).map((start) => [
+    ...products.slice(start),
+    ...products.slice(0, start),
+  ]);
+}
+
 interface CarbSources {
   drinks: readonly Product[];
   foods: readonly Product[];
@@ -51,11 +61,16 @@ export function selectCarbServings(
     allowedDrinks.length,
   );
 
-  const options = DRINK_COUNT_OFFSETS.map((offset) => {
-    const drinks = allowedDrinks.slice(0, Math.max(preferredCount + offset, 0));
-    const remainingG = deficit.carbG - sumNutrient(drinks, 'carbG');
-    const foods = selectServings(products.foods, 'carbG', remainingG);
-    return { drinks, foods, errorG: Math.abs(remainingG - sumNutrient(foods, 'carbG')) };
-  });
+  const options: (CarbSources & { errorG: number })[] = [];
+  for (const foodOrder of listRotations(products.foods)) {
+    for (const offset of DRINK_COUNT_OFFSETS) {
+      const drinks = allowedDrinks.slice(0, Math.max(preferredCount + offset, 0));
+      const remainingG = deficit.carbG - sumNutrient(drinks, 'carbG');
+      const foods = selectServings(foodOrder, 'carbG', remainingG);
+      const errorG = Math.abs(remainingG - sumNutrient(foods, 'carbG'));
+      if (errorG <= deficit.carbG * ACCEPTABLE_ERROR_FRACTION) return { drinks, foods };
+      options.push({ drinks, foods, errorG });
+    }
+  }
   return least(options, ({ errorG }) => errorG) ?? { drinks: [], foods: [] };
 }

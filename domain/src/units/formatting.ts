@@ -25,6 +25,13 @@ export function formatMinutes(totalMin: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${padTwoDigits(minutes)}`;
 }
 
+/** Formats minutes from a start as `2:05`, or as `−0:45` when before it. */
+export function formatHoursAndMinutes(totalMin: number): string {
+  const rounded = Math.round(Math.abs(totalMin));
+  const sign = totalMin < 0 && rounded > 0 ? '−' : '';
+  return `${sign}${Math.floor(rounded / 60)}:${padTwoDigits(rounded % 60)}`;
+}
+
 /** Formats stored values in one unit system and locale. `decimals` is always a maximum. */
 export interface UnitFormatter {
   system: UnitSystem;

@@ -2,6 +2,7 @@ export * from './AsyncContent';
 export * from './Badge';
 export * from './Button';
 export * from './Card';
+export * from './CheckRow';
 export * from './Chip';
 export * from './CrashBoundary';
 export * from './Figure';

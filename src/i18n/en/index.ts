@@ -6,6 +6,7 @@ export { device } from './device';
 export { forms } from './forms';
 export { home } from './home';
 export { load } from './load';
+export { nutrition } from './nutrition';
 export { profile } from './profile';
 export { races } from './races';
 export { subscription } from './subscription';
