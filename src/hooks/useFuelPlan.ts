@@ -1,6 +1,6 @@
 import {
   buildFuelPlan,
-  estimateTimeline,
+  getPredictedTimeline,
   listGenericProducts,
   reconcilePlan,
   scaleTimeline,
@@ -8,10 +8,19 @@ import {
   type Product,
   type RaceTimeline,
 } from '@taperline/domain/nutrition';
-import { deriveRecordId, type DurationSource, type PlannedRace } from '@taperline/domain/records';
+import { getGoalSec, predictRace } from '@taperline/domain/pacing';
+import { hasLegTotals } from '@taperline/domain/races';
+import {
+  deriveRecordId,
+  nutritionPlanFields,
+  type DurationSource,
+  type NutritionPlan,
+  type PlannedRace,
+} from '@taperline/domain/records';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { combineLoadables, type Loadable } from '@/components/common';
+import { useRacePacing, type RacePacing } from './useRacePrediction';
 import { useRecord, useRecords } from './useRecords';
 
 export interface RaceFuel {
@@ -27,41 +36,54 @@ export interface RaceFuel {
   products: Product[];
 }
 
+/** Returns `durationSec` in minutes, or null when it is outside the range that a plan can hold. */
+function convertToPlanDuration(durationSec: number | null): number | null {
+  const durationMin = durationSec === null ? null : durationSec / 60;
+  return nutritionPlanFields.durationMin.isValidSync(durationMin) ? durationMin : null;
+}
+
+function resolveRaceFuel(
+  pacing: RacePacing,
+  storedPlan: NutritionPlan | null,
+  products: Product[],
+): RaceFuel {
+  // Without a pacing plan, the suggested efforts still give the proportions of the legs.
+  const prediction = predictRace(pacing, pacing.settings);
+  const baseTimeline = getPredictedTimeline(prediction, hasLegTotals(pacing.race));
+  const durations = {
+    pacing: pacing.savedPlan && convertToPlanDuration(prediction.finishSec),
+    goal: convertToPlanDuration(getGoalSec(pacing.race)),
+    typed: storedPlan && storedPlan.durationMin,
+  };
+  if (!storedPlan) return { plan: null, pendingTimeline: null, baseTimeline, durations, products };
+
+  const durationMin = durations[storedPlan.durationSource] ?? storedPlan.durationMin;
+  const { plan, pendingTimeline } = reconcilePlan(
+    storedPlan,
+    scaleTimeline(baseTimeline, durationMin),
+  );
+  return {
+    plan: buildFuelPlan(plan, products),
+    pendingTimeline,
+    baseTimeline,
+    durations,
+    products,
+  };
+}
+
 export function useFuelPlan(race: PlannedRace): Loadable<RaceFuel> {
   const { t } = useTranslation();
   const sources = combineLoadables({
+    pacing: useRacePacing(race),
     storedPlan: useRecord('nutritionPlan', deriveRecordId('nutritionPlan', race.id)),
-    pacingPlan: useRecord('pacingPlan', deriveRecordId('pacingPlan', race.id)),
-    courses: useRecords('course', { where: { plannedRaceId: race.id } }),
     ownProducts: useRecords('fuelProduct', { orderBy: 'name' }),
   });
-  const { storedPlan, pacingPlan, courses, ownProducts } = sources.data ?? {};
+  const { pacing, storedPlan = null, ownProducts } = sources.data ?? {};
 
-  const data = useMemo((): RaceFuel | undefined => {
-    if (!courses || !ownProducts) return undefined;
-    const products = [...listGenericProducts((id) => t(`nutrition.generic.${id}`)), ...ownProducts];
-    const baseTimeline = estimateTimeline(race, courses);
-    const durations = {
-      pacing: pacingPlan ? pacingPlan.finishSec / 60 : null,
-      goal: race.goalTimeSec ? race.goalTimeSec / 60 : null,
-      typed: storedPlan?.durationMin ?? null,
-    };
-    if (!storedPlan)
-      return { plan: null, pendingTimeline: null, baseTimeline, durations, products };
-
-    const durationMin = durations[storedPlan.durationSource] ?? storedPlan.durationMin;
-    const { plan, pendingTimeline } = reconcilePlan(
-      storedPlan,
-      scaleTimeline(baseTimeline, durationMin),
-    );
-    return {
-      plan: buildFuelPlan(plan, products),
-      pendingTimeline,
-      baseTimeline,
-      durations,
-      products,
-    };
-  }, [race, storedPlan, pacingPlan, courses, ownProducts, t]);
-
+  const data = useMemo(() => {
+    if (!pacing || !ownProducts) return undefined;
+    const genericProducts = listGenericProducts((id) => t(`nutrition.generic.${id}`));
+    return resolveRaceFuel(pacing, storedPlan, [...genericProducts, ...ownProducts]);
+  }, [pacing, storedPlan, ownProducts, t]);
   return { ...sources, data };
 }

@@ -5,7 +5,8 @@ import {
   type NutritionPlanFields,
   type Product,
 } from '@taperline/domain/nutrition';
-import { applyFieldDefaults, type LegSport } from '@taperline/domain/records';
+import { listCourseLegs, predictRace, resolveSettings } from '@taperline/domain/pacing';
+import { applyFieldDefaults, type FieldsOf, type LegSport } from '@taperline/domain/records';
 
 export const GENERIC_PRODUCTS = listGenericProducts((id) => id);
 
@@ -42,4 +43,28 @@ export function buildTestFuelPlan(
   ownProducts: Product[] = [],
 ) {
   return buildFuelPlan(buildPlanFields(overrides), [...GENERIC_PRODUCTS, ...ownProducts]);
+}
+
+/** By default: a marathon at 5:00/km. */
+export function predictFlatRace(
+  raceFields: Partial<FieldsOf<'plannedRace'>> = {},
+  planFields: Partial<FieldsOf<'pacingPlan'>> = {},
+) {
+  const race = applyFieldDefaults('plannedRace', {
+    name: 'Race',
+    date: '2027-08-27',
+    sport: 'run',
+    distanceKm: 42.195,
+    ...raceFields,
+  });
+  const plan = applyFieldDefaults('pacingPlan', {
+    plannedRaceId: 'race',
+    effortType: 'pace',
+    effortValue: 300,
+    segments: [],
+    finishSec: 0,
+    ...planFields,
+  });
+  const context = { race, athlete: {}, legs: listCourseLegs(race, [], plan.flatLegCheckpoints) };
+  return predictRace(context, resolveSettings(context, plan));
 }

@@ -2,15 +2,15 @@ import { describe, expect, test } from 'vitest';
 import {
   buildTestFuelPlan,
   buildTimedLeg,
+  predictFlatRace,
   TRIATHLON_TIMELINE,
 } from '../../../test/support/nutrition';
 import {
-  estimateTimeline,
   getPositionAtMinute,
+  getPredictedTimeline,
   listFuelToCarry,
   listFuelToPack,
   listTargetWarnings,
-  scaleTimeline,
 } from '.';
 
 function listMinutes(plan, isSelected) {
@@ -106,14 +106,13 @@ describe('timeline', () => {
     });
   });
 
-  test('an estimate has the aid checkpoints at an even pace', () => {
-    const race = { sport: 'run', distanceKm: 40, disciplines: [], legsAreTotals: false };
-    const checkpoints = [
-      { name: 'Bridge', km: 10, aid: true },
-      { name: 'Summit', km: 20 },
+  test('only checkpoints with aid become aid stations', () => {
+    const flatLegCheckpoints = [
+      { legIndex: 0, name: 'Bridge', km: 10, aid: true },
+      { legIndex: 0, name: 'Summit', km: 20 },
     ];
-    const timeline = estimateTimeline(race, [{ legIndex: 0, totalKm: 40, checkpoints }]);
-    expect(scaleTimeline(timeline, 200).aidStations).toEqual([{ name: 'Bridge', minute: 50 }]);
+    const timeline = getPredictedTimeline(predictFlatRace({}, { flatLegCheckpoints }), false);
+    expect(timeline.aidStations).toEqual([{ name: 'Bridge', minute: 50 }]);
   });
 });
 

@@ -7,7 +7,6 @@ export {
   SINGLE_SUGAR_LIMIT,
   type Band,
 } from './carbohydrate';
-export * from './estimateTimeline';
 export * from './fuelPlan';
 export * from './fuelWarnings';
 export { addFuelItem, removeFuelItem, replaceFuelItem, type ItemEdits } from './itemEdits';
@@ -15,6 +14,7 @@ export { buildNutrients, NUTRIENT_NAMES, type NutrientName } from './nutrients';
 export * from './packing';
 export * from './planFields';
 export * from './planNutrition';
+export * from './predictedTimeline';
 export {
   getProductRole,
   isGenericProduct,
