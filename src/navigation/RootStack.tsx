@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { RaceDetailScreen } from '@/screens/races/RaceDetailScreen';
 import { RaceFormScreen } from '@/screens/races/RaceFormScreen';
+import { FuelProductsScreen } from '@/screens/nutrition/FuelProductsScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { PaywallScreen } from '@/screens/subscription/PaywallScreen';
 import { StackNavigator, StackScreen } from './stack';
@@ -12,6 +13,7 @@ export function RootStack(): ReactNode {
       <StackScreen name="Tabs" component={Tabs} />
       <StackScreen name="RaceDetail" component={RaceDetailScreen} />
       <StackScreen name="RaceForm" component={RaceFormScreen} />
+      <StackScreen name="FuelProducts" component={FuelProductsScreen} />
       <StackScreen
         name="Paywall"
         component={PaywallScreen}
