@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { RaceDetailScreen } from '@/screens/races/RaceDetailScreen';
 import { RaceFormScreen } from '@/screens/races/RaceFormScreen';
 import { FuelProductsScreen } from '@/screens/nutrition/FuelProductsScreen';
+import { CourseScreen } from '@/screens/pacing/course/CourseScreen';
+import { SegmentsScreen } from '@/screens/pacing/segments/SegmentsScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { PaywallScreen } from '@/screens/subscription/PaywallScreen';
 import { StackNavigator, StackScreen } from './stack';
@@ -13,6 +15,8 @@ export function RootStack(): ReactNode {
       <StackScreen name="Tabs" component={Tabs} />
       <StackScreen name="RaceDetail" component={RaceDetailScreen} />
       <StackScreen name="RaceForm" component={RaceFormScreen} />
+      <StackScreen name="Course" component={CourseScreen} />
+      <StackScreen name="Segments" component={SegmentsScreen} />
       <StackScreen name="FuelProducts" component={FuelProductsScreen} />
       <StackScreen
         name="Paywall"

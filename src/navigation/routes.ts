@@ -43,6 +43,9 @@ export type RootRoutes = {
   RaceForm: { raceId?: string } | undefined;
   Race: { raceId: string; tab?: RaceTabName };
 
+  Course: { raceId: string; legIndex: number };
+  Segments: { raceId: string };
+
   PlanGenerator: { raceId: string };
 
   FuelProducts: { raceId: string };

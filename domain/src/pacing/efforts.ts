@@ -7,6 +7,7 @@ import {
   type UnitSystem,
 } from '../records';
 import { convertToStored, type Quantity } from '../units';
+import { sumPacedLegs } from './legTotals';
 import { supportsPower } from './power';
 import type { PacedLeg, PacingResult } from './types';
 
@@ -70,10 +71,7 @@ export function getEquivalentEffort(
   const values = {
     pace: legs[0]?.flatPaceSecPerKm,
     power: legs[0]?.powerW,
-    time:
-      legs.length === result.legs.length
-        ? result.finishSec
-        : sum(legs, (leg) => leg.endSec - leg.startSec),
+    time: legs.length === result.legs.length ? result.finishSec : sumPacedLegs(legs).timeSec,
   };
   const effortValue = values[effortType];
   if (!effortValue) throw new RangeError(`result has no ${effortType} for sport "${sport}"`);

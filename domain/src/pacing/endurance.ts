@@ -1,7 +1,7 @@
-import { sum } from 'd3-array';
 import type { EnduranceSport, Experience, FieldsOf, LegSport, SportEffort } from '../records';
 import { getThreshold } from '../zones';
 import { getEquivalentEffort, listSports } from './efforts';
+import { sumPacedLegs } from './legTotals';
 import { DEFAULT_WEIGHT_KG } from './power';
 import type { PacingResult } from './types';
 
@@ -53,7 +53,7 @@ function getTypicalThreshold({ experience, weightKg }: Athlete, sport: Endurance
 /** Riding and running carry the fatigue of every earlier leg; swimming mostly its own. */
 export function getExertionSec({ legs }: PacingResult, sport: LegSport): number {
   const sportLegs = legs.filter((leg) => leg.sport === sport);
-  if (sport === 'swim') return sum(sportLegs, (leg) => leg.endSec - leg.startSec);
+  if (sport === 'swim') return sumPacedLegs(sportLegs).timeSec;
   return sportLegs.at(-1)?.endSec ?? 0;
 }
 

@@ -10,3 +10,5 @@ export * from './segmentWindow';
 export * from './settings';
 export { getElapsedSecAtKm, getKmAtElapsedSec, listLegSegments } from './timeline';
 export type * from './types';
+export * from './legTotals';
+export * from './courseCandidate';

@@ -2,7 +2,7 @@ import { groups, sum } from 'd3-array';
 import { DEFAULT_TOP_SPEED_MPS } from '../records';
 import { createLegModel, type LegModel } from './legModel';
 import { convertPaceToPower, convertPowerToPace, DEFAULT_WEIGHT_KG, supportsPower } from './power';
-import { createProfile, type ElevationProfile } from './profile';
+import { getProfile, type ElevationProfile } from './profile';
 import { solvePaceScale } from './solvePaceScale';
 import { createTimeline, listLegSegments } from './timeline';
 import type { PacedLeg, PacingInput, PacingLeg, PacingResult, Stop } from './types';
@@ -43,7 +43,7 @@ function prepareLegs(input: PacingInput, weightKg: number): PreparedLeg[] {
   } = input;
   const legs = input.legs.map((leg) => ({
     ...leg,
-    profile: createProfile(leg.course.points, leg.course.totalKm),
+    profile: getProfile(leg.course.points, leg.course.totalKm),
   }));
   const raceKm = sum(legs, (leg) => leg.profile.totalKm);
   let endKm = 0;

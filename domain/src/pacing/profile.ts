@@ -20,10 +20,7 @@ export interface GradedInterval {
   gradePct: number;
 }
 
-export function createProfile(
-  coursePoints: readonly CoursePoint[] = [],
-  totalKm?: number,
-): ElevationProfile {
+function createProfile(coursePoints: readonly CoursePoint[], totalKm?: number): ElevationProfile {
   const points = measurePoints(coursePoints);
   const measuredKm = points.at(-1)?.km ?? 0;
   if (measuredKm === 0) return { points: [], totalKm: totalKm ?? 0 };
@@ -38,6 +35,26 @@ export function createProfile(
     previous = point;
   }
   return { points, totalKm: totalKm ?? measuredKm };
+}
+
+const profileCache = new WeakMap<
+  readonly CoursePoint[],
+  { totalKm?: number; profile: ElevationProfile }
+>();
+
+/**
+ * Returns the profile of `points`, stretched to `totalKm` when that is given. It is cached by the
+ * identity of `points`, which must not be mutated, because efforts change far more often than courses.
+ */
+export function getProfile(
+  points: readonly CoursePoint[] = [],
+  totalKm?: number,
+): ElevationProfile {
+  const cached = profileCache.get(points);
+  if (cached && cached.totalKm === totalKm) return cached.profile;
+  const profile = createProfile(points, totalKm);
+  profileCache.set(points, { totalKm, profile });
+  return profile;
 }
 
 /** Returns `unitKm`, or a fifth of it on a course under 5 km. */

@@ -1,5 +1,5 @@
 import { extent, maxIndex } from 'd3-array';
-import type { PacedLeg, PacingSegment } from './types';
+import type { PacingSegment } from './types';
 
 const MIN_PACE_SPREAD_SEC = 1;
 
@@ -21,9 +21,4 @@ export function sliceSegmentWindow(
     Math.min(centerIndex - Math.floor(count / 2), segments.length - count),
   );
   return segments.slice(startIndex, startIndex + count);
-}
-
-/** Returns the mean pace of `leg` in s/km, without its stops. */
-export function getMovingPace(leg: PacedLeg): number {
-  return (leg.endSec - leg.startSec - leg.allowanceSec.stops) / leg.distanceKm;
 }

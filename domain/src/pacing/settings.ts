@@ -1,4 +1,4 @@
-import { greatest } from 'd3-array';
+import { greatest, mode } from 'd3-array';
 import {
   DEFAULT_TOP_SPEED_MPS,
   MAX_DURATION_SEC,
@@ -23,7 +23,7 @@ export interface PacingContext {
   athlete: Athlete;
 }
 
-export const DEFAULT_TRANSITION_SEC: Record<RaceSport, number> = {
+const DEFAULT_TRANSITION_SEC: Record<RaceSport, number> = {
   run: 0,
   bike: 0,
   tri: 180,
@@ -53,6 +53,11 @@ function findMainSport(legs: readonly CourseLeg[]): LegSport | undefined {
 function getFallbackGoalSec({ race, legs, athlete }: PacingContext): number | null {
   const hasThreshold = legs.some((leg) => getSportThreshold(athlete, leg.sport) !== null);
   return hasThreshold ? null : getGoalSec(race);
+}
+
+/** Returns the most frequent of `transitionSec`, or the sport's typical time when there is none. */
+export function getUsualTransitionSec(sport: RaceSport, transitionSec: readonly number[]): number {
+  return transitionSec.length > 0 ? mode(transitionSec) : DEFAULT_TRANSITION_SEC[sport];
 }
 
 export function getGoalSec(race: Pick<PlannedRace, 'goalType' | 'goalTimeSec'>): number | null {
@@ -127,7 +132,10 @@ export function resolveSettings(
     targetFinishSec: sports.length > 1 ? saved.targetFinishSec : null,
     transitionSec: legs
       .slice(1)
-      .map((_, index) => saved.transitionSec[index] ?? DEFAULT_TRANSITION_SEC[race.sport]),
+      .map(
+        (_, index) =>
+          saved.transitionSec[index] ?? getUsualTransitionSec(race.sport, saved.transitionSec),
+      ),
   };
   const savedEfforts = sports.map((sport) =>
     saved.sportEfforts.find(
@@ -170,5 +178,16 @@ export function hasSameTimes(first: SavedPacingPlan, second: SavedPacingPlan): b
     first.segments.every((segment, index) =>
       isClose(segment.timeSec, second.segments[index]?.timeSec),
     )
+  );
+}
+
+/** Returns the efforts that `result` runs at. A target finish scales them away from the saved ones. */
+export function listEffectiveEfforts(
+  { sportEfforts, targetFinishSec }: PacingSettings,
+  result: PacingResult,
+): SportEffort[] {
+  if (targetFinishSec === null) return sportEfforts;
+  return sportEfforts.map(({ sport, effortType }) =>
+    getEquivalentEffort(result, sport, effortType),
   );
 }

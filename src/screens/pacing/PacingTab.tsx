@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PlannedRace } from '@taperline/domain/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AsyncContent, ProNotice, ReadOnlyNotice, ScreenBody } from '@/components/common';
+import { useRacePacing, type RacePacing } from '@/hooks/useRacePrediction';
+import { Allowances } from './Allowances';
+import { EffortControls } from './effort/EffortControls';
+import { FinishSummary } from './FinishSummary';
+import { LegSummary } from './legs/LegSummary';
+import { PacingNotices } from './PacingNotices';
+import { LegSegments } from './segments/LegSegments';
+import { usePacingEditor } from './usePacingEditor';
+
+function PacingContent({ pacing }: { pacing: RacePacing }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const editor = usePacingEditor(pacing);
+  const openPaywall = (): void => navigation.navigate('Paywall', { raceId: pacing.race.id });
+
+  if (editor.isReadOnly && !pacing.savedPlan) {
+    return (
+      <ProNotice
+        title={t('pacing.pro.title')}
+        message={t('pacing.pro.message')}
+        onUpgrade={openPaywall}
+      />
+    );
+  }
+  return (
+    <>
+      {editor.isReadOnly && <ReadOnlyNotice onUpgrade={openPaywall} />}
+      <EffortControls editor={editor} />
+      <FinishSummary prediction={editor.prediction} />
+      <Allowances editor={editor} />
+      <PacingNotices editor={editor} />
+      {pacing.legs.length > 1 && <LegSummary editor={editor} />}
+      <LegSegments editor={editor} />
+    </>
+  );
+}
+
+export function PacingTab({ race }: { race: PlannedRace }): ReactNode {
+  const source = useRacePacing(race);
+  return (
+    <ScreenBody>
+      <AsyncContent source={source} skeletonHeights={[46, 80, 230, 290]}>
+        {(pacing) => <PacingContent pacing={pacing} />}
+      </AsyncContent>
+    </ScreenBody>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PlannedRace } from '@taperline/domain/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  PendingContent,
+  Screen,
+  ScreenBody,
+  StatusMessage,
+  TitleBar,
+  type Loadable,
+} from '@/components/common';
+import { useRecord } from '@/hooks';
+import { useRacePacing, type RacePacing } from '@/hooks/useRacePrediction';
+
+interface LoaderProps {
+  title: string;
+  children: (pacing: RacePacing) => ReactNode;
+}
+
+/** Shows the state of `source` while it has no data. Without `source`, the race or leg is gone. */
+export function UnavailableScreen({
+  title,
+  source,
+}: {
+  title: string;
+  source?: Loadable<unknown>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen>
+      <TitleBar title={title} onBack={navigation.goBack} />
+      <ScreenBody>
+        {source ? (
+          <PendingContent source={source} skeletonHeights={[200, 200]} />
+        ) : (
+          <StatusMessage
+            icon="flag-outline"
+            message={t('pacing.raceMissing')}
+            action={{ label: t('common.actions.back'), onPress: () => navigation.goBack() }}
+          />
+        )}
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+function PacingLoader({ race, title, children }: LoaderProps & { race: PlannedRace }): ReactNode {
+  const source = useRacePacing(race);
+  return source.data ? children(source.data) : <UnavailableScreen title={title} source={source} />;
+}
+
+/** Renders a pushed screen once its race, courses and pacing plan have loaded. */
+export function RacePacingLoader({
+  raceId,
+  ...props
+}: LoaderProps & { raceId: string }): ReactNode {
+  const source = useRecord('plannedRace', raceId);
+  if (source.data) return <PacingLoader race={source.data} {...props} />;
+  return (
+    <UnavailableScreen title={props.title} source={source.data === null ? undefined : source} />
+  );
+}

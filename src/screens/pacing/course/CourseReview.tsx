@@ -1,0 +1,129 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { scaleCourse } from '@taperline/domain/courses';
+import {
+  isMountainous,
+  replaceLegCourse,
+  type CourseCandidate,
+  type CourseLeg,
+} from '@taperline/domain/pacing';
+import { getRaceLegs } from '@taperline/domain/races';
+import {
+  defineEnum,
+  defineFlag,
+  deriveRecordId,
+  MAX_DISTANCE_KM,
+  TERRAINS,
+} from '@taperline/domain/records';
+import { sum } from 'd3-array';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as yup from 'yup';
+import { Button, Notice, Screen, ScreenBody, TitleBar } from '@/components/common';
+import { Form, SwitchField, useForm } from '@/components/forms';
+import { useRecordWriter, type RecordEdit } from '@/hooks';
+import type { RacePacing } from '@/hooks/useRacePrediction';
+import { formatLegDistance } from '@/i18n/races';
+import { useUnits } from '@/i18n/units';
+import { presentToast } from '@/stores/toasts';
+import { CoursePreview } from './CoursePreview';
+import { TerrainField } from './TerrainField';
+
+const optionsSchema = yup.object({ isScaled: defineFlag(), terrain: defineEnum(TERRAINS) });
+
+interface CourseReviewProps {
+  pacing: RacePacing;
+  leg: CourseLeg;
+  subtitle: string;
+  candidate: CourseCandidate;
+  onCancel: () => void;
+}
+
+/** Shows `candidate` and its options. Nothing is saved until the athlete accepts it. */
+export function CourseReview({
+  pacing,
+  leg,
+  subtitle,
+  candidate,
+  onCancel,
+}: CourseReviewProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const units = useUnits();
+  const writeRecords = useRecordWriter();
+  const { race } = pacing;
+  const { legIndex } = leg;
+  const form = useForm({
+    schema: optionsSchema,
+    initialValues: { isScaled: false, terrain: leg.terrain ?? 'road' },
+    onSubmit: saveCourse,
+  });
+  const { isScaled, terrain } = form.values;
+  const course = useMemo(
+    () => ({ ...(isScaled ? scaleCourse(candidate, leg.km) : candidate), legIndex }),
+    [candidate, isScaled, leg.km, legIndex],
+  );
+  const isTooLong =
+    sum(replaceLegCourse(pacing.legs, course, terrain), ({ totalKm }) => totalKm) > MAX_DISTANCE_KM;
+  usePreventRemove(!form.isSubmitting, onCancel);
+
+  async function saveCourse(): Promise<void> {
+    const edits: RecordEdit[] = [
+      {
+        action: 'create',
+        kind: 'course',
+        id: deriveRecordId('course', race.id, legIndex),
+        fields: { ...course, plannedRaceId: race.id },
+      },
+    ];
+    if (terrain !== form.initialValues.terrain) {
+      const disciplines = getRaceLegs(race).map((raceLeg, index) =>
+        index === legIndex ? { ...raceLeg, terrain } : raceLeg,
+      );
+      edits.push({ action: 'update', kind: 'plannedRace', id: race.id, fields: { disciplines } });
+    }
+    await writeRecords(edits);
+    presentToast({ tone: 'success', message: t('courses.review.saved') });
+    navigation.goBack();
+  }
+
+  return (
+    <Screen>
+      <TitleBar title={t('courses.review.title')} subtitle={subtitle} onBack={onCancel} />
+      <ScreenBody
+        footer={
+          <>
+            {isTooLong && (
+              <Notice
+                tone="error"
+                message={t('courses.review.tooLong', {
+                  distance: units.formatQuantity('distance', MAX_DISTANCE_KM, 0),
+                })}
+              />
+            )}
+            <Button
+              isLarge
+              label={t('courses.review.use')}
+              disabled={isTooLong}
+              isBusy={form.isSubmitting}
+              onPress={form.requestSubmit}
+            />
+          </>
+        }
+      >
+        <CoursePreview race={race} course={course} warnings={candidate.warnings} />
+        <Form form={form}>
+          {leg.sport === 'run' && isMountainous(course) && !isTooLong && (
+            <TerrainField name="terrain" pacing={pacing} course={course} />
+          )}
+          <SwitchField
+            name="isScaled"
+            label={t('courses.review.scale', { distance: formatLegDistance(leg.km, units) })}
+            hint={t('courses.review.scaleHint', {
+              distance: units.formatQuantity('distance', candidate.totalKm, 2),
+            })}
+          />
+        </Form>
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { CourseCandidate } from '@taperline/domain/pacing';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RacePacing } from '@/hooks/useRacePrediction';
+import { joinFacts } from '@/i18n/races';
+import type { ScreenProps } from '@/navigation/routes';
+import { formatLegName } from '../formatting';
+import { RacePacingLoader, UnavailableScreen } from '../RacePacingLoader';
+import { CourseOverview } from './CourseOverview';
+import { CourseReview } from './CourseReview';
+
+/** The steps share one route, because a course under review is too large for route parameters. */
+function CourseSteps({ pacing, legIndex }: { pacing: RacePacing; legIndex: number }): ReactNode {
+  const { t } = useTranslation();
+  const [candidate, setCandidate] = useState<CourseCandidate | null>(null);
+  const { race, legs } = pacing;
+  const leg = legs[legIndex];
+  if (!leg) return <UnavailableScreen title={t('courses.title')} />;
+
+  const subtitle = joinFacts(legs.length > 1 && formatLegName(legs, legIndex), race.name);
+  if (candidate) {
+    return (
+      <CourseReview
+        pacing={pacing}
+        leg={leg}
+        subtitle={subtitle}
+        candidate={candidate}
+        onCancel={() => setCandidate(null)}
+      />
+    );
+  }
+  return <CourseOverview race={race} leg={leg} subtitle={subtitle} onReview={setCandidate} />;
+}
+
+export function CourseScreen({ route }: ScreenProps<'Course'>): ReactNode {
+  const { t } = useTranslation();
+  const { raceId, legIndex } = route.params;
+  return (
+    <RacePacingLoader raceId={raceId} title={t('courses.title')}>
+      {(pacing) => <CourseSteps pacing={pacing} legIndex={legIndex} />}
+    </RacePacingLoader>
+  );
+}

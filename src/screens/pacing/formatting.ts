@@ -1,0 +1,80 @@
+import { convertSportPace, getPaceQuantity } from '@taperline/domain/pacing';
+import type { LegSport, SportEffort } from '@taperline/domain/records';
+import { formatClockTime, type UnitFormatter } from '@taperline/domain/units';
+import { i18n } from '@/i18n';
+
+/** Returns the word that athletes of `sport` use for how fast they go. */
+export function getPaceTerm(sport: LegSport): 'pace' | 'speed' {
+  return getPaceQuantity(sport) === 'speed' ? 'speed' : 'pace';
+}
+
+export function getEffortTerm({
+  sport,
+  effortType,
+}: Omit<SportEffort, 'effortValue'>): SportEffort['effortType'] | 'speed' {
+  return effortType === 'pace' ? getPaceTerm(sport) : effortType;
+}
+
+/** Formats s/km as the figure alone: `4:36` for a run, `34.2` for a ride. */
+export function formatPaceFigure(
+  sport: LegSport,
+  paceSecPerKm: number,
+  units: UnitFormatter,
+  decimals?: number,
+): string {
+  return units.formatValue(getPaceQuantity(sport), convertSportPace(sport, paceSecPerKm), decimals);
+}
+
+/** Formats s/km with its unit: `4:36/km`, `1:50/100 m` or `34.2 km/h`. */
+export function formatSportPace(
+  sport: LegSport,
+  paceSecPerKm: number,
+  units: UnitFormatter,
+  decimals?: number,
+): string {
+  return units.formatQuantity(
+    getPaceQuantity(sport),
+    convertSportPace(sport, paceSecPerKm),
+    decimals,
+  );
+}
+
+export function formatEffort(
+  { sport, effortType, effortValue }: SportEffort,
+  units: UnitFormatter,
+): { value: string; unit?: string; text: string } {
+  if (effortType === 'time') {
+    const time = formatClockTime(effortValue);
+    return { value: time, text: time };
+  }
+  const quantity = effortType === 'power' ? 'power' : getPaceQuantity(sport);
+  const storedValue = effortType === 'power' ? effortValue : convertSportPace(sport, effortValue);
+  return {
+    value: units.formatValue(quantity, storedValue),
+    unit: units.getSymbol(quantity),
+    text: units.formatQuantity(quantity, storedValue),
+  };
+}
+
+/** Returns `Bike` for a sport's only leg and `Swim 3` for one of several. */
+export function formatLegName(legs: readonly { sport: LegSport }[], legIndex: number): string {
+  const legSport = legs[legIndex]?.sport ?? 'other';
+  const isSameSport = (leg: { sport: LegSport }): boolean => leg.sport === legSport;
+  const sport = i18n.t(`common.sports.${legSport}`);
+  if (legs.filter(isSameSport).length === 1) return sport;
+  const number = legs.slice(0, legIndex + 1).filter(isSameSport).length;
+  return i18n.t('pacing.legs.numbered', { sport, number });
+}
+
+/** Returns the sign that `gradePct` has once it is rounded for display. */
+export function getGradeSign(gradePct: number): -1 | 0 | 1 {
+  if (Math.abs(gradePct) < 0.05) return 0;
+  return gradePct > 0 ? 1 : -1;
+}
+
+const SIGN_SYMBOLS = { [-1]: '−', 0: '', 1: '+' };
+
+export function formatGrade(gradePct: number, units: UnitFormatter): string {
+  const magnitude = Math.abs(gradePct).toFixed(1).replace('.', units.decimalSeparator);
+  return `${SIGN_SYMBOLS[getGradeSign(gradePct)]}${magnitude}%`;
+}

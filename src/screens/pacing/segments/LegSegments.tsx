@@ -1,0 +1,131 @@
+import { useNavigation } from '@react-navigation/native';
+import { findSlowestIndex, sliceSegmentWindow, type PacedLeg } from '@taperline/domain/pacing';
+import { bisectLeft, maxIndex } from 'd3-array';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Legend } from '@/components/charts';
+import {
+  Button,
+  Card,
+  CardHeader,
+  Divider,
+  Notice,
+  Row,
+  SegmentedControl,
+} from '@/components/common';
+import { Select } from '@/components/forms';
+import { useUnits } from '@/i18n/units';
+import { formatLegName, getPaceTerm } from '../formatting';
+import type { PacingEditor } from '../usePacingEditor';
+import { PaceChart } from './PaceChart';
+import { SegmentHeader, SegmentRow } from './SegmentRow';
+import { usePaceColors } from './usePaceColors';
+
+const SHOWN_SEGMENT_COUNT = 7;
+const MAX_TAB_COUNT = 4;
+
+/** The chart of one leg, and the segments around its slowest one or the one last touched. */
+function LegDetail({ editor, leg }: { editor: PacingEditor; leg: PacedLeg }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const units = useUnits();
+  const colors = usePaceColors();
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const { race, prediction, isReadOnly } = editor;
+  const { legIndex, sport } = leg;
+  const hasCourse = leg.profile.points.length > 0;
+  const segments = prediction.splits.filter((segment) => segment.legIndex === legIndex);
+  const slowestIndex = findSlowestIndex(segments);
+  const slowestSegment = slowestIndex === null ? null : segments[slowestIndex];
+  const shownSegments = sliceSegmentWindow(
+    segments,
+    selectedIndex ?? slowestIndex ?? 0,
+    SHOWN_SEGMENT_COUNT,
+  );
+
+  function selectKm(legKm: number): void {
+    const endKms = segments.map((segment) => segment.legKm);
+    setSelectedIndex(bisectLeft(endKms, legKm));
+  }
+
+  return (
+    <>
+      {hasCourse ? (
+        <Card>
+          <CardHeader title={t(`pacing.chart.titles.${getPaceTerm(sport)}.${units.system}`)}>
+            <Legend
+              items={[
+                { label: t('pacing.chart.slower'), color: colors.slower },
+                { label: t('pacing.chart.faster'), color: colors.faster },
+              ]}
+            />
+          </CardHeader>
+          <PaceChart
+            leg={leg}
+            segments={segments}
+            shownSegments={shownSegments}
+            onSelectKm={selectKm}
+          />
+        </Card>
+      ) : (
+        <Notice
+          message={t('courses.flat', {
+            distance: units.formatQuantity('distance', leg.distanceKm, 2),
+          })}
+        />
+      )}
+      <Card isFlush>
+        <SegmentHeader sport={sport} />
+        {shownSegments.map((segment) => (
+          <SegmentRow
+            key={segment.km}
+            sport={sport}
+            segment={segment}
+            isSlowest={segment === slowestSegment}
+          />
+        ))}
+        <Divider />
+        <Row>
+          <Button
+            fill
+            variant="ghost"
+            tone="brand"
+            label={t('pacing.segments.all', { count: prediction.splits.length })}
+            onPress={() => navigation.navigate('Segments', { raceId: race.id })}
+          />
+          {!isReadOnly && (
+            <Button
+              fill
+              variant="ghost"
+              label={t(hasCourse ? 'pacing.segments.changeCourse' : 'pacing.segments.addCourse')}
+              onPress={() => navigation.navigate('Course', { raceId: race.id, legIndex })}
+            />
+          )}
+        </Row>
+      </Card>
+    </>
+  );
+}
+
+export function LegSegments({ editor }: { editor: PacingEditor }): ReactNode {
+  const { t } = useTranslation();
+  const { legs } = editor.prediction;
+  const longestLegIndex = maxIndex(legs, (leg) => leg.distanceKm);
+  const [selectedLegIndex, setSelectedLegIndex] = useState(longestLegIndex);
+  const leg = legs[selectedLegIndex] ?? legs[longestLegIndex];
+  if (!leg) return null;
+
+  const picker = {
+    label: t('pacing.legs.select'),
+    options: legs.map((_, index) => ({ value: index, label: formatLegName(legs, index) })),
+    value: leg.legIndex,
+    onChange: setSelectedLegIndex,
+  };
+  return (
+    <>
+      {legs.length > MAX_TAB_COUNT && <Select isLabelHidden {...picker} />}
+      {legs.length > 1 && legs.length <= MAX_TAB_COUNT && <SegmentedControl {...picker} />}
+      <LegDetail key={`${leg.legIndex} ${leg.distanceKm}`} editor={editor} leg={leg} />
+    </>
+  );
+}

@@ -1,0 +1,165 @@
+import type { PacedLeg, PacingSegment } from '@taperline/domain/pacing';
+import { convertToDisplay, convertToStored } from '@taperline/domain/units';
+import { extent } from 'd3-array';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  buildSpanAxis,
+  buildValueAxis,
+  ChartBand,
+  ChartBars,
+  ChartFrame,
+  ChartLine,
+  type Axis,
+  type ChartBar,
+  type ChartFrameProps,
+} from '@/components/charts';
+import { Column } from '@/components/common';
+import { useUnits } from '@/i18n/units';
+import { formatPaceFigure, formatSportPace } from '../formatting';
+import { usePaceColors } from './usePaceColors';
+
+const INSETS = { left: 54 };
+const MIN_ELEVATION_SPAN_M = 60;
+/** The least that the pace axis shows on each side of the flat pace, as a fraction of it. */
+const MIN_PACE_SPAN = 0.03;
+/** Each side of the pace axis is at least this fraction of the other, so that labels stay apart. */
+const MIN_SIDE_RATIO = 0.35;
+const EVEN_PACE_TOLERANCE_SEC = 0.05;
+
+interface PaceChartProps {
+  leg: PacedLeg;
+  segments: readonly PacingSegment[];
+  /** The segments that the table below shows. */
+  shownSegments: readonly PacingSegment[];
+  onSelectKm: (legKm: number) => void;
+}
+
+type PanelProps = Pick<ChartFrameProps, 'onScrub' | 'children'> & { leg: PacedLeg };
+
+function ProfilePanel({ leg: { profile }, onScrub, children }: PanelProps): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const colors = usePaceColors();
+  const { points, yAxis, label } = useMemo(() => {
+    const convertElevation = (eleM: number): number =>
+      convertToDisplay('elevation', eleM, units.system);
+    const [lowestM = 0, highestM = 0] = extent(profile.points, (point) => point.eleM);
+    const { domain, ticks } = buildValueAxis(
+      [lowestM, highestM].map(convertElevation),
+      (value) => `${units.formatNumber(value)} ${units.getSymbol('elevation')}`,
+      { minSpan: convertElevation(MIN_ELEVATION_SPAN_M) },
+    );
+    return {
+      points: profile.points.map(({ km, eleM }) => ({ x: km, y: convertElevation(eleM) })),
+      yAxis: { domain, ticks: ticks?.filter(({ value }) => domain.includes(value)) },
+      label: t('charts.elevation', {
+        distance: units.formatQuantity('distance', profile.totalKm),
+        lowest: units.formatQuantity('elevation', lowestM),
+        highest: units.formatQuantity('elevation', highestM),
+      }),
+    };
+  }, [profile, units, t]);
+  return (
+    <ChartFrame
+      label={label}
+      height={76}
+      insets={INSETS}
+      xAxis={{ domain: [0, profile.totalKm] }}
+      yAxis={yAxis}
+      onScrub={onScrub}
+    >
+      {children}
+      <ChartLine points={points} color={colors.even} />
+    </ChartFrame>
+  );
+}
+
+function PacePanel({
+  leg,
+  segments,
+  onScrub,
+  children,
+}: PanelProps & Pick<PaceChartProps, 'segments'>): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const colors = usePaceColors();
+  const { sport, distanceKm, flatPaceSecPerKm: flatPace } = leg;
+  const [fastest = flatPace, slowest = flatPace] = extent(
+    segments,
+    (segment) => segment.paceSecPerKm,
+  );
+  const minSide = Math.max(
+    flatPace * MIN_PACE_SPAN,
+    Math.max(slowest - flatPace, flatPace - fastest) * MIN_SIDE_RATIO,
+  );
+  const domain = [
+    Math.min(fastest, flatPace - minSide),
+    Math.max(slowest, flatPace + minSide),
+  ] as const;
+  const yAxis: Axis = {
+    domain,
+    ticks: [...new Set([fastest, flatPace, slowest])]
+      .filter((pace) => pace === flatPace || Math.abs(pace - flatPace) >= minSide)
+      .map((pace) => ({
+        value: pace,
+        label: formatPaceFigure(sport, pace, units),
+        isEmphasized: pace === flatPace,
+      })),
+  };
+  const displayDistance = convertToDisplay('distance', distanceKm, units.system);
+  const { ticks } = buildSpanAxis(
+    displayDistance,
+    (value) => units.formatNumber(value, 2),
+    units.formatQuantity('distance', distanceKm),
+  );
+  const xAxis: Axis = {
+    domain: [0, distanceKm],
+    ticks: ticks?.map((tick) => ({
+      ...tick,
+      value: convertToStored('distance', tick.value, units.system),
+    })),
+  };
+  const bars = segments.map(({ legKm, lengthKm, paceSecPerKm }): ChartBar => ({
+    x: legKm - lengthKm / 2,
+    y: paceSecPerKm,
+    span: lengthKm,
+    color: paceSecPerKm > flatPace + EVEN_PACE_TOLERANCE_SEC ? colors.slower : colors.faster,
+  }));
+  const label = t('pacing.chart.summary', {
+    fastest: formatSportPace(sport, fastest, units),
+    slowest: formatSportPace(sport, slowest, units),
+  });
+  return (
+    <ChartFrame
+      label={label}
+      height={100}
+      insets={INSETS}
+      xAxis={xAxis}
+      yAxis={yAxis}
+      onScrub={onScrub}
+    >
+      {children}
+      <ChartBars bars={bars} baseline={flatPace} />
+    </ChartFrame>
+  );
+}
+
+/** A leg's profile above the time that each segment gains or loses against the flat pace. */
+export function PaceChart({ leg, segments, shownSegments, onSelectKm }: PaceChartProps): ReactNode {
+  const first = shownSegments[0];
+  const last = shownSegments.at(-1);
+  const band = first && last && shownSegments.length < segments.length && (
+    <ChartBand from={first.legKm - first.lengthKm} to={last.legKm} />
+  );
+  return (
+    <Column>
+      <ProfilePanel leg={leg} onScrub={onSelectKm}>
+        {band}
+      </ProfilePanel>
+      <PacePanel leg={leg} segments={segments} onScrub={onSelectKm}>
+        {band}
+      </PacePanel>
+    </Column>
+  );
+}
