@@ -1,24 +1,45 @@
 import type { FastifyInstance } from 'fastify';
+import type { Runner } from 'graphile-worker';
 import { createApp } from './api/createApp';
 import { createDatabase, createPool } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import type { ServerContext, ServerDependencies } from './services/context';
+import { startWorker } from './tasks/worker';
 
 export interface Server {
-  /** Not yet listening. `app.close()` also closes the database pool. */
+  /** Not yet listening. `app.close()` also stops the job worker and closes the database pool. */
   app: FastifyInstance;
   context: ServerContext;
 }
 
+interface ServerOptions {
+  /** False leaves the queued jobs to another process. */
+  hasWorker?: boolean;
+}
+
+function registerLifecycle(app: FastifyInstance, context: ServerContext, hasWorker: boolean): void {
+  let worker: Runner | undefined;
+  app.addHook('onReady', async () => {
+    if (hasWorker) worker = await startWorker(context);
+  });
+  app.addHook('onClose', async () => {
+    await worker?.stop();
+    await context.pool.end();
+  });
+}
+
 /** Connects to the database, migrates it and builds the API. */
-export async function createServer(dependencies: ServerDependencies): Promise<Server> {
+export async function createServer(
+  dependencies: ServerDependencies,
+  { hasWorker = true }: ServerOptions = {},
+): Promise<Server> {
   const { settings, logger } = dependencies;
   const pool = createPool(settings.databaseUrl, logger);
   try {
     await migrateDatabase(pool, logger);
     const context = { ...dependencies, pool, database: createDatabase(pool) };
     const app = await createApp(context);
-    app.addHook('onClose', () => pool.end());
+    registerLifecycle(app, context, hasWorker);
     return { app, context };
   } catch (error) {
     await pool.end();

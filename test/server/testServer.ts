@@ -1,13 +1,16 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { addYears } from 'date-fns/addYears';
 import type { InjectOptions, LightMyRequestResponse } from 'fastify';
+import { runOnce } from 'graphile-worker';
 import { createLogger } from '../../backend/src/core/logger';
 import type { Settings } from '../../backend/src/core/settings';
 import { createServer, type Server } from '../../backend/src/createServer';
+import { createJobLogger } from '../../backend/src/db/jobs';
 import { findOrCreateUser, updateUser } from '../../backend/src/db/users';
 import type { MailMessage } from '../../backend/src/providers/mailer';
 import type { ServerDependencies } from '../../backend/src/services/context';
 import { createSession } from '../../backend/src/services/sessions';
+import { createTaskList } from '../../backend/src/tasks/worker';
 import { createTestDatabase } from './testDatabase';
 
 export interface TestUser {
@@ -27,34 +30,41 @@ export interface TestServer extends Server {
   createUser(options?: { email?: string; pro?: boolean; editor?: boolean }): Promise<TestUser>;
   /** Listens on an ephemeral loopback port and returns the server's URL. */
   listen(): Promise<string>;
+  /** Runs the jobs that are due, until none is left. */
+  runJobs(): Promise<void>;
   close(): Promise<void>;
 }
 
 type TestServerOptions = Partial<Omit<ServerDependencies, 'settings'>> & {
   settings?: Partial<Settings>;
+  /** By default, jobs run only in `runJobs`. */
+  hasWorker?: boolean;
 };
 
 /** Starts the real server. Without `settings.databaseUrl` it has its own database until `close`. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const ownDatabase = options.settings?.databaseUrl ? undefined : await createTestDatabase();
   const sentMail: MailMessage[] = [];
-  const { app, context } = await createServer({
-    logger: createLogger(process.env.LOG_LEVEL ?? 'error'),
-    mailer: {
-      async sendMail(message) {
-        sentMail.push(message);
+  const { app, context } = await createServer(
+    {
+      logger: createLogger(process.env.LOG_LEVEL ?? 'error'),
+      mailer: {
+        async sendMail(message) {
+          sentMail.push(message);
+        },
+      },
+      ...options,
+      settings: {
+        databaseUrl: ownDatabase?.url ?? '',
+        publicUrl: 'http://127.0.0.1',
+        secretKey: randomBytes(32),
+        appOrigins: [],
+        trustedProxies: [],
+        ...options.settings,
       },
     },
-    ...options,
-    settings: {
-      databaseUrl: ownDatabase?.url ?? '',
-      publicUrl: 'http://127.0.0.1',
-      secretKey: randomBytes(32),
-      appOrigins: [],
-      trustedProxies: [],
-      ...options.settings,
-    },
-  });
+    { hasWorker: options.hasWorker ?? false },
+  );
 
   return {
     app,
@@ -76,6 +86,13 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       };
     },
     listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
+    runJobs: () =>
+      runOnce({
+        pgPool: context.pool,
+        noHandleSignals: true,
+        logger: createJobLogger(context.logger),
+        taskList: createTaskList(context),
+      }),
     async close() {
       await app.close();
       await ownDatabase?.drop();

@@ -29,10 +29,12 @@ export function getBearerToken(request: FastifyRequest): string {
 export function registerGuards(app: FastifyInstance, context: ServerContext): void {
   app.decorateRequest('user');
 
-  app.addHook('onRequest', async (request) => {
+  app.addHook('onRequest', async (request, reply) => {
     const { access = 'user', rateLimit, url } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
 
+    // A phone's HTTP cache would keep personal data on disk after sign-out.
+    reply.header('cache-control', 'no-store');
     const user = await authenticateToken(context, getBearerToken(request));
     if (access === 'pro' && !isProUser(user)) {
       throw new HttpError(403, 'pro_required', 'This route requires Pro.');

@@ -2,6 +2,9 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../services/context';
 import { registerAccountRoutes } from './accountRoutes';
 import { registerRaceRoutes } from './raceRoutes';
+import { registerAdminRoutes } from './adminRoutes';
+import { registerSessionRoutes } from './sessionRoutes';
+import { registerSignInPageRoutes } from './signInPageRoutes';
 import { registerSyncRoutes } from './syncRoutes';
 import { registerSystemRoutes } from './systemRoutes';
 
@@ -10,6 +13,9 @@ type RouteGroup = (app: FastifyInstance, context: ServerContext) => void | Promi
 /** Each group gets its own Fastify scope, so its plugins and hooks affect no other group. */
 export const ROUTE_GROUPS: RouteGroup[] = [
   registerSystemRoutes,
+  registerAdminRoutes,
+  registerSignInPageRoutes,
+  registerSessionRoutes,
   registerAccountRoutes,
   registerSyncRoutes,
   registerRaceRoutes,

@@ -1,19 +1,16 @@
-import { defineId, defineText } from '@taperline/domain/records';
+import { defineText } from '@taperline/domain/records';
 import { MAX_PUSH_BYTES, MAX_PUSH_CHANGE_COUNT } from '@taperline/domain/sync';
 import type { FastifyInstance } from 'fastify';
 import * as yup from 'yup';
 import { toJsonSchema } from '../core/jsonSchema';
 import type { ServerContext } from '../services/context';
-import { pullRecords, type PullRequest } from '../services/syncPull';
+import { pullRecords } from '../services/syncPull';
 import { pushChanges } from '../services/syncPush';
 
 // The items are validated one by one in `pushChanges`, so that one cannot fail the request.
 const pushSchema = yup.object({ changes: yup.array().max(MAX_PUSH_CHANGE_COUNT).defined() });
 
-const pullSchema = yup.object({
-  since: defineText(100).optional(),
-  receipt: defineId().optional(),
-});
+const pullSchema = yup.object({ since: defineText(100).optional() });
 
 export function registerSyncRoutes(app: FastifyInstance, context: ServerContext): void {
   app.post<{ Body: { changes: unknown[] } }>(
@@ -28,11 +25,11 @@ export function registerSyncRoutes(app: FastifyInstance, context: ServerContext)
     (request) => pushChanges(context, request.user, request.body.changes),
   );
 
-  app.get<{ Querystring: PullRequest }>(
+  app.get<{ Querystring: { since?: string } }>(
     '/sync',
     {
       schema: { summary: 'Pull a page of changed records', querystring: toJsonSchema(pullSchema) },
     },
-    (request) => pullRecords(context, request.user, request.query),
+    (request) => pullRecords(context, request.user, request.query.since),
   );
 }

@@ -100,3 +100,8 @@ export function readSettings(environment: Environment): ProcessSettings {
     smtp: { url: values.SMTP_URL, from: values.MAIL_FROM },
   };
 }
+
+/** Returns every URI that opens the app at `path`. A redirect must equal one of them exactly. */
+export function listAppRedirectUris({ appOrigins }: Settings, path: string): string[] {
+  return [`taperline://${path}`, ...appOrigins.map((origin) => `${origin}/${path}`)];
+}

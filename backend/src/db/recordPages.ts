@@ -14,8 +14,10 @@ export interface RecordPage extends SyncPosition {
   records: SyncRecord[];
   /** The highest version in `records`; null when it is empty. */
   lastVersion: number | null;
-  /** False if one of the requested commit ids is missing from the user's history. */
-  hasAllCommits: boolean;
+  /** The number of records after this page. */
+  remainingCount: number;
+  /** True if the requested commit id is missing from the user's history. */
+  isCommitUnknown: boolean;
 }
 
 const sizeSelects = RECORD_KINDS.map(
@@ -30,6 +32,13 @@ const recordSelects = RECORD_KINDS.map(
     where user_id = $1 and version > $2 and version <= (select last_version from page)`,
 );
 
+const remainingCounts = RECORD_KINDS.map(
+  (kind) => `(
+    select count(*) from ${KIND_DEFINITIONS[kind].table}
+    where user_id = $1 and version > (select last_version from page)
+  )`,
+);
+
 // The page's end is found from the stored sizes, so no record beyond it is serialized.
 const PAGE_SQL = `
   with sizes as (
@@ -42,9 +51,9 @@ const PAGE_SQL = `
   )
   select sync_version as "syncVersion", sync_commit_id as "syncCommitId",
     (select last_version from page) as "lastVersion",
-    $3::uuid[] <@ (
-      sync_commit_id || array(select id from sync_commits where user_id = $1 and id = any($3))
-    ) as "hasAllCommits",
+    ${remainingCounts.join(' + ')} as "remainingCount",
+    $3::uuid is not null and $3 <> sync_commit_id
+      and not exists (select from sync_commits where user_id = $1 and id = $3) as "isCommitUnknown",
     (
       select coalesce(json_agg(record), '[]') from (${recordSelects.join(' union all ')}) as record
     ) as records
@@ -55,13 +64,13 @@ export async function readRecordPage(
   pool: pg.Pool,
   userId: string,
   afterVersion: number,
-  commitIds: string[],
+  commitId: string | undefined,
 ): Promise<RecordPage | undefined> {
   // Named, so that each connection plans the statement over all the tables only once.
   const { rows } = await pool.query<RecordPage>({
     name: 'readRecordPage',
     text: PAGE_SQL,
-    values: [userId, afterVersion, commitIds],
+    values: [userId, afterVersion, commitId],
   });
   return rows[0];
 }

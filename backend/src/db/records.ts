@@ -6,6 +6,8 @@ import type { Database } from './database';
 import { RECORD_COLUMNS, toColumnName } from './recordColumns';
 import { OVERWRITE_RECORD_SQL, SELECT_RECORDS_SQL } from './recordSql';
 
+const ITERATION_PAGE_SIZE = 200;
+
 export type RecordKey = Pick<SyncRecord, 'kind' | 'id'>;
 
 /** A point in a user's write history. */
@@ -32,6 +34,10 @@ function buildCondition(fieldName: string, condition: unknown): RawBuilder<boole
   return sql`${column} = ${condition}`;
 }
 
+function flattenRecord<Kind extends RecordKind>(record: SyncRecord): RecordOf<Kind> {
+  return { id: record.id, updatedAt: record.updatedAt, ...record.fields } as RecordOf<Kind>;
+}
+
 export async function listRecords<Kind extends RecordKind>(
   database: Database,
   userId: string,
@@ -44,7 +50,24 @@ export async function listRecords<Kind extends RecordKind>(
     ${sql.raw(SELECT_RECORDS_SQL[kind])}
     where ${sql.join(conditions, sql` and `)}
     order by id`.execute(database);
-  return rows.map(({ id, updatedAt, fields }) => ({ id, updatedAt, ...fields }) as RecordOf<Kind>);
+  return rows.map(flattenRecord<Kind>);
+}
+
+/** Yields every record of `kind`, deleted ones included, one page per query. */
+export async function* iterateRecordPages<Kind extends RecordKind>(
+  database: Database,
+  userId: string,
+  kind: Kind,
+): AsyncIterable<RecordOf<Kind>[]> {
+  let lastId: string | undefined;
+  do {
+    const { rows } = await sql<SyncRecord>`
+      ${sql.raw(SELECT_RECORDS_SQL[kind])}
+      where user_id = ${userId} and ${lastId ? sql`id > ${lastId}` : sql`true`}
+      order by id limit ${ITERATION_PAGE_SIZE}`.execute(database);
+    yield rows.map(flattenRecord<Kind>);
+    lastId = rows[ITERATION_PAGE_SIZE - 1]?.id;
+  } while (lastId);
 }
 
 /** Reads the stored records among `keys`, deleted ones included, in one statement. */

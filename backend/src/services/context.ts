@@ -12,6 +12,8 @@ export interface ServerDependencies {
   mailer: Mailer;
   /** Without one, only an operator can grant Pro. */
   entitlementSource?: EntitlementSource;
+  /** The absolute path of the admin screen's static export. */
+  adminDirectory?: string;
 }
 
 export interface ServerContext extends ServerDependencies {

@@ -45,10 +45,9 @@ export class RecordTransaction {
     return new RecordBatch(await findSyncRecords(this.database, this.userId, keys));
   }
 
-  async saveBatch(batch: RecordBatch): Promise<SyncPosition> {
+  async saveBatch(batch: RecordBatch): Promise<void> {
     const records = batch.getModifiedRecords();
     this.position = await saveSyncRecords(this.database, this.userId, this.position, records);
-    return this.position;
   }
 
   /**

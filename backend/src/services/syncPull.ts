@@ -5,11 +5,6 @@ import type { SyncPosition } from '../db/records';
 import type { User } from '../db/users';
 import type { ServerContext } from './context';
 
-export interface PullRequest {
-  since?: string;
-  receipt?: string;
-}
-
 const CURSOR_PATTERN = /^(\d{1,15})\.([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
 
 /**
@@ -31,22 +26,19 @@ function parseCursor(cursor: string): SyncPosition {
 export async function pullRecords(
   { pool }: ServerContext,
   user: User,
-  { since, receipt }: PullRequest,
+  since?: string,
 ): Promise<PullResponse> {
   // Authentication has read the user's position, so an up-to-date phone needs no second query.
-  const isReceiptCurrent = receipt === undefined || receipt === user.syncCommitId;
-  if (since === formatCursor(user) && isReceiptCurrent) {
-    return { records: [], cursor: since, hasMore: false };
+  if (since === formatCursor(user)) {
+    return { records: [], cursor: since, hasMore: false, remainingCount: 0 };
   }
 
   const position = since ? parseCursor(since) : undefined;
   const afterVersion = position?.syncVersion ?? 0;
-  const commitIds = [position?.syncCommitId, receipt].filter((id) => id !== undefined);
-  const page = await readRecordPage(pool, user.id, afterVersion, commitIds);
+  const page = await readRecordPage(pool, user.id, afterVersion, position?.syncCommitId);
   if (!page) throw new AccountDeletedError();
-  if (!page.hasAllCommits || afterVersion > page.syncVersion) {
-    const message =
-      'since or receipt is not in the history of this server. Push all records again.';
+  if (page.isCommitUnknown || afterVersion > page.syncVersion) {
+    const message = 'since is not in the history of this server. Push all records again.';
     throw new HttpError(409, CURSOR_INVALID_CODE, message);
   }
 
@@ -55,5 +47,6 @@ export async function pullRecords(
     records: page.records,
     cursor: formatCursor({ syncVersion, syncCommitId: page.syncCommitId }),
     hasMore: syncVersion < page.syncVersion,
+    remainingCount: page.remainingCount,
   };
 }

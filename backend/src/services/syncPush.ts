@@ -66,21 +66,17 @@ export async function pushChanges(
   const parsedChanges = inputs.map(parseChange);
   const validChanges = parsedChanges.filter((change): change is SyncChange => !isRefusal(change));
 
-  const { results, receipt } = await runRecordTransaction(
-    database,
-    user.id,
-    async (transaction) => {
-      const batch = await transaction.loadBatch(validChanges);
-      const refusals = parsedChanges.map((change) => {
-        if (isRefusal(change)) return change;
-        return authorizeChange(user, batch.getState(change), change) ?? batch.applyChange(change);
-      });
-      const position = await transaction.saveBatch(batch);
-      return {
-        results: inputs.map((input, index) => toResult(input, refusals[index])),
-        receipt: position.syncCommitId,
-      };
-    },
-  );
-  return { results, receipt, serverTime: new Date().toISOString() };
+  const refusals = await runRecordTransaction(database, user.id, async (transaction) => {
+    const batch = await transaction.loadBatch(validChanges);
+    const outcomes = parsedChanges.map((change) => {
+      if (isRefusal(change)) return change;
+      return authorizeChange(user, batch.getState(change), change) ?? batch.applyChange(change);
+    });
+    await transaction.saveBatch(batch);
+    return outcomes;
+  });
+  return {
+    results: inputs.map((input, index) => toResult(input, refusals[index])),
+    serverTime: new Date().toISOString(),
+  };
 }

@@ -38,11 +38,6 @@ export interface PushResponse {
   /** One result per change, in request order. */
   results: ChangeResult[];
   serverTime: string;
-  /**
-   * Identifies the commit. The next pull sends it as `receipt`, so that a backup restored between
-   * the push and that pull is detected too.
-   */
-  receipt?: string;
 }
 
 export interface PullResponse {

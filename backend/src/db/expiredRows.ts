@@ -1,0 +1,22 @@
+import { subDays } from 'date-fns/subDays';
+import type { Database } from './database';
+
+export interface RetentionDays {
+  idleSessions: number;
+  syncCommits: number;
+  deletedAccountTokens: number;
+}
+
+export async function deleteExpiredRows(database: Database, days: RetentionDays): Promise<void> {
+  const now = new Date();
+  const deletions = [
+    database.deleteFrom('signInAttempts').where('expiresAt', '<', now),
+    database.deleteFrom('rateLimits').where('expiresAt', '<', now),
+    database.deleteFrom('sessions').where('lastUsedAt', '<', subDays(now, days.idleSessions)),
+    database.deleteFrom('syncCommits').where('supersededAt', '<', subDays(now, days.syncCommits)),
+    database
+      .deleteFrom('deletedAccountTokens')
+      .where('deletedAt', '<', subDays(now, days.deletedAccountTokens)),
+  ];
+  for (const deletion of deletions) await deletion.execute();
+}
