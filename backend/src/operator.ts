@@ -1,11 +1,12 @@
+import { ACCOUNT_COMMANDS } from './commands/accountCommands';
+import { CATALOGUE_COMMANDS } from './commands/catalogueCommands';
+import type { OperatorCommand } from './commands/command';
 import { createLogger } from './core/logger';
 import { readDatabaseUrl } from './core/settings';
 import { createDatabase, createPool } from './db/database';
 import { migrateDatabase } from './db/migrate';
-import { ACCOUNT_COMMANDS } from './commands/accountCommands';
-import type { OperatorCommand } from './commands/command';
 
-const COMMANDS: Record<string, OperatorCommand> = { ...ACCOUNT_COMMANDS };
+const COMMANDS: Record<string, OperatorCommand> = { ...CATALOGUE_COMMANDS, ...ACCOUNT_COMMANDS };
 
 function formatHelp(): string {
   const lines = Object.entries(COMMANDS).map(

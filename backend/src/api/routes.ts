@@ -1,8 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../services/context';
 import { registerAccountRoutes } from './accountRoutes';
-import { registerRaceRoutes } from './raceRoutes';
 import { registerAdminRoutes } from './adminRoutes';
+import { registerRaceRoutes } from './raceRoutes';
 import { registerSessionRoutes } from './sessionRoutes';
 import { registerSignInPageRoutes } from './signInPageRoutes';
 import { registerSyncRoutes } from './syncRoutes';
