@@ -1,7 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { getLocalMidnight } from '@taperline/domain/dates';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
@@ -9,12 +8,12 @@ import type { ReactTestInstance } from 'react-test-renderer';
 
 /** Presses `trigger` and confirms `date` (`YYYY-MM-DD`) in the platform's date picker. */
 export async function pickDate(trigger: ReactTestInstance, date: string) {
+  await userEvent.press(trigger);
   if (Platform.OS === 'android') {
-    mockAndroidDialogDateChange(getLocalMidnight(date));
-    await userEvent.press(trigger);
+    const [options] = jest.mocked(DateTimePickerAndroid.open).mock.lastCall;
+    await act(async () => options.onValueChange({}, getLocalMidnight(date)));
   } else {
-    await userEvent.press(trigger);
-    fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, getLocalMidnight(date));
+    fireEvent(screen.getByTestId('date-picker'), 'valueChange', {}, getLocalMidnight(date));
     await userEvent.press(screen.getByRole('button', { name: 'Done' }));
   }
 }

@@ -1,4 +1,4 @@
-import type { Account } from '@/stores/account';
+import type { Account } from '@taperline/domain/accounts';
 import { RequestError } from '@/services/http';
 import { createMemorySyncServer } from '../support/memorySyncServer';
 

@@ -1,5 +1,6 @@
 // Replaces only the native side of libraries. The app's own adapters and services run unmocked.
 import { configure } from '@testing-library/react-native';
+import { format } from 'node:util';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -10,6 +11,9 @@ jest.mock(
 );
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('./mocks/dateTimePicker'),
 );
 jest.mock('react-native-maps', () => jest.requireActual('./mocks/reactNativeMaps'));
 jest.mock('expo-notifications', () => jest.requireActual('./mocks/expoNotifications'));
@@ -76,4 +80,15 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
 
 configure({ asyncUtilTimeout: 20_000 });
 
-afterEach(() => jest.clearAllMocks());
+const consoleError = jest.spyOn(console, 'error');
+
+// Sync and SQLite update state in the background, where no `act` call can wrap them.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(() => {
+  const loggedErrors = consoleError.mock.calls.map((args) => format(...args));
+  jest.clearAllMocks();
+  expect(loggedErrors).toEqual([]);
+});
