@@ -32,9 +32,9 @@ function toSetupError(error: NodeJS.ErrnoException, { user, host, port }: pg.Cli
     '  DATABASE_URL=postgres://user:password@localhost:5432/taperline_dev';
   if (error.code?.startsWith(INVALID_AUTHORIZATION_CLASS) || error.message.startsWith('SASL')) {
     return new SetupError(
-      `PostgreSQL refused the login of "${user}": ${error.message}\nCreate the role:\n` +
+      `PostgreSQL refused the login of "${user}": ${error.message}\nIf the role is missing, create it:\n` +
         `  sudo -u postgres createuser --createdb --pwprompt ${user}\n` +
-        'Then put its password in DATABASE_URL, in the environment or in .env:\n' +
+        'Put its password in DATABASE_URL, in the environment or in .env:\n' +
         `  DATABASE_URL=postgres://${user}:password@${host}:${port}/taperline_dev`,
     );
   }

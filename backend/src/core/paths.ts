@@ -10,3 +10,7 @@ export const STARTER_CATALOGUE_DIRECTORY = path.join(
   getWorkspaceDirectory('@taperline/backend'),
   'catalogue',
 );
+
+export const PAGE_FONT_FILE = createRequire(import.meta.url).resolve(
+  '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',
+);

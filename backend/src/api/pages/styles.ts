@@ -2,6 +2,12 @@ import { html } from '../../core/html';
 
 /** Mirrors the app's theme, which the backend cannot import. */
 export const PAGE_STYLES = html`<style>
+  @font-face {
+    font-family: Inter;
+    font-weight: 100 900;
+    font-display: swap;
+    src: url('/fonts/inter.woff2');
+  }
   :root {
     --page: #fafafa;
     --text: #111111;
@@ -108,6 +114,9 @@ export const PAGE_STYLES = html`<style>
   :focus-visible {
     outline: 2px solid var(--link);
     outline-offset: 2px;
+  }
+  input:focus-visible {
+    outline-offset: -1px;
   }
   .primary {
     min-height: 56px;
