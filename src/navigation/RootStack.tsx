@@ -6,6 +6,7 @@ import { CourseScreen } from '@/screens/pacing/course/CourseScreen';
 import { SegmentsScreen } from '@/screens/pacing/segments/SegmentsScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { PaywallScreen } from '@/screens/subscription/PaywallScreen';
+import { RaceRoute } from './RaceRoute';
 import { StackNavigator, StackScreen } from './stack';
 import { Tabs } from './Tabs';
 
@@ -24,6 +25,7 @@ export function RootStack(): ReactNode {
         options={{ animation: 'slide_from_bottom' }}
       />
       <StackScreen name="Profile" component={ProfileScreen} />
+      <StackScreen name="Race" component={RaceRoute} />
     </StackNavigator>
   );
 }

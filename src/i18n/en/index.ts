@@ -10,6 +10,7 @@ export { load } from './load';
 export { nutrition } from './nutrition';
 export { pacing } from './pacing';
 export { profile } from './profile';
+export { race } from './race';
 export { races } from './races';
 export { subscription } from './subscription';
 export { sync } from './sync';

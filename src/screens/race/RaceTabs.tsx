@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { deriveRecordId, type PlannedRace } from '@taperline/domain/records';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SegmentedControl } from '@/components/common';
+import { useIsPro, useRecord } from '@/hooks';
+import type { RaceTabName } from '@/navigation/routes';
+import { SPACE } from '@/theme';
+
+export interface RaceTab {
+  name: RaceTabName;
+  Content: ComponentType<{ race: PlannedRace }>;
+}
+
+interface RaceTabsProps {
+  race: PlannedRace;
+  tabs: readonly RaceTab[];
+  selectedName: RaceTabName;
+  onSelect: (name: RaceTabName) => void;
+}
+
+/** Returns which tabs would show a free athlete nothing: the Pro ones with no saved plan. */
+function useLockedTabs(raceId: string): Partial<Record<RaceTabName, boolean>> {
+  const isPro = useIsPro();
+  const pacingPlan = useRecord('pacingPlan', deriveRecordId('pacingPlan', raceId));
+  const nutritionPlan = useRecord('nutritionPlan', deriveRecordId('nutritionPlan', raceId));
+  return isPro ? {} : { pacing: !pacingPlan.data, nutrition: !nutritionPlan.data };
+}
+
+export function RaceTabs({ race, tabs, selectedName, onSelect }: RaceTabsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const lockedTabs = useLockedTabs(race.id);
+  const selectedTab = tabs.find((tab) => tab.name === selectedName);
+
+  function selectTab(name: RaceTabName): void {
+    onSelect(name);
+    if (lockedTabs[name]) navigation.navigate('Paywall', { raceId: race.id });
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label={t('race.tabsLabel')}
+        options={tabs.map(({ name }) => ({ value: name, label: t(`race.tabs.${name}`) }))}
+        value={selectedName}
+        onChange={selectTab}
+        style={styles.tabs}
+      />
+      {selectedTab && <selectedTab.Content key={race.id} race={race} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { marginHorizontal: SPACE.gutter, marginBottom: SPACE.sm },
+});
