@@ -6,7 +6,13 @@ import {
   type Product,
 } from '@taperline/domain/nutrition';
 import { listCourseLegs, predictRace, resolveSettings } from '@taperline/domain/pacing';
-import { applyFieldDefaults, type FieldsOf, type LegSport } from '@taperline/domain/records';
+import {
+  applyFieldDefaults,
+  deriveRecordId,
+  type FieldsOf,
+  type LegSport,
+} from '@taperline/domain/records';
+import { buildRecord } from '../records';
 
 export const GENERIC_PRODUCTS = listGenericProducts((id) => id);
 
@@ -36,6 +42,11 @@ export function buildPlanFields(overrides: Partial<NutritionPlanFields> = {}) {
     hourly: [],
   });
   return revisePlan(defaults, overrides);
+}
+
+export function buildNutritionRecord(raceId: string, overrides: Partial<NutritionPlanFields> = {}) {
+  const fields = buildPlanFields({ plannedRaceId: raceId, ...overrides });
+  return buildRecord('nutritionPlan', fields, deriveRecordId('nutritionPlan', raceId));
 }
 
 export function buildTestFuelPlan(
