@@ -5,6 +5,7 @@ import { registerAdminRoutes } from './adminRoutes';
 import { registerRaceRoutes } from './raceRoutes';
 import { registerSessionRoutes } from './sessionRoutes';
 import { registerSignInPageRoutes } from './signInPageRoutes';
+import { registerPlanRoutes } from './planRoutes';
 import { registerSyncRoutes } from './syncRoutes';
 import { registerSystemRoutes } from './systemRoutes';
 
@@ -19,4 +20,5 @@ export const ROUTE_GROUPS: RouteGroup[] = [
   registerAccountRoutes,
   registerSyncRoutes,
   registerRaceRoutes,
+  registerPlanRoutes,
 ];

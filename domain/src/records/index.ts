@@ -5,6 +5,7 @@ export * from './ids';
 export * from './kinds';
 export * from './nutritionPlan';
 export * from './pacingPlan';
+export * from './planRequest';
 export * from './poster';
 export * from './profile';
 export * from './race';

@@ -79,6 +79,11 @@ CREATE TABLE training_plans (
   created_at TEXT NOT NULL,
   start_date TEXT NOT NULL,
   blocks TEXT NOT NULL,
+  recovery_week_indexes TEXT NOT NULL,
+  warnings TEXT NOT NULL,
+  verdict TEXT,
+  request TEXT,
+  previous_plan_id TEXT,
   PRIMARY KEY (owner_id, id)
 );
 CREATE INDEX training_plans_by_race ON training_plans (owner_id, planned_race_id, id);

@@ -90,7 +90,12 @@ export const RECORDS_SQL = [
     `planned_race_id uuid not null,
      created_at timestamptz not null,
      start_date date not null,
-     blocks jsonb not null`,
+     blocks jsonb not null,
+     recovery_week_indexes jsonb not null,
+     warnings jsonb not null,
+     verdict jsonb,
+     request jsonb,
+     previous_plan_id uuid`,
   ),
   defineRecordTable(
     'workouts',

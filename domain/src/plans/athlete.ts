@@ -1,0 +1,75 @@
+import type { EnduranceSport, PlanRequest } from '../records';
+import { clampValue } from './arithmetic';
+import { EXPERIENCE_INDEXES, type EventDemands, type SportDemand } from './event/eventDemands';
+import type { ByExperience } from './event/eventTables';
+
+/** An amount of training: a week's minutes, and the longest session in each sport. */
+export interface TrainingLevel {
+  weekMin: number;
+  longestMin: Record<EnduranceSport, number>;
+}
+
+const ASSUMED_VOLUME_FRACTION = 0.6;
+const ASSUMED_LONGEST_RUN_MIN: ByExperience = [30, 60, 90];
+const ASSUMED_LONGEST_RIDE_MIN: ByExperience = [60, 120, 180];
+
+const MARATHON_LONG_RUN_KM: ByExperience = [28, 32, 34];
+const MIN_MARATHON_KM = 40;
+const EASY_FRACTION_OF_THRESHOLD_SPEED = 0.82;
+const GRAN_FONDO_RIDE_FRACTION = 0.7;
+const MAX_GRAN_FONDO_RIDE_MIN = 360;
+
+/** Returns what the athlete does now, with assumptions for whatever `request.recent` omits. */
+export function getStartingLevel(
+  { profile, recent }: Pick<PlanRequest, 'profile' | 'recent'>,
+  demands: EventDemands,
+): TrainingLevel {
+  const experienceIndex = EXPERIENCE_INDEXES[profile.experience];
+  return {
+    weekMin: recent
+      ? recent.weeklyHours * 60
+      : ASSUMED_VOLUME_FRACTION * Math.min(profile.weeklyHours * 60, demands.topWeekMin),
+    longestMin: {
+      swim: 0,
+      bike: recent?.longestRideMin ?? ASSUMED_LONGEST_RIDE_MIN[experienceIndex],
+      run: recent?.longestRunMin ?? ASSUMED_LONGEST_RUN_MIN[experienceIndex],
+    },
+  };
+}
+
+/** Returns the longest session to aim for, where it depends on how fast the athlete is. */
+export function computeSessionAim(
+  { floorSessionMin, aimSessionMin }: SportDemand,
+  demands: EventDemands,
+  profile: PlanRequest['profile'],
+  raceDurationMin: number,
+): number {
+  if (demands.family === 'granFondo') {
+    const rideMin = GRAN_FONDO_RIDE_FRACTION * raceDurationMin;
+    return clampValue(rideMin, aimSessionMin, MAX_GRAN_FONDO_RIDE_MIN);
+  }
+  const isMarathon = demands.family === 'marathon' && demands.distanceKm >= MIN_MARATHON_KM;
+  if (isMarathon && profile.thresholdPaceSecPerKm) {
+    const easyMinPerKm = profile.thresholdPaceSecPerKm / EASY_FRACTION_OF_THRESHOLD_SPEED / 60;
+    const longRunKm = MARATHON_LONG_RUN_KM[EXPERIENCE_INDEXES[profile.experience]];
+    return Math.max(floorSessionMin, longRunKm * easyMinPerKm);
+  }
+  return aimSessionMin;
+}
+
+export function scaleLevel({ weekMin, longestMin }: TrainingLevel, factor: number): TrainingLevel {
+  const { swim, bike, run } = longestMin;
+  return {
+    weekMin: weekMin * factor,
+    longestMin: { swim: swim * factor, bike: bike * factor, run: run * factor },
+  };
+}
+
+export function takeLowerLevel(first: TrainingLevel, second: TrainingLevel): TrainingLevel {
+  const takeShorter = (sport: EnduranceSport): number =>
+    Math.min(first.longestMin[sport], second.longestMin[sport]);
+  return {
+    weekMin: Math.min(first.weekMin, second.weekMin),
+    longestMin: { swim: takeShorter('swim'), bike: takeShorter('bike'), run: takeShorter('run') },
+  };
+}

@@ -1,0 +1,55 @@
+import * as yup from 'yup';
+import {
+  defineList,
+  planVerdictSchema,
+  trainingPlanFields,
+  workoutFields,
+  type PlanRequest,
+  type PlanWarning,
+} from '../records';
+import { getPlanningDate } from './phases';
+import { createPlanContext, type PlanContext } from './planContext';
+import { listShortfalls } from './schedule/floors';
+import { findBestSchedule } from './schedule/searchSchedule';
+import { buildWorkouts } from './sessions/buildWorkouts';
+import { buildVerdict } from './verdict/verdict';
+
+const MAX_WORKOUT_COUNT = 5000;
+
+export const generatedPlanSchema = yup.object({
+  blocks: trainingPlanFields.blocks,
+  recoveryWeekIndexes: trainingPlanFields.recoveryWeekIndexes,
+  workouts: defineList(
+    yup
+      .object(workoutFields)
+      .pick(['date', 'sport', 'title', 'steps', 'estDurationMin', 'estLoad', 'purpose', 'note']),
+    MAX_WORKOUT_COUNT,
+  ),
+  warnings: trainingPlanFields.warnings,
+  verdict: planVerdictSchema.defined(),
+});
+export type GeneratedPlan = yup.InferType<typeof generatedPlanSchema>;
+
+function listWarnings(context: PlanContext, reachesFloors: boolean): PlanWarning[] {
+  const { request, demands, isShortNotice } = context;
+  const warnings: PlanWarning[] = [];
+  if (isShortNotice) warnings.push({ code: 'short_notice' });
+  if (!isShortNotice && !reachesFloors) warnings.push({ code: 'goal_does_not_fit' });
+  if (getPlanningDate(request) > request.today) warnings.push({ code: 'follows_race' });
+  if (demands.legs.some((leg) => leg.sport === 'other')) warnings.push({ code: 'untrained_legs' });
+  return warnings;
+}
+
+/** Builds a training plan. It is a pure function: the same `request` gives the same plan. */
+export function generatePlan(request: PlanRequest): GeneratedPlan {
+  const context = createPlanContext(request);
+  const weeks = findBestSchedule(context);
+  const shortfalls = listShortfalls(context, weeks);
+  return {
+    blocks: context.blocks,
+    recoveryWeekIndexes: weeks.filter((week) => week.isRecovery).map((week) => week.calendar.index),
+    workouts: buildWorkouts(context, weeks),
+    warnings: listWarnings(context, shortfalls.length === 0),
+    verdict: buildVerdict(context, shortfalls),
+  };
+}

@@ -1,0 +1,89 @@
+import type { PlanRequest } from '../../records';
+import { EXPERIENCE_INDEXES } from '../event/eventDemands';
+import type { ByExperience } from '../event/eventTables';
+import type { PlanContext } from '../planContext';
+import type { ScheduledWeek, Session } from './scheduledWeek';
+import { MIN_SESSION_MIN } from './slotDays';
+import type { CalendarWeek } from './trainingDays';
+import { isQualityRole } from './weekSlots';
+
+const MAX_HARD_SESSIONS: ByExperience = [1, 2, 3];
+const MAX_HARD_SESSIONS_IN_BASE: ByExperience = [1, 1, 2];
+const MIN_HARD_SESSION_MIN = 25;
+/** A second hard session in a sport needs this many sessions of it, so that some stay easy. */
+const MIN_SESSIONS_FOR_SECOND_KEY = 4;
+
+const NEW_RUNNER_LONGEST_RUN_MIN = 20;
+const BEGINNER_RUN_WALK_WEEK_COUNT = 8;
+const RETURNING_RUN_WALK_WEEK_COUNT = 3;
+
+/** Returns how far `week` is through a new runner's run-walk weeks, 0 to 1, or null outside them. */
+export function getRunWalkProgress(context: PlanContext, week: CalendarWeek): number | null {
+  const { request, startingLevel, weeks } = context;
+  const longestRunMin = Math.min(startingLevel.longestMin.run, startingLevel.weekMin);
+  if (longestRunMin >= NEW_RUNNER_LONGEST_RUN_MIN) return null;
+  const isBeginner = request.profile.experience === 'beginner';
+  if (!isBeginner && (week.phase === 'build' || week.phase === 'peak')) return null;
+  const weekCount = isBeginner ? BEGINNER_RUN_WALK_WEEK_COUNT : RETURNING_RUN_WALK_WEEK_COUNT;
+  const progress = (week.index - (weeks[0]?.index ?? 0)) / (weekCount - 1);
+  return progress <= 1 ? progress : null;
+}
+
+/** An experienced athlete with a time goal keeps some intensity however little time there is. */
+function getMinHardDuration({ profile, goal }: PlanRequest): number {
+  const needsIntensity = goal.type === 'time' && profile.experience !== 'beginner';
+  return needsIntensity ? MIN_SESSION_MIN : MIN_HARD_SESSION_MIN;
+}
+
+/** Rotates the key sessions by week, so that each sport gets its turn at being hard. */
+function orderCandidates({ calendar, sessions }: ScheduledWeek): Session[] {
+  const keySessions = sessions.filter((session) => session.role === 'key');
+  const firstIndex = calendar.index % Math.max(keySessions.length, 1);
+  const secondKeySessions = sessions.filter(
+    ({ role, sport }) =>
+      role === 'secondKey' &&
+      sessions.filter((session) => session.sport === sport).length >= MIN_SESSIONS_FOR_SECOND_KEY,
+  );
+  return [
+    ...keySessions.slice(firstIndex),
+    ...keySessions.slice(0, firstIndex),
+    ...(calendar.phase === 'taper' ? [] : secondKeySessions),
+  ];
+}
+
+/** Returns the sessions of `week`, with each quality session that may not be hard made easy. */
+export function limitHardSessions(
+  context: PlanContext,
+  week: ScheduledWeek,
+  previousWeek: ScheduledWeek | undefined,
+): Session[] {
+  const { calendar, isRecovery, sessions } = week;
+  const limits = calendar.phase === 'base' ? MAX_HARD_SESSIONS_IN_BASE : MAX_HARD_SESSIONS;
+  const keptHardCount = calendar.keptWorkouts.filter(({ purpose }) => purpose === 'hard').length;
+  const maxCount = isRecovery
+    ? 0
+    : limits[EXPERIENCE_INDEXES[context.request.profile.experience]] - keptHardCount;
+  const canRunHard = getRunWalkProgress(context, calendar) === null;
+  const hardRunOffsets = (previousWeek?.sessions ?? [])
+    .filter(({ sport, role }) => sport === 'run' && isQualityRole(role))
+    .map(({ day }) => day.offset);
+
+  function canBeHard({ sport, day, durationMin }: Session): boolean {
+    if (day.isEasyOnly || durationMin < getMinHardDuration(context.request)) return false;
+    if (sport !== 'run') return true;
+    const isBesideHardRun = hardRunOffsets.some((offset) => Math.abs(offset - day.offset) <= 1);
+    return canRunHard && !isBesideHardRun && !day.isBesideKeptHardRun;
+  }
+
+  const hardSessions = new Set<Session>();
+  for (const session of orderCandidates(week)) {
+    if (hardSessions.size >= maxCount || !canBeHard(session)) continue;
+    hardSessions.add(session);
+    if (session.sport === 'run') hardRunOffsets.push(session.day.offset);
+  }
+  return sessions.map((session) =>
+    isQualityRole(session.role) && !hardSessions.has(session)
+      ? { ...session, role: session.role === 'key' || !isRecovery ? 'skills' : 'easy' }
+      : session,
+  );
+}

@@ -1,0 +1,114 @@
+import { least, sum } from 'd3-array';
+import type { WorkoutSport } from '../../records';
+import { DURATION_STEP_MIN, roundUpToStep } from '../arithmetic';
+import type { TrainingLevel } from '../athlete';
+import type { EventDemands } from '../event/eventDemands';
+import { computeSessionLimit, computeWeeklyRunLimit, type TrainingHistory } from './growthLimits';
+import type { Session } from './scheduledWeek';
+import { getWorthwhileDuration, ROLE_SIZES } from './sessionSizes';
+import { MIN_SESSION_MIN, type PlacedSlot } from './slotDays';
+import { WeekBudget } from './weekBudget';
+
+const MIN_LONG_SESSION_MIN = { swim: 30, bike: 45, run: 25 };
+/** A supporting session may last this long even when that is most of the long session. */
+const UNRESTRICTED_SUPPORT_MIN = 35;
+/** In a single sport the long session may take a little more of the week than at the floors. */
+const SINGLE_SPORT_LONG_SHARE_FACTOR = 1.1;
+const MAX_LONG_SHARE = 0.6;
+
+/** The first session of each sport, and the first quality session, come before any duration. */
+function isEssential(slot: PlacedSlot, slots: readonly PlacedSlot[]): boolean {
+  if (slot.sport === 'strength') return false;
+  return (
+    slot === slots.find(({ sport }) => sport === slot.sport) ||
+    slot === slots.find(({ role }) => role === 'key')
+  );
+}
+
+/** Returns the fraction of a week that the long session of `sport` is entitled to. */
+function computeLongShare(sport: WorkoutSport, demands: EventDemands): number {
+  const floorMin = demands.sportDemands.find((demand) => demand.sport === sport)?.floorSessionMin;
+  const factor = demands.sports.length === 1 ? SINGLE_SPORT_LONG_SHARE_FACTOR : 1;
+  return floorMin ? Math.min((factor * floorMin) / demands.floorWeekMin, MAX_LONG_SHARE) : 0.5;
+}
+
+/**
+ * Chooses among `slots` and shares `level.weekMin` between them: the long sessions first, then
+ * each further session that can have a worthwhile duration, then whatever is left.
+ */
+export function allocateDurations(
+  slots: readonly PlacedSlot[],
+  level: TrainingLevel,
+  demands: EventDemands,
+  history: TrainingHistory,
+): Session[] {
+  const shares = new Map<WorkoutSport, number>(
+    demands.sportDemands.map(({ sport, share }) => [sport, share]),
+  );
+  const runLimitMin = computeWeeklyRunLimit(history, shares.get('run') ?? 0);
+  const budget = new WeekBudget(level.weekMin, runLimitMin);
+  const sessions: Session[] = slots.map((slot) => ({ ...slot, durationMin: 0 }));
+  const longSessions = sessions.filter((session) => session.role === 'long');
+
+  function getMaxDuration({ sport, role, day, durationMin }: Session): number {
+    if (sport === 'strength') return durationMin;
+    const size = ROLE_SIZES[role];
+    const longTargetMin = Math.max(
+      roundUpToStep(level.longestMin[sport]),
+      MIN_LONG_SESSION_MIN[sport],
+    );
+    const limitMin = Math.min(size.maxMin[sport], computeSessionLimit(history, sport, day.offset));
+    const longSession = longSessions.find((session) => session.sport === sport);
+    if (role === 'long' || !longSession) return Math.min(limitMin, longTargetMin);
+    const longMin = longSession.durationMin;
+    const supportMin = Math.max(size.maxFractionOfLong * longMin, UNRESTRICTED_SUPPORT_MIN);
+    return Math.min(limitMin, longMin, supportMin);
+  }
+
+  /** Extends `candidates` in turn, favouring the sport and then the session that is most behind. */
+  function distributeRemainder(candidates: readonly Session[]): void {
+    const maxDurations = new Map(candidates.map((session) => [session, getMaxDuration(session)]));
+    const getSportFill = ({ sport }: Session): number =>
+      budget.getSportMinutes(sport) / (shares.get(sport) ?? 1);
+    const getSessionFill = ({ sport, role, durationMin }: Session): number =>
+      durationMin / (sport === 'swim' ? ROLE_SIZES[role].maxMin.swim : ROLE_SIZES[role].weight);
+    const findNext = (): Session | undefined =>
+      least(
+        maxDurations.keys(),
+        (a, b) => getSportFill(a) - getSportFill(b) || getSessionFill(a) - getSessionFill(b),
+      );
+
+    for (let session = findNext(); session; session = findNext()) {
+      const isBelowMax =
+        session.durationMin + DURATION_STEP_MIN <= (maxDurations.get(session) ?? 0);
+      if (!isBelowMax || !budget.tryExtend(session, DURATION_STEP_MIN))
+        maxDurations.delete(session);
+    }
+  }
+
+  const isIncluded = (session: Session): boolean => session.durationMin > 0;
+  const supportSessions = sessions.filter((session) => session.role !== 'long');
+
+  for (const session of sessions.filter((candidate) => isEssential(candidate, sessions))) {
+    budget.tryExtend(session, MIN_SESSION_MIN);
+  }
+  for (const session of longSessions.filter(isIncluded)) {
+    const shareMin = roundUpToStep(computeLongShare(session.sport, demands) * level.weekMin);
+    budget.extendTo(session, Math.min(shareMin, getMaxDuration(session)));
+  }
+  for (const session of supportSessions) {
+    const worthwhileMin = getWorthwhileDuration(session, level.weekMin);
+    if (session.sport === 'strength') {
+      budget.tryExtend(session, worthwhileMin);
+    } else if (isIncluded(session) || budget.hasRoom(session, worthwhileMin)) {
+      budget.extendTo(session, Math.min(worthwhileMin, getMaxDuration(session)));
+    }
+  }
+  distributeRemainder(supportSessions.filter(isIncluded));
+  if (sum(sessions, (session) => session.durationMin) < level.weekMin) {
+    // Longer long sessions raise the maximum of the sessions that support them.
+    distributeRemainder(longSessions.filter(isIncluded));
+    distributeRemainder(supportSessions.filter(isIncluded));
+  }
+  return sessions.filter(isIncluded);
+}

@@ -1,0 +1,62 @@
+import type { EnduranceSport } from '../../records';
+import { MIN_SESSION_MIN } from './slotDays';
+import type { SessionRole, Slot } from './weekSlots';
+
+interface RoleSize {
+  /** The role's share of a sport's minutes, relative to the other supporting sessions. */
+  weight: number;
+  maxFractionOfLong: number;
+  maxMin: Record<EnduranceSport, number>;
+}
+
+const QUALITY_SIZE: RoleSize = {
+  weight: 1.2,
+  maxFractionOfLong: 0.9,
+  maxMin: { swim: 75, bike: 120, run: 90 },
+};
+
+const EASY_SIZE: RoleSize = {
+  weight: 1,
+  maxFractionOfLong: 0.75,
+  maxMin: { swim: 60, bike: 105, run: 75 },
+};
+
+export const ROLE_SIZES: Record<SessionRole, RoleSize> = {
+  long: { weight: 3, maxFractionOfLong: 1, maxMin: { swim: 120, bike: 420, run: 420 } },
+  key: QUALITY_SIZE,
+  secondKey: QUALITY_SIZE,
+  skills: EASY_SIZE,
+  easy: EASY_SIZE,
+  strength: EASY_SIZE,
+  opener: EASY_SIZE,
+  medium: { weight: 1.4, maxFractionOfLong: 0.8, maxMin: { swim: 75, bike: 180, run: 120 } },
+  backToBack: { weight: 2.2, maxFractionOfLong: 0.6, maxMin: { swim: 0, bike: 0, run: 210 } },
+  brick: { weight: 0.5, maxFractionOfLong: 0.5, maxMin: { swim: 110, bike: 0, run: 40 } },
+  double: { weight: 0.5, maxFractionOfLong: 0.5, maxMin: { swim: 0, bike: 0, run: 40 } },
+};
+
+/** A session is worth adding at `baseMin` plus `weekFraction` of the week, up to `maxMin`. */
+const WORTHWHILE_SIZES = {
+  swim: { baseMin: 20, weekFraction: 0.03, maxMin: 40 },
+  bike: { baseMin: 25, weekFraction: 0.06, maxMin: 60 },
+  run: { baseMin: 15, weekFraction: 0.07, maxMin: 40 },
+};
+
+const MIN_WEEK_FOR_STRENGTH_MIN = 180;
+const MIN_WEEK_FOR_FULL_STRENGTH_MIN = 420;
+const MIN_WEEK_FOR_DOUBLES_MIN = 600;
+
+export function getStrengthDuration(weekMin: number): number {
+  return weekMin >= MIN_WEEK_FOR_FULL_STRENGTH_MIN ? 30 : 20;
+}
+
+/** Returns the spare minutes that a week of `weekMin` needs before it gains `slot`. */
+export function getWorthwhileDuration({ sport, role }: Slot, weekMin: number): number {
+  if (sport === 'strength') {
+    return weekMin >= MIN_WEEK_FOR_STRENGTH_MIN ? getStrengthDuration(weekMin) : Infinity;
+  }
+  if (role === 'double' && weekMin < MIN_WEEK_FOR_DOUBLES_MIN) return Infinity;
+  if (role === 'opener' || (role === 'brick' && sport === 'run')) return MIN_SESSION_MIN;
+  const { baseMin, weekFraction, maxMin } = WORTHWHILE_SIZES[sport];
+  return Math.min(baseMin + weekFraction * weekMin, maxMin);
+}

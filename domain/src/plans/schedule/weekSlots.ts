@@ -1,0 +1,175 @@
+import type { EnduranceSport, Experience, WorkoutSport } from '../../records';
+import type { EventDemands } from '../event/eventDemands';
+import type { EventFamily } from '../event/eventType';
+import type { CalendarWeek } from './trainingDays';
+
+/** The job of a session in its week. The session library is indexed by it. */
+export type SessionRole =
+  | 'long'
+  /** The week's main quality session in a sport, and its second. */
+  | 'key'
+  | 'secondKey'
+  /** Replaces a quality session that may not be hard: strides, cadence, aerobic swimming. */
+  | 'skills'
+  | 'medium'
+  /** A second long run, on a day next to the first. */
+  | 'backToBack'
+  /** Joined to the long session of another sport. */
+  | 'brick'
+  | 'easy'
+  /** The second run of a day. */
+  | 'double'
+  /** On the day before the race. */
+  | 'opener'
+  | 'strength';
+
+export interface Slot {
+  sport: WorkoutSport;
+  role: SessionRole;
+}
+
+type SlotList = readonly (readonly [WorkoutSport, SessionRole])[];
+
+const MARATHON_SLOTS: SlotList = [
+  ['run', 'long'],
+  ['run', 'key'],
+  ['run', 'medium'],
+  ['run', 'easy'],
+  ['strength', 'strength'],
+  ['run', 'secondKey'],
+  ['strength', 'strength'],
+  ['run', 'easy'],
+  ['run', 'double'],
+  ['run', 'double'],
+];
+
+const SHORT_RUN_SLOTS: SlotList = [
+  ['run', 'long'],
+  ['run', 'key'],
+  ['run', 'secondKey'],
+  ['run', 'easy'],
+  ['strength', 'strength'],
+  ['run', 'easy'],
+  ['strength', 'strength'],
+  ['run', 'easy'],
+  ['run', 'double'],
+];
+
+const ULTRA_SLOTS: SlotList = [
+  ['run', 'long'],
+  ['run', 'backToBack'],
+  ['run', 'key'],
+  ['run', 'medium'],
+  ['strength', 'strength'],
+  ['run', 'skills'],
+  ['strength', 'strength'],
+  ['run', 'easy'],
+  ['run', 'easy'],
+];
+
+const BIKE_SLOTS: SlotList = [
+  ['bike', 'long'],
+  ['bike', 'key'],
+  ['bike', 'medium'],
+  ['bike', 'secondKey'],
+  ['strength', 'strength'],
+  ['bike', 'easy'],
+  ['strength', 'strength'],
+  ['bike', 'easy'],
+];
+
+const MULTISPORT_SLOTS: SlotList = [
+  ['bike', 'long'],
+  ['run', 'long'],
+  ['swim', 'key'],
+  ['bike', 'key'],
+  ['run', 'brick'],
+  ['swim', 'easy'],
+  ['run', 'key'],
+  ['strength', 'strength'],
+  ['bike', 'medium'],
+  ['strength', 'strength'],
+  ['run', 'easy'],
+  ['swim', 'medium'],
+];
+
+const SWIMRUN_SLOTS: SlotList = [
+  ['run', 'long'],
+  ['swim', 'key'],
+  ['run', 'key'],
+  ['swim', 'brick'],
+  ['swim', 'easy'],
+  ['run', 'medium'],
+  ['strength', 'strength'],
+  ['run', 'easy'],
+  ['strength', 'strength'],
+  ['swim', 'medium'],
+];
+
+const SWIM_SLOTS: SlotList = [
+  ['swim', 'long'],
+  ['swim', 'key'],
+  ['swim', 'easy'],
+  ['swim', 'medium'],
+  ['strength', 'strength'],
+  ['strength', 'strength'],
+];
+
+/** In order of importance: a week with little time keeps the first few. */
+const SLOTS_BY_FAMILY: Record<EventFamily, SlotList> = {
+  shortRun: SHORT_RUN_SLOTS,
+  halfMarathon: SHORT_RUN_SLOTS,
+  marathon: MARATHON_SLOTS,
+  ultra: ULTRA_SLOTS,
+  shortMultisport: MULTISPORT_SLOTS,
+  longMultisport: MULTISPORT_SLOTS,
+  swimrun: SWIMRUN_SLOTS,
+  granFondo: BIKE_SLOTS,
+};
+
+const MAX_BEGINNER_SESSIONS_PER_SPORT = 5;
+const MIN_DAYS_FOR_DOUBLES = 5;
+
+export function isQualityRole(role: SessionRole): boolean {
+  return role === 'key' || role === 'secondKey';
+}
+
+function listRaceWeekSlots(sports: readonly EnduranceSport[]): Slot[] {
+  const createSlots = (role: SessionRole): Slot[] => sports.map((sport) => ({ sport, role }));
+  const extraSlots = sports.length === 1 ? createSlots('easy') : [];
+  return [
+    ...createSlots('key'),
+    ...createSlots('opener').slice(0, 1),
+    ...createSlots('easy'),
+    ...extraSlots,
+  ];
+}
+
+/** Returns the sessions that `week` would have with unlimited hours, the most important first. */
+export function listWeekSlots(
+  week: CalendarWeek,
+  { family, sports }: EventDemands,
+  experience: Experience,
+): Slot[] {
+  if (week.weeksToRace === 0) return listRaceWeekSlots(sports);
+
+  const isBase = week.phase === 'base';
+  const slots: Slot[] = [];
+
+  function isSlotNeeded({ sport, role }: Slot): boolean {
+    const sportSlotCount = slots.filter((slot) => slot.sport === sport).length;
+    if (sport === 'strength') return sportSlotCount < (isBase ? 2 : 1);
+    if (!sports.includes(sport)) return false;
+    if (role === 'brick') return !isBase;
+    if (role === 'backToBack') return week.phase === 'build' || week.phase === 'peak';
+    if (role === 'double') {
+      return experience === 'advanced' && week.days.length >= MIN_DAYS_FOR_DOUBLES;
+    }
+    return experience !== 'beginner' || sportSlotCount < MAX_BEGINNER_SESSIONS_PER_SPORT;
+  }
+
+  for (const [sport, role] of sports[0] === 'swim' ? SWIM_SLOTS : SLOTS_BY_FAMILY[family]) {
+    if (isSlotNeeded({ sport, role })) slots.push({ sport, role });
+  }
+  return slots;
+}

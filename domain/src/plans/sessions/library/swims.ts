@@ -1,0 +1,141 @@
+import type { EnduranceTemplate, Segment } from '../sessionTemplate';
+
+function defineRest(sec: number): Segment {
+  return { sec, effort: 1, isByFeel: true, note: 'Rest' };
+}
+
+export const SWIMS: readonly EnduranceTemplate[] = [
+  {
+    id: 'swim-easy',
+    sport: 'swim',
+    roles: ['opener', 'medium', 'long'],
+    title: 'Continuous swim',
+    rationale: 'Unbroken easy swimming builds the calm rhythm that open water needs.',
+  },
+  {
+    id: 'swim-technique',
+    sport: 'swim',
+    roles: ['easy'],
+    phases: ['base', 'build', 'taper'],
+    title: 'Technique swim',
+    rationale: 'In the water, a better stroke gains more than more effort does.',
+    mainSet: {
+      work: {
+        metres: 50,
+        effort: 2,
+        isByFeel: true,
+        note: 'Half drill, half swim: catch-up, side kick, fists',
+      },
+      rest: defineRest(20),
+      repeats: [8, 16],
+    },
+  },
+  {
+    id: 'swim-open-water',
+    sport: 'swim',
+    roles: ['easy'],
+    phases: ['peak'],
+    title: 'Open-water skills',
+    rationale: 'Sighting and swimming in race kit remove the surprises from the start.',
+    mainSet: {
+      work: {
+        sec: 300,
+        effort: 2,
+        isByFeel: true,
+        note: 'Sight every 8 strokes; never swim alone outdoors',
+      },
+      rest: defineRest(60),
+      repeats: [4, 7],
+    },
+  },
+  {
+    id: 'swim-endurance',
+    sport: 'swim',
+    roles: ['skills', 'long'],
+    title: 'Endurance swim',
+    rationale: 'Repeats with short rests build distance while your stroke stays tidy.',
+    mainSet: { work: { metres: 200, effort: 2 }, rest: defineRest(20), repeats: [8, 12] },
+  },
+  {
+    id: 'swim-steady',
+    sport: 'swim',
+    roles: ['steady'],
+    phases: ['build', 'peak', 'taper'],
+    title: 'Steady swim',
+    rationale: 'Steady lengths prepare you for the faster water of a race start.',
+    mainSet: { work: { metres: 100, effort: 3 }, rest: defineRest(20), repeats: [4, 14] },
+  },
+  {
+    id: 'swim-tempo',
+    sport: 'swim',
+    roles: ['key'],
+    phases: ['base'],
+    title: 'Tempo swim',
+    rationale: 'Brisk repeats teach you to hold your technique as the speed rises.',
+    mainSet: { work: { metres: 100, effort: 3 }, rest: defineRest(15), repeats: [8, 14] },
+  },
+  {
+    id: 'swim-threshold',
+    sport: 'swim',
+    roles: ['key'],
+    phases: ['build'],
+    title: 'Threshold swim',
+    rationale: 'Threshold repeats raise the pace that you can hold to the swim exit.',
+    mainSet: { work: { metres: 200, effort: 4 }, rest: defineRest(20), repeats: [4, 8] },
+  },
+  {
+    id: 'swim-pull',
+    sport: 'swim',
+    roles: ['key'],
+    phases: ['build', 'peak'],
+    families: ['swimrun'],
+    title: 'Pull set',
+    rationale: 'You race with paddles and a buoy, so your shoulders have to be used to them.',
+    mainSet: {
+      work: {
+        metres: 300,
+        effort: 3,
+        note: 'Buoy and paddles; drop the paddles if a shoulder aches',
+      },
+      rest: defineRest(30),
+      repeats: [3, 6],
+    },
+  },
+  {
+    id: 'swim-race-pace',
+    sport: 'swim',
+    roles: ['key'],
+    phases: ['peak'],
+    title: 'Race-pace swim',
+    rationale: 'Long repeats at race pace set the rhythm for the day.',
+    mainSet: { work: { metres: 400, effort: 'race' }, rest: defineRest(30), repeats: [4, 6] },
+  },
+  {
+    id: 'swim-sharpener',
+    sport: 'swim',
+    roles: ['key'],
+    phases: ['taper'],
+    title: 'Swim sharpener',
+    rationale: 'A few fast lengths keep your feel for the water.',
+    mainSet: { work: { metres: 50, effort: 4 }, rest: defineRest(30), repeats: [6, 12] },
+  },
+  {
+    id: 'swim-changes',
+    sport: 'swim',
+    roles: ['brick'],
+    phases: ['build', 'peak'],
+    title: 'Swimrun swims',
+    rationale: 'Swimming between parts of the long run makes entries and exits second nature.',
+    easyNote: 'In race kit and with company, split between the parts of the long run',
+  },
+  {
+    id: 'swim-cold-water',
+    sport: 'swim',
+    roles: ['brick'],
+    phases: ['taper'],
+    title: 'Cold-water and kit check',
+    rationale:
+      'A last swim in race kit reminds your body of the cold and proves that everything fits.',
+    easyNote: 'Enter slowly, stay near the shore and have company',
+  },
+];
