@@ -61,10 +61,15 @@ export async function* iterateRecordPages<Kind extends RecordKind>(
 ): AsyncIterable<RecordOf<Kind>[]> {
   let lastId: string | undefined;
   do {
+    // The subquery applies the limit before any row is serialized, whichever index is chosen.
     const { rows } = await sql<SyncRecord>`
       ${sql.raw(SELECT_RECORDS_SQL[kind])}
-      where user_id = ${userId} and ${lastId ? sql`id > ${lastId}` : sql`true`}
-      order by id limit ${ITERATION_PAGE_SIZE}`.execute(database);
+      where user_id = ${userId} and id = any(array(
+        select id from ${sql.table(KIND_DEFINITIONS[kind].table)}
+        where user_id = ${userId} and ${lastId ? sql`id > ${lastId}` : sql`true`}
+        order by id limit ${ITERATION_PAGE_SIZE}
+      ))
+      order by id`.execute(database);
     yield rows.map(flattenRecord<Kind>);
     lastId = rows[ITERATION_PAGE_SIZE - 1]?.id;
   } while (lastId);
