@@ -6,9 +6,8 @@ import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
-/** Presses `trigger` and confirms `date` (`YYYY-MM-DD`) in the platform's date picker. */
-export async function pickDate(trigger: ReactTestInstance, date: string) {
-  await userEvent.press(trigger);
+/** Confirms `date` (`YYYY-MM-DD`) in the platform's open date picker. */
+export async function confirmDate(date: string) {
   if (Platform.OS === 'android') {
     const [options] = jest.mocked(DateTimePickerAndroid.open).mock.lastCall;
     await act(async () => options.onValueChange({}, getLocalMidnight(date)));
@@ -16,6 +15,11 @@ export async function pickDate(trigger: ReactTestInstance, date: string) {
     fireEvent(screen.getByTestId('date-picker'), 'valueChange', {}, getLocalMidnight(date));
     await userEvent.press(screen.getByRole('button', { name: 'Done' }));
   }
+}
+
+export async function pickDate(trigger: ReactTestInstance, date: string) {
+  await userEvent.press(trigger);
+  await confirmDate(date);
 }
 
 /** Makes the next call of the document picker return a file with `name` and `content`. */

@@ -16,6 +16,11 @@ function resetShareDirectory(): Directory {
   return directory;
 }
 
+/** On iOS, react-native-view-shot returns a path, and expo-file-system accepts only a URI. */
+function convertToFileUri(pathOrUri: string): string {
+  return pathOrUri.startsWith('/') ? `file://${pathOrUri}` : pathOrUri;
+}
+
 export const shareSheet: ShareSheet = {
   async shareFile({ name, mimeType, content }) {
     const file = new File(resetShareDirectory(), name.replace(RESERVED_CHARACTERS, '-'));
@@ -23,7 +28,7 @@ export const shareSheet: ShareSheet = {
       file.create();
       file.write(content.text);
     } else {
-      await new File(content.uri).copy(file);
+      await new File(convertToFileUri(content.uri)).copy(file);
     }
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
