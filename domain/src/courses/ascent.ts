@@ -4,6 +4,18 @@ import type { MeasuredPoint } from './geometry';
 const SMOOTHING_WINDOW_KM = 0.1;
 const SAMPLES_PER_WINDOW = 4;
 
+/**
+ * Hills keep most of their ascent when the window widens to `testWindowKm`. Buildings and trees in
+ * an elevation model do not, so a long, low segment that keeps less is smoothed over `windowKm`.
+ */
+const NOISE = {
+  minLengthKm: 5,
+  maxAscentMPerKm: 12,
+  testWindowKm: 0.3,
+  maxKeptShare: 0.6,
+  windowKm: 1,
+};
+
 /** Returns a function that integrates elevation from `first` to `km`, which must not decrease. */
 function createIntegrator(points: MeasuredPoint[], first: MeasuredPoint): (km: number) => number {
   let from = first;
@@ -43,11 +55,21 @@ function smoothElevations(segment: MeasuredPoint[], windowKm: number): number[] 
   return elevations;
 }
 
-function sumRises(elevations: number[]): number {
-  return sum(pairs(elevations, (from, to) => Math.max(0, to - from)));
+function sumSmoothedRises(segment: MeasuredPoint[], windowKm: number): number {
+  return sum(pairs(smoothElevations(segment, windowKm), (from, to) => Math.max(0, to - from)));
 }
 
-/** Returns the ascent of one gapless segment whose `km` increases strictly. */
+function isMostlyNoise(segment: MeasuredPoint[], ascentM: number): boolean {
+  const lengthKm = (segment.at(-1)?.km ?? 0) - (segment[0]?.km ?? 0);
+  return (
+    lengthKm >= NOISE.minLengthKm &&
+    ascentM < NOISE.maxAscentMPerKm * lengthKm &&
+    sumSmoothedRises(segment, NOISE.testWindowKm) < NOISE.maxKeptShare * ascentM
+  );
+}
+
+/** Returns the ascent of one gapless segment whose `km` increases strictly; 0 when `eleM` is `NaN`. */
 export function computeAscentM(segment: MeasuredPoint[]): number {
-  return sumRises(smoothElevations(segment, SMOOTHING_WINDOW_KM));
+  const ascentM = sumSmoothedRises(segment, SMOOTHING_WINDOW_KM);
+  return isMostlyNoise(segment, ascentM) ? sumSmoothedRises(segment, NOISE.windowKm) : ascentM;
 }

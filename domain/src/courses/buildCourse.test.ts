@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { buildCourse, computeDistanceKm, getPointAtKm, measurePoints, scaleCourse } from '.';
 
@@ -73,6 +74,19 @@ describe('ascent', () => {
   it('smooths away 1 m of jitter', () => {
     const elevations = createSeries(101, (index) => 100 + (index % 2));
     expect(buildCourse([createLine(elevations, 0.0001)]).ascentM).toBeLessThanOrEqual(6);
+  });
+
+  it('discounts noisy heights on a flat marathon', () => {
+    const elevations = fc.sample(fc.noBias(fc.integer({ min: 10, max: 12 })), {
+      seed: 1,
+      numRuns: 760,
+    });
+    expect(buildCourse([createLine(elevations, 0.0005)]).ascentM).toBeLessThan(30);
+  });
+
+  it('keeps 40 rolling hills of 8 m', () => {
+    const elevations = createSeries(801, (index) => 20 - 4 * Math.cos((index * Math.PI) / 10));
+    expect(buildCourse([createLine(elevations, 0.0005)]).ascentM).toBeGreaterThan(305);
   });
 
   it('keeps the hills of a sparse course', () => {
