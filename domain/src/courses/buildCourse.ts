@@ -3,11 +3,13 @@ import type { Checkpoint, CoursePoint, Position } from '../records';
 import { computeAscentM } from './ascent';
 import { cleanElevations } from './cleanElevations';
 import { CourseError } from './courseError';
-import { downsamplePoints } from './downsample';
+import { downsamplePoints, STORED_POINT_LIMIT } from './downsample';
 import { computeDistanceKm, type MeasuredPoint } from './geometry';
 
 const MIN_COURSE_KM = 0.001;
 const LONG_GAP_KM = 0.2;
+/** Past `STORED_POINT_LIMIT`, every point is still measured, but one is kept for each 20 m. */
+const DENSE_SPACING_KM = 0.02;
 /** Devices write values outside this range, such as -9999, for an unknown elevation. */
 const MIN_ELEVATION_M = -500;
 const MAX_ELEVATION_M = 9000;
@@ -63,6 +65,8 @@ export class CourseBuilder {
   private readonly segments: MeasuredPoint[][] = [];
   private segment: MeasuredPoint[] = [];
   private previous: MeasuredPoint | undefined;
+  private keptCount = 0;
+  private nextKeptKm = 0;
 
   /** Drops a 0,0 position and a repeated one, so that `km` increases strictly in a segment. */
   addPoint(point: RawPoint): void {
@@ -73,14 +77,18 @@ export class CourseBuilder {
     if (km === previous?.km) return;
     const isKnown = eleM != null && eleM >= MIN_ELEVATION_M && eleM <= MAX_ELEVATION_M;
     this.previous = { lat, lon, eleM: isKnown ? eleM : NaN, km };
+    if (km < this.nextKeptKm) return;
     this.segment.push(this.previous);
+    if (++this.keptCount > STORED_POINT_LIMIT) this.nextKeptKm = km + DENSE_SPACING_KM;
   }
 
   endSegment(): void {
+    if (this.previous && this.previous !== this.segment.at(-1)) this.segment.push(this.previous);
     if (this.segment.length > 1) this.segments.push(this.segment);
     this.totalKm = this.previous?.km ?? this.totalKm;
     this.segment = [];
     this.previous = undefined;
+    this.nextKeptKm = 0;
   }
 
   /** Cleans and downsamples the ended segments. Throws a `CourseError` when they have no length. */

@@ -16,7 +16,8 @@ interface PathSyntax {
   segmentDelimiter: string;
 }
 
-const TRACK_SYNTAX: PathSyntax = { pointTagName: 'trkpt', segmentDelimiter: '</trkseg' };
+/** `kseg>` ends both `trkseg` tags, and its rare first letter makes the search quick. */
+const TRACK_SYNTAX: PathSyntax = { pointTagName: 'trkpt', segmentDelimiter: 'kseg>' };
 const ROUTE_SYNTAX: PathSyntax = { pointTagName: 'rtept', segmentDelimiter: '</rte>' };
 
 interface ParsedPath {
@@ -38,12 +39,11 @@ function readBatch(segment: string, startIndex: number, tagName: string, path: P
   const startTag = `<${tagName}`;
   let index = startIndex;
   do {
-    const sourceIndex = index + startTag.length;
-    index = segment.indexOf(startTag, sourceIndex);
-    const point = parsePoint(segment.slice(sourceIndex, index < 0 ? undefined : index), tagName);
+    const point = parsePoint(segment, index, tagName);
     if (point) path.builder.addPoint(point);
     else path.invalidPointCount++;
     path.pointCount++;
+    index = segment.indexOf(startTag, index + 1);
   } while (index >= 0 && path.pointCount % POINTS_PER_BATCH !== 0);
   return index;
 }

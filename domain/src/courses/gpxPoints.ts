@@ -8,7 +8,8 @@ export interface Waypoint extends Position {
 }
 
 /** The spelling that nearly every device writes, which one match reads whole. */
-const USUAL_POINT_PATTERN = /^ lat="([^"]+)" lon="([^"]+)">\s*<ele>([^<]+)/;
+const USUAL_POINT_PATTERN =
+  /<\w+ lat="(-?\d+\.\d+)" lon="(-?\d+\.\d+)">\s*<ele>(-?\d+(?:\.\d+)?)</y;
 const LAT_PATTERN = /^[^>]*?\slat\s*=\s*["']([^"']*)/i;
 const LON_PATTERN = /^[^>]*?\slon\s*=\s*["']([^"']*)/i;
 const ELEVATION_PATTERN = /<ele(?:\s[^<>]*)?>([^<]*)/;
@@ -30,26 +31,29 @@ function sliceElement(source: string, tagName: string): string {
   return endIndex < 0 ? source : source.slice(0, endIndex);
 }
 
-function createPoint(latText?: string, lonText?: string, elevationText?: string): RawPoint | null {
-  const lat = parseDecimal(latText);
-  const lon = parseDecimal(lonText);
+function createPoint(lat: number, lon: number, eleM: number): RawPoint | null {
   const isValid = lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
-  return isValid ? { lat, lon, eleM: parseDecimal(elevationText) } : null;
+  return isValid ? { lat, lon, eleM } : null;
 }
 
-/**
- * Parses the element that starts `source`, which is the text after `<tagName`. Returns null when
- * its position is absent or out of range.
- */
-export function parsePoint(source: string, tagName: string): RawPoint | null {
-  const match = USUAL_POINT_PATTERN.exec(source);
-  if (match) return createPoint(match[1], match[2], match[3]);
-
-  const element = sliceElement(source, tagName);
+function parseElement(element: string): RawPoint | null {
   return createPoint(
-    LAT_PATTERN.exec(element)?.[1],
-    LON_PATTERN.exec(element)?.[1],
-    ELEVATION_PATTERN.exec(element)?.[1],
+    parseDecimal(LAT_PATTERN.exec(element)?.[1]),
+    parseDecimal(LON_PATTERN.exec(element)?.[1]),
+    parseDecimal(ELEVATION_PATTERN.exec(element)?.[1]),
+  );
+}
+
+/** Parses the `tagName` element at `startIndex`. Returns null when its position is absent or out of range. */
+export function parsePoint(xml: string, startIndex: number, tagName: string): RawPoint | null {
+  USUAL_POINT_PATTERN.lastIndex = startIndex;
+  const match = USUAL_POINT_PATTERN.exec(xml);
+  if (match)
+    return createPoint(parseFloat(match[1]!), parseFloat(match[2]!), parseFloat(match[3]!));
+
+  const nextIndex = xml.indexOf(`<${tagName}`, startIndex + 1);
+  return parseElement(
+    sliceElement(xml.slice(startIndex, nextIndex < 0 ? undefined : nextIndex), tagName),
   );
 }
 
@@ -59,11 +63,13 @@ function parseName(element: string): string {
 }
 
 export function parseWaypoints(xml: string): Waypoint[] {
+  // A search that starts with the rare `w` is far quicker than one that stops at every `<`.
+  if (!xml.includes('wpt')) return [];
   const sources = xml.split('<wpt').slice(1);
   return sources.flatMap((source) => {
-    const point = parsePoint(source, 'wpt');
-    if (!point) return [];
     const element = sliceElement(source, 'wpt');
+    const point = parseElement(element);
+    if (!point) return [];
     return {
       lat: point.lat,
       lon: point.lon,
