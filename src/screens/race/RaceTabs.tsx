@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SegmentedControl } from '@/components/common';
 import { useIsPro, useRecord } from '@/hooks';
+import { usePacingPlanRefresh } from '@/hooks/usePacingPlanRefresh';
 import type { RaceTabName } from '@/navigation/routes';
 import { SPACE } from '@/theme';
 
@@ -33,6 +34,7 @@ export function RaceTabs({ race, tabs, selectedName, onSelect }: RaceTabsProps):
   const navigation = useNavigation();
   const lockedTabs = useLockedTabs(race.id);
   const selectedTab = tabs.find((tab) => tab.name === selectedName);
+  usePacingPlanRefresh(race);
 
   function selectTab(name: RaceTabName): void {
     onSelect(name);
