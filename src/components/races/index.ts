@@ -1,2 +1,3 @@
 export * from './CatalogueRaceCard';
 export * from './RaceCard';
+export * from './RaceListHeader';

@@ -9,7 +9,6 @@ import {
   FailureMessage,
   Notice,
   PAGE_CONTENT_STYLE,
-  Row,
   ScreenBody,
   Skeleton,
   StatusMessage,
@@ -24,19 +23,10 @@ import { RaceFilters, type RaceFiltersProps } from './RaceFilters';
 
 function ResultsHeader({ races, hasMore }: { races: RaceSummary[]; hasMore: boolean }): ReactNode {
   const { t } = useTranslation();
-  const credit = [...new Set(races.flatMap((race) => race.outlineCredit ?? []))].join(', ');
-  return (
-    <Row wrap justify="space-between" style={styles.resultsHeader}>
-      <Text variant="eyebrow" tone="muted" aria-live="polite">
-        {t(hasMore ? 'races.finder.partialCount' : 'races.finder.count', { count: races.length })}
-      </Text>
-      {credit ? (
-        <Text variant="micro" tone="muted" numberOfLines={1}>
-          {t('races.finder.routeCredit', { credit })}
-        </Text>
-      ) : null}
-    </Row>
-  );
+  const title = t(hasMore ? 'races.finder.partialCount' : 'races.finder.count', {
+    count: races.length,
+  });
+  return <RaceListHeader title={title} races={races} />;
 }
 
 function ResultsEnd({ isEmpty, onClear }: { isEmpty: boolean; onClear?: () => void }): ReactNode {
@@ -122,6 +112,5 @@ export function RaceFinder({ filter, onFilterChange }: RaceFiltersProps): ReactN
 
 const styles = StyleSheet.create({
   list: { gap: SPACE.sm },
-  resultsHeader: { marginTop: SPACE.xs, columnGap: SPACE.sm },
   missingRace: { marginTop: SPACE.md },
 });
