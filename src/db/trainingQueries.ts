@@ -5,7 +5,13 @@ import {
   type PlanContext,
 } from '@taperline/domain/calendar';
 import { addCalendarDays, type DateRange } from '@taperline/domain/dates';
-import type { Activity, TrainingPlan, Workout } from '@taperline/domain/records';
+import {
+  WORKOUT_SPORTS,
+  type Activity,
+  type TrainingPlan,
+  type Workout,
+} from '@taperline/domain/records';
+import { sort } from 'd3-array';
 import type { RecordStore } from './recordStore';
 
 /** How far past a date the race of its plan is searched for. */
@@ -34,14 +40,19 @@ async function readPlanContext(
   };
 }
 
-/** Lists the workouts that the calendar shows in `range`, in date order. */
+/** Lists the workouts that the calendar shows in `range`, by date and then in a brick's order. */
 export async function listVisibleWorkouts(
   store: RecordStore,
   range: DateRange,
 ): Promise<Workout[]> {
-  const workouts = await store.listRecords('workout', { where: { date: range }, orderBy: 'date' });
+  const workouts = await store.listRecords('workout', { where: { date: range } });
   const context = await readPlanContext(store, workouts);
-  return workouts.filter((workout) => isWorkoutVisible(workout, context));
+  return sort(
+    workouts.filter((workout) => isWorkoutVisible(workout, context)),
+    (workout) => workout.date,
+    (workout) => WORKOUT_SPORTS.indexOf(workout.sport),
+    (workout) => workout.id,
+  );
 }
 
 /** Also reads an activity outside `range` if a workout inside it is matched to that activity. */

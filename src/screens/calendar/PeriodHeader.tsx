@@ -13,7 +13,9 @@ function PhaseBadge({ days }: { days: readonly CalendarDay[] }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const today = useToday();
-  const day = days.find(({ date }) => date === today) ?? days[Math.floor(days.length / 2)];
+  const planDays = days.filter(({ planWeek }) => planWeek);
+  const day =
+    planDays.find(({ date }) => date === today) ?? planDays[Math.floor(planDays.length / 2)];
   if (!day?.planWeek) return null;
   const { phase, index } = day.planWeek;
   const label = t('calendar.phaseWeek', {

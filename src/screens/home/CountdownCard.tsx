@@ -51,11 +51,7 @@ export function CountdownCard({ race }: { race: PlannedRace }): ReactNode {
   const { data: plan } = useRecord('trainingPlan', race.activePlanId);
   const dayCount = Math.max(countDaysBetween(today, race.date), 0);
   return (
-    <Card
-      aria-label={`${race.name}, ${t('common.daysToGo', { count: dayCount })}`}
-      onPress={() => navigate('Race', { raceId: race.id })}
-      style={styles.card}
-    >
+    <Card onPress={() => navigate('Race', { raceId: race.id })} style={styles.card}>
       <Row gap="xs">
         <Column fill>
           <Text variant="section" weight={700} numberOfLines={2}>

@@ -28,11 +28,7 @@ export function LoadCard({ dailyLoads, today }: LoadCardProps): ReactNode {
   }));
 
   return (
-    <Card
-      aria-label={`${t('load.sevenDay')}: ${formatNumber(sevenDayLoad)}`}
-      onPress={() => navigation.navigate('Tabs', LOAD_VIEW_PARAMS)}
-      style={styles.card}
-    >
+    <Card onPress={() => navigation.navigate('Tabs', LOAD_VIEW_PARAMS)} style={styles.card}>
       <Column fill>
         <Text variant="label" tone="secondary">
           {t('load.sevenDay')}
@@ -46,7 +42,7 @@ export function LoadCard({ dailyLoads, today }: LoadCardProps): ReactNode {
           )}
         </Row>
       </Column>
-      <View style={styles.chart}>
+      <View aria-hidden style={styles.chart}>
         <DailyLoadChart dailyLoads={dailyLoads} today={today} ticks={ticks} height={64} />
       </View>
     </Card>

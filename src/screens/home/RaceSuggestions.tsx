@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/common';
@@ -6,10 +7,11 @@ import { useRaceSearch } from '@/hooks/useCatalogue';
 
 const SUGGESTION_COUNT = 3;
 
-/** The next races in the catalogue. Without any it shows nothing: the Race Finder says why. */
+/** The next catalogue races, those with a course first. Shows nothing if none could be loaded. */
 export function RaceSuggestions(): ReactNode {
   const { t } = useTranslation();
-  const races = useRaceSearch({}).data?.races.slice(0, SUGGESTION_COUNT) ?? [];
+  const upcomingRaces = useRaceSearch({}).data?.races ?? [];
+  const races = sort(upcomingRaces, (race) => (race.outline ? 0 : 1)).slice(0, SUGGESTION_COUNT);
   if (races.length === 0) return null;
   return (
     <Column gap="sm">

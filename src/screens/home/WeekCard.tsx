@@ -36,15 +36,14 @@ function DayButton({ day }: { day: CalendarDay }): ReactNode {
   const navigation = useNavigation();
   const isToday = day.date === useToday();
   const summary = summarizeDay(day);
+  const weekday = formatCalendarDate(day.date, 'weekday');
   const stateText = t(`home.week.states.${summary.state}`);
   const durationText = 'durationMin' in summary ? formatMinutes(summary.durationMin) : null;
   const captionTone = durationText ? 'default' : 'muted';
 
   return (
     <Touchable
-      aria-label={[formatCalendarDate(day.date, 'weekdayLong'), stateText, durationText]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={[weekday, durationText, stateText].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Tabs', buildCalendarParams(day.date))}
       style={[styles.day, isToday && styles.today]}
     >
@@ -54,7 +53,7 @@ function DayButton({ day }: { day: CalendarDay }): ReactNode {
         tone={isToday ? 'onBrand' : 'secondary'}
         maxFontSizeMultiplier={1.2}
       >
-        {formatCalendarDate(day.date, 'weekday')}
+        {weekday}
       </Text>
       <DayIcon summary={summary} color={isToday ? colors.onBrand : undefined} />
       <Text

@@ -15,7 +15,7 @@ import {
   Text,
   useDebouncedValue,
 } from '@/components/common';
-import { CatalogueRaceCard, RACE_LIST_SKELETON } from '@/components/races';
+import { CatalogueRaceCard, RACE_LIST_SKELETON, RaceListHeader } from '@/components/races';
 import { useIsOnline } from '@/hooks';
 import { useRaceSearch } from '@/hooks/useCatalogue';
 import { SPACE } from '@/theme';

@@ -50,12 +50,7 @@ export function EntryCard({
   return (
     <View style={[styles.card, style]}>
       {onPress ? (
-        <Touchable
-          aria-label={`${title}, ${detail}`}
-          onPress={onPress}
-          onLongPress={onLongPress}
-          style={styles.content}
-        >
+        <Touchable onPress={onPress} onLongPress={onLongPress} style={styles.content}>
           {content}
         </Touchable>
       ) : (

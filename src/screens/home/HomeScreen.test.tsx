@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../../test/app/renderApp';
+import { buildRecord, getRelativeDate } from '../../../test/records';
+import { buildWorkout, THRESHOLD_RUN } from '../../../test/support/trainingRecords';
+
+const RACE_FIELDS = { name: 'Harbour 10K', sport: 'run', distanceKm: 10 };
+
+test('offers to find a first race', async () => {
+  await renderApp();
+
+  expect(await screen.findByRole('button', { name: 'Find your first race' })).toBeOnTheScreen();
+});
+
+test('offers to find the next race after one is finished', async () => {
+  const race = buildRecord('plannedRace', {
+    ...RACE_FIELDS,
+    date: getRelativeDate(-30),
+    status: 'finished',
+  });
+  await renderApp({ records: [race] });
+
+  expect(await screen.findByRole('button', { name: 'Find your next race' })).toBeOnTheScreen();
+});
+
+test('counts down to the next race', async () => {
+  await renderApp({
+    records: [buildRecord('plannedRace', { ...RACE_FIELDS, date: getRelativeDate(30) })],
+  });
+
+  expect(await screen.findByRole('button', { name: /Harbour 10K/ })).toHaveTextContent(/30 days/);
+});
+
+test('shows the target of today’s workout in the athlete’s units', async () => {
+  await renderApp({
+    profile: { thresholdPaceSecPerKm: 300, units: 'imperial' },
+    records: [buildWorkout(THRESHOLD_RUN)],
+  });
+
+  expect(await screen.findByText('Z4 · 7:58–8:34 /mi')).toBeOnTheScreen();
+});
+
+test('opens the Load view from the 7-day load', async () => {
+  const records = [-6, -7].map((dayOffset) =>
+    buildWorkout({ date: getRelativeDate(dayOffset), status: 'done' }),
+  );
+  const { user } = await renderApp({ records });
+
+  await user.press(await screen.findByRole('button', { name: /7-day load/ }));
+
+  expect(await screen.findByLabelText(/^28-day load: 98/)).toBeOnTheScreen();
+});
