@@ -1,9 +1,11 @@
+import type { RecordKind } from '@taperline/domain/records';
+import type { FieldValues, PullResponse, PushResponse, SyncChange } from '@taperline/domain/sync';
 import type { TestUser } from './testServer';
 
 const RACE_ID = crypto.randomUUID();
 
 /** By kind, a valid record that holds only the fields without a default. */
-export const MINIMAL_FIELDS = {
+export const MINIMAL_FIELDS: Partial<Record<RecordKind, FieldValues>> = {
   profile: { experience: 'beginner' },
   zone: { sport: 'run', metric: 'hr', index: 1, lower: 100, upper: 130 },
   plannedRace: { name: 'Spring 10K', date: '2031-04-19', sport: 'run', distanceKm: 10 },
@@ -54,7 +56,11 @@ export function createStamp(offsetSec = 0): string {
   return new Date(Date.now() + offsetSec * 1000).toISOString();
 }
 
-export function createChange(kind, fields = {}, updatedAt = createStamp(-3600)) {
+export function createChange(
+  kind: RecordKind,
+  fields = {},
+  updatedAt = createStamp(-3600),
+): SyncChange {
   return {
     kind,
     id: crypto.randomUUID(),
@@ -63,18 +69,22 @@ export function createChange(kind, fields = {}, updatedAt = createStamp(-3600)) 
   };
 }
 
-export function createUpdate({ kind, id }, fields, updatedAt = createStamp()) {
+export function createUpdate(
+  { kind, id }: SyncChange,
+  fields: FieldValues,
+  updatedAt = createStamp(),
+) {
   return { kind, id, updatedAt, fields };
 }
 
 /** Returns, for each change, `applied` or the code of its refusal. */
-export async function pushChanges(user: TestUser, ...changes): Promise<string[]> {
+export async function pushChanges(user: TestUser, ...changes: unknown[]): Promise<string[]> {
   const response = await user.request('POST', '/sync', { changes });
-  return response.json().results.map((result) => result.code ?? result.status);
+  return response.json<PushResponse>().results.map((result) => result.code ?? result.status);
 }
 
 export async function pullPage(user: TestUser, since = '') {
-  return (await user.request('GET', `/sync?since=${since}`)).json();
+  return (await user.request('GET', `/sync?since=${since}`)).json<PullResponse>();
 }
 
 export async function pullFirstRecord(user: TestUser) {
