@@ -65,6 +65,8 @@ export function ScreenBody({
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
+          // Lets a hardware keyboard scroll a page that has no control.
+          tabIndex={0}
           contentContainerStyle={PAGE_CONTENT_STYLE}
           keyboardShouldPersistTaps="handled"
           refreshControl={

@@ -1,11 +1,13 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { foldText } from '@taperline/domain/races';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
-import { CONTROL_HEIGHT, defineStyles, FONT_FAMILIES, RADIUS, SPACE, useTheme } from '@/theme';
+import { CONTROL_HEIGHT, defineStyles, RADIUS, SPACE, useTheme } from '@/theme';
 import { Icon, Text, Touchable, type IconName, type Option } from '../common';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { PickerButton } from './PickerButton';
+import { TextBox } from './TextField';
 import { useFormField, type FieldProps } from './useFormField';
 
 interface SelectOptions<Value> {
@@ -37,16 +39,36 @@ export function Select<Value>({
   const { colors } = useTheme();
   const styles = useStyles();
   const dropdownRef = useRef<IDropdownRef>(null);
+  const [searchText, setSearchText] = useState('');
   const selected = options.find((option) => option.value === value);
+  const matchingOptions = options.filter(
+    (option) => searchText === '' || foldText(option.label).includes(foldText(searchText)),
+  );
 
   function openList(): void {
     Keyboard.dismiss();
+    setSearchText('');
     dropdownRef.current?.open();
   }
 
   function selectOption(option: Option<Value>): void {
     dropdownRef.current?.close();
     onChange(option.value);
+  }
+
+  function renderSearchBox(): ReactElement {
+    return (
+      <View style={styles.search}>
+        <TextBox
+          isLabelHidden
+          label={t('forms.search')}
+          placeholder={t('forms.search')}
+          autoCorrect={false}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+    );
   }
 
   function renderOption(option: Option<Value>): ReactElement {
@@ -74,7 +96,7 @@ export function Select<Value>({
           <Dropdown
             ref={dropdownRef}
             // The library writes an index into each item.
-            data={options.map((option) => ({ ...option }))}
+            data={matchingOptions.map((option) => ({ ...option }))}
             labelField="label"
             valueField="value"
             placeholder=""
@@ -82,14 +104,12 @@ export function Select<Value>({
             renderItem={renderOption}
             onChange={selectOption}
             search={isSearchable}
-            searchPlaceholder={t('forms.search')}
-            searchPlaceholderTextColor={colors.textMuted}
+            renderInputSearch={renderSearchBox}
             activeColor={colors.card}
             inverted={false}
             autoScroll={false}
             style={styles.dropdown}
             containerStyle={styles.list}
-            inputSearchStyle={styles.search}
           />
         </View>
         <PickerButton
@@ -124,12 +144,7 @@ const useStyles = defineStyles((colors) => ({
     borderRadius: RADIUS.input,
     backgroundColor: colors.card,
   },
-  search: {
-    borderColor: colors.inputBorder,
-    borderRadius: RADIUS.thumbnail,
-    color: colors.text,
-    fontFamily: FONT_FAMILIES[400],
-  },
+  search: { padding: SPACE.sm },
   option: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import { summarizeRace } from '@taperline/domain/races';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns';
 import { pickDate } from '../../../test/app/actions';
 import { buildErrorResponse } from '../../../test/app/fakeApi';
 import { renderApp } from '../../../test/app/renderApp';
@@ -101,6 +102,8 @@ describe('Race Detail', () => {
 });
 
 describe('Add custom race', () => {
+  afterEach(() => jest.useRealTimers());
+
   async function renderFilledForm(date) {
     const app = await renderApp({ route: { name: 'RaceForm' } });
     await app.user.paste(await screen.findByLabelText('Race name'), 'Club Race');
@@ -143,7 +146,10 @@ describe('Add custom race', () => {
   });
 
   it('refuses a date in the past', async () => {
-    const { user } = await renderFilledForm(getRelativeDate(-1));
+    const { user } = await renderFilledForm(getRelativeDate(0));
+    // The picker offers no past date, but the form can stay open past midnight.
+    jest.useFakeTimers({ advanceTimers: true, now: addDays(new Date(), 1) });
+    await user.press(screen.getByRole('radio', { name: 'Marathon' }));
 
     await user.press(screen.getByRole('button', { name: 'Add race' }));
 
