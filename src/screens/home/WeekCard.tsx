@@ -62,6 +62,7 @@ function DayButton({ day }: { day: CalendarDay }): ReactNode {
         tone={isToday ? 'onBrand' : captionTone}
         numberOfLines={1}
         adjustsFontSizeToFit
+        style={styles.caption}
       >
         {durationText ?? stateText}
       </Text>
@@ -92,7 +93,8 @@ export function WeekCard({ days }: { days: readonly CalendarDay[] }): ReactNode 
 
 const useStyles = defineStyles((colors) => ({
   card: { gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
-  days: { marginHorizontal: -SPACE.sm },
+  days: { marginHorizontal: -SPACE.md },
+  caption: { letterSpacing: -0.5 },
   day: {
     flex: 1,
     // Seven 44 dp columns do not fit a 320 dp screen.

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useMeasuredWidth } from '@/components/charts';
 import { Column, Text, Touchable } from '@/components/common';
 import { defineStyles, RADIUS, SPACE } from '@/theme';
 
 export const ENTRY_HEIGHT = 58;
+/** A narrower card omits `leading` to leave room for its text. */
+const MIN_WIDTH_WITH_LEADING = 260;
 
 interface EntryCardProps {
   leading: ReactNode;
@@ -29,9 +32,11 @@ export function EntryCard({
   children,
 }: EntryCardProps): ReactNode {
   const styles = useStyles();
+  const [width, onLayout] = useMeasuredWidth();
+  const isNarrow = width > 0 && width < MIN_WIDTH_WITH_LEADING;
   const content = (
     <>
-      {leading}
+      {!isNarrow && leading}
       <Column fill>
         <Text
           variant="strong"
@@ -48,7 +53,7 @@ export function EntryCard({
     </>
   );
   return (
-    <View style={[styles.card, style]}>
+    <View style={[styles.card, style]} onLayout={onLayout}>
       {onPress ? (
         <Touchable onPress={onPress} onLongPress={onLongPress} style={styles.content}>
           {content}

@@ -7,7 +7,7 @@ import { Card, CardHeader } from '@/components/common';
 import { formatCalendarDate } from '@/i18n/dates';
 import { useTheme } from '@/theme';
 
-const DAYS_PER_TICK = 7;
+const DAYS_PER_TICK = 14;
 
 export function DailyLoadCard({
   dailyLoads,
@@ -19,7 +19,7 @@ export function DailyLoadCard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const ticks = dailyLoads.flatMap(({ date }, index) =>
-    index % DAYS_PER_TICK === 0
+    index % DAYS_PER_TICK === 0 || index === dailyLoads.length - 1
       ? { value: index, label: formatCalendarDate(date, 'dayMonth') }
       : [],
   );
