@@ -20,6 +20,12 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
+/** Opens a tab of the next race from Home. */
+export async function openRaceTab(page: Page, raceName: string, tabName: string) {
+  await page.getByRole('button', { name: raceName }).first().click();
+  await openTab(page, tabName);
+}
+
 /** Presses `trigger` and confirms `date` (`YYYY-MM-DD`) in the date picker. */
 export async function pickDate(trigger: Locator, date: string) {
   await trigger.click();
