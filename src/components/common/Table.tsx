@@ -40,7 +40,7 @@ interface TableRowProps {
   columns: readonly TableColumn[];
   /** One for each column. A string is set as a tabular figure. */
   cells: readonly ReactNode[];
-  /** The accessible name. It defaults to each column's title and text when all cells are strings. */
+  /** For screen readers. It defaults to each column's title and text when all cells are strings. */
   label?: string;
   variant?: 'plain' | 'highlighted' | 'total';
   onPress?: () => void;
@@ -71,8 +71,9 @@ export function TableRow(props: TableRowProps): ReactNode {
       )}
     </View>
   ));
+  // A button's name has to be its visible text, which voice control matches.
   return onPress ? (
-    <Touchable aria-label={label} onPress={onPress} style={style}>
+    <Touchable accessibilityHint={label} onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (

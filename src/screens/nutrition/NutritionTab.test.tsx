@@ -44,7 +44,7 @@ test('requires a duration when the race has no goal or pacing', async () => {
 test('an edited hour changes the target', async () => {
   const { user } = await openNutritionTab();
 
-  await user.press(await findButton(/^Hour 2,/));
+  await user.press(await screen.findByHintText(/^Hour 2,/));
   await user.paste(screen.getByLabelText('Carbohydrate'), '50');
   await user.press(await findButton('Save'));
 
@@ -69,7 +69,7 @@ test('a saved plan is read-only without Pro', async () => {
   await openNutritionTab({ isPro: false });
 
   expect(await screen.findByLabelText(/^Hour 2, Carb g 75,/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^(Edit|Products|Hour)/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Edit|Products|Before)/ })).toBeNull();
 });
 
 test('a free athlete without a plan is offered Pro', async () => {
