@@ -8,6 +8,9 @@ import { selectCarbServings, selectServings } from './selectServings';
 import { addServing, createSlots, sumDeficits, type Slot } from './slots';
 import type { RaceTimeline } from './timeline';
 
+/** Drinks fall due later than foods, so that the two tend to alternate. */
+const DRINK_DUE_FRACTION = 0.9;
+
 interface ScheduleRequest {
   timeline: RaceTimeline;
   hourly: readonly NutritionHour[];
@@ -24,18 +27,22 @@ function weighByDeficit(slots: readonly Slot[], nutrient: NutrientName): Weighte
   return slots.map((slot) => ({ slot, weight: slot.deficit[nutrient] }));
 }
 
-/** Adds `servings` in order, so that each slot's share of `nutrient` follows its weight. */
+/**
+ * Adds `servings` in order, so that each slot's share of `nutrient` follows its weight. A serving
+ * is added once `dueFraction` of it has accrued.
+ */
 function distributeServings(
   weightedSlots: readonly WeightedSlot[],
   servings: readonly Product[],
   nutrient: NutrientName,
+  dueFraction = 0.5,
 ): void {
   const scale = sumNutrient(servings, nutrient) / sum(weightedSlots, ({ weight }) => weight);
   const queue = [...servings];
   let accrued = 0;
   for (const { slot, weight } of weightedSlots) {
     accrued += weight * scale;
-    while (queue[0] && accrued >= queue[0][nutrient] / 2) {
+    while (queue[0] && accrued >= queue[0][nutrient] * dueFraction) {
       accrued -= queue[0][nutrient];
       addServing(slot, queue[0]);
       queue.shift();
@@ -75,7 +82,7 @@ export function generateSchedule(request: ScheduleRequest): FuelItem[] {
   );
   // Both use the same weights, so that foods stay evenly spaced instead of bunching between drinks.
   const carbSlots = weighByDeficit(slots, 'carbG');
-  distributeServings(carbSlots, drinks, 'carbG');
+  distributeServings(carbSlots, drinks, 'carbG', DRINK_DUE_FRACTION);
   distributeServings(carbSlots, foods, 'carbG');
 
   fillDeficit('plainDrink', 'fluidMl');

@@ -1,6 +1,11 @@
-import { NUTRIENT_NAMES, type FuelPlan, type NutrientName } from '@taperline/domain/nutrition';
+import {
+  NUTRIENT_NAMES,
+  type FuelPlan,
+  type NutrientName,
+  type Product,
+} from '@taperline/domain/nutrition';
 import { formatHoursAndMinutes } from '@taperline/domain/units';
-import { group, range } from 'd3-array';
+import { range } from 'd3-array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, Polygon, Rect } from 'react-native-svg';
@@ -23,15 +28,20 @@ interface Lane {
   minutes: number[];
 }
 
+/** A caffeine gel or a cola is drawn in the caffeine lane and in that of its food or drink. */
+function isInLane(product: Product, nutrient: NutrientName): boolean {
+  if (product[nutrient] === 0) return false;
+  return nutrient === 'caffeineMg' || getMainNutrient({ ...product, caffeineMg: 0 }) === nutrient;
+}
+
 function listLanes({ entries, fields }: FuelPlan): Lane[] {
-  const entriesByNutrient = group(entries, ({ product }) => getMainNutrient(product));
   const preStartX = -fields.durationMin * PRE_START_FRACTION;
-  return NUTRIENT_NAMES.flatMap((nutrient) => {
-    const minutes = entriesByNutrient
-      .get(nutrient)
-      ?.map(({ minute }) => (minute < 0 ? preStartX : minute));
-    return minutes ? { nutrient, minutes: [...new Set(minutes)] } : [];
-  });
+  return NUTRIENT_NAMES.map((nutrient) => {
+    const minutes = entries
+      .filter(({ product }) => isInLane(product, nutrient))
+      .map(({ minute }) => (minute < 0 ? preStartX : minute));
+    return { nutrient, minutes: [...new Set(minutes)] };
+  }).filter(({ minutes }) => minutes.length > 0);
 }
 
 function buildTimeAxis({ entries, fields: { durationMin } }: FuelPlan, startLabel: string): Axis {
