@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { NutritionTab } from '@/screens/nutrition/NutritionTab';
 import { PacingTab } from '@/screens/pacing/PacingTab';
+import { PlanTab } from '@/screens/plan/PlanTab';
 import { RaceScreen } from '@/screens/race/RaceScreen';
 import type { RaceTab } from '@/screens/race/RaceTabs';
 import type { ScreenProps } from './routes';
 
 // Each tab is its own area of screens, and no area imports another, so they are joined here.
 const RACE_TABS: readonly RaceTab[] = [
+  { name: 'plan', Content: PlanTab },
   { name: 'pacing', Content: PacingTab },
   { name: 'nutrition', Content: NutritionTab },
 ];

@@ -4,6 +4,8 @@ import { RaceFormScreen } from '@/screens/races/RaceFormScreen';
 import { FuelProductsScreen } from '@/screens/nutrition/FuelProductsScreen';
 import { CourseScreen } from '@/screens/pacing/course/CourseScreen';
 import { SegmentsScreen } from '@/screens/pacing/segments/SegmentsScreen';
+import { PlanBlockScreen } from '@/screens/plan/PlanBlockScreen';
+import { PlanGeneratorScreen } from '@/screens/plan/PlanGeneratorScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { PaywallScreen } from '@/screens/subscription/PaywallScreen';
 import { RaceRoute } from './RaceRoute';
@@ -16,6 +18,8 @@ export function RootStack(): ReactNode {
       <StackScreen name="Tabs" component={Tabs} />
       <StackScreen name="RaceDetail" component={RaceDetailScreen} />
       <StackScreen name="RaceForm" component={RaceFormScreen} />
+      <StackScreen name="PlanGenerator" component={PlanGeneratorScreen} />
+      <StackScreen name="PlanBlock" component={PlanBlockScreen} />
       <StackScreen name="Course" component={CourseScreen} />
       <StackScreen name="Segments" component={SegmentsScreen} />
       <StackScreen name="FuelProducts" component={FuelProductsScreen} />

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CalendarDate } from '@taperline/domain/dates';
+import type { Phase } from '@taperline/domain/records';
 
 export type RaceTabName = 'plan' | 'pacing' | 'nutrition' | 'raceWeek';
 
@@ -47,6 +48,7 @@ export type RootRoutes = {
   Segments: { raceId: string };
 
   PlanGenerator: { raceId: string };
+  PlanBlock: { raceId: string; phase: Phase };
 
   FuelProducts: { raceId: string };
 

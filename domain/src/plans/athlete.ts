@@ -1,6 +1,11 @@
-import type { EnduranceSport, PlanRequest } from '../records';
+import type { EnduranceSport, Experience, PlanRace, PlanRequest } from '../records';
 import { clampValue } from './arithmetic';
-import { EXPERIENCE_INDEXES, type EventDemands, type SportDemand } from './event/eventDemands';
+import {
+  computeEventDemands,
+  EXPERIENCE_INDEXES,
+  type EventDemands,
+  type SportDemand,
+} from './event/eventDemands';
 import type { ByExperience } from './event/eventTables';
 
 /** An amount of training: a week's minutes, and the longest session in each sport. */
@@ -19,16 +24,22 @@ const EASY_FRACTION_OF_THRESHOLD_SPEED = 0.82;
 const GRAN_FONDO_RIDE_FRACTION = 0.7;
 const MAX_GRAN_FONDO_RIDE_MIN = 360;
 
+/** Returns the whole hours a week that the race's range starts at. */
+export function suggestWeeklyHours(race: PlanRace, experience: Experience): number {
+  return Math.ceil(computeEventDemands(race, experience).lowWeekMin / 60);
+}
+
+/** Returns the weekly hours assumed for an athlete who does not state their recent training. */
+export function assumeRecentHours(race: PlanRace, profile: PlanRequest['profile']): number {
+  const { topWeekMin } = computeEventDemands(race, profile.experience);
+  return ASSUMED_VOLUME_FRACTION * Math.min(profile.weeklyHours, topWeekMin / 60);
+}
+
 /** Returns what the athlete does now, with assumptions for whatever `request.recent` omits. */
-export function getStartingLevel(
-  { profile, recent }: Pick<PlanRequest, 'profile' | 'recent'>,
-  demands: EventDemands,
-): TrainingLevel {
+export function getStartingLevel({ race, profile, recent }: PlanRequest): TrainingLevel {
   const experienceIndex = EXPERIENCE_INDEXES[profile.experience];
   return {
-    weekMin: recent
-      ? recent.weeklyHours * 60
-      : ASSUMED_VOLUME_FRACTION * Math.min(profile.weeklyHours * 60, demands.topWeekMin),
+    weekMin: (recent?.weeklyHours ?? assumeRecentHours(race, profile)) * 60,
     longestMin: {
       swim: 0,
       bike: recent?.longestRideMin ?? ASSUMED_LONGEST_RIDE_MIN[experienceIndex],

@@ -18,7 +18,6 @@ const MAX_WORKOUT_COUNT = 5000;
 
 export const generatedPlanSchema = yup.object({
   blocks: trainingPlanFields.blocks,
-  recoveryWeekIndexes: trainingPlanFields.recoveryWeekIndexes,
   workouts: defineList(
     yup
       .object(workoutFields)
@@ -47,7 +46,6 @@ export function generatePlan(request: PlanRequest): GeneratedPlan {
   const shortfalls = listShortfalls(context, weeks);
   return {
     blocks: context.blocks,
-    recoveryWeekIndexes: weeks.filter((week) => week.isRecovery).map((week) => week.calendar.index),
     workouts: buildWorkouts(context, weeks),
     warnings: listWarnings(context, shortfalls.length === 0),
     verdict: buildVerdict(context, shortfalls),

@@ -1,3 +1,4 @@
+export { assumeRecentHours, suggestWeeklyHours } from './athlete';
 export { classifyEvent } from './event/eventType';
 export * from './generatePlan';
 export * from './performance';
@@ -5,3 +6,8 @@ export { getRecoveryEndDate, SHORT_NOTICE_DAY_COUNT } from './phases';
 export * from './planWeeks';
 export * from './requestProblems';
 export { listLibrarySessions, type LibrarySession } from './sessions/buildSession';
+export * from './tracking/fitnessGain';
+export * from './tracking/planProgress';
+export * from './tracking/recentTraining';
+export * from './tracking/season';
+export { getGoalTimeRange } from './verdict/goalTimeRange';

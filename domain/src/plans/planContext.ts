@@ -37,7 +37,7 @@ export function createPlanContext(request: PlanRequest): PlanContext {
   return {
     request,
     demands,
-    startingLevel: getStartingLevel(request, demands),
+    startingLevel: getStartingLevel(request),
     blocks,
     isShortNotice: countDaysBetween(planningDate, race.date) < SHORT_NOTICE_DAY_COUNT,
     weeks,

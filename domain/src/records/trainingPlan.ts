@@ -4,7 +4,6 @@ import {
   defineEnum,
   defineId,
   defineInstant,
-  defineInteger,
   defineList,
   defineNumber,
 } from './fields';
@@ -59,6 +58,7 @@ export type VerdictRemedy = yup.InferType<typeof verdictRemedySchema>;
 
 const finishRangeSchema = yup.object({
   fastSec: defineNumber(0, MAX_FIGURE),
+  likelySec: defineNumber(0, MAX_FIGURE),
   slowSec: defineNumber(0, MAX_FIGURE),
 });
 export type FinishRange = yup.InferType<typeof finishRangeSchema>;
@@ -77,7 +77,6 @@ export const trainingPlanFields = {
   createdAt: defineInstant(),
   startDate: defineCalendarDate(),
   blocks: defineList(planBlockSchema, 50),
-  recoveryWeekIndexes: defineList(defineInteger(0, MAX_WEEK_COUNT), MAX_WEEK_COUNT).default([]),
   warnings: defineList(planWarningSchema, 10).default([]),
   verdict: planVerdictSchema.nullable().defined().default(null),
   /** The request that produced the plan. Adjusting the plan starts from it. */

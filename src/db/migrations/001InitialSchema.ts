@@ -79,7 +79,6 @@ CREATE TABLE training_plans (
   created_at TEXT NOT NULL,
   start_date TEXT NOT NULL,
   blocks TEXT NOT NULL,
-  recovery_week_indexes TEXT NOT NULL,
   warnings TEXT NOT NULL,
   verdict TEXT,
   request TEXT,

@@ -9,6 +9,7 @@ export { home } from './home';
 export { load } from './load';
 export { nutrition } from './nutrition';
 export { pacing } from './pacing';
+export { plan } from './plan';
 export { profile } from './profile';
 export { race } from './race';
 export { races } from './races';

@@ -91,7 +91,6 @@ export const RECORDS_SQL = [
      created_at timestamptz not null,
      start_date date not null,
      blocks jsonb not null,
-     recovery_week_indexes jsonb not null,
      warnings jsonb not null,
      verdict jsonb,
      request jsonb,

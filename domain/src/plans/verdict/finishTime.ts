@@ -92,5 +92,6 @@ export function predictFinishRange(request: RaceRequest, event: EventType): Fini
   if (!isPredictable || (event.sports[0] === 'run' && event.isHilly)) return null;
   const fastSec = estimateRaceDuration(request, event);
   const slowdown = MIN_SLOWDOWN + (SLOWDOWN_PER_HOUR[profile.experience] * fastSec) / 3600;
-  return { fastSec, slowSec: fastSec * (1 + Math.min(slowdown, MAX_SLOWDOWN)) };
+  const slowSec = fastSec * (1 + Math.min(slowdown, MAX_SLOWDOWN));
+  return { fastSec, likelySec: (fastSec + slowSec) / 2, slowSec };
 }

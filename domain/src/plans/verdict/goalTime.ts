@@ -53,7 +53,7 @@ export function assessGoalTime(context: PlanContext, goalSec: number): GoalTimeA
     return { rating: isImplausible ? 'out_of_reach' : null, realisticSec: null };
   }
 
-  const realisticSec = ((prediction.fastSec + prediction.slowSec) / 2) * improvementFactor;
+  const realisticSec = prediction.likelySec * improvementFactor;
   if (goalSec >= realisticSec) return { rating: 'realistic', realisticSec };
   const stretchSec = prediction.fastSec * improvementFactor * (1 - STRETCH_MARGIN);
   return { rating: goalSec >= stretchSec ? 'stretch' : 'out_of_reach', realisticSec };

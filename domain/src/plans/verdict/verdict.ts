@@ -59,6 +59,7 @@ function predictRaceDayFinish(context: PlanContext): FinishRange | null {
   const factor = getImprovementFactor(context);
   return {
     fastSec: Math.round(range.fastSec * factor),
+    likelySec: Math.round(range.likelySec * factor),
     slowSec: Math.round(range.slowSec * factor),
   };
 }

@@ -1,0 +1,64 @@
+import { group, sum } from 'd3-array';
+import { listRangeDates, type CalendarDate } from '../../dates';
+import type { PlanBlock, Workout } from '../../records';
+import { listPlanWeeks, type PlanWeek } from '../planWeeks';
+
+export type PlanEntry = Pick<Workout, 'date' | 'estDurationMin'> & Partial<Pick<Workout, 'status'>>;
+
+export interface WeekSummary<Entry extends PlanEntry = PlanEntry> extends PlanWeek {
+  workouts: Entry[];
+  totalMin: number;
+  doneCount: number;
+  isRecovery: boolean;
+  isCurrent: boolean;
+}
+
+export interface PlanProgress<Entry extends PlanEntry = PlanEntry> {
+  weeks: WeekSummary<Entry>[];
+  totalMin: number;
+  biggestWeekMin: number;
+  doneCount: number;
+  /** The workouts before today, and any that is already done. */
+  dueCount: number;
+  workoutCount: number;
+}
+
+const MAX_RECOVERY_FRACTION = 0.85;
+
+function isDone(workout: PlanEntry): boolean {
+  return workout.status === 'done';
+}
+
+/** Groups `workouts` into the weeks of `blocks`. Those outside the plan's dates are left out. */
+export function summarizePlanProgress<Entry extends PlanEntry>(
+  blocks: readonly PlanBlock[],
+  workouts: readonly Entry[],
+  today: CalendarDate,
+): PlanProgress<Entry> {
+  const workoutsByDate = group(workouts, (workout) => workout.date);
+  let previousMin = 0;
+  const weeks = listPlanWeeks(blocks).map((week) => {
+    const dates = listRangeDates({ from: week.startDate, to: week.endDate });
+    const weekWorkouts = dates.flatMap((date) => workoutsByDate.get(date) ?? []);
+    const totalMin = sum(weekWorkouts, (workout) => workout.estDurationMin);
+    const isLighter = previousMin > 0 && totalMin <= MAX_RECOVERY_FRACTION * previousMin;
+    previousMin = totalMin;
+    return {
+      ...week,
+      workouts: weekWorkouts,
+      totalMin,
+      doneCount: weekWorkouts.filter(isDone).length,
+      isRecovery: isLighter && week.phase !== 'taper',
+      isCurrent: dates.includes(today),
+    };
+  });
+  const planWorkouts = weeks.flatMap((week) => week.workouts);
+  return {
+    weeks,
+    totalMin: sum(weeks, (week) => week.totalMin),
+    biggestWeekMin: Math.max(0, ...weeks.map((week) => week.totalMin)),
+    doneCount: sum(weeks, (week) => week.doneCount),
+    dueCount: planWorkouts.filter((workout) => workout.date < today || isDone(workout)).length,
+    workoutCount: planWorkouts.length,
+  };
+}

@@ -1,0 +1,48 @@
+import { max, sum } from 'd3-array';
+import { addCalendarDays, filterByDateRange, type CalendarDate, type DateRange } from '../../dates';
+import { listCompletedSessions, type TrainingLog } from '../../load';
+import type { ActivitySport, PlanRequest } from '../../records';
+
+export type RecentTraining = NonNullable<PlanRequest['recent']>;
+
+interface TrainingSession {
+  date: CalendarDate;
+  sport: ActivitySport | undefined;
+  durationMin: number;
+}
+
+const RECENT_WEEK_COUNT = 4;
+
+/** Returns the four weeks that end on the day before `date`. */
+export function getRecentRange(date: CalendarDate): DateRange {
+  return { from: addCalendarDays(date, -7 * RECENT_WEEK_COUNT), to: addCalendarDays(date, -1) };
+}
+
+function summarizeSessions(sessions: readonly TrainingSession[]): RecentTraining {
+  const findLongest = (sport: ActivitySport): number =>
+    Math.round(
+      max(sessions, (session) => (session.sport === sport ? session.durationMin : 0)) ?? 0,
+    );
+  const weeklyHours = sum(sessions, (session) => session.durationMin) / 60 / RECENT_WEEK_COUNT;
+  return {
+    weeklyHours: Number(weeklyHours.toFixed(1)),
+    longestRunMin: findLongest('run'),
+    longestRideMin: findLongest('bike'),
+  };
+}
+
+/** Returns what was completed in the four weeks before `date`, or null when nothing was. */
+export function summarizeRecentTraining(
+  log: TrainingLog,
+  date: CalendarDate,
+): RecentTraining | null {
+  const sessions = filterByDateRange(listCompletedSessions(log), getRecentRange(date))
+    .map((session) => ({
+      date: session.date,
+      sport: (session.activity ?? session.workout)?.sport,
+      durationMin: session.durationSec / 60,
+    }))
+    // Walks and the like do not prepare the body for training.
+    .filter(({ sport }) => sport !== 'other');
+  return sessions.length > 0 ? summarizeSessions(sessions) : null;
+}

@@ -1,0 +1,28 @@
+import type { CalendarDate } from '../../dates';
+import type { OtherRace, PlannedRace, PlanRace } from '../../records';
+import { getRecoveryEndDate } from '../phases';
+
+export function toPlanRace(race: PlannedRace): PlanRace {
+  const { date, sport, disciplines, distanceKm, ascentM, cutoffMin } = race;
+  return { date, sport, disciplines, distanceKm, ascentM, cutoffMin };
+}
+
+/** Returns the races before `race` that a plan made on `today` has to make room for. */
+export function listOtherRaces(
+  race: PlannedRace,
+  races: readonly PlannedRace[],
+  today: CalendarDate,
+): OtherRace[] {
+  return races
+    .filter((other) => other.status !== 'cancelled' && other.date < race.date)
+    .filter((other) => getRecoveryEndDate(other) >= today)
+    .sort((a, b) => a.date.localeCompare(b.date) || a.id.localeCompare(b.id))
+    .map(({ date, sport, disciplines, distanceKm, priority, activePlanId }) => ({
+      date,
+      sport,
+      disciplines,
+      distanceKm,
+      priority,
+      hasPlan: activePlanId !== null,
+    }));
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PlannedRace } from '@taperline/domain/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ReadOnlyNotice, Row, ScreenBody } from '@/components/common';
+import { useIsPro, usePullToRefresh, useToday } from '@/hooks';
+import type { ActivePlan } from '@/hooks/usePlans';
+import { BlockList } from './BlockList';
+import { PlanWarnings } from './PlanWarnings';
+import { ProgressFigures } from './ProgressFigures';
+import { VerdictCard } from './VerdictCard';
+import { VolumeCard } from './VolumeCard';
+
+export function PlanOverview({
+  race,
+  plan,
+  progress,
+}: ActivePlan & { race: PlannedRace }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isPro = useIsPro();
+  const today = useToday();
+  const isAdjustable = isPro && race.date > today;
+
+  function openCalendar(): void {
+    const workouts = progress.weeks.flatMap((week) => week.workouts);
+    const date = workouts.find((workout) => workout.date >= today)?.date ?? race.date;
+    navigation.navigate(
+      'Tabs',
+      { screen: 'CalendarTab', params: { screen: 'Calendar', params: { date }, pop: true } },
+      { pop: true },
+    );
+  }
+
+  const footer = (
+    <Row gap="md">
+      {isAdjustable && (
+        <Button
+          fill
+          variant="surface"
+          label={t('plan.actions.adjust')}
+          onPress={() => navigation.navigate('PlanGenerator', { raceId: race.id })}
+        />
+      )}
+      <Button fill label={t('plan.actions.openCalendar')} onPress={openCalendar} />
+    </Row>
+  );
+
+  return (
+    <ScreenBody footer={footer} refresh={usePullToRefresh()}>
+      {!isPro && (
+        <ReadOnlyNotice onUpgrade={() => navigation.navigate('Paywall', { raceId: race.id })} />
+      )}
+      <PlanWarnings warnings={plan.warnings} startDate={plan.startDate} />
+      <VerdictCard verdict={plan.verdict} goalTimeSec={plan.request?.goal.timeSec}>
+        <ProgressFigures plan={plan} progress={progress} />
+      </VerdictCard>
+      <VolumeCard progress={progress} />
+      <BlockList raceId={race.id} blocks={plan.blocks} weeks={progress.weeks} />
+    </ScreenBody>
+  );
+}

@@ -1,0 +1,30 @@
+import { formatClockTime } from '@taperline/domain/units';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FigureRow, type LabelledFigure } from '@/components/common';
+import { useFitnessGain, type ActivePlan } from '@/hooks/usePlans';
+import { useUnits } from '@/i18n/units';
+
+export function ProgressFigures({ plan, progress }: ActivePlan): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useUnits();
+  const fitnessGain = Math.round(useFitnessGain(plan) ?? 0);
+  const { doneCount, dueCount, workoutCount } = progress;
+  const prediction = plan.verdict?.predictedFinish;
+
+  const figures: LabelledFigure[] = [
+    {
+      label: t('plan.verdict.workoutsDone'),
+      value: formatNumber(doneCount),
+      unit: t('plan.verdict.doneOf', { count: dueCount || workoutCount }),
+    },
+    {
+      label: t('plan.verdict.fitnessGained'),
+      value: (fitnessGain > 0 ? '+' : '') + formatNumber(fitnessGain),
+    },
+    prediction
+      ? { label: t('plan.verdict.predictedFinish'), value: formatClockTime(prediction.likelySec) }
+      : { label: t('plan.verdict.workoutsLeft'), value: formatNumber(workoutCount - dueCount) },
+  ];
+  return <FigureRow figures={figures} />;
+}
