@@ -86,7 +86,10 @@ test('a 401 returns to Welcome, and the next sign-in sends the unsent edit', asy
   await page.context().setOffline(true);
   await saveWeight(page, '68');
 
-  await api.requestJson('DELETE', '/auth/session');
+  await fetch(`${API_URL}/auth/session`, {
+    method: 'DELETE',
+    headers: { authorization: `Bearer ${api.token}` },
+  });
   await page.context().setOffline(false);
   await expect(page.getByText('Please sign in again')).toBeVisible();
   await signInByMail(page, email);
