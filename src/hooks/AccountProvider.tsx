@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { createAccountServices } from '@/services/accountServices';
 import type { Session } from '@/stores/session';
-import { refreshRecordQueries } from './useRecords';
+import { refreshRecordQueries } from './recordInvalidation';
 import { AccountContext, useAppServices } from './useServices';
 import { useSyncTriggers } from './useSync';
 

@@ -1,21 +1,13 @@
 import {
   useQuery,
-  type Query,
-  type QueryClient,
   type QueryKey,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { RecordKind, RecordOf } from '@taperline/domain/records';
 import { randomUUID } from 'expo-crypto';
-import { belongsToRace, type RecordQuery, type RecordStore } from '@/db';
+import type { RecordQuery, RecordStore } from '@/db';
 import { useAccount } from './useServices';
-
-declare module '@tanstack/react-query' {
-  interface Register {
-    queryMeta: { recordKinds?: readonly RecordKind[] };
-  }
-}
 
 interface RecordQueryOptions<Data> extends Pick<
   UseQueryOptions<Data>,
@@ -72,18 +64,4 @@ export function useRecordWriter(): RecordStore['writeRecords'] {
 
 export function createRecordId(): string {
   return randomUUID();
-}
-
-export async function refreshRecordQueries(
-  queryClient: QueryClient,
-  changedKinds: ReadonlySet<RecordKind>,
-): Promise<void> {
-  const isAffected = (kind: RecordKind): boolean =>
-    changedKinds.has(kind) || (changedKinds.has('plannedRace') && belongsToRace(kind));
-  const predicate = (query: Query): boolean => query.meta?.recordKinds?.some(isAffected) ?? false;
-  // Invalidation alone would reuse a first fetch that began before the change.
-  await queryClient.cancelQueries({ predicate });
-  // Unmounted results are dropped, so that no form opens with outdated initial values.
-  queryClient.removeQueries({ predicate, type: 'inactive' });
-  await queryClient.invalidateQueries({ predicate });
 }
