@@ -114,7 +114,8 @@ describe('Onboarding', () => {
   test('saves the answers and opens Home', async () => {
     const { server, user } = await renderApp({ profile: null });
 
-    fireEvent.changeText(await screen.findByLabelText('Weight'), '72,5');
+    await user.press(await screen.findByRole('radio', { name: /Metric/ }));
+    fireEvent.changeText(screen.getByLabelText('Weight'), '72,5');
     await user.press(screen.getByRole('button', { name: 'Continue' }));
 
     expect(await screen.findByText('Find your first race')).toBeOnTheScreen();
