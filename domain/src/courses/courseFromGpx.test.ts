@@ -90,7 +90,7 @@ describe('tracks', () => {
 
   const longGpx = Buffer.from(
     createGpx(
-      createTrack(Array.from({ length: 25_000 }, (_, index) => createPoint(46 + index / 1e5, 1))),
+      createTrack(Array.from({ length: 85_000 }, (_, index) => createPoint(46 + index / 1e5, 1))),
     ),
   );
 

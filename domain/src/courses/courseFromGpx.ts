@@ -4,7 +4,7 @@ import { readGpxDocument } from './gpxDocument';
 import { parsePoint, parseWaypoints } from './gpxPoints';
 import { matchWaypoints } from './matchWaypoints';
 
-const POINTS_PER_BATCH = 10_000;
+const CHARACTERS_PER_BATCH = 2_000_000;
 
 export interface GpxOptions {
   /** Receives the fraction of the document that has been read, after each batch of points. */
@@ -21,6 +21,7 @@ const TRACK_SYNTAX: PathSyntax = { pointTagName: 'trkpt', segmentDelimiter: 'kse
 const ROUTE_SYNTAX: PathSyntax = { pointTagName: 'rtept', segmentDelimiter: '</rte>' };
 
 interface ParsedPath {
+  pointTagName: string;
   builder: CourseBuilder;
   pointCount: number;
   invalidPointCount: number;
@@ -31,20 +32,25 @@ function yieldToEventLoop(): Promise<void> {
 }
 
 /**
- * Adds up to `POINTS_PER_BATCH` points of `segment` to `path`, starting at the tag at `startIndex`.
- * Returns the index of the next point's tag, or -1. It jumps from tag to tag with `indexOf`, because
- * Hermes has no JIT and a loop over characters is several times slower.
+ * Adds to `path` the points of `segment` whose tags start from `startIndex` up to `endIndex`. Returns
+ * the index of the next point's tag, or -1. It jumps from tag to tag with `indexOf`, because Hermes
+ * has no JIT and a loop over characters is several times slower.
  */
-function readBatch(segment: string, startIndex: number, tagName: string, path: ParsedPath): number {
-  const startTag = `<${tagName}`;
-  let index = startIndex;
-  do {
-    const point = parsePoint(segment, index, tagName);
+function readBatch(
+  path: ParsedPath,
+  segment: string,
+  startIndex: number,
+  endIndex: number,
+): number {
+  const startTag = `<${path.pointTagName}`;
+  let index = segment.indexOf(startTag, startIndex);
+  while (index >= 0 && index < endIndex) {
+    const point = parsePoint(segment, index, path.pointTagName);
     if (point) path.builder.addPoint(point);
     else path.invalidPointCount++;
     path.pointCount++;
     index = segment.indexOf(startTag, index + 1);
-  } while (index >= 0 && path.pointCount % POINTS_PER_BATCH !== 0);
+  }
   return index;
 }
 
@@ -53,16 +59,16 @@ async function readPath(
   { pointTagName, segmentDelimiter }: PathSyntax,
   { onProgress }: GpxOptions,
 ): Promise<ParsedPath> {
-  const path = { builder: new CourseBuilder(), pointCount: 0, invalidPointCount: 0 };
+  const path = { pointTagName, builder: new CourseBuilder(), pointCount: 0, invalidPointCount: 0 };
   let segmentOffset = 0;
+  let batchEndOffset = CHARACTERS_PER_BATCH;
   for (const segment of xml.split(segmentDelimiter)) {
-    let index = segment.indexOf(`<${pointTagName}`);
-    while (index >= 0) {
-      index = readBatch(segment, index, pointTagName, path);
-      if (path.pointCount % POINTS_PER_BATCH === 0) {
-        onProgress?.((segmentOffset + (index < 0 ? segment.length : index)) / xml.length);
-        await yieldToEventLoop();
-      }
+    let nextIndex = readBatch(path, segment, 0, batchEndOffset - segmentOffset);
+    while (nextIndex >= 0) {
+      onProgress?.(batchEndOffset / xml.length);
+      await yieldToEventLoop();
+      batchEndOffset += CHARACTERS_PER_BATCH;
+      nextIndex = readBatch(path, segment, nextIndex, batchEndOffset - segmentOffset);
     }
     path.builder.endSegment();
     segmentOffset += segment.length + segmentDelimiter.length;
