@@ -62,7 +62,7 @@ export function ChartFrame({
       aria-label={label}
       style={{ height }}
       onLayout={onLayout}
-      onStartShouldSetResponder={() => onScrub !== undefined}
+      onStartShouldSetResponder={onScrub && (() => true)}
       onResponderGrant={handleTouch}
       onResponderMove={handleTouch}
     >

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, FigureRow, Row, Text, TextButton } from '@/components/common';
+import { joinFacts } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 import { SPACE } from '@/theme';
 import { formatNutrientValue, getNutrientUnit } from './formatting';
@@ -15,12 +16,12 @@ export function TargetsCard({ plan, onEdit }: { plan: FuelPlan; onEdit?: () => v
   const units = useUnits();
   const { durationMin, intensity, weightKg, sweat } = plan.fields;
 
-  const settings = [
+  const settings = joinFacts(
     formatMinutes(durationMin),
     t(`nutrition.intensities.${intensity}`),
-    weightKg && units.formatQuantity('weight', weightKg),
+    weightKg !== null && units.formatQuantity('weight', weightKg),
     t('nutrition.targets.sweat', { level: t(`nutrition.sweatLevels.${sweat}`) }),
-  ];
+  );
   const figures = RATE_NAMES.map((nutrient) => ({
     label: t(`nutrition.targets.${nutrient}`),
     value: formatNutrientValue(nutrient, plan.rates[nutrient], units),
@@ -35,7 +36,7 @@ export function TargetsCard({ plan, onEdit }: { plan: FuelPlan; onEdit?: () => v
     <Card>
       <Row gap="sm" style={styles.header}>
         <Text variant="caption" tone="secondary" style={styles.settings}>
-          {settings.filter(Boolean).join(' · ')}
+          {settings}
         </Text>
         {onEdit && <TextButton label={t('common.actions.edit')} onPress={onEdit} />}
       </Row>
