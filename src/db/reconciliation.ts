@@ -111,7 +111,8 @@ export async function correctFutureStamps(
   const correctedStamps = new Map<string, string>();
   for (const entry of futureEntries) {
     const key = getRecordKey(entry);
-    const previousStamp = correctedStamps.get(key) ?? entry.previousStamp;
+    const validPreviousStamp = entry.previousStamp > maxStamp ? OLDEST_STAMP : entry.previousStamp;
+    const previousStamp = correctedStamps.get(key) ?? validPreviousStamp;
     // The clock may have been set back since the edit, which cannot have been later than now.
     const editTimeMs = Math.min(entry.deviceTimeMs + clockOffsetMs, serverTimeMs);
     const updatedAt = getNextStamp(previousStamp, editTimeMs);

@@ -5,15 +5,9 @@ import {
   OLDEST_STAMP,
   type StampedFields,
 } from '@taperline/domain/sync';
-import {
-  appendChanges,
-  listEntriesOfRecords,
-  setEntryStatus,
-  updateEntry,
-  type LocalChange,
-  type OutboxEntry,
-} from './outbox';
+import { appendChanges, listEntriesOfRecords, type LocalChange } from './outbox';
 import { getEditedFields, type RecordEdit } from './recordEdits';
+import { isRefused, requeueCorrectedEntries } from './refusals';
 import { saveServerCopies } from './serverCopies';
 import type { OwnerScope } from './sql';
 import {
@@ -26,22 +20,6 @@ import {
 import { readSyncState } from './syncState';
 
 const EMPTY_RECORD: StampedFields = { fields: {}, stamps: {} };
-
-/** An edit may correct what the server refused, so the refused change is resent with its values. */
-async function requeueRefusedEntries(
-  scope: OwnerScope,
-  entries: readonly OutboxEntry[],
-  editedRecords: ReadonlyMap<string, StampedRecord>,
-): Promise<void> {
-  for (const entry of entries) {
-    const record = editedRecords.get(getRecordKey(entry));
-    if (entry.status !== 'refused' || !record) continue;
-    const names = Object.keys(entry.fields);
-    const fields = Object.fromEntries(names.map((name) => [name, record.fields[name]]));
-    await updateEntry(scope, { ...entry, fields });
-    await setEntryStatus(scope, [entry], 'pending');
-  }
-}
 
 /** Applies `edits` in order to the records and the outbox. Call it inside a transaction. */
 export async function applyEdits(
@@ -77,7 +55,7 @@ export async function applyEdits(
     .flatMap((key) => storedRecords.get(key) ?? []);
   await saveServerCopies(scope, serverCopies);
   await saveStampedRecords(scope, [...editedRecords.values()]);
-  await requeueRefusedEntries(scope, earlierEntries, editedRecords);
   await appendChanges(scope, changes);
+  await requeueCorrectedEntries(scope, earlierEntries.filter(isRefused));
   return changes;
 }

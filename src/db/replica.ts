@@ -5,9 +5,7 @@ import type { Database } from './database';
 import { SCHEMA_VERSION } from './migrations';
 import {
   countEntries,
-  deleteEntries,
   listEntriesByStatus,
-  listEntriesOfRecords,
   listPendingBatch,
   setEntryStatus,
   type OutboxCounts,
@@ -16,11 +14,11 @@ import {
 } from './outbox';
 import {
   correctFutureStamps,
-  rebuildRecords,
   requeueAllRecords,
   settleAnsweredEntries,
   storePulledRecords,
 } from './reconciliation';
+import { discardRefusedEntries, requeueCorrectedEntries } from './refusals';
 import type { OwnerScope } from './sql';
 import type { RecordRef } from './stampedRecords';
 import { readSyncState, updateSyncState, type SyncState } from './syncState';
@@ -62,19 +60,26 @@ async function recordPushResults(
   { results, serverTime }: PushResponse,
   deviceTimeMs: number,
 ): Promise<readonly RecordRef[]> {
+  const serverTimeMs = Date.parse(serverTime);
+  const clockOffsetMs = serverTimeMs - deviceTimeMs;
+  await updateSyncState(scope, { clockOffsetMs });
+
   const entriesByOutcome = group(batch, (_entry, index) => {
     const result = results[index];
     return result?.status === 'applied' ? 'applied' : (result?.code ?? 'invalid_change');
   });
-  for (const [outcome, entries] of entriesByOutcome) {
-    if (outcome === 'applied') await setEntryStatus(scope, entries, 'acknowledged');
-    else if (outcome !== 'clock_ahead') await setEntryStatus(scope, entries, 'refused', outcome);
+  await setEntryStatus(scope, entriesByOutcome.get('applied') ?? [], 'acknowledged');
+  entriesByOutcome.delete('applied');
+
+  // Other refusals may follow from a refused stamp, so they too stay pending.
+  if (entriesByOutcome.has('clock_ahead')) {
+    return correctFutureStamps(scope, { serverTimeMs, clockOffsetMs });
   }
-  const serverTimeMs = Date.parse(serverTime);
-  const clockOffsetMs = serverTimeMs - deviceTimeMs;
-  await updateSyncState(scope, { clockOffsetMs });
-  if (!entriesByOutcome.has('clock_ahead')) return [];
-  return correctFutureStamps(scope, { serverTimeMs, clockOffsetMs });
+  for (const [code, entries] of entriesByOutcome) {
+    await setEntryStatus(scope, entries, 'refused', code);
+  }
+  await requeueCorrectedEntries(scope, [...entriesByOutcome.values()].flat());
+  return [];
 }
 
 async function storePage(
@@ -84,16 +89,6 @@ async function storePage(
   await storePulledRecords(scope, records);
   await updateSyncState(scope, hasMore ? { cursor } : { cursor, hasCompletedPull: true });
   return hasMore ? records : [...records, ...(await settleAnsweredEntries(scope))];
-}
-
-async function discardRefusedEntries(
-  scope: OwnerScope,
-  ref: RecordRef,
-): Promise<readonly RecordRef[]> {
-  const entries = await listEntriesOfRecords(scope, [ref]);
-  const refusedEntries = entries.filter((entry) => entry.status === 'refused');
-  await deleteEntries(scope, refusedEntries);
-  return rebuildRecords(scope, refusedEntries);
 }
 
 export function createReplica({ database, ownerId, onChange }: ReplicaOptions): Replica {
