@@ -60,11 +60,14 @@ export async function findStoredRace(
   return row && decodeRow(row);
 }
 
-/** Does nothing if the id exists, which happens when two imports run at once. */
-export async function insertStoredRace(database: Database, stored: StoredRace): Promise<void> {
+/** Skips an id that exists, which happens when two imports run at once. */
+export async function insertStoredRaces(
+  database: Database,
+  races: readonly StoredRace[],
+): Promise<void> {
   await database
     .insertInto('catalogueRaces')
-    .values(encodeRow(stored))
+    .values(races.map(encodeRow))
     .onConflict((conflict) => conflict.column('id').doNothing())
     .execute();
 }

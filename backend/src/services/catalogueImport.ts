@@ -4,7 +4,7 @@ import {
   reviseRace,
   type CatalogueRaceFields,
 } from '@taperline/domain/races';
-import { findStoredRace, insertStoredRace, updateStoredRace } from '../db/catalogueRaces';
+import { findStoredRace, insertStoredRaces, updateStoredRace } from '../db/catalogueRaces';
 import type { Database } from '../db/database';
 
 export interface ImportedRace {
@@ -20,7 +20,7 @@ async function importRace(transaction: Database, imported: ImportedRace): Promis
   const stored = await findStoredRace(transaction, imported.id, { forUpdate: true });
   if (!stored) {
     const race = createFirstVersion(imported.id, fields);
-    await insertStoredRace(transaction, { race, isEdited: false, deletedAt: null });
+    await insertStoredRaces(transaction, [{ race, isEdited: false, deletedAt: null }]);
     return 'added';
   }
   if (stored.isEdited) return 'skipped';
