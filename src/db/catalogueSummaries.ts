@@ -1,12 +1,13 @@
 import {
-  buildRacePage,
   buildSearchText,
   findCountryCode,
   foldWords,
+  formatRaceCursor,
   parseRaceCursor,
   RACE_PAGE_SIZE,
   type RacePage,
   type RaceSearch,
+  type RaceSummary,
 } from '@taperline/domain/races';
 import type { Database } from './database';
 import { upsertRows, type SqlValue } from './sql';
@@ -51,10 +52,8 @@ export async function searchCachedRaces(database: Database, search: RaceSearch):
       [...where.params, limit + 1],
     ),
   );
-  return buildRacePage(
-    rows.map((row) => JSON.parse(row.summary)),
-    limit,
-  );
+  const races: RaceSummary[] = rows.slice(0, limit).map((row) => JSON.parse(row.summary));
+  return { races, nextCursor: rows.length > limit ? formatRaceCursor(races.at(-1)!) : null };
 }
 
 /** Replaces the cached rows that `page` covers, which drops races that were deleted or moved. */

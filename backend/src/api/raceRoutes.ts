@@ -42,7 +42,8 @@ export function registerRaceRoutes(app: FastifyInstance, context: ServerContext)
         querystring: toJsonSchema(raceSearchSchema),
       },
     },
-    (request) => searchRaces(context, request.query),
+    async (request, reply) =>
+      reply.type('application/json').send(await searchRaces(context, request.query)),
   );
 
   app.get<{ Querystring: { id: string[] } }>(

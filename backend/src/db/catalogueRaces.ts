@@ -2,7 +2,6 @@ import {
   buildSearchText,
   summarizeRace,
   type CatalogueRace,
-  type RaceSummary,
   type RaceVersion,
 } from '@taperline/domain/races';
 import type { Insertable, JSONColumnType, Selectable } from 'kysely';
@@ -19,7 +18,8 @@ export type CatalogueRacesTable = Omit<CatalogueRace, JsonField> & {
   deletedAt: Date | null;
   /** `searchText` and `summary` are derived from the other columns on every write. */
   searchText: string;
-  summary: JSONColumnType<RaceSummary>;
+  /** A `RaceSummary` as JSON text. */
+  summary: string;
 };
 
 export interface StoredRace {

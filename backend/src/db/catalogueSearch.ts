@@ -1,42 +1,51 @@
 import {
-  buildRacePage,
+  formatRaceCursor,
   foldWords,
   parseRaceCursor,
   RACE_PAGE_SIZE,
-  type RacePage,
   type RaceSearch,
 } from '@taperline/domain/races';
-import { sql } from 'kysely';
-import type { Database } from './database';
+import type pg from 'pg';
 
 function buildContainsPattern(word: string): string {
   return `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-/** Expects `search.country` to be a code. */
-export async function selectRacePage(database: Database, search: RaceSearch): Promise<RacePage> {
-  const { q = '', sport, from, to, country, cursor, limit = RACE_PAGE_SIZE } = search;
-  let query = database
-    .selectFrom('catalogueRaces')
-    .select('summary')
-    .where('deletedAt', 'is', null);
-  for (const word of foldWords(q))
-    query = query.where('searchText', 'like', buildContainsPattern(word));
-  if (sport) query = query.where('sport', '=', sport);
-  if (from) query = query.where('date', '>=', from);
-  if (to) query = query.where('date', '<=', to);
-  if (country) query = query.where('country', '=', country);
+function buildSearchQuery(search: RaceSearch, rowLimit: number): pg.QueryConfig {
+  const { q = '', sport, from, to, country, cursor } = search;
+  const words = foldWords(q);
+  const values: unknown[] = [];
+  const bindValue = (value: unknown): string => `$${values.push(value)}`;
+
+  const conditions = ['deleted_at is null'];
+  for (const word of words)
+    conditions.push(`search_text like ${bindValue(buildContainsPattern(word))}`);
+  if (sport) conditions.push(`sport = ${bindValue(sport)}`);
+  if (from) conditions.push(`date >= ${bindValue(from)}`);
+  if (to) conditions.push(`date <= ${bindValue(to)}`);
+  if (country) conditions.push(`country = ${bindValue(country)}`);
   if (cursor) {
     const { date, id } = parseRaceCursor(cursor);
-    query = query.where(sql<boolean>`(date, id) > (${date}, ${id})`);
+    conditions.push(`(date, id) > (${bindValue(date)}, ${bindValue(id)})`);
   }
-  const rows = await query
-    .orderBy('date')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return buildRacePage(
-    rows.map((row) => row.summary),
-    limit,
-  );
+
+  // The statement is unnamed so that it is planned for its values: a rare word needs the trigram
+  // index, and a common word the date index.
+  return {
+    text: `select summary from catalogue_races where ${conditions.join(' and ')}
+      order by date, id limit ${bindValue(rowLimit)}`,
+    values,
+  };
+}
+
+/**
+ * Returns a `RacePage` as JSON text, joined from the stored summaries without parsing them.
+ * `search.country` must be a code.
+ */
+export async function selectRacePageJson(pool: pg.Pool, search: RaceSearch): Promise<string> {
+  const { limit = RACE_PAGE_SIZE } = search;
+  const { rows } = await pool.query<{ summary: string }>(buildSearchQuery(search, limit + 1));
+  const summaries = rows.slice(0, limit).map((row) => row.summary);
+  const nextCursor = rows.length > limit ? formatRaceCursor(JSON.parse(summaries.at(-1)!)) : null;
+  return `{"races":[${summaries.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

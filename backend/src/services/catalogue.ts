@@ -1,36 +1,34 @@
-import { getDateInZone, isCalendarDate } from '@taperline/domain/dates';
+import { getUtcDate, isCalendarDate } from '@taperline/domain/dates';
 import {
   applyUpcomingDefault,
   findCountryCode,
   parseRaceCursor,
   RACE_NOT_FOUND_CODE,
   type CatalogueRace,
-  type RacePage,
   type RaceSearch,
   type RaceVersion,
 } from '@taperline/domain/races';
+import { millisecondsInHour } from 'date-fns/constants';
 import { HttpError } from '../core/errors';
 import { findStoredRace, listRaceVersions } from '../db/catalogueRaces';
-import { selectRacePage } from '../db/catalogueSearch';
+import { selectRacePageJson } from '../db/catalogueSearch';
 import type { Database } from '../db/database';
 import type { ServerContext } from './context';
 
-/** UTC−12. A date is upcoming until it has ended here. */
-const LATEST_TIME_ZONE = 'Etc/GMT+12';
+/** A date is upcoming until it has ended in the last time zone, which is UTC−12. */
+const LAST_ZONE_OFFSET_MS = -12 * millisecondsInHour;
 
-export async function searchRaces(
-  { database }: ServerContext,
-  search: RaceSearch,
-): Promise<RacePage> {
+/** Returns a `RacePage` as JSON text. */
+export async function searchRaces({ pool }: ServerContext, search: RaceSearch): Promise<string> {
   if (search.cursor && !isCalendarDate(parseRaceCursor(search.cursor).date)) {
     throw new HttpError(400, 'invalid_request', 'cursor must be the nextCursor of a page', {
       field: 'cursor',
     });
   }
-  const country = search.country && findCountryCode(search.country);
-  if (search.country && !country) return { races: [], nextCursor: null };
-  const today = getDateInZone(new Date(), LATEST_TIME_ZONE);
-  return selectRacePage(database, applyUpcomingDefault({ ...search, country }, today));
+  // An unknown country is kept as it is, and matches no race.
+  const country = search.country && (findCountryCode(search.country) ?? search.country);
+  const today = getUtcDate(Date.now() + LAST_ZONE_OFFSET_MS);
+  return selectRacePageJson(pool, applyUpcomingDefault({ ...search, country }, today));
 }
 
 /** Throws a 404 if the race is absent or deleted. */

@@ -13,7 +13,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 async function listAllRaces() {
-  return (await searchRaces(server.context, { from: '2027-01-01', limit: 200 })).races;
+  return JSON.parse(await searchRaces(server.context, { from: '2027-01-01', limit: 200 })).races;
 }
 
 it('loads 92 races, each with an unconfirmed date', async () => {

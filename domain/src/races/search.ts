@@ -47,17 +47,13 @@ export function buildSearchText(race: Pick<RaceSummary, 'name' | 'city' | 'count
 }
 
 /** Results are ordered by `date`, then `id`. A cursor is the sort key of a page's last race. */
+export function formatRaceCursor({ date, id }: Pick<RaceSummary, 'date' | 'id'>): string {
+  return `${date}_${id}`;
+}
+
 export function parseRaceCursor(cursor: string): { date: CalendarDate; id: string } {
   const [date = '', id = ''] = cursor.split('_');
   return { date, id };
-}
-
-/** Builds a page from up to `limit + 1` ordered rows. The extra row signals a next page. */
-export function buildRacePage(rows: RaceSummary[], limit: number): RacePage {
-  const races = rows.slice(0, limit);
-  const lastRace = races.at(-1);
-  const nextCursor = lastRace && rows.length > limit ? `${lastRace.date}_${lastRace.id}` : null;
-  return { races, nextCursor };
 }
 
 /** Lists each race once. A race whose date changed between two requests can be in both pages. */

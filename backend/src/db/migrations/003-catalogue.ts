@@ -26,11 +26,11 @@ create table catalogue_races (
   info text not null,
   courses jsonb not null,
   search_text text not null,
-  summary json not null
+  summary text not null
 );
 
 create index catalogue_races_by_date on catalogue_races (date, id) where deleted_at is null;
-create index catalogue_races_by_country on catalogue_races (country, date, id)
+create index catalogue_races_by_country on catalogue_races (country, date, id, sport)
   where deleted_at is null;
 -- Without fastupdate there is no pending list, which every search would have to scan.
 create index catalogue_races_by_text on catalogue_races using gin (search_text gin_trgm_ops)
