@@ -1,4 +1,4 @@
-import { KIND_DEFINITIONS } from '@taperline/domain/records';
+import { KIND_DEFINITIONS, type FieldShape } from '@taperline/domain/records';
 import {
   CURSOR_INVALID_CODE,
   getLatestStamp,
@@ -24,12 +24,13 @@ function getInitialState({ kind }: SyncChange) {
 function validateChange({ kind, fields }: SyncChange): RefusalCode | undefined {
   const definition = KIND_DEFINITIONS[kind];
   if (!definition) return 'invalid_change';
+  const shape: FieldShape = definition.fields;
   const entries = Object.entries(fields).filter(([name]) => name !== 'deletedAt');
-  if (definition.writer === 'server' || entries.some(([name]) => !(name in definition.fields))) {
+  if (definition.writer === 'server' || entries.some(([name]) => !(name in shape))) {
     return 'not_writable';
   }
   const isValid = entries.every(([name, value]) =>
-    definition.fields[name].isValidSync(value, { strict: true }),
+    shape[name]?.isValidSync(value, { strict: true }),
   );
   // JSON.stringify escapes a NUL and half of a surrogate pair, which PostgreSQL cannot store.
   return isValid && !UNSTORABLE_TEXT_PATTERN.test(JSON.stringify(fields))

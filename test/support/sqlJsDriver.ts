@@ -1,5 +1,5 @@
 import initSqlJs from 'sql.js';
-import type { SqlDriver } from '@/db';
+import type { SqlDriver, SqlValue } from '@/db';
 
 /** Opens a real in-memory SQLite database behind the expo-sqlite methods that the app uses. */
 export async function openSqlJsDriver(): Promise<SqlDriver & { closeAsync(): Promise<void> }> {
@@ -12,11 +12,11 @@ export async function openSqlJsDriver(): Promise<SqlDriver & { closeAsync(): Pro
     async runAsync(sql, params) {
       database.run(sql, params);
     },
-    async getAllAsync(sql, params) {
+    async getAllAsync<Row>(sql: string, params: SqlValue[]) {
       const statement = database.prepare(sql, params);
       try {
-        const rows = [];
-        while (statement.step()) rows.push(statement.getAsObject());
+        const rows: Row[] = [];
+        while (statement.step()) rows.push(statement.getAsObject() as Row);
         return rows;
       } finally {
         statement.free();

@@ -1,7 +1,15 @@
+import type { FieldsOf, NewFieldsOf, RecordKind } from '@taperline/domain/records';
 import { randomUUID } from 'node:crypto';
-import { createRecordStore, createReplica, initializeDatabase, type Database } from '@/db';
-import { createSyncEngine } from '@/services/sync/engine';
+import {
+  createRecordStore,
+  createReplica,
+  initializeDatabase,
+  type Database,
+  type RecordEdit,
+} from '@/db';
+import { createSyncEngine, type PullProgress } from '@/services/sync/engine';
 import type { SyncTransport } from '@/services/sync/transport';
+import { createMemorySyncServer } from './memorySyncServer';
 import { openSqlJsDriver } from './sqlJsDriver';
 
 export async function openTestDatabase() {
@@ -25,7 +33,7 @@ export async function createTestPhone({
 }: TestPhoneOptions = {}) {
   const database = options.database ?? (await openTestDatabase());
   const settings = { clockSkewMs, isPro };
-  const transport = { ...options.transport };
+  const transport = { ...(options.transport ?? createMemorySyncServer()) };
   const getNowMs = () => Date.now() + settings.clockSkewMs;
   const ignoreChange = async () => undefined;
   const store = createRecordStore({
@@ -36,7 +44,7 @@ export async function createTestPhone({
     onWrite: ignoreChange,
   });
   const replica = createReplica({ database, ownerId, onChange: ignoreChange });
-  const pullProgress = [];
+  const pullProgress: PullProgress[] = [];
   const engine = createSyncEngine({
     replica,
     transport,
@@ -51,13 +59,21 @@ export async function createTestPhone({
     settings,
     transport,
     pullProgress,
-    async createRecord(kind, fields, id = randomUUID()) {
-      await store.writeRecords([{ action: 'create', kind, id, fields }]);
+    async createRecord<Kind extends RecordKind>(
+      kind: Kind,
+      fields: NewFieldsOf<Kind>,
+      id: string = randomUUID(),
+    ) {
+      await store.writeRecords([{ action: 'create', kind, id, fields } as RecordEdit]);
       return id;
     },
-    updateRecord: (kind, id, fields) =>
-      store.writeRecords([{ action: 'update', kind, id, fields }]),
-    deleteRecord: (kind, id) => store.writeRecords([{ action: 'delete', kind, id }]),
+    updateRecord: <Kind extends RecordKind>(
+      kind: Kind,
+      id: string,
+      fields: Partial<FieldsOf<Kind>>,
+    ) => store.writeRecords([{ action: 'update', kind, id, fields } as RecordEdit]),
+    deleteRecord: (kind: RecordKind, id: string) =>
+      store.writeRecords([{ action: 'delete', kind, id }]),
   };
 }
 

@@ -1,0 +1,160 @@
+import { describe, expect, vi } from 'vitest';
+import { SAMPLE_WORKOUT } from '../support/sampleFields';
+import { advanceTime, it, syncPhones } from './twoPhones';
+
+const INVALID_FIELDS = { title: 'Half an emoji \ud83c' };
+
+/** Runs `action` after the server has answered the next call of `method`, before the phone knows. */
+function interceptResponse(phone, method, action) {
+  const sendRequest = phone.transport[method];
+  vi.spyOn(phone.transport, method).mockImplementationOnce(async (argument) => {
+    const response = await sendRequest(argument);
+    await action();
+    return response;
+  });
+}
+
+describe('an edit in flight', () => {
+  it('is sent after the push that it overlapped', async ({ phone, otherPhone, workoutId }) => {
+    await phone.updateRecord('workout', workoutId, { title: 'First' });
+    interceptResponse(phone, 'pushChanges', () =>
+      phone.updateRecord('workout', workoutId, { title: 'Second' }),
+    );
+
+    await syncPhones(phone, otherPhone);
+
+    expect(await otherPhone.listRecords('workout')).toMatchObject([{ title: 'Second' }]);
+  });
+
+  it('stays on top of the pull that it overlapped', async ({ phone, otherPhone, workoutId }) => {
+    await otherPhone.updateRecord('workout', workoutId, { note: 'Remote' });
+    await otherPhone.runSync();
+    interceptResponse(phone, 'pullRecords', () =>
+      phone.updateRecord('workout', workoutId, { title: 'Local' }),
+    );
+
+    await phone.runSync();
+
+    expect(await phone.listRecords('workout')).toMatchObject([{ title: 'Local', note: 'Remote' }]);
+  });
+
+  it('whose response was lost does not overwrite a newer edit when retried', async ({
+    phone,
+    otherPhone,
+    workoutId,
+  }) => {
+    await phone.updateRecord('workout', workoutId, { title: 'Older' });
+    interceptResponse(phone, 'pushChanges', () => Promise.reject(new Error('Connection lost')));
+    await expect(phone.runSync()).rejects.toThrow('Connection lost');
+    advanceTime(10);
+    await otherPhone.updateRecord('workout', workoutId, { title: 'Newer' });
+    advanceTime(10);
+
+    await syncPhones(otherPhone, phone);
+
+    expect(await phone.listRecords('workout')).toMatchObject([{ title: 'Newer' }]);
+  });
+});
+
+describe('a refused change', () => {
+  it('does not hold back the others', async ({ phone, otherPhone }) => {
+    await phone.createRecord('workout', { ...SAMPLE_WORKOUT, ...INVALID_FIELDS });
+    const validId = await phone.createRecord('workout', SAMPLE_WORKOUT);
+
+    await syncPhones(phone, otherPhone);
+
+    expect(await otherPhone.listRecords('workout')).toMatchObject([{ id: validId }]);
+  });
+
+  it('stays on the phone with its reason', async ({ phone }) => {
+    const id = await phone.createRecord('workout', { ...SAMPLE_WORKOUT, ...INVALID_FIELDS });
+
+    await syncPhones(phone);
+
+    expect(await phone.listRecords('workout')).toMatchObject([{ id }]);
+    expect(await phone.replica.listChanges(['refused'])).toMatchObject([
+      { id, refusalCode: 'invalid_change' },
+    ]);
+  });
+
+  it.for(['before', 'after'])(
+    'arrives whole when corrected %s the refusal',
+    async (timing, { phone, otherPhone }) => {
+      const id = await phone.createRecord('workout', { ...SAMPLE_WORKOUT, ...INVALID_FIELDS });
+      if (timing === 'after') await phone.runSync();
+
+      await phone.updateRecord('workout', id, { title: 'Corrected' });
+      await syncPhones(phone, otherPhone);
+
+      expect(await otherPhone.listRecords('workout')).toMatchObject([
+        { ...SAMPLE_WORKOUT, title: 'Corrected' },
+      ]);
+    },
+  );
+
+  it("reverts to the server's record when discarded", async ({ phone, workoutId }) => {
+    await phone.updateRecord('workout', workoutId, INVALID_FIELDS);
+    await phone.runSync();
+
+    await phone.replica.discardRefusedChanges({ kind: 'workout', id: workoutId });
+
+    expect(await phone.listRecords('workout')).toMatchObject([SAMPLE_WORKOUT]);
+  });
+
+  it('removes a new record and its later edits when discarded', async ({ phone }) => {
+    const id = await phone.createRecord('workout', { ...SAMPLE_WORKOUT, ...INVALID_FIELDS });
+    await phone.updateRecord('workout', id, { note: 'Later edit' });
+    await phone.runSync();
+
+    await phone.replica.discardRefusedChanges({ kind: 'workout', id });
+
+    expect(await phone.listRecords('workout')).toEqual([]);
+    expect(await phone.replica.countChanges()).toEqual({ pendingCount: 0, refusedCount: 0 });
+  });
+});
+
+describe('after the server is restored from a backup', () => {
+  it('a phone resends its records with the original stamp of each field', async ({
+    account,
+    phone,
+  }) => {
+    const restoreBackup = await account.createBackup();
+    const id = await phone.createRecord('workout', SAMPLE_WORKOUT);
+    advanceTime(60);
+    await phone.updateRecord('workout', id, { title: 'Tempo' });
+    await phone.runSync();
+    const expectedRecords = (await account.pullRecords(null)).records;
+
+    await restoreBackup();
+    advanceTime(60);
+    await phone.runSync();
+
+    expect((await account.pullRecords(null)).records).toEqual(expectedRecords);
+  });
+
+  it('an unsent edit of a lost record still arrives', async ({ account, phone, otherPhone }) => {
+    const restoreBackup = await account.createBackup();
+    const id = await phone.createRecord('workout', SAMPLE_WORKOUT);
+    await phone.runSync();
+    await phone.updateRecord('workout', id, { title: 'Tempo' });
+
+    await restoreBackup();
+    await syncPhones(phone, otherPhone);
+
+    expect(await otherPhone.listRecords('workout')).toMatchObject([{ title: 'Tempo' }]);
+  });
+
+  it('a change acknowledged just before it is sent again', async ({
+    account,
+    phone,
+    otherPhone,
+    workoutId,
+  }) => {
+    interceptResponse(phone, 'pushChanges', await account.createBackup());
+    await phone.updateRecord('workout', workoutId, { title: 'Tempo' });
+
+    await syncPhones(phone, otherPhone);
+
+    expect(await otherPhone.listRecords('workout')).toMatchObject([{ title: 'Tempo' }]);
+  });
+});
