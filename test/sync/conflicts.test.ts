@@ -1,5 +1,5 @@
 import { deriveRecordId } from '@taperline/domain/records';
-import { describe, expect, vi } from 'vitest';
+import { describe, expect } from 'vitest';
 import { listVisibleWorkouts } from '@/db/trainingQueries';
 import { MINIMAL_FIELDS } from '../server/syncRequests';
 import { SAMPLE_RACE, SAMPLE_WORKOUT } from '../support/sampleFields';
