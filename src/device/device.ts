@@ -31,6 +31,7 @@ export interface SharedFile {
 
 export interface ShareSheet {
   shareFile(file: SharedFile): Promise<void>;
+  shareText(text: string): Promise<void>;
 }
 
 export type PositionResult =

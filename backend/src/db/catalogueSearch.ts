@@ -7,6 +7,8 @@ import {
 } from '@taperline/domain/races';
 import type pg from 'pg';
 
+const TRIGRAM_LENGTH = 3;
+
 function buildContainsPattern(word: string): string {
   return `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 }
@@ -29,10 +31,18 @@ function buildSearchQuery(search: RaceSearch, rowLimit: number): pg.QueryConfig 
     conditions.push(`(date, id) > (${bindValue(date)}, ${bindValue(id)})`);
   }
 
-  // The statement is unnamed so that it is planned for its values: a rare word needs the trigram
+  // A short word makes the date index scan reject many rows. The subquery makes that scan
+  // index-only, which is worth its extra planning time only then.
+  const isShortText = words.length > 0 && words.every((word) => word.length <= TRIGRAM_LENGTH);
+  const selection = isShortText
+    ? '(select summary from catalogue_races where id = race.id)'
+    : 'summary';
+  // A text search stays unnamed so that it is planned for its words: a rare word needs the trigram
   // index, and a common word the date index.
+  const filterKey = [sport, from, to, country, cursor].map(Boolean).join();
   return {
-    text: `select summary from catalogue_races where ${conditions.join(' and ')}
+    name: words.length === 0 ? `searchRaces:${filterKey}` : undefined,
+    text: `select ${selection} from catalogue_races as race where ${conditions.join(' and ')}
       order by date, id limit ${bindValue(rowLimit)}`,
     values,
   };

@@ -18,4 +18,6 @@ export const shareSheet: ShareSheet = {
       }
       useShareRequest.setState({ request: { file, closeSheet } });
     }),
+  shareText: (text) =>
+    shareSheet.shareFile({ name: 'message.txt', mimeType: 'text/plain', content: { text } }),
 };

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import type { ShareSheet } from '../device';
 
 /** Characters that are reserved in a file name or a file URI. */
@@ -31,5 +32,8 @@ export const shareSheet: ShareSheet = {
       await new File(convertToFileUri(content.uri)).copy(file);
     }
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+  async shareText(text) {
+    await Share.share({ message: text });
   },
 };

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import {
   Badge,
   Column,
+  IconButton,
   Notice,
   PendingContent,
   Row,
@@ -14,16 +15,41 @@ import {
   StatusMessage,
   Text,
   TitleBar,
+  useAsyncAction,
+  type Loadable,
 } from '@/components/common';
+import { useDevice } from '@/device';
 import { useCatalogueRace } from '@/hooks/useCatalogue';
 import { formatCalendarDate } from '@/i18n/dates';
 import { formatRaceLocation, joinFacts } from '@/i18n/races';
 import type { ScreenProps } from '@/navigation/routes';
+import type { CatalogueRaceResult } from '@/services/catalogue';
 import { AddRaceButton } from './AddRaceButton';
 import { CourseCredits, CourseOverview, CourseProfile } from './RaceCourseSections';
 import { RaceFigures, RaceInformation } from './RaceFactSections';
 
 const SKELETON_HEIGHTS = [200, 56, 64, 176];
+
+function formatDateAndLocation(race: CatalogueRace): string {
+  return joinFacts(
+    formatCalendarDate(race.date, 'weekdayDateYear'),
+    formatRaceLocation(race.city, getCountryName(race.country)),
+  );
+}
+
+function ShareRaceButton({ race }: { race: CatalogueRace }): ReactNode {
+  const { t } = useTranslation();
+  const shareSheet = useDevice('shareSheet');
+  const lines = [race.name, formatDateAndLocation(race), race.website ?? ''];
+  const [shareRace] = useAsyncAction(() => shareSheet.shareText(lines.join('\n').trim()));
+  return (
+    <IconButton
+      icon="share-outline"
+      label={t('common.actions.share')}
+      onPress={() => shareRace()}
+    />
+  );
+}
 
 function RaceHeading({ race }: { race: CatalogueRace }): ReactNode {
   const { t } = useTranslation();
@@ -40,10 +66,7 @@ function RaceHeading({ race }: { race: CatalogueRace }): ReactNode {
         />
       </Row>
       <Text variant="caption" tone="secondary">
-        {joinFacts(
-          formatCalendarDate(race.date, 'weekdayDateYear'),
-          formatRaceLocation(race.city, getCountryName(race.country)),
-        )}
+        {formatDateAndLocation(race)}
       </Text>
       {!race.isDateConfirmed && (
         <Row wrap gap="sm">
@@ -58,14 +81,13 @@ function RaceHeading({ race }: { race: CatalogueRace }): ReactNode {
 }
 
 function RaceDetailBody({
-  catalogueRaceId,
+  source,
   onBack,
 }: {
-  catalogueRaceId: string;
+  source: Loadable<CatalogueRaceResult>;
   onBack: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const source = useCatalogueRace(catalogueRaceId);
   if (!source.data) {
     return (
       <ScreenBody>
@@ -106,13 +128,14 @@ function RaceDetailBody({
 
 export function RaceDetailScreen({ route, navigation }: ScreenProps<'RaceDetail'>): ReactNode {
   const { t } = useTranslation();
+  const source = useCatalogueRace(route.params.catalogueRaceId);
+  const race = source.data?.race;
   return (
     <Screen>
-      <TitleBar title={t('races.detail.title')} onBack={navigation.goBack} />
-      <RaceDetailBody
-        catalogueRaceId={route.params.catalogueRaceId}
-        onBack={() => navigation.goBack()}
-      />
+      <TitleBar title={t('races.detail.title')} onBack={navigation.goBack}>
+        {race && <ShareRaceButton race={race} />}
+      </TitleBar>
+      <RaceDetailBody source={source} onBack={() => navigation.goBack()} />
     </Screen>
   );
 }

@@ -29,9 +29,11 @@ create table catalogue_races (
   summary text not null
 );
 
-create index catalogue_races_by_date on catalogue_races (date, id) where deleted_at is null;
-create index catalogue_races_by_country on catalogue_races (country, date, id, sport)
+-- The included columns let a search reject rows without reading the table.
+create index catalogue_races_by_date on catalogue_races (date, id) include (search_text, sport)
   where deleted_at is null;
+create index catalogue_races_by_country on catalogue_races (country, date, id, sport)
+  include (search_text) where deleted_at is null;
 -- Without fastupdate there is no pending list, which every search would have to scan.
 create index catalogue_races_by_text on catalogue_races using gin (search_text gin_trgm_ops)
   with (fastupdate = off) where deleted_at is null;
