@@ -43,6 +43,15 @@ jest.mock('expo-document-picker', () => ({
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
+jest.mock('react-native-view-shot', () => ({
+  captureRef: jest.fn(async () => {
+    const { File, Paths } = jest.requireActual('expo-file-system');
+    const file = new File(Paths.cache, 'capture.png');
+    file.create({ overwrite: true });
+    return file.uri;
+  }),
+}));
+
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),

@@ -12,6 +12,15 @@ import { productIdField } from './nutritionPlan';
 export const CHECKLIST_KINDS = ['check', 'task'] as const;
 export type ChecklistKind = (typeof CHECKLIST_KINDS)[number];
 
+export const CHECKLIST_SECTIONS = [
+  'essentials',
+  'swimBag',
+  'bikeBag',
+  'runBag',
+  'mandatoryKit',
+] as const;
+export type ChecklistSection = (typeof CHECKLIST_SECTIONS)[number];
+
 export const LOCATION_CATEGORIES = ['start', 'transition', 'parking', 'hotel', 'other'] as const;
 export type LocationCategory = (typeof LOCATION_CATEGORIES)[number];
 
@@ -20,6 +29,7 @@ export const checklistItemFields = {
   text: defineName().max(1000),
   done: defineFlag(),
   kind: defineEnum(CHECKLIST_KINDS).default('check'),
+  section: defineEnum(CHECKLIST_SECTIONS).default('essentials'),
   dueAt: defineInstant().nullable().default(null),
   /** Sets the due date while `dueAt` is null, so that a template task moves with the race. */
   daysBeforeRace: defineInteger(0, 365).nullable().default(null),

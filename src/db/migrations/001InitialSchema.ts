@@ -192,6 +192,7 @@ CREATE TABLE checklist_items (
   done INTEGER NOT NULL,
   kind TEXT NOT NULL,
   due_at TEXT,
+  section TEXT NOT NULL,
   days_before_race INTEGER,
   done_at TEXT,
   product_id TEXT,

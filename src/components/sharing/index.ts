@@ -1,0 +1,2 @@
+export * from './CaptureView';
+export * from './useImageSharer';
