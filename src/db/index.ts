@@ -8,4 +8,4 @@ export { belongsToRace, decodeRecord, type RecordQuery } from './recordQueries';
 export { createRecordStore, type RecordStore } from './recordStore';
 export { createReplica, type Replica } from './replica';
 export { IN_JSON_LIST, upsertRows, type SqlDriver, type SqlRow, type SqlValue } from './sql';
-export type { RecordRef } from './stampedRecords';
+export { getRecordKey, type RecordRef } from './stampedRecords';

@@ -29,8 +29,15 @@ export interface SharedFile {
   content: { text: string } | { uri: string };
 }
 
+/** A file that may be too large to hold in memory. */
+export interface StreamedFile extends Omit<SharedFile, 'content'> {
+  writeContent: (appendBytes: (bytes: Uint8Array) => void) => Promise<void>;
+}
+
 export interface ShareSheet {
   shareFile(file: SharedFile): Promise<void>;
+  /** Opens the sheet once `writeContent` has resolved. */
+  shareStreamedFile(file: StreamedFile): Promise<void>;
   shareText(text: string): Promise<void>;
 }
 

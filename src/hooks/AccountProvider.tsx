@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { createAccountServices } from '@/services/accountServices';
 import type { Session } from '@/stores/session';
 import { refreshRecordQueries } from './recordInvalidation';
+import { useEntitlementCheck } from './useEntitlementCheck';
 import { AccountContext, useAppServices } from './useServices';
 import { useSyncTriggers } from './useSync';
 
@@ -35,6 +36,7 @@ export function AccountProvider({
     }),
   );
   useSyncTriggers(services.sync);
+  useEntitlementCheck(services);
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return (

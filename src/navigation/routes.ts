@@ -24,6 +24,9 @@ export type ProgressRoutes = {
 export type YouRoutes = {
   You: undefined;
   Subscription: undefined;
+  Zones: undefined;
+  Sync: undefined;
+  Privacy: undefined;
 };
 
 export type TabRoutes = {

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { CalendarScreen } from '@/screens/calendar/CalendarScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { ZonesScreen } from '@/screens/profile/ZonesScreen';
 import { ProgressScreen } from '@/screens/progress/ProgressScreen';
 import { SubscriptionScreen } from '@/screens/subscription/SubscriptionScreen';
+import { PrivacyScreen } from '@/screens/you/PrivacyScreen';
+import { SyncScreen } from '@/screens/you/SyncScreen';
 import { YouScreen } from '@/screens/you/YouScreen';
 import { RacesScreen } from '@/screens/races/RacesScreen';
 import { StackNavigator, StackScreen } from './stack';
@@ -44,6 +47,9 @@ export function YouTabStack(): ReactNode {
     <StackNavigator>
       <StackScreen name="You" component={YouScreen} />
       <StackScreen name="Subscription" component={SubscriptionScreen} />
+      <StackScreen name="Zones" component={ZonesScreen} />
+      <StackScreen name="Sync" component={SyncScreen} />
+      <StackScreen name="Privacy" component={PrivacyScreen} />
     </StackNavigator>
   );
 }

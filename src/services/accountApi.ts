@@ -3,7 +3,6 @@ import * as yup from 'yup';
 import type { HttpClient } from './http';
 
 const HEALTH_TIMEOUT_MS = 8000;
-const EXPORT_TIMEOUT_MS = 600_000;
 
 const accountSchema = yup.object({
   id: yup.string().required(),
@@ -49,10 +48,6 @@ export function fetchAccount(http: HttpClient): Promise<Account> {
 /** Asks the server to check the subscription with its own entitlement source. */
 export function refreshEntitlement(http: HttpClient): Promise<Account> {
   return http.requestJson({ method: 'POST', path: '/me/entitlement', schema: accountSchema });
-}
-
-export function fetchExport(http: HttpClient): Promise<string> {
-  return http.requestText({ path: '/me/export', timeoutMs: EXPORT_TIMEOUT_MS });
 }
 
 export function requestAccountDeletion(http: HttpClient): Promise<void> {

@@ -46,6 +46,8 @@ export interface HttpClient {
   requestJson<Body>(request: HttpRequest & { schema: ResponseSchema<Body> }): Promise<Body>;
   requestText(request: HttpRequest): Promise<string>;
   requestBytes(request: HttpRequest): Promise<Uint8Array>;
+  /** Streams the response body. `timeoutMs` then limits the wait for each chunk. */
+  requestChunks(request: HttpRequest, onChunk: (chunk: Uint8Array) => void): Promise<void>;
   /** For requests whose response has no body of interest. */
   send(request: HttpRequest): Promise<void>;
 }
@@ -105,12 +107,18 @@ export function createHttpClient({
 
   async function performRequest<Body>(
     request: HttpRequest,
-    readBody: (response: Response) => Promise<Body>,
+    readBody: (response: Response, restartTimeout: () => void) => Promise<Body>,
   ): Promise<Body> {
     const { path, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
-    const timer = setTimeout(abortRequest, timeoutMs);
+    let timer = setTimeout(abortRequest, timeoutMs);
+
+    function restartTimeout(): void {
+      clearTimeout(timer);
+      timer = setTimeout(abortRequest, timeoutMs);
+    }
+
     signal?.addEventListener('abort', abortRequest);
     if (signal?.aborted) abortRequest();
     try {
@@ -119,7 +127,7 @@ export function createHttpClient({
         signal: controller.signal,
       });
       if (!response.ok) throw await readError(response);
-      return await readBody(response);
+      return await readBody(response, restartTimeout);
     } catch (error) {
       if (error instanceof RequestError) throw error;
       if (signal?.aborted) throw new RequestError('cancelled', `Request to ${path} was cancelled`);
@@ -141,6 +149,15 @@ export function createHttpClient({
     requestText: (request) => performRequest(request, (response) => response.text()),
     requestBytes: (request) =>
       performRequest(request, async (response) => new Uint8Array(await response.arrayBuffer())),
+    requestChunks: (request, onChunk) =>
+      performRequest(request, async (response, restartTimeout) => {
+        const reader = response.body?.getReader();
+        if (!reader) throw new RequestError('invalid_response', 'The response has no body');
+        for (let result = await reader.read(); !result.done; result = await reader.read()) {
+          restartTimeout();
+          onChunk(result.value);
+        }
+      }),
     send: (request) => performRequest(request, async () => undefined),
   };
 }

@@ -18,6 +18,12 @@ export const shareSheet: ShareSheet = {
       }
       useShareRequest.setState({ request: { file, closeSheet } });
     }),
+
+  async shareStreamedFile({ writeContent, ...file }) {
+    const chunks: BlobPart[] = [];
+    await writeContent((bytes) => chunks.push(bytes.slice()));
+    await shareSheet.shareFile({ ...file, content: { text: await new Blob(chunks).text() } });
+  },
   shareText: (text) =>
     shareSheet.shareFile({ name: 'message.txt', mimeType: 'text/plain', content: { text } }),
 };

@@ -1,2 +1,3 @@
+export * from './boundaries';
 export * from './intensity';
 export * from './zones';

@@ -1,6 +1,6 @@
-import { pairs } from 'd3-array';
 import type { EnduranceSport, FieldsOf, ZoneMetric } from '../records';
 import type { Quantity } from '../units';
+import { buildZoneRanges, type ZoneRange } from './boundaries';
 
 export type Thresholds = Partial<
   Pick<
@@ -13,9 +13,6 @@ export type Thresholds = Partial<
 export interface ZoneSettings extends Thresholds {
   customZones?: readonly FieldsOf<'zone'>[];
 }
-
-/** In s/km, W or bpm. `lower <= upper`, so for pace `lower` is the fast end. */
-export type ZoneRange = Pick<FieldsOf<'zone'>, 'index' | 'lower' | 'upper'>;
 
 export const ZONE_COUNT = 5;
 
@@ -45,27 +42,33 @@ export function getThreshold(
   return thresholds.thresholdPaceSecPerKm ?? null;
 }
 
+/** Returns zones 1 to 5 as the athlete edited them, or null if they follow the threshold. */
+export function getCustomZones(
+  settings: ZoneSettings,
+  sport: EnduranceSport,
+  metric: ZoneMetric,
+): ZoneRange[] | null {
+  const zones = settings.customZones?.filter(
+    (zone) => zone.sport === sport && zone.metric === metric,
+  );
+  return zones?.length === ZONE_COUNT ? zones.sort((a, b) => a.index - b.index) : null;
+}
+
 /** Returns zones 1 to 5: the athlete's own, else those from the threshold, else null. */
 export function getZoneRanges(
   settings: ZoneSettings,
   sport: EnduranceSport,
   metric: ZoneMetric,
 ): ZoneRange[] | null {
-  const customZones = settings.customZones?.filter(
-    (zone) => zone.sport === sport && zone.metric === metric,
-  );
-  if (customZones?.length === ZONE_COUNT) return customZones.sort((a, b) => a.index - b.index);
+  const customZones = getCustomZones(settings, sport, metric);
+  if (customZones) return customZones;
 
   const threshold = getThreshold(settings, sport, metric);
   if (threshold === null) return null;
   const boundaries = getBoundaryPercents(sport, metric).map((percent) =>
     metric === 'pace' ? (threshold * 100) / percent : (threshold * percent) / 100,
   );
-  return pairs(boundaries).map((ends, index) => ({
-    index: index + 1,
-    lower: Math.min(...ends),
-    upper: Math.max(...ends),
-  }));
+  return buildZoneRanges(boundaries);
 }
 
 /** Returns the preferred metric for which the athlete has zones in `sport`. */

@@ -17,6 +17,10 @@ function resetShareDirectory(): Directory {
   return directory;
 }
 
+function prepareOutgoingFile(name: string): File {
+  return new File(resetShareDirectory(), name.replace(RESERVED_CHARACTERS, '-'));
+}
+
 /** On iOS, react-native-view-shot returns a path, and expo-file-system accepts only a URI. */
 function convertToFileUri(pathOrUri: string): string {
   return pathOrUri.startsWith('/') ? `file://${pathOrUri}` : pathOrUri;
@@ -24,12 +28,24 @@ function convertToFileUri(pathOrUri: string): string {
 
 export const shareSheet: ShareSheet = {
   async shareFile({ name, mimeType, content }) {
-    const file = new File(resetShareDirectory(), name.replace(RESERVED_CHARACTERS, '-'));
+    const file = prepareOutgoingFile(name);
     if ('text' in content) {
       file.create();
       file.write(content.text);
     } else {
       await new File(convertToFileUri(content.uri)).copy(file);
+    }
+    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+
+  async shareStreamedFile({ name, mimeType, writeContent }) {
+    const file = prepareOutgoingFile(name);
+    file.create();
+    const handle = file.open();
+    try {
+      await writeContent((bytes) => handle.writeBytes(bytes));
+    } finally {
+      handle.close();
     }
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },

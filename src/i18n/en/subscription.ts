@@ -1,7 +1,7 @@
 export const subscription = {
   title: 'Subscription',
-  headline: 'Get to the start\nwith a plan.',
-  headlineCity: 'Get to {{city}}\nwith a plan.',
+  headline: 'Get to the start with a plan.',
+  headlineRace: 'Get to {{name}} with a plan.',
   pitch: 'Pro fits your training, pacing and fuel to your race and its course.',
   pitchRace: '{{countdown}}. Pro fits your training, pacing and fuel to this course.',
   plan: {

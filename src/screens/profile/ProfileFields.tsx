@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, CardHeader, Row, Text } from '@/components/common';
 import { MultiChoiceField, NumberField, QuantityField, SegmentedField } from '@/components/forms';
+import { RunThresholdCalculator, SwimThresholdCalculator } from './thresholdCalculators';
+import { ThresholdPaceField } from './ThresholdPaceField';
 
 export function TrainingFields(): ReactNode {
   const { t } = useTranslation();
@@ -43,17 +45,19 @@ export function ThresholdFields(): ReactNode {
       <Text variant="caption" tone="secondary">
         {t('profile.thresholdsHint')}
       </Text>
-      <QuantityField
+      <ThresholdPaceField
         name="thresholdPaceSecPerKm"
         quantity="pace"
         label={t('profile.fields.runPace')}
-        placeholder={t('forms.placeholders.minutes')}
+        calculatorLabel={t('profile.calculator.openRun')}
+        Calculator={RunThresholdCalculator}
       />
-      <QuantityField
+      <ThresholdPaceField
         name="swimThresholdPaceSecPerKm"
         quantity="swimPace"
         label={t('profile.fields.swimPace')}
-        placeholder={t('forms.placeholders.minutes')}
+        calculatorLabel={t('profile.calculator.openSwim')}
+        Calculator={SwimThresholdCalculator}
       />
       <Row gap="md" align="flex-start">
         <QuantityField fill name="ftpW" quantity="power" label={t('profile.fields.ftp')} />

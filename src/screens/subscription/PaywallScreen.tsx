@@ -18,17 +18,20 @@ import { SPACE } from '@/theme';
 import { ProFeatureList } from './ProFeatureList';
 import { PurchaseActions } from './PurchaseActions';
 
+const MAX_HEADLINE_NAME_LENGTH = 36;
+
 function PaywallHeadline({ raceId }: { raceId: string | null }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const race = useRecord('plannedRace', raceId).data;
   const dayCount = race ? countDaysBetween(today, race.date) : -1;
   const isUpcoming = dayCount >= 0;
+  const isNameShown = race && isUpcoming && race.name.length <= MAX_HEADLINE_NAME_LENGTH;
   return (
     <Column gap="sm">
       <Text variant="display" role="heading">
-        {isUpcoming && race?.city
-          ? t('subscription.headlineCity', { city: race.city })
+        {isNameShown
+          ? t('subscription.headlineRace', { name: race.name })
           : t('subscription.headline')}
       </Text>
       <Text tone="secondary">

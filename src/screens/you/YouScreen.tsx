@@ -12,14 +12,17 @@ import { usePullToRefresh } from '@/hooks';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useSubscriptionLabel } from '@/hooks/useSubscriptionLabel';
 import type { ScreenProps } from '@/navigation/routes';
+import { DeleteAccountRow, ExportRow } from './AccountDataRows';
 import { DisplayRow } from './DisplayRow';
 import { ProfileCard } from './ProfileCard';
+import { useSyncLabel } from './useSyncLabel';
 
 export function YouScreen({ navigation }: ScreenProps<'You'>): ReactNode {
   const { t } = useTranslation();
   const refresh = usePullToRefresh();
   const signOut = useSignOut();
   const subscriptionLabel = useSubscriptionLabel();
+  const syncLabel = useSyncLabel();
   return (
     <Screen>
       <LargeTitleBar title={t('common.tabs.you')}>
@@ -34,7 +37,27 @@ export function YouScreen({ navigation }: ScreenProps<'You'>): ReactNode {
             value={subscriptionLabel}
             onPress={() => navigation.navigate('Subscription')}
           />
+          <ListRow
+            icon="options-outline"
+            title={t('zones.title')}
+            onPress={() => navigation.navigate('Zones')}
+          />
           <DisplayRow />
+        </RowGroup>
+        <RowGroup title={t('you.data')}>
+          <ListRow
+            icon="sync-outline"
+            title={t('sync.title')}
+            value={syncLabel}
+            onPress={() => navigation.navigate('Sync')}
+          />
+          <ListRow
+            icon="shield-checkmark-outline"
+            title={t('privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <ExportRow />
+          <DeleteAccountRow />
         </RowGroup>
       </ScreenBody>
     </Screen>

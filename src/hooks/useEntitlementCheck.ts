@@ -1,0 +1,28 @@
+import { hasActivePro } from '@taperline/domain/accounts';
+import { useEffect } from 'react';
+import { useBilling, type Billing } from '@/device';
+import { refreshEntitlement } from '@/services/accountApi';
+import type { AccountServices } from '@/services/accountServices';
+import { useIsPro } from './useClock';
+import { useIsOnline } from './useSync';
+
+async function checkEntitlement(
+  billing: Billing,
+  { http, applyAccount }: AccountServices,
+): Promise<void> {
+  if (hasActivePro(await billing.getStatus(), new Date()))
+    await applyAccount(await refreshEntitlement(http));
+}
+
+/** Picks up a renewal, or a purchase that was interrupted before the server heard of it. */
+export function useEntitlementCheck(services: AccountServices): void {
+  const billing = useBilling();
+  const isPro = useIsPro();
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (!billing || isPro || !isOnline) return;
+    checkEntitlement(billing, services).catch((error) =>
+      console.warn('Entitlement check failed', error),
+    );
+  }, [billing, isPro, isOnline, services]);
+}
