@@ -1,4 +1,5 @@
 import {
+  isTrainingContinued,
   isWorkoutVisible,
   listCalendarDays,
   type CalendarDay,
@@ -79,7 +80,7 @@ async function listActivePlans(store: RecordStore, range: DateRange): Promise<Tr
     orderBy: 'date',
   });
   const planIds = listDistinctIds(
-    races.filter((race) => race.status !== 'cancelled').map((race) => race.activePlanId),
+    races.filter(isTrainingContinued).map((race) => race.activePlanId),
   );
   const plans = await store.listRecords('trainingPlan', {
     where: { id: planIds, startDate: { to: range.to } },

@@ -1,7 +1,8 @@
-import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
+import { makeRedirectUri } from 'expo-auth-session';
 import { useState } from 'react';
-import { checkHealth, type SignInGrant } from '@/services/accountApi';
+import { checkHealth } from '@/services/accountApi';
 import { createHttpClient, isConnectionError } from '@/services/http';
+import { requestGrant } from '@/services/signInGrant';
 import { useAppServices } from './useServices';
 
 export type SignInFailure = 'offline' | 'failed';
@@ -10,22 +11,6 @@ interface SignInState {
   signIn: () => Promise<void>;
   isSigningIn: boolean;
   failure: SignInFailure | null;
-}
-
-/** Opens the backend's sign-in page. Resolves to null when the athlete closes it. */
-async function requestGrant(apiUrl: string): Promise<SignInGrant | null> {
-  const redirectUri = makeRedirectUri({ scheme: 'taperline', path: 'auth' });
-  const request = new AuthRequest({ clientId: 'taperline', redirectUri });
-  const result = await request.promptAsync(
-    { authorizationEndpoint: `${apiUrl}/auth/authorize` },
-    { preferEphemeralSession: true },
-  );
-  if (result.type !== 'success' && result.type !== 'error') return null;
-  const { code } = result.params;
-  if (result.error || !code || !request.codeVerifier) {
-    throw result.error ?? new Error('The sign-in redirect has no "code" parameter');
-  }
-  return { code, codeVerifier: request.codeVerifier, redirectUri };
 }
 
 export function useSignIn(): SignInState {
@@ -39,7 +24,8 @@ export function useSignIn(): SignInState {
     try {
       // Without this check, an offline phone would show the browser's own error page.
       await checkHealth(createHttpClient({ baseUrl: apiUrl }));
-      const grant = await requestGrant(apiUrl);
+      const redirectUri = makeRedirectUri({ scheme: 'taperline', path: 'auth' });
+      const grant = await requestGrant(apiUrl, redirectUri);
       if (grant) await sessionManager.signIn(grant);
     } catch (error) {
       if (!isConnectionError(error)) console.warn('Sign-in failed', error);

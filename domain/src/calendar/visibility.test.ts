@@ -38,6 +38,11 @@ it('hides the plan of a cancelled race', () => {
   expect(checkVisibility({ planId: 'second' }, { races })).toBe(false);
 });
 
+it('shows the plan of a cancelled race that keeps its workouts', () => {
+  const races = [{ ...RACE, status: 'cancelled', keepsWorkouts: true }];
+  expect(checkVisibility({ planId: 'second' }, { races })).toBe(true);
+});
+
 it('hides the plan of a deleted race', () => {
   expect(checkVisibility({ planId: 'second' }, { races: [] })).toBe(false);
 });

@@ -4,12 +4,17 @@ import type { PlannedRace, TrainingPlan, Workout } from '../records';
 
 type WorkoutState = Pick<Workout, 'planId' | 'date' | 'status' | 'isEdited'>;
 type PlanState = Pick<TrainingPlan, 'id' | 'plannedRaceId' | 'createdAt'>;
-type RaceState = Pick<PlannedRace, 'id' | 'status' | 'activePlanId'>;
+type RaceState = Pick<PlannedRace, 'id' | 'status' | 'activePlanId' | 'keepsWorkouts'>;
 
 /** The live races that the workouts were generated for, and every live plan of those races. */
 export interface PlanContext {
   plans: readonly PlanState[];
   races: readonly RaceState[];
+}
+
+/** Returns false for a race that was cancelled together with its workouts. */
+export function isTrainingContinued(race: RaceState): boolean {
+  return race.status !== 'cancelled' || race.keepsWorkouts;
 }
 
 /** Returns the time at which `plan` was replaced, by a later plan or by the active one. */
@@ -35,7 +40,7 @@ export function isWorkoutVisible(workout: WorkoutState, { plans, races }: PlanCo
   if (!workout.planId || workout.isEdited || workout.status === 'done') return true;
   const plan = plans.find(({ id }) => id === workout.planId);
   const race = races.find(({ id }) => id === plan?.plannedRaceId);
-  if (!plan || !race || race.status === 'cancelled') return false;
+  if (!plan || !race || !isTrainingContinued(race)) return false;
   if (race.activePlanId === plan.id) return true;
   const replacementMs = findReplacementMs(plan, race, plans);
   return replacementMs !== undefined && workout.date < getLocalDate(new Date(replacementMs));

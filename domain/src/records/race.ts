@@ -77,4 +77,6 @@ export const plannedRaceFields = {
   resultTimeSec: defineInteger(1, MAX_DURATION_SEC).nullable().default(null),
   priority: defineEnum(RACE_PRIORITIES).default('A'),
   activePlanId: defineId().nullable().default(null),
+  /** True when the athlete cancelled the race and chose to keep its plan on the calendar. */
+  keepsWorkouts: defineFlag(),
 };

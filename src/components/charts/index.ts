@@ -4,6 +4,7 @@ export * from './ChartBars';
 export * from './ChartFrame';
 export * from './ChartLine';
 export * from './CourseMap';
+export * from './CoursePreview';
 export * from './DailyLoadChart';
 export * from './ElevationChart';
 export * from './Legend';

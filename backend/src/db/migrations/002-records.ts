@@ -72,6 +72,7 @@ export const RECORDS_SQL = [
      goal_time_sec integer,
      result_time_sec integer,
      priority text not null,
+     keeps_workouts boolean not null,
      active_plan_id uuid`,
   ),
   defineRecordTable(

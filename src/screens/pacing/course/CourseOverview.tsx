@@ -3,6 +3,7 @@ import { createCandidate, type CourseCandidate, type CourseLeg } from '@taperlin
 import { deriveRecordId, type PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CoursePreview } from '@/components/charts';
 import {
   Button,
   Card,
@@ -21,7 +22,6 @@ import { useRecordWriter } from '@/hooks';
 import { useCatalogueRace } from '@/hooks/useCatalogue';
 import { useUnits } from '@/i18n/units';
 import { requestConfirmation } from '@/stores/confirmations';
-import { CoursePreview } from './CoursePreview';
 import { useGpxImport, type GpxImportState } from './useGpxImport';
 
 interface CourseOverviewProps {

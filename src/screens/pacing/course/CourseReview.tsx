@@ -17,6 +17,7 @@ import {
 import { sum } from 'd3-array';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CoursePreview } from '@/components/charts';
 import * as yup from 'yup';
 import { Button, Notice, Screen, ScreenBody, TitleBar } from '@/components/common';
 import { Form, SwitchField, useForm } from '@/components/forms';
@@ -25,7 +26,6 @@ import type { RacePacing } from '@/hooks/useRacePrediction';
 import { formatLegDistance } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 import { presentToast } from '@/stores/toasts';
-import { CoursePreview } from './CoursePreview';
 import { TerrainField } from './TerrainField';
 
 const optionsSchema = yup.object({ isScaled: defineFlag(), terrain: defineEnum(TERRAINS) });

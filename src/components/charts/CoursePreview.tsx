@@ -9,10 +9,11 @@ import { MAX_CHECKPOINT_COUNT, type PlannedRace } from '@taperline/domain/record
 import type { UnitFormatter } from '@taperline/domain/units';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CourseMap, ElevationChart } from '@/components/charts';
 import { Card, FigureRow, Notice } from '@/components/common';
 import { i18n } from '@/i18n';
 import { useUnits } from '@/i18n/units';
+import { CourseMap } from './CourseMap';
+import { ElevationChart } from './ElevationChart';
 
 function describeWarning(warning: CourseWarning, units: UnitFormatter): string {
   switch (warning.code) {
@@ -31,7 +32,8 @@ function describeWarning(warning: CourseWarning, units: UnitFormatter): string {
 }
 
 interface CoursePreviewProps {
-  race: PlannedRace;
+  /** Its published ascent is shown for a catalogue course. */
+  race?: PlannedRace;
   course: SourcedCourse;
   warnings?: readonly CourseWarning[];
 }
@@ -42,6 +44,7 @@ export function CoursePreview({ race, course, warnings = [] }: CoursePreviewProp
   const units = useUnits();
   const points = useMemo(() => measurePoints(course.points), [course.points]);
   const mapCourses = useMemo(() => [{ points }], [points]);
+  const ascentM = race ? getCourseAscentM(race, course) : course.ascentM;
   return (
     <>
       <CourseMap courses={mapCourses} credit={course.credit} />
@@ -58,7 +61,7 @@ export function CoursePreview({ race, course, warnings = [] }: CoursePreviewProp
             },
             {
               label: t('courses.figures.ascent'),
-              value: units.formatValue('elevation', getCourseAscentM(race, course)),
+              value: units.formatValue('elevation', ascentM),
               unit: units.getSymbol('elevation'),
             },
             {
