@@ -38,3 +38,15 @@ export function buildLegCourse(legIndex = 0) {
   ]);
   return { ...course, legIndex, credit: '© Test surveyors. Used with permission.' };
 }
+
+/** Returns a 10 km track that climbs 180 m to a waypoint at its middle and descends again. */
+export function buildRaceGpx() {
+  const trackPoints = Array.from({ length: 91 }, (_, index) => {
+    const eleM = 680 - 4 * Math.abs(index - 45);
+    return `<trkpt lat="${46 + index / 1000}" lon="7"><ele>${eleM}</ele></trkpt>`;
+  });
+  return `<gpx version="1.1">
+    <wpt lat="46.045" lon="7"><name>Summit Hut</name></wpt>
+    <trk><trkseg>${trackPoints.join('')}</trkseg></trk>
+  </gpx>`;
+}

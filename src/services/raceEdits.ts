@@ -1,4 +1,5 @@
 import {
+  areLengthsSimilar,
   getRaceLegs,
   pickEventFields,
   type CatalogueRace,
@@ -7,9 +8,6 @@ import {
 } from '@taperline/domain/races';
 import { deriveRecordId, type Course } from '@taperline/domain/records';
 import type { RecordEdit } from '@/db';
-
-/** A leg keeps its catalogue course while their lengths differ by at most this fraction. */
-const COURSE_LENGTH_TOLERANCE = 0.05;
 
 function buildCourseCopy(plannedRaceId: string, course: LegCourse): RecordEdit {
   return {
@@ -46,8 +44,7 @@ export function buildStaleCourseEdits(
   function isLegUnchanged(legIndex: number): boolean {
     const current = currentLegs[legIndex];
     const next = nextLegs[legIndex];
-    if (!current || current.sport !== next?.sport) return false;
-    return Math.abs(next.km / current.km - 1) <= COURSE_LENGTH_TOLERANCE;
+    return !!current && current.sport === next?.sport && areLengthsSimilar(next.km, current.km);
   }
 
   return courses

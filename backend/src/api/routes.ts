@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../services/context';
 import { registerAccountRoutes } from './accountRoutes';
 import { registerAdminRoutes } from './adminRoutes';
+import { registerRaceEditorRoutes } from './raceEditorRoutes';
 import { registerRaceRoutes } from './raceRoutes';
 import { registerSessionRoutes } from './sessionRoutes';
 import { registerSignInPageRoutes } from './signInPageRoutes';
@@ -20,5 +21,6 @@ export const ROUTE_GROUPS: RouteGroup[] = [
   registerAccountRoutes,
   registerSyncRoutes,
   registerRaceRoutes,
+  registerRaceEditorRoutes,
   registerPlanRoutes,
 ];

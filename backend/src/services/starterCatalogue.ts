@@ -1,7 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { buildCourse } from '@taperline/domain/courses';
-import { catalogueRaceFields, sumLegDistances, type LegCourse } from '@taperline/domain/races';
+import {
+  catalogueRaceFields,
+  sumLegDistances,
+  toLegCourse,
+  type LegCourse,
+} from '@taperline/domain/races';
 import { deriveCatalogueRaceId, type RaceLeg } from '@taperline/domain/records';
 import * as yup from 'yup';
 import { STARTER_CATALOGUE_DIRECTORY } from '../core/paths';
@@ -35,8 +40,7 @@ async function readCourse(name: string): Promise<LegCourse> {
     const [lat = NaN, lon = NaN, eleM] = row.split(',').map(Number);
     return { lat, lon, eleM };
   });
-  const { points, checkpoints, totalKm, ascentM } = buildCourse([rawPoints]);
-  return { legIndex: 0, points, checkpoints, totalKm, ascentM, credit };
+  return toLegCourse(buildCourse([rawPoints]), 0, credit);
 }
 
 async function convertEntry(entry: StarterEntry): Promise<ImportedRace> {

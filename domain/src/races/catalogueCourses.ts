@@ -1,10 +1,19 @@
-import { measurePoints, scaleCourse } from '../courses';
+import { measurePoints, scaleCourse, type MeasuredCourse } from '../courses';
 import type { CatalogueRace, CatalogueRaceFields, LegCourse, RaceSummary } from './catalogueRace';
 import { getRaceAscentM, getRaceLegs } from './legs';
 import { abbreviateCredit, encodeOutline, findMainCourse } from './outline';
 
+export function toLegCourse(
+  course: MeasuredCourse,
+  legIndex: number,
+  credit: string | null = null,
+): LegCourse {
+  const { points, checkpoints, totalKm, ascentM } = course;
+  return { legIndex, points, checkpoints, totalKm, ascentM, credit };
+}
+
 /** Scales `course` to `legKm`. A course of that length is returned as it is. */
-export function fitCourseToLeg(course: LegCourse, legKm: number): LegCourse {
+function fitCourseToLeg(course: LegCourse, legKm: number): LegCourse {
   if (course.totalKm === legKm) return course;
   return scaleCourse({ ...course, points: measurePoints(course.points) }, legKm);
 }

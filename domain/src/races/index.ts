@@ -5,6 +5,7 @@ export * from './durations';
 export * from './folding';
 export * from './legKinds';
 export * from './legs';
+export * from './nextEdition';
 export * from './outline';
 export * from './presets';
 export * from './revisions';

@@ -3,11 +3,18 @@ import type { LegSport, PlannedRace, RaceLeg, RaceSport } from '../records';
 import type { CatalogueRace } from './catalogueRace';
 import { findNearestPreset } from './presets';
 
+const LENGTH_TOLERANCE = 0.05;
+
 export type RaceFormat = Pick<PlannedRace, 'sport' | 'distanceKm' | 'disciplines'>;
 
 /** Returns the total of `legs`, rounded to 0.1 m to remove floating-point residue. */
 export function sumLegDistances(legs: readonly Pick<RaceLeg, 'km'>[]): number {
   return Number(sum(legs, (leg) => leg.km).toFixed(4));
+}
+
+/** Returns whether two lengths can describe one course. Traced lines run a few percent off. */
+export function areLengthsSimilar(km: number, officialKm: number): boolean {
+  return Math.abs(km - officialKm) <= LENGTH_TOLERANCE * officialKm;
 }
 
 export function isSingleSport(sport: RaceSport): sport is 'run' | 'bike' {
