@@ -182,7 +182,7 @@ export const RECORDS_SQL = [
      done boolean not null,
      kind text not null,
      due_at timestamptz,
-     section text NOT NULL,
+     section text not null,
      days_before_race integer,
      done_at timestamptz,
      product_id text,
