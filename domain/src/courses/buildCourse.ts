@@ -6,7 +6,7 @@ import { CourseError } from './courseError';
 import { downsamplePoints, STORED_POINT_LIMIT } from './downsample';
 import { computeDistanceKm, type MeasuredPoint } from './geometry';
 
-const MIN_COURSE_KM = 0.001;
+export const MIN_COURSE_KM = 0.001;
 const LONG_GAP_KM = 0.2;
 /** Past `STORED_POINT_LIMIT`, every point is still measured, but one is kept for each 20 m. */
 const DENSE_SPACING_KM = 0.02;

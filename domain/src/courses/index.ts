@@ -6,3 +6,4 @@ export * from './interpolation';
 export * from './transform';
 export * from './courseFromGpx';
 export { assertGpxSize, MAX_GPX_BYTES } from './gpxDocument';
+export * from './drawing';

@@ -12,3 +12,4 @@ export { getElapsedSecAtKm, getKmAtElapsedSec, listLegSegments } from './timelin
 export type * from './types';
 export * from './legTotals';
 export * from './courseCandidate';
+export * from './checkpointForm';

@@ -42,16 +42,20 @@ export interface RacePrediction extends PacingResult {
   unsustainableEfforts: UnsustainableEffort[];
 }
 
-/** A leg with no course is placed at another leg's course, or else at the race's location. */
+/** Returns the start of the race's first course, or else its location. */
+export function findRacePosition({ race: { lat, lon }, legs }: PacingContext): Position | null {
+  const location = lat === null || lon === null ? null : { lat, lon };
+  return legs.find(({ course }) => course)?.course?.points[0] ?? location;
+}
+
 function findPosition(
-  { race, legs }: PacingContext,
+  context: PacingContext,
   leg: PacedLeg | undefined,
   legKm: number,
 ): Position | null {
-  if (leg?.profile.points.length) return getPointAtKm(leg.profile.points, legKm);
-  const raceLocation =
-    race.lat === null || race.lon === null ? null : { lat: race.lat, lon: race.lon };
-  return legs.find(({ course }) => course)?.course?.points[0] ?? raceLocation;
+  return leg?.profile.points.length
+    ? getPointAtKm(leg.profile.points, legKm)
+    : findRacePosition(context);
 }
 
 function predictArrival(

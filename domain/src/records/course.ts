@@ -24,13 +24,17 @@ export interface Position {
   lon: number;
 }
 
+export const elevationField = defineNumber(-1000, 10_000);
+
 export const coursePointSchema = yup.object({
   ...positionFields,
-  eleM: defineNumber(-1000, 10_000),
+  eleM: elevationField,
   /** Distance along the course. When absent, it is measured between the stored points. */
   km: defineNumber(0, MAX_DISTANCE_KM).optional(),
 });
 export type CoursePoint = yup.InferType<typeof coursePointSchema>;
+
+export const stopSecField = defineNumber(0, 86_400);
 
 export const checkpointSchema = yup.object({
   name: defineText(MAX_NAME_LENGTH),
@@ -39,7 +43,7 @@ export const checkpointSchema = yup.object({
   aid: yup.boolean().optional(),
   /** Minutes from the start of the race. */
   cutoffMin: defineNumber(0, MAX_DURATION_MIN).nullable().optional(),
-  stopSec: defineNumber(0, 86_400).optional(),
+  stopSec: stopSecField.optional(),
 });
 export type Checkpoint = yup.InferType<typeof checkpointSchema>;
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { DEFAULT_WEIGHT_KG } from '@taperline/domain/pacing';
-import { formatMinutes } from '@taperline/domain/units';
+import { DEFAULT_WEIGHT_KG, type RacePrediction } from '@taperline/domain/pacing';
+import { formatClockTime, formatMinutes } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common';
@@ -8,7 +8,30 @@ import { useUnits } from '@/i18n/units';
 import { formatEffort } from './formatting';
 import type { PacingEditor } from './usePacingEditor';
 
-/** What makes the prediction doubtful: a target out of reach, too hard an effort, or no weight. */
+/** Names the first cutoff that is missed, since the race ends there. */
+function CutoffNotice({ prediction }: { prediction: RacePrediction }): ReactNode {
+  const { t } = useTranslation();
+  const arrivals = [
+    ...prediction.checkpoints,
+    { ...prediction.finish, name: t('pacing.warnings.finishName') },
+  ];
+  const missed = arrivals.find(
+    ({ cutoffMarginSec }) => cutoffMarginSec !== null && cutoffMarginSec < 0,
+  );
+  if (!missed?.cutoffMarginSec) return null;
+  const name = missed.name || t('pacing.checkpoints.unnamed');
+  return (
+    <Notice
+      tone="warning"
+      message={t('pacing.warnings.missedCutoff', {
+        name,
+        time: formatClockTime(-missed.cutoffMarginSec),
+      })}
+    />
+  );
+}
+
+/** The reasons to doubt the prediction or to change the effort. */
 export function PacingNotices({ editor }: { editor: PacingEditor }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -20,6 +43,7 @@ export function PacingNotices({ editor }: { editor: PacingEditor }): ReactNode {
       {prediction.warnings.map(({ code }) => (
         <Notice key={code} tone="error" message={t(`pacing.warnings.${code}`)} />
       ))}
+      <CutoffNotice prediction={prediction} />
       {prediction.unsustainableEfforts.map(({ limit, durationSec }) => (
         <Notice
           key={limit.sport}

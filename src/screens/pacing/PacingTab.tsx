@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AsyncContent, ProNotice, ReadOnlyNotice, ScreenBody } from '@/components/common';
 import { useRacePacing, type RacePacing } from '@/hooks/useRacePrediction';
 import { Allowances } from './Allowances';
+import { Checkpoints } from './checkpoints/Checkpoints';
 import { EffortControls } from './effort/EffortControls';
 import { FinishSummary } from './FinishSummary';
 import { LegSummary } from './legs/LegSummary';
@@ -36,6 +37,7 @@ function PacingContent({ pacing }: { pacing: RacePacing }): ReactNode {
       <PacingNotices editor={editor} />
       {pacing.legs.length > 1 && <LegSummary editor={editor} />}
       <LegSegments editor={editor} />
+      <Checkpoints editor={editor} />
     </>
   );
 }

@@ -1,7 +1,12 @@
+import { getTimeInZone } from '@taperline/domain/dates';
 import { convertSportPace, getPaceQuantity } from '@taperline/domain/pacing';
-import type { LegSport, SportEffort } from '@taperline/domain/records';
+import { getDateAtRace } from '@taperline/domain/races';
+import type { LegSport, PlannedRace, SportEffort } from '@taperline/domain/records';
 import { formatClockTime, type UnitFormatter } from '@taperline/domain/units';
+import { lightFormat } from 'date-fns';
+import type { Option } from '@/components/common';
 import { i18n } from '@/i18n';
+import { formatCalendarDate, formatTimeOfDay } from '@/i18n/dates';
 
 /** Returns the word that athletes of `sport` use for how fast they go. */
 export function getPaceTerm(sport: LegSport): 'pace' | 'speed' {
@@ -77,4 +82,17 @@ const SIGN_SYMBOLS = { [-1]: '−', 0: '', 1: '+' };
 export function formatGrade(gradePct: number, units: UnitFormatter): string {
   const magnitude = Math.abs(gradePct).toFixed(1).replace('.', units.decimalSeparator);
   return `${SIGN_SYMBOLS[getGradeSign(gradePct)]}${magnitude}%`;
+}
+
+export function listLegOptions(legs: readonly { sport: LegSport }[]): Option<number>[] {
+  return legs.map((_, legIndex) => ({ value: legIndex, label: formatLegName(legs, legIndex) }));
+}
+
+/** Formats `instant` on the clock at the race, with the weekday once race day has ended. */
+export function formatRaceClock(race: PlannedRace, instant: Date): string {
+  const date = getDateAtRace(race, instant);
+  const time = formatTimeOfDay(
+    race.timeZone ? getTimeInZone(instant, race.timeZone) : lightFormat(instant, 'HH:mm'),
+  );
+  return date === race.date ? time : `${formatCalendarDate(date, 'weekday')} ${time}`;
 }

@@ -29,6 +29,7 @@ interface CourseOverviewProps {
   leg: CourseLeg;
   subtitle: string;
   onReview: (candidate: CourseCandidate) => void;
+  onDraw: () => void;
 }
 
 function ImportFooter({
@@ -82,7 +83,13 @@ function CatalogueCourseOption({
 }
 
 /** A leg's present course, and each way to replace it. */
-export function CourseOverview({ race, leg, subtitle, onReview }: CourseOverviewProps): ReactNode {
+export function CourseOverview({
+  race,
+  leg,
+  subtitle,
+  onReview,
+  onDraw,
+}: CourseOverviewProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const units = useUnits();
@@ -122,16 +129,30 @@ export function CourseOverview({ race, leg, subtitle, onReview }: CourseOverview
             onReview={onReview}
           />
         )}
-        {course && (
-          <RowGroup>
+        <RowGroup>
+          <ListRow
+            icon="pencil-outline"
+            title={t(
+              course?.source === 'drawn' ? 'courses.sources.editDrawing' : 'courses.sources.draw',
+            )}
+            onPress={onDraw}
+          />
+          {course && (
+            <ListRow
+              icon="repeat"
+              title={t('courses.sources.adjust')}
+              onPress={() => onReview(createCandidate(course))}
+            />
+          )}
+          {course && (
             <ListRow
               isDestructive
               icon="trash-outline"
               title={t('courses.remove.action')}
               onPress={removeCourse}
             />
-          </RowGroup>
-        )}
+          )}
+        </RowGroup>
       </ScreenBody>
     </Screen>
   );

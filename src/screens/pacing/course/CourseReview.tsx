@@ -1,8 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { scaleCourse } from '@taperline/domain/courses';
+import { MAX_LAP_COUNT } from '@taperline/domain/courses';
 import {
+  applyCourseOptions,
   isMountainous,
-  replaceLegCourse,
+  isWithinLimits,
   type CourseCandidate,
   type CourseLeg,
 } from '@taperline/domain/pacing';
@@ -10,17 +11,16 @@ import { getRaceLegs } from '@taperline/domain/races';
 import {
   defineEnum,
   defineFlag,
+  defineInteger,
   deriveRecordId,
-  MAX_DISTANCE_KM,
   TERRAINS,
 } from '@taperline/domain/records';
-import { sum } from 'd3-array';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CoursePreview } from '@/components/charts';
 import * as yup from 'yup';
 import { Button, Notice, Screen, ScreenBody, TitleBar } from '@/components/common';
-import { Form, SwitchField, useForm } from '@/components/forms';
+import { Form, NumberField, SwitchField, useForm } from '@/components/forms';
 import { useRecordWriter, type RecordEdit } from '@/hooks';
 import type { RacePacing } from '@/hooks/useRacePrediction';
 import { formatLegDistance } from '@/i18n/races';
@@ -28,7 +28,13 @@ import { useUnits } from '@/i18n/units';
 import { presentToast } from '@/stores/toasts';
 import { TerrainField } from './TerrainField';
 
-const optionsSchema = yup.object({ isScaled: defineFlag(), terrain: defineEnum(TERRAINS) });
+const lapCountSchema = defineInteger(1, MAX_LAP_COUNT);
+const optionsSchema = yup.object({
+  lapCount: lapCountSchema,
+  isScaled: defineFlag(),
+  keepsCheckpoints: defineFlag(),
+  terrain: defineEnum(TERRAINS),
+});
 
 interface CourseReviewProps {
   pacing: RacePacing;
@@ -52,18 +58,25 @@ export function CourseReview({
   const writeRecords = useRecordWriter();
   const { race } = pacing;
   const { legIndex } = leg;
+  const hasOtherCheckpoints =
+    leg.checkpoints.length > 0 && leg.checkpoints !== candidate.checkpoints;
   const form = useForm({
     schema: optionsSchema,
-    initialValues: { isScaled: false, terrain: leg.terrain ?? 'road' },
+    initialValues: {
+      lapCount: 1,
+      isScaled: false,
+      keepsCheckpoints: hasOtherCheckpoints,
+      terrain: leg.terrain ?? 'road',
+    },
     onSubmit: saveCourse,
   });
-  const { isScaled, terrain } = form.values;
+  const { isScaled, keepsCheckpoints, terrain } = form.values;
+  const lapCount = lapCountSchema.isValidSync(form.values.lapCount) ? form.values.lapCount : 1;
   const course = useMemo(
-    () => ({ ...(isScaled ? scaleCourse(candidate, leg.km) : candidate), legIndex }),
-    [candidate, isScaled, leg.km, legIndex],
+    () => applyCourseOptions(candidate, leg, { lapCount, isScaled, keepsCheckpoints }),
+    [candidate, leg, lapCount, isScaled, keepsCheckpoints],
   );
-  const isTooLong =
-    sum(replaceLegCourse(pacing.legs, course, terrain), ({ totalKm }) => totalKm) > MAX_DISTANCE_KM;
+  const isTooLong = !isWithinLimits(pacing.legs, course);
   usePreventRemove(!form.isSubmitting, onCancel);
 
   async function saveCourse(): Promise<void> {
@@ -92,14 +105,7 @@ export function CourseReview({
       <ScreenBody
         footer={
           <>
-            {isTooLong && (
-              <Notice
-                tone="error"
-                message={t('courses.review.tooLong', {
-                  distance: units.formatQuantity('distance', MAX_DISTANCE_KM, 0),
-                })}
-              />
-            )}
+            {isTooLong && <Notice tone="error" message={t('courses.review.tooLong')} />}
             <Button
               isLarge
               label={t('courses.review.use')}
@@ -115,6 +121,7 @@ export function CourseReview({
           {leg.sport === 'run' && isMountainous(course) && !isTooLong && (
             <TerrainField name="terrain" pacing={pacing} course={course} />
           )}
+          <NumberField name="lapCount" label={t('courses.review.laps')} />
           <SwitchField
             name="isScaled"
             label={t('courses.review.scale', { distance: formatLegDistance(leg.km, units) })}
@@ -122,6 +129,12 @@ export function CourseReview({
               distance: units.formatQuantity('distance', candidate.totalKm, 2),
             })}
           />
+          {hasOtherCheckpoints && (
+            <SwitchField
+              name="keepsCheckpoints"
+              label={t('courses.review.keepCheckpoints', { count: leg.checkpoints.length })}
+            />
+          )}
         </Form>
       </ScreenBody>
     </Screen>

@@ -1,4 +1,4 @@
-import type { CourseCandidate } from '@taperline/domain/pacing';
+import { findRacePosition, type CourseCandidate } from '@taperline/domain/pacing';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RacePacing } from '@/hooks/useRacePrediction';
@@ -6,15 +6,19 @@ import { joinFacts } from '@/i18n/races';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatLegName } from '../formatting';
 import { RacePacingLoader, UnavailableScreen } from '../RacePacingLoader';
+import { CourseDrawing } from './CourseDrawing';
 import { CourseOverview } from './CourseOverview';
 import { CourseReview } from './CourseReview';
+import { useDrawing } from './useDrawing';
 
 /** The steps share one route, because a course under review is too large for route parameters. */
 function CourseSteps({ pacing, legIndex }: { pacing: RacePacing; legIndex: number }): ReactNode {
   const { t } = useTranslation();
   const [candidate, setCandidate] = useState<CourseCandidate | null>(null);
+  const [isDrawing, setIsDrawing] = useState(false);
   const { race, legs } = pacing;
   const leg = legs[legIndex];
+  const drawing = useDrawing(leg?.course);
   if (!leg) return <UnavailableScreen title={t('courses.title')} />;
 
   const subtitle = joinFacts(legs.length > 1 && formatLegName(legs, legIndex), race.name);
@@ -29,7 +33,26 @@ function CourseSteps({ pacing, legIndex }: { pacing: RacePacing; legIndex: numbe
       />
     );
   }
-  return <CourseOverview race={race} leg={leg} subtitle={subtitle} onReview={setCandidate} />;
+  if (isDrawing) {
+    return (
+      <CourseDrawing
+        drawing={drawing}
+        subtitle={subtitle}
+        initialCenter={findRacePosition(pacing) ?? undefined}
+        onReview={setCandidate}
+        onCancel={() => setIsDrawing(false)}
+      />
+    );
+  }
+  return (
+    <CourseOverview
+      race={race}
+      leg={leg}
+      subtitle={subtitle}
+      onReview={setCandidate}
+      onDraw={() => setIsDrawing(true)}
+    />
+  );
 }
 
 export function CourseScreen({ route }: ScreenProps<'Course'>): ReactNode {

@@ -9,6 +9,7 @@ import { Figure, ListRow, RowGroup, SportDisc } from '@/components/common';
 import { joinFacts } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 import { TargetFinishSheet } from '../effort/TargetFinishSheet';
+import { ExpandButton } from '../ExpandButton';
 import { formatLegName, formatSportPace } from '../formatting';
 import type { PacingEditor } from '../usePacingEditor';
 import { TransitionsSheet } from './TransitionsSheet';
@@ -91,13 +92,10 @@ export function LegSummary({ editor }: { editor: PacingEditor }): ReactNode {
       <RowGroup>
         {isCollapsible && !isExpanded ? sports.map(renderSport) : legs.map(renderLeg)}
         {isCollapsible && (
-          <ListRow
-            title={
-              isExpanded
-                ? t('pacing.legs.showTotals')
-                : t('pacing.legs.showAll', { count: legs.length })
-            }
-            onPress={() => setIsExpanded(!isExpanded)}
+          <ExpandButton
+            label={t('pacing.legs.showAll', { count: legs.length })}
+            isExpanded={isExpanded}
+            onChange={setIsExpanded}
           />
         )}
         <ListRow

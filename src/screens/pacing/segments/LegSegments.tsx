@@ -3,6 +3,7 @@ import { findSlowestIndex, sliceSegmentWindow, type PacedLeg } from '@taperline/
 import { bisectLeft, maxIndex } from 'd3-array';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Legend } from '@/components/charts';
 import {
   Button,
@@ -12,13 +13,15 @@ import {
   Notice,
   Row,
   SegmentedControl,
+  Text,
 } from '@/components/common';
 import { Select } from '@/components/forms';
 import { useUnits } from '@/i18n/units';
-import { formatLegName, getPaceTerm } from '../formatting';
+import { SPACE } from '@/theme';
+import { getPaceTerm, listLegOptions } from '../formatting';
 import type { PacingEditor } from '../usePacingEditor';
 import { PaceChart } from './PaceChart';
-import { SegmentHeader, SegmentRow } from './SegmentRow';
+import { hasTenths, SegmentHeader, SegmentRow } from './SegmentRow';
 import { usePaceColors } from './usePaceColors';
 
 const SHOWN_SEGMENT_COUNT = 7;
@@ -42,6 +45,7 @@ function LegDetail({ editor, leg }: { editor: PacingEditor; leg: PacedLeg }): Re
     selectedIndex ?? slowestIndex ?? 0,
     SHOWN_SEGMENT_COUNT,
   );
+  const defaultWindow = slowestIndex === null ? 'first' : 'slowest';
 
   function selectKm(legKm: number): void {
     const endKms = segments.map((segment) => segment.legKm);
@@ -75,12 +79,18 @@ function LegDetail({ editor, leg }: { editor: PacingEditor; leg: PacedLeg }): Re
         />
       )}
       <Card isFlush>
+        {shownSegments.length < segments.length && (
+          <Text variant="section" weight={700} role="heading" style={styles.title}>
+            {t(`pacing.segments.windows.${selectedIndex === null ? defaultWindow : 'selected'}`)}
+          </Text>
+        )}
         <SegmentHeader sport={sport} />
         {shownSegments.map((segment) => (
           <SegmentRow
             key={segment.km}
             sport={sport}
             segment={segment}
+            showsTenths={hasTenths(shownSegments)}
             isSlowest={segment === slowestSegment}
           />
         ))}
@@ -117,7 +127,7 @@ export function LegSegments({ editor }: { editor: PacingEditor }): ReactNode {
 
   const picker = {
     label: t('pacing.legs.select'),
-    options: legs.map((_, index) => ({ value: index, label: formatLegName(legs, index) })),
+    options: listLegOptions(legs),
     value: leg.legIndex,
     onChange: setSelectedLegIndex,
   };
@@ -129,3 +139,7 @@ export function LegSegments({ editor }: { editor: PacingEditor }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
+});

@@ -153,7 +153,7 @@ export function PaceChart({ leg, segments, shownSegments, onSelectKm }: PaceChar
     <ChartBand from={first.legKm - first.lengthKm} to={last.legKm} />
   );
   return (
-    <Column>
+    <Column gap="sm">
       <ProfilePanel leg={leg} onScrub={onSelectKm}>
         {band}
       </ProfilePanel>

@@ -39,11 +39,23 @@ function CellText(props: TextProps): ReactNode {
   return <Text variant="label" isTabular maxFontSizeMultiplier={1.2} {...props} />;
 }
 
+interface SegmentRowProps extends SegmentTableProps {
+  segment: PacingSegment;
+  isSlowest: boolean;
+  /** Pads a whole second with `.0`, so that it lines up with rows that have tenths. */
+  showsTenths: boolean;
+}
+
+export function hasTenths(segments: readonly PacingSegment[]): boolean {
+  return segments.some(({ timeSec }) => Math.round(timeSec * 10) % 10 !== 0);
+}
+
 export const SegmentRow = memo(function SegmentRow({
   segment,
   isSlowest,
+  showsTenths,
   ...table
-}: SegmentTableProps & { segment: PacingSegment; isSlowest: boolean }): ReactNode {
+}: SegmentRowProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
   const colors = usePaceColors();
@@ -62,6 +74,8 @@ export const SegmentRow = memo(function SegmentRow({
     time,
     cumulative,
   });
+  const alignFigure = (text: string): string =>
+    showsTenths ? text.replace(/:\d\d$/, '$&.0') : text;
   const cells = [
     <CellText key="distance" weight={400} tone="secondary">
       <CellText weight={700}>{units.formatValue('distance', segment.legKm, 2)}</CellText>
@@ -75,8 +89,10 @@ export const SegmentRow = memo(function SegmentRow({
     <CellText key="grade" color={gradeColor}>
       {grade}
     </CellText>,
-    ...(hasPaceColumn ? [formatPaceFigure(sport, segment.paceSecPerKm, units, 1)] : []),
-    time,
+    ...(hasPaceColumn
+      ? [alignFigure(formatPaceFigure(sport, segment.paceSecPerKm, units, 1))]
+      : []),
+    alignFigure(time),
     cumulative,
   ];
   return (

@@ -14,7 +14,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { defineStyles, SPACE } from '@/theme';
 import { formatLegName } from '../formatting';
 import { RacePacingLoader } from '../RacePacingLoader';
-import { SegmentHeader, SegmentRow } from './SegmentRow';
+import { hasTenths, SegmentHeader, SegmentRow } from './SegmentRow';
 
 /** Enough rows to fill the tallest phone. */
 const INITIAL_ROW_COUNT = 28;
@@ -24,6 +24,7 @@ interface LegSection {
   leg: PacedLeg;
   data: PacingSegment[];
   slowestIndex: number | null;
+  showsTenths: boolean;
   /** Undefined after the last leg. */
   transitionSec: number | undefined;
 }
@@ -37,6 +38,7 @@ function listSections(pacing: RacePacing): LegSection[] {
       leg,
       data,
       slowestIndex: findSlowestIndex(data),
+      showsTenths: hasTenths(data),
       transitionSec: pacing.settings.transitionSec[legIndex],
     };
   });
@@ -97,6 +99,7 @@ function SegmentList({ pacing }: { pacing: RacePacing }): ReactNode {
           hasPaceColumn
           sport={section.leg.sport}
           segment={item}
+          showsTenths={section.showsTenths}
           isSlowest={index === section.slowestIndex}
         />
       )}

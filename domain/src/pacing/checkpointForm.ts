@@ -1,0 +1,52 @@
+import * as yup from 'yup';
+import {
+  defineInteger,
+  defineNumber,
+  defineText,
+  MAX_DURATION_MIN,
+  MAX_NAME_LENGTH,
+  stopSecField,
+} from '../records';
+import { getTimeRange } from './efforts';
+import type { PacedLeg } from './types';
+
+export interface CheckpointFormValues {
+  legIndex: number;
+  name: string;
+  km: number;
+  aid: boolean;
+  cutoffMin: number | null;
+  stopSec: number | null;
+}
+
+/** Returns the least time in which anyone could reach `km` of the leg at `legIndex`. */
+function getMinCutoffMin(legs: readonly PacedLeg[], legIndex: number, km: number): number {
+  const coveredLegs = legs
+    .slice(0, legIndex + 1)
+    .map((leg) =>
+      leg.legIndex === legIndex ? { ...leg, distanceKm: Math.min(km, leg.distanceKm) } : leg,
+    );
+  return Math.max(1, Math.floor(getTimeRange(coveredLegs).min / 60));
+}
+
+/** A checkpoint lies on its leg. Its cutoff's lower bound decides whether `3:30` can mean minutes. */
+export function defineCheckpointForm(
+  legs: readonly PacedLeg[],
+): yup.ObjectSchema<CheckpointFormValues> {
+  return yup.object({
+    legIndex: defineInteger(0, legs.length - 1),
+    name: defineText(MAX_NAME_LENGTH).trim(),
+    km: yup
+      .number()
+      .min(0)
+      .defined()
+      .when('legIndex', ([legIndex], schema) => schema.max(legs[legIndex]?.distanceKm ?? 0)),
+    aid: yup.boolean().defined(),
+    cutoffMin: defineNumber(0, MAX_DURATION_MIN)
+      .nullable()
+      .when(['legIndex', 'km'], ([legIndex, km], schema) =>
+        schema.min(getMinCutoffMin(legs, legIndex, km || 0)),
+      ),
+    stopSec: stopSecField.nullable(),
+  });
+}
