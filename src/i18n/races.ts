@@ -21,3 +21,18 @@ export function formatLegDistance(km: number, units: UnitFormatter): string {
 export function formatLeg(leg: RaceLeg, units: UnitFormatter): string {
   return `${i18n.t(`races.legKinds.${getLegKind(leg)}`)}, ${formatLegDistance(leg.km, units)}`;
 }
+
+/** Returns `Bike` for a sport's only leg and `Swim 3` for one of several. */
+export function formatLegName(legs: readonly Pick<RaceLeg, 'sport'>[], legIndex: number): string {
+  const legSport = legs[legIndex]?.sport ?? 'other';
+  const isSameSport = (leg: Pick<RaceLeg, 'sport'>): boolean => leg.sport === legSport;
+  const sport = i18n.t(`common.sports.${legSport}`);
+  if (legs.filter(isSameSport).length === 1) return sport;
+  const number = legs.slice(0, legIndex + 1).filter(isSameSport).length;
+  return i18n.t('pacing.legs.numbered', { sport, number });
+}
+
+/** A waypoint in a GPX file may have no name. */
+export function formatCheckpointName(name: string): string {
+  return name || i18n.t('pacing.checkpoints.unnamed');
+}

@@ -3,6 +3,7 @@ import { RaceDetailScreen } from '@/screens/races/RaceDetailScreen';
 import { RaceFormScreen } from '@/screens/races/RaceFormScreen';
 import { FuelProductsScreen } from '@/screens/nutrition/FuelProductsScreen';
 import { CourseScreen } from '@/screens/pacing/course/CourseScreen';
+import { LegsScreen } from '@/screens/pacing/legs/LegsScreen';
 import { SegmentsScreen } from '@/screens/pacing/segments/SegmentsScreen';
 import { PlanBlockScreen } from '@/screens/plan/PlanBlockScreen';
 import { PlanGeneratorScreen } from '@/screens/plan/PlanGeneratorScreen';
@@ -22,6 +23,7 @@ export function RootStack(): ReactNode {
       <StackScreen name="PlanBlock" component={PlanBlockScreen} />
       <StackScreen name="Course" component={CourseScreen} />
       <StackScreen name="Segments" component={SegmentsScreen} />
+      <StackScreen name="Legs" component={LegsScreen} />
       <StackScreen name="FuelProducts" component={FuelProductsScreen} />
       <StackScreen
         name="Paywall"

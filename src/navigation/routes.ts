@@ -49,6 +49,7 @@ export type RootRoutes = {
 
   Course: { raceId: string; legIndex: number };
   Segments: { raceId: string };
+  Legs: { raceId: string };
 
   PlanGenerator: { raceId: string };
   PlanBlock: { raceId: string; phase: Phase };

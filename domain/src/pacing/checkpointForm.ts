@@ -3,21 +3,25 @@ import {
   defineInteger,
   defineNumber,
   defineText,
+  MAX_DISTANCE_KM,
   MAX_DURATION_MIN,
+  MAX_LEG_COUNT,
   MAX_NAME_LENGTH,
   stopSecField,
 } from '../records';
 import { getTimeRange } from './efforts';
 import type { PacedLeg } from './types';
 
-export interface CheckpointFormValues {
-  legIndex: number;
-  name: string;
-  km: number;
-  aid: boolean;
-  cutoffMin: number | null;
-  stopSec: number | null;
-}
+const kmField = defineNumber(0, MAX_DISTANCE_KM);
+const cutoffField = defineNumber(0, MAX_DURATION_MIN).nullable();
+const baseSchema = yup.object({
+  legIndex: defineInteger(0, MAX_LEG_COUNT - 1),
+  name: defineText(MAX_NAME_LENGTH).trim(),
+  km: kmField,
+  aid: yup.boolean().defined(),
+  cutoffMin: cutoffField,
+  stopSec: stopSecField.nullable(),
+});
 
 /** Returns the least time in which anyone could reach `km` of the leg at `legIndex`. */
 function getMinCutoffMin(legs: readonly PacedLeg[], legIndex: number, km: number): number {
@@ -30,23 +34,13 @@ function getMinCutoffMin(legs: readonly PacedLeg[], legIndex: number, km: number
 }
 
 /** A checkpoint lies on its leg. Its cutoff's lower bound decides whether `3:30` can mean minutes. */
-export function defineCheckpointForm(
-  legs: readonly PacedLeg[],
-): yup.ObjectSchema<CheckpointFormValues> {
-  return yup.object({
-    legIndex: defineInteger(0, legs.length - 1),
-    name: defineText(MAX_NAME_LENGTH).trim(),
-    km: yup
-      .number()
-      .min(0)
-      .defined()
-      .when('legIndex', ([legIndex], schema) => schema.max(legs[legIndex]?.distanceKm ?? 0)),
-    aid: yup.boolean().defined(),
-    cutoffMin: defineNumber(0, MAX_DURATION_MIN)
-      .nullable()
-      .when(['legIndex', 'km'], ([legIndex, km], schema) =>
-        schema.min(getMinCutoffMin(legs, legIndex, km || 0)),
-      ),
-    stopSec: stopSecField.nullable(),
+export function defineCheckpointForm(legs: readonly PacedLeg[]): typeof baseSchema {
+  return baseSchema.shape({
+    km: kmField.when('legIndex', ([legIndex], schema) =>
+      schema.max(legs[legIndex]?.distanceKm ?? 0),
+    ),
+    cutoffMin: cutoffField.when(['legIndex', 'km'], ([legIndex, km], schema) =>
+      schema.min(getMinCutoffMin(legs, legIndex, km || 0)),
+    ),
   });
 }

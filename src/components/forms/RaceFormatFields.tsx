@@ -17,7 +17,7 @@ import {
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '@/components/common';
+import { ChipGroup, IconButton } from '@/components/common';
 import { useUnits } from '@/i18n/units';
 import { SwitchField } from './choiceFields';
 import { FieldFrame } from './FieldFrame';
@@ -115,7 +115,18 @@ export function RaceFormatFields({
       {hasSingleLeg ? (
         <SingleLegField name="disciplines" />
       ) : (
-        <RaceLegsField name="disciplines" onRemoveLeg={removeLeg} />
+        <RaceLegsField
+          name="disciplines"
+          renderLegAction={(legIndex) => (
+            <IconButton
+              icon="close"
+              tone="secondary"
+              label={t('races.form.removeLeg', { number: legIndex + 1 })}
+              disabled={values.disciplines.length === 1}
+              onPress={() => removeLeg(legIndex)}
+            />
+          )}
+        />
       )}
       {values.sport === 'swimrun' && (
         <SwitchField

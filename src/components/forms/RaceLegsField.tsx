@@ -2,8 +2,10 @@ import { getLegKind, LEG_KINDS, sumLegDistances, type LegKind } from '@taperline
 import { MAX_LEG_COUNT, TERRAINS, type RaceLeg } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Row, SegmentedControl, Text, TextButton } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Row, SegmentedControl, Text, TextButton } from '@/components/common';
 import { useUnits } from '@/i18n/units';
+import { CONTROL_HEIGHT } from '@/theme';
 import { FieldFrame } from './FieldFrame';
 import type { Draft } from './Form';
 import { QuantityField } from './numberFields';
@@ -45,22 +47,25 @@ export function SingleLegField({ name }: { name: string }): ReactNode {
 interface LegRowProps {
   name: string;
   number: number;
-  /** Absent for the only leg. */
-  onRemove?: () => void;
+  note?: string;
+  action: ReactNode;
 }
 
-function LegRow({ name, number, onRemove }: LegRowProps): ReactNode {
+function LegRow({ name, number, note, action }: LegRowProps): ReactNode {
   const { t } = useTranslation();
   const { value: leg, setValue: setLeg } = useFormField<LegDraft>(name);
   return (
     <Row gap="sm" align="flex-start">
+      <Text variant="label" tone="muted" isTabular style={styles.number}>
+        {number}
+      </Text>
       <Select
         fill
         isLabelHidden
         label={t('races.form.legKind', { number })}
         options={LEG_KIND_NAMES.map((value) => ({ value, label: t(`races.legKinds.${value}`) }))}
         value={getLegKind(leg)}
-        onChange={(kind) => setLeg({ ...LEG_KINDS[kind], km: leg.km })}
+        onChange={(kind) => setLeg({ ...leg, terrain: undefined, ...LEG_KINDS[kind] })}
       />
       <Row fill align="flex-start">
         <QuantityField
@@ -69,14 +74,9 @@ function LegRow({ name, number, onRemove }: LegRowProps): ReactNode {
           name={`${name}.km`}
           quantity="distance"
           label={t('races.form.legDistance', { number })}
+          hint={note}
         />
-        <IconButton
-          icon="close"
-          tone="secondary"
-          label={t('races.form.removeLeg', { number })}
-          disabled={!onRemove}
-          onPress={onRemove}
-        />
+        {action}
       </Row>
     </Row>
   );
@@ -84,11 +84,17 @@ function LegRow({ name, number, onRemove }: LegRowProps): ReactNode {
 
 interface RaceLegsFieldProps {
   name: string;
-  onRemoveLeg: (legIndex: number) => void;
+  /** Renders the button at the end of a leg's row. */
+  renderLegAction: (legIndex: number) => ReactNode;
+  getLegNote?: (legIndex: number) => string | undefined;
 }
 
 /** An ordered list of legs, each with a sport, a terrain and a distance. */
-export function RaceLegsField({ name, onRemoveLeg }: RaceLegsFieldProps): ReactNode {
+export function RaceLegsField({
+  name,
+  renderLegAction,
+  getLegNote,
+}: RaceLegsFieldProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
   const { value: legs, error, setValue: setLegs } = useFormField<LegDraft[]>(name);
@@ -106,7 +112,8 @@ export function RaceLegsField({ name, onRemoveLeg }: RaceLegsFieldProps): ReactN
           key={index}
           name={`${name}[${index}]`}
           number={index + 1}
-          onRemove={legs.length > 1 ? () => onRemoveLeg(index) : undefined}
+          note={getLegNote?.(index)}
+          action={renderLegAction(index)}
         />
       ))}
       <Row justify="space-between">
@@ -123,3 +130,7 @@ export function RaceLegsField({ name, onRemoveLeg }: RaceLegsFieldProps): ReactN
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  number: { minWidth: 18, lineHeight: CONTROL_HEIGHT },
+});

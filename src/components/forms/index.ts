@@ -8,6 +8,7 @@ export * from './FormSheet';
 export * from './numberFields';
 export * from './PickerButton';
 export * from './RaceFormatFields';
+export { RaceLegsField } from './RaceLegsField';
 export * from './SelectField';
 export * from './TextField';
 export * from './TimeOfDayField';

@@ -6,6 +6,7 @@ export { courses } from './courses';
 export { device } from './device';
 export { forms } from './forms';
 export { home } from './home';
+export { legs } from './legs';
 export { load } from './load';
 export { nutrition } from './nutrition';
 export { pacing } from './pacing';

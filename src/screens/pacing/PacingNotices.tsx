@@ -4,6 +4,7 @@ import { formatClockTime, formatMinutes } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common';
+import { formatCheckpointName } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 import { formatEffort } from './formatting';
 import type { PacingEditor } from './usePacingEditor';
@@ -19,7 +20,7 @@ function CutoffNotice({ prediction }: { prediction: RacePrediction }): ReactNode
     ({ cutoffMarginSec }) => cutoffMarginSec !== null && cutoffMarginSec < 0,
   );
   if (!missed?.cutoffMarginSec) return null;
-  const name = missed.name || t('pacing.checkpoints.unnamed');
+  const name = formatCheckpointName(missed.name);
   return (
     <Notice
       tone="warning"

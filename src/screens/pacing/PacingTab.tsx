@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { hasLegTotals } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AsyncContent, ProNotice, ReadOnlyNotice, ScreenBody } from '@/components/common';
+import { AsyncContent, Button, ProNotice, ReadOnlyNotice, ScreenBody } from '@/components/common';
 import { useRacePacing, type RacePacing } from '@/hooks/useRacePrediction';
 import { Allowances } from './Allowances';
 import { Checkpoints } from './checkpoints/Checkpoints';
 import { EffortControls } from './effort/EffortControls';
 import { FinishSummary } from './FinishSummary';
 import { LegSummary } from './legs/LegSummary';
+import { SwimCountPrompt } from './legs/SwimCountPrompt';
 import { PacingNotices } from './PacingNotices';
 import { LegSegments } from './segments/LegSegments';
 import { usePacingEditor } from './usePacingEditor';
@@ -31,6 +33,7 @@ function PacingContent({ pacing }: { pacing: RacePacing }): ReactNode {
   return (
     <>
       {editor.isReadOnly && <ReadOnlyNotice onUpgrade={openPaywall} />}
+      {hasLegTotals(pacing.race) && !editor.isReadOnly && <SwimCountPrompt race={pacing.race} />}
       <EffortControls editor={editor} />
       <FinishSummary prediction={editor.prediction} />
       <Allowances editor={editor} />
@@ -38,6 +41,13 @@ function PacingContent({ pacing }: { pacing: RacePacing }): ReactNode {
       {pacing.legs.length > 1 && <LegSummary editor={editor} />}
       <LegSegments editor={editor} />
       <Checkpoints editor={editor} />
+      {pacing.legs.length === 1 && !editor.isReadOnly && (
+        <Button
+          variant="surface"
+          label={t('legs.editSingle')}
+          onPress={() => navigation.navigate('Legs', { raceId: pacing.race.id })}
+        />
+      )}
     </>
   );
 }

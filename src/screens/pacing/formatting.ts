@@ -5,8 +5,8 @@ import type { LegSport, PlannedRace, SportEffort } from '@taperline/domain/recor
 import { formatClockTime, type UnitFormatter } from '@taperline/domain/units';
 import { lightFormat } from 'date-fns';
 import type { Option } from '@/components/common';
-import { i18n } from '@/i18n';
 import { formatCalendarDate, formatTimeOfDay } from '@/i18n/dates';
+import { formatLegName } from '@/i18n/races';
 
 /** Returns the word that athletes of `sport` use for how fast they go. */
 export function getPaceTerm(sport: LegSport): 'pace' | 'speed' {
@@ -59,16 +59,6 @@ export function formatEffort(
     unit: units.getSymbol(quantity),
     text: units.formatQuantity(quantity, storedValue),
   };
-}
-
-/** Returns `Bike` for a sport's only leg and `Swim 3` for one of several. */
-export function formatLegName(legs: readonly { sport: LegSport }[], legIndex: number): string {
-  const legSport = legs[legIndex]?.sport ?? 'other';
-  const isSameSport = (leg: { sport: LegSport }): boolean => leg.sport === legSport;
-  const sport = i18n.t(`common.sports.${legSport}`);
-  if (legs.filter(isSameSport).length === 1) return sport;
-  const number = legs.slice(0, legIndex + 1).filter(isSameSport).length;
-  return i18n.t('pacing.legs.numbered', { sport, number });
 }
 
 /** Returns the sign that `gradePct` has once it is rounded for display. */

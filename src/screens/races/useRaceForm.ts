@@ -5,6 +5,8 @@ import {
   getRaceLegs,
   hasLegTotals,
   sumLegDistances,
+  trackLegs,
+  untrackLegs,
 } from '@taperline/domain/races';
 import {
   applyFieldDefaults,
@@ -17,7 +19,7 @@ import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { useForm, useRaceFormatShape, type FormHandle } from '@/components/forms';
 import { createRecordId, useAccount, useToday } from '@/hooks';
-import { buildStaleCourseEdits } from '@/services/raceEdits';
+import { useLegWriter } from '@/hooks/useLegWriter';
 import { useAddedRaceReveal } from './useAddedRaceReveal';
 
 const baseSchema = yup
@@ -68,7 +70,7 @@ function getInitialValues(race: FieldsOf<'plannedRace'>): RaceFormValues {
     startTime,
     cutoffMin,
     priority,
-    disciplines: getRaceLegs(race),
+    disciplines: trackLegs(getRaceLegs(race)),
     legsAreTotals: hasLegTotals(race),
     goalTimeSec: race.goalType === 'time' ? race.goalTimeSec : null,
   };
@@ -85,10 +87,11 @@ function buildRaceFields(values: RaceFormValues): NewFieldsOf<'plannedRace'> & R
 export function useRaceForm(race: PlannedRace | null): FormHandle<RaceFormSchema> {
   const navigation = useNavigation();
   const { store } = useAccount();
+  const writeLegs = useLegWriter();
   const revealAddedRace = useAddedRaceReveal();
 
   async function addRace(values: RaceFormValues): Promise<void> {
-    const fields = buildRaceFields(values);
+    const fields = { ...buildRaceFields(values), disciplines: untrackLegs(values.disciplines) };
     await store.writeRecords([
       { action: 'create', kind: 'plannedRace', id: createRecordId(), fields },
     ]);
@@ -96,13 +99,7 @@ export function useRaceForm(race: PlannedRace | null): FormHandle<RaceFormSchema
   }
 
   async function updateRace(current: PlannedRace, values: RaceFormValues): Promise<void> {
-    const fields = buildRaceFields(values);
-    const courses = await store.listRecords('course', { where: { plannedRaceId: current.id } });
-    await store.writeRecords([
-      { action: 'update', kind: 'plannedRace', id: current.id, fields },
-      ...buildStaleCourseEdits(courses, current, fields),
-    ]);
-    navigation.goBack();
+    if (await writeLegs({ race: current, fields: buildRaceFields(values) })) navigation.goBack();
   }
 
   return useForm({

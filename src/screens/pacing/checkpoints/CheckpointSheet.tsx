@@ -42,7 +42,6 @@ export function CheckpointSheet({ editor, checkpoint, onClose }: CheckpointSheet
   const { t } = useTranslation();
   const { race, legs, prediction } = editor;
   const writeCheckpoints = useCheckpointWriter(editor);
-  const [restoreCheckpoints] = useAsyncAction(writeCheckpoints, t('common.errors.save'));
   const listOtherCheckpoints = (legIndex: number): Checkpoint[] =>
     legs[legIndex]?.checkpoints.filter((_, index) => index !== checkpoint?.checkpointIndex) ?? [];
 
@@ -67,15 +66,8 @@ export function CheckpointSheet({ editor, checkpoint, onClose }: CheckpointSheet
   });
 
   const [removeCheckpoint, isRemoving] = useAsyncAction(async (legIndex: number) => {
-    const original = legs[legIndex]?.checkpoints ?? [];
     await writeCheckpoints(legIndex, listOtherCheckpoints(legIndex));
-    presentToast({
-      message: t('pacing.checkpoints.removed'),
-      action: {
-        label: t('common.actions.undo'),
-        onPress: () => void restoreCheckpoints(legIndex, original),
-      },
-    });
+    presentToast({ message: t('pacing.checkpoints.removed') });
     onClose();
   }, t('common.errors.save'));
 

@@ -5,10 +5,9 @@ import { formatClockTime } from '@taperline/domain/units';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Notice, RowGroup } from '@/components/common';
-import { joinFacts } from '@/i18n/races';
+import { formatCheckpointName, formatLegName, joinFacts } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 import { ExpandButton } from '../ExpandButton';
-import { formatLegName } from '../formatting';
 import type { PacingEditor } from '../usePacingEditor';
 import { CheckpointRow } from './CheckpointRow';
 import { CheckpointSheet } from './CheckpointSheet';
@@ -46,7 +45,7 @@ export function Checkpoints({ editor }: { editor: PacingEditor }): ReactNode {
       <CheckpointRow
         key={`${legIndex} ${checkpointIndex}`}
         race={race}
-        title={name || t('pacing.checkpoints.unnamed')}
+        title={formatCheckpointName(name)}
         facts={joinFacts(
           legs.length > 1 && formatLegName(legs, legIndex),
           units.formatQuantity('distance', km),

@@ -1,11 +1,10 @@
 import { findRacePosition, type CourseCandidate } from '@taperline/domain/pacing';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RacePacingLoader, UnavailableScreen } from '@/hooks/RacePacingLoader';
 import type { RacePacing } from '@/hooks/useRacePrediction';
-import { joinFacts } from '@/i18n/races';
+import { formatLegName, joinFacts } from '@/i18n/races';
 import type { ScreenProps } from '@/navigation/routes';
-import { formatLegName } from '../formatting';
-import { RacePacingLoader, UnavailableScreen } from '../RacePacingLoader';
 import { CourseDrawing } from './CourseDrawing';
 import { CourseOverview } from './CourseOverview';
 import { CourseReview } from './CourseReview';

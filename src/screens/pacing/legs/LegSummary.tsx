@@ -6,11 +6,11 @@ import { sum } from 'd3-array';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Figure, ListRow, RowGroup, SportDisc } from '@/components/common';
-import { joinFacts } from '@/i18n/races';
+import { formatLegName, joinFacts } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 import { TargetFinishSheet } from '../effort/TargetFinishSheet';
 import { ExpandButton } from '../ExpandButton';
-import { formatLegName, formatSportPace } from '../formatting';
+import { formatSportPace } from '../formatting';
 import type { PacingEditor } from '../usePacingEditor';
 import { TransitionsSheet } from './TransitionsSheet';
 
@@ -112,6 +112,12 @@ export function LegSummary({ editor }: { editor: PacingEditor }): ReactNode {
                 : t('pacing.target.none')
             }
             onPress={guardEdit(() => setOpenSheet('target'))}
+          />
+        )}
+        {!editor.isReadOnly && (
+          <ListRow
+            title={t('legs.edit')}
+            onPress={() => navigation.navigate('Legs', { raceId: race.id })}
           />
         )}
       </RowGroup>

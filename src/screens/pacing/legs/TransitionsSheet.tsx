@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { DurationField, FormSheet, useForm } from '@/components/forms';
-import { formatLegName } from '../formatting';
+import { formatLegName } from '@/i18n/races';
 import type { PacingEditor } from '../usePacingEditor';
 
 const transitionsSchema = yup.object({

@@ -9,11 +9,11 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 import { Row, Screen, ScreenBody, SportIcon, Text, TitleBar } from '@/components/common';
+import { RacePacingLoader } from '@/hooks/RacePacingLoader';
 import type { RacePacing } from '@/hooks/useRacePrediction';
+import { formatLegName } from '@/i18n/races';
 import type { ScreenProps } from '@/navigation/routes';
 import { defineStyles, SPACE } from '@/theme';
-import { formatLegName } from '../formatting';
-import { RacePacingLoader } from '../RacePacingLoader';
 import { hasTenths, SegmentHeader, SegmentRow } from './SegmentRow';
 
 /** Enough rows to fill the tallest phone. */

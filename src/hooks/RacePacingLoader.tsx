@@ -10,8 +10,8 @@ import {
   TitleBar,
   type Loadable,
 } from '@/components/common';
-import { useRecord } from '@/hooks';
-import { useRacePacing, type RacePacing } from '@/hooks/useRacePrediction';
+import { useRecord } from './useRecords';
+import { useRacePacing, type RacePacing } from './useRacePrediction';
 
 interface LoaderProps {
   title: string;
