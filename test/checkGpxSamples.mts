@@ -27,7 +27,7 @@ async function checkSample(filePath: string, expected: ExpectedLengths) {
 }
 
 const sampleDirectory = process.argv[2];
-if (!sampleDirectory) throw new Error('Usage: npm run samples:gpx -- <sample directory>');
+if (!sampleDirectory) throw new Error('Usage: npm run test:gpx -- <sample directory>');
 
 const manifest = JSON.parse(await readFile(path.join(sampleDirectory, 'expected.json'), 'utf8'));
 for (const [fileName, expected] of Object.entries<ExpectedLengths>(manifest.gpx)) {
