@@ -56,6 +56,13 @@ interface SyncCommitsTable {
   supersededAt: Generated<Date>;
 }
 
+export interface ActivitySamplesTable {
+  userId: string;
+  activityId: string;
+  /** The gzip of `EncodedSamples` as JSON. */
+  compressedColumns: Uint8Array;
+}
+
 /**
  * Names are camelCase here and snake_case in PostgreSQL. The tables of synced records are absent:
  * `records.ts` reads and writes them generically.
@@ -68,4 +75,5 @@ export interface Tables {
   rateLimits: RateLimitsTable;
   catalogueRaces: CatalogueRacesTable;
   syncCommits: SyncCommitsTable;
+  activitySamples: ActivitySamplesTable;
 }

@@ -54,11 +54,23 @@ export class RecordTransaction {
    * Writes as the server, with stamps later than the stored ones. Throws `InvalidRecordError`, and
    * writes nothing, if one of `writes` is invalid.
    */
-  async writeRecords(writes: RecordWrite[]): Promise<void> {
+  writeRecords(writes: RecordWrite[]): Promise<void> {
+    return this.applyWrites(writes, Date.now());
+  }
+
+  /**
+   * Like `writeRecords`, with stamps only 1 ms after the stored ones, so that an edit which a phone
+   * has made but not yet pushed still wins.
+   */
+  writeInferredRecords(writes: RecordWrite[]): Promise<void> {
+    return this.applyWrites(writes, 0);
+  }
+
+  private async applyWrites(writes: RecordWrite[], minStampMs: number): Promise<void> {
     const batch = await this.loadBatch(writes);
     for (const { kind, id, fields } of writes) {
       const latestStampMs = Date.parse(getLatestStamp(batch.getState({ kind, id }).stamps));
-      const updatedAt = new Date(Math.max(Date.now(), latestStampMs + 1)).toISOString();
+      const updatedAt = new Date(Math.max(minStampMs, latestStampMs + 1)).toISOString();
       const definedFields = Object.entries(fields).filter(([, value]) => value !== undefined);
       const change = parseChange({
         kind,

@@ -1,6 +1,8 @@
 import { pairs, sum } from 'd3-array';
 import type { MeasuredPoint } from './geometry';
 
+type ProfilePoint = Pick<MeasuredPoint, 'km' | 'eleM'>;
+
 const SMOOTHING_WINDOW_KM = 0.1;
 const SAMPLES_PER_WINDOW = 4;
 
@@ -17,7 +19,7 @@ const NOISE = {
 };
 
 /** Returns a function that integrates elevation from `first` to `km`, which must not decrease. */
-function createIntegrator(points: MeasuredPoint[], first: MeasuredPoint): (km: number) => number {
+function createIntegrator(points: ProfilePoint[], first: ProfilePoint): (km: number) => number {
   let from = first;
   let toIndex = 1;
   let area = 0;
@@ -35,7 +37,7 @@ function createIntegrator(points: MeasuredPoint[], first: MeasuredPoint): (km: n
 }
 
 /** Returns moving means over `windowKm`. The window narrows towards the ends, which are kept. */
-function smoothElevations(segment: MeasuredPoint[], windowKm: number): number[] {
+function smoothElevations(segment: ProfilePoint[], windowKm: number): number[] {
   const first = segment[0];
   const last = segment.at(-1);
   if (!first || !last) return [];
@@ -55,11 +57,11 @@ function smoothElevations(segment: MeasuredPoint[], windowKm: number): number[] 
   return elevations;
 }
 
-function sumSmoothedRises(segment: MeasuredPoint[], windowKm: number): number {
+function sumSmoothedRises(segment: ProfilePoint[], windowKm: number): number {
   return sum(pairs(smoothElevations(segment, windowKm), (from, to) => Math.max(0, to - from)));
 }
 
-function isMostlyNoise(segment: MeasuredPoint[], ascentM: number): boolean {
+function isMostlyNoise(segment: ProfilePoint[], ascentM: number): boolean {
   const lengthKm = (segment.at(-1)?.km ?? 0) - (segment[0]?.km ?? 0);
   return (
     lengthKm >= NOISE.minLengthKm &&
@@ -69,7 +71,7 @@ function isMostlyNoise(segment: MeasuredPoint[], ascentM: number): boolean {
 }
 
 /** Returns the ascent of one gapless segment whose `km` increases strictly; 0 when `eleM` is `NaN`. */
-export function computeAscentM(segment: MeasuredPoint[]): number {
+export function computeAscentM(segment: ProfilePoint[]): number {
   const ascentM = sumSmoothedRises(segment, SMOOTHING_WINDOW_KM);
   return isMostlyNoise(segment, ascentM) ? sumSmoothedRises(segment, NOISE.windowKm) : ascentM;
 }

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH, type Position } from '../records';
+import { sanitizeName, type Position } from '../records';
 import type { RawPoint } from './buildCourse';
 import { decodeEntities } from './xml';
 
@@ -15,8 +15,6 @@ const LON_PATTERN = /^[^>]*?\slon\s*=\s*["']([^"']*)/i;
 const ELEVATION_PATTERN = /<ele(?:\s[^<>]*)?>([^<]*)/;
 const NAME_PATTERN = /<name(?:\s[^<>]*)?>([^<]*)/;
 const AID_PATTERN = /\b(aid|water|food|feed|drinks?|ravito|ravitaillement|verpflegung)\b/i;
-/** Whitespace, control characters and unpaired surrogates. The server stores neither of the last two. */
-const UNPRINTABLE_PATTERN = /[\s\0-\x1f\ud800-\udfff]+/gu;
 
 /** Accepts a decimal comma. Returns `NaN` for absent or blank `text`. */
 function parseDecimal(text = ''): number {
@@ -58,8 +56,7 @@ export function parsePoint(xml: string, startIndex: number, tagName: string): Ra
 }
 
 function parseName(element: string): string {
-  const text = decodeEntities(NAME_PATTERN.exec(element)?.[1] ?? '').trim();
-  return text.slice(0, MAX_NAME_LENGTH).replace(UNPRINTABLE_PATTERN, ' ').trim();
+  return sanitizeName(decodeEntities(NAME_PATTERN.exec(element)?.[1] ?? ''));
 }
 
 export function parseWaypoints(xml: string): Waypoint[] {

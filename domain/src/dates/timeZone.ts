@@ -41,6 +41,13 @@ export function getDateInZone(instant: Date, timeZone: string): CalendarDate {
   return getUtcDate(getWallClockMs(instant.getTime(), timeZone));
 }
 
+/** Returns the minutes by which clocks in `timeZone` are ahead of UTC at `instant`. */
+export function getUtcOffsetMin(instant: Date, timeZone: string): number {
+  return (
+    getWallClockMs(instant.getTime(), timeZone) / 60_000 - Math.floor(instant.getTime() / 60_000)
+  );
+}
+
 /** Returns the time of day in `timeZone` as `HH:mm`. */
 export function getTimeInZone(instant: Date, timeZone: string): string {
   return new Date(getWallClockMs(instant.getTime(), timeZone)).toISOString().slice(11, 16);

@@ -13,3 +13,4 @@ export * from './presets';
 export * from './revisions';
 export * from './search';
 export * from './status';
+export * from './recordedResult';

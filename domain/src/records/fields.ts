@@ -24,6 +24,14 @@ export const MAX_DURATION_MIN = MAX_DURATION_SEC / 60;
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
+/** Whitespace, control characters and unpaired surrogates. The server stores neither of the last two. */
+const UNPRINTABLE_PATTERN = /[\s\0-\x1f\ud800-\udfff]+/gu;
+
+/** Turns `text` from a file or a provider into one storable line of at most `MAX_NAME_LENGTH`. */
+export function sanitizeName(text: string): string {
+  return text.trim().slice(0, MAX_NAME_LENGTH).replace(UNPRINTABLE_PATTERN, ' ').trim();
+}
+
 export function defineText(maxLength: number): yup.StringSchema<string> {
   return yup.string().max(maxLength).defined();
 }

@@ -27,6 +27,17 @@ const SYNC_COMMITS_SQL = `
   );
   create index on sync_commits (superseded_at);`;
 
+const ACTIVITY_STORAGE_SQL = `
+  create index on activities (user_id, start_time);
+  create index on activities (user_id, provider, external_id);
+  create index on workouts (user_id, date);
+  create table activity_samples (
+    user_id uuid not null references users on delete cascade,
+    activity_id uuid not null,
+    compressed_columns bytea not null,
+    primary key (user_id, activity_id)
+  );`;
+
 export const RECORDS_SQL = [
   SYNC_COMMITS_SQL,
   defineRecordTable(
@@ -123,6 +134,20 @@ export const RECORDS_SQL = [
      distance_m double precision not null,
      load double precision not null,
      zone_sec jsonb not null,
+     utc_offset_min integer,
+     title text not null,
+     device_name text not null,
+     avg_hr double precision,
+     avg_power_w double precision,
+     elapsed_sec double precision,
+     ascent_m double precision,
+     weighted_power_w double precision,
+     effort text,
+     laps jsonb not null,
+     has_samples boolean not null,
+     load_source text not null,
+     intensity_factor double precision,
+     zone_distributions jsonb not null,
      duplicate_of_id uuid`,
   ),
   defineRecordTable(
@@ -203,4 +228,5 @@ export const RECORDS_SQL = [
      template text not null,
      image_uri text not null`,
   ),
+  ACTIVITY_STORAGE_SQL,
 ].join('\n');

@@ -1,0 +1,99 @@
+import type { ImportResult, Recording } from '@taperline/domain/analysis';
+import type { Activity, Provider } from '@taperline/domain/records';
+import { findLatestUtcOffsetMin } from '../db/activities';
+import { saveSamples } from '../db/activitySamples';
+import type { Database } from '../db/database';
+import { listRecords } from '../db/records';
+import { applyCompletions, deduplicateActivities } from './activityLinks';
+import { prepareActivity, type PreparedActivity } from './activityPreparation';
+import type { ServerContext } from './context';
+import { runRecordTransaction, type RecordTransaction } from './recordTransaction';
+import { loadZoneSettings } from './zoneSettings';
+
+/** Returns those of `externalIds` that need no import. One that the athlete deleted stays known. */
+export async function findKnownExternalIds(
+  database: Database,
+  userId: string,
+  provider: Provider,
+  externalIds: string[],
+): Promise<Set<string>> {
+  const activities = await listRecords(database, userId, 'activity', {
+    where: { provider, externalId: externalIds },
+    includeDeleted: true,
+  });
+  return new Set(activities.map((activity) => activity.externalId));
+}
+
+/** A deleted activity returns when its file is imported again, or after its data was erased. */
+function isReplaceable({ provider, externalId, deletedAt }: Activity): boolean {
+  return deletedAt !== null && (provider === 'file' || externalId === '');
+}
+
+/** Stores the unknown ones among `candidates`, then de-duplicates and matches them. */
+export async function saveActivities(
+  transaction: RecordTransaction,
+  candidates: readonly PreparedActivity[],
+): Promise<ImportResult> {
+  const { database, userId } = transaction;
+  const storedActivities = await transaction.listRecords('activity', {
+    where: { id: candidates.map(({ activity }) => activity.id) },
+    includeDeleted: true,
+  });
+  const candidatesById = new Map(candidates.map((candidate) => [candidate.activity.id, candidate]));
+  for (const stored of storedActivities) {
+    if (!isReplaceable(stored)) candidatesById.delete(stored.id);
+  }
+  const additions = [...candidatesById.values()];
+  const activities = additions.map(({ activity }) => activity);
+
+  await transaction.writeRecords(
+    activities.map(({ id, ...fields }) => ({
+      kind: 'activity',
+      id,
+      fields: { ...fields, deletedAt: null },
+    })),
+  );
+  await saveSamples(
+    database,
+    additions.flatMap(({ activity, compressedColumns }) =>
+      compressedColumns ? { userId, activityId: activity.id, compressedColumns } : [],
+    ),
+  );
+  const newSessions = await deduplicateActivities(transaction, activities);
+  await applyCompletions(transaction, newSessions);
+  return {
+    addedIds: newSessions.map(({ id }) => id),
+    duplicateCount: activities.length - newSessions.length,
+    knownCount: candidates.length - activities.length,
+  };
+}
+
+/** Scores `recordings`. One without a UTC offset takes that of the user's latest activity. */
+export async function prepareRecordings(
+  database: Database,
+  userId: string,
+  provider: Provider,
+  recordings: readonly Recording[],
+): Promise<PreparedActivity[]> {
+  const settings = await loadZoneSettings(database, userId);
+  const latestOffsetMin = await findLatestUtcOffsetMin(database, userId);
+  const candidates: PreparedActivity[] = [];
+  for (const recording of recordings) {
+    const utcOffsetMin = recording.utcOffsetMin ?? latestOffsetMin;
+    candidates.push(await prepareActivity(provider, { ...recording, utcOffsetMin }, settings));
+  }
+  return candidates;
+}
+
+/** Throws `InvalidRecordError`, and stores nothing, if a recording has values out of range. */
+export async function storeActivities(
+  { database }: Pick<ServerContext, 'database'>,
+  userId: string,
+  provider: Provider,
+  recordings: readonly Recording[],
+): Promise<ImportResult> {
+  const candidates = await prepareRecordings(database, userId, provider, recordings);
+  return runRecordTransaction(database, userId, (transaction) =>
+    saveActivities(transaction, candidates),
+  );
+}

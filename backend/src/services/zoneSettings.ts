@@ -1,0 +1,11 @@
+import { PROFILE_ID } from '@taperline/domain/records';
+import type { ZoneSettings } from '@taperline/domain/zones';
+import type { Database } from '../db/database';
+import { listRecords } from '../db/records';
+
+export async function loadZoneSettings(database: Database, userId: string): Promise<ZoneSettings> {
+  const profiles = await listRecords(database, userId, 'profile');
+  // The app always uses `PROFILE_ID`, but the API accepts a profile under any id.
+  const profile = profiles.find(({ id }) => id === PROFILE_ID) ?? profiles[0];
+  return { ...profile, customZones: await listRecords(database, userId, 'zone') };
+}

@@ -1,0 +1,76 @@
+import { MAX_HEART_RATE, MAX_POWER_W } from '../records';
+import { measureSegments } from './distance';
+import type { RawSample, Recording } from './recording';
+import { SENSOR_CHANNELS, type Samples, type SensorChannel, type Series } from './samples';
+import { computeCoveredSec, getSampleDuration, interpolateColumn } from './series';
+import { inferPauses, splitAtPauses } from './timerTime';
+
+/** A channel describes an activity only if it has readings for this share of the time. */
+export const MIN_CHANNEL_COVERAGE = 0.5;
+
+/** A reading outside its range is a sensor fault. Devices write a heart rate of 0 for "none". */
+const VALID_RANGES: Record<SensorChannel, { min: number; max: number }> = {
+  hr: { min: 20, max: MAX_HEART_RATE },
+  speed: { min: 0, max: 50 },
+  power: { min: 0, max: MAX_POWER_W },
+  eleM: { min: -499, max: 9000 },
+};
+
+export function validateReading(channel: SensorChannel, value?: number | null): number | null {
+  const { min, max } = VALID_RANGES[channel];
+  return value != null && value >= min && value <= max ? value : null;
+}
+
+/** Merges the samples of each second into one, which has the last valid reading of each channel. */
+function mergeBySecond(samples: readonly RawSample[]): RawSample[] {
+  const rows: RawSample[] = [];
+  for (const sample of samples) {
+    if (rows.at(-1)?.t !== sample.t) rows.push({ t: sample.t });
+    const row = rows.at(-1)!;
+    row.distanceM = sample.distanceM ?? row.distanceM;
+    for (const channel of SENSOR_CHANNELS) {
+      row[channel] = validateReading(channel, sample[channel]) ?? row[channel];
+    }
+  }
+  return rows;
+}
+
+function buildDistanceColumn(rows: readonly RawSample[]): number[] {
+  const measuredRows = [{ t: 0, distanceM: 0 }, ...rows.filter((row) => row.distanceM != null)];
+  const times = measuredRows.map((row) => row.t);
+  const distances = measuredRows.map((row) => row.distanceM ?? 0);
+  return rows.map((row) => row.distanceM ?? interpolateColumn(times, distances, row.t));
+}
+
+function deriveSpeeds(times: readonly number[], distances: readonly number[]): Series {
+  return times.map((_, index) => {
+    const endIndex = Math.max(1, index);
+    const stepM = distances[endIndex]! - distances[endIndex - 1]!;
+    return validateReading('speed', stepM / getSampleDuration(times, index));
+  });
+}
+
+function hasUsableSpeeds({ t, speed }: Samples): boolean {
+  return speed !== undefined && computeCoveredSec(t, speed) >= t.at(-1)! * MIN_CHANNEL_COVERAGE;
+}
+
+/** Turns raw readings into columns on timer time. Returns null when they hold nothing to draw. */
+export function buildSamples(
+  recording: Pick<Recording, 'samples' | 'pauses' | 'durationSec' | 'distanceM'>,
+): Samples | null {
+  const orderedSamples = recording.samples.filter(({ t }) => t >= 0).sort((a, b) => a.t - b.t);
+  const pauses = recording.pauses ?? inferPauses(orderedSamples, recording.durationSec);
+  const segments = splitAtPauses(orderedSamples, pauses);
+  const rows = mergeBySecond(measureSegments(segments, recording.distanceM));
+  const channels = SENSOR_CHANNELS.filter((channel) => rows.some((row) => row[channel]));
+  const hasDistance = rows.some((row) => row.distanceM);
+  if (rows.length < 2 || (channels.length === 0 && !hasDistance)) return null;
+
+  const samples: Samples = { t: rows.map((row) => row.t) };
+  for (const channel of channels) samples[channel] = rows.map((row) => row[channel] ?? null);
+  if (hasDistance) {
+    samples.distanceM = buildDistanceColumn(rows);
+    if (!hasUsableSpeeds(samples)) samples.speed = deriveSpeeds(samples.t, samples.distanceM);
+  }
+  return samples;
+}

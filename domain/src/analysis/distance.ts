@@ -1,0 +1,67 @@
+import { computeDistanceKm } from '../courses';
+import type { Position } from '../records';
+import type { RawSample } from './recording';
+
+function hasPosition(sample: RawSample): sample is RawSample & Position {
+  const { lat, lon } = sample;
+  return Number.isFinite(lat) && Number.isFinite(lon) && (lat !== 0 || lon !== 0);
+}
+
+/**
+ * Sums the increases of the device's odometer, which may continue from an earlier leg, restart at a
+ * lap or drop to 0. Its first reading counts only as far as `totalM` leaves room for it.
+ */
+function accumulateOdometer(samples: readonly RawSample[], totalM: number | null): RawSample[] {
+  const firstReadingM = samples.find((sample) => Number.isFinite(sample.distanceM))?.distanceM ?? 0;
+  let previousReadingM = firstReadingM;
+  let coveredM = 0;
+  const distances = samples.map(({ distanceM: readingM }) => {
+    if (!readingM) return readingM === 0 && coveredM === 0 ? 0 : null;
+    coveredM += Math.max(0, readingM - previousReadingM);
+    previousReadingM = readingM;
+    return coveredM;
+  });
+  const offsetM = Math.max(0, Math.min(firstReadingM, (totalM ?? 0) - coveredM));
+  return samples.map((sample, index) => {
+    const distanceM = distances[index];
+    return { ...sample, distanceM: distanceM == null ? null : distanceM + offsetM };
+  });
+}
+
+function accumulatePositions(segments: readonly RawSample[][]): RawSample[] {
+  let distanceM = 0;
+  return segments.flatMap((segment) => {
+    let previous: Position | undefined;
+    return segment.map((sample) => {
+      if (!hasPosition(sample)) return { ...sample, distanceM: null };
+      if (previous) distanceM += computeDistanceKm(previous, sample) * 1000;
+      previous = sample;
+      return { ...sample, distanceM };
+    });
+  });
+}
+
+function accumulateSpeeds(samples: readonly RawSample[]): RawSample[] {
+  let distanceM = 0;
+  let previousSec = 0;
+  return samples.map((sample) => {
+    if (sample.speed == null) return { ...sample, distanceM: null };
+    distanceM += Math.max(0, sample.speed) * (sample.t - previousSec);
+    previousSec = sample.t;
+    return { ...sample, distanceM };
+  });
+}
+
+/**
+ * Joins `segments` and sets `distanceM` to the distance since the start: from the odometer, else
+ * the positions, else the speeds. Movement between segments is not measured.
+ */
+export function measureSegments(
+  segments: readonly RawSample[][],
+  totalM: number | null,
+): RawSample[] {
+  const samples = segments.flat();
+  if (samples.some((sample) => sample.distanceM)) return accumulateOdometer(samples, totalM);
+  if (samples.some(hasPosition)) return accumulatePositions(segments);
+  return accumulateSpeeds(samples);
+}

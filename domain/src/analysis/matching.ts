@@ -1,0 +1,48 @@
+import { cross, sort } from 'd3-array';
+import type { Activity, Workout } from '../records';
+import { computeSimilarity } from './duplicates';
+
+type MatchableActivity = Pick<Activity, 'id' | 'localDate' | 'sport' | 'durationSec'>;
+type MatchableWorkout = Pick<
+  Workout,
+  'id' | 'date' | 'sport' | 'estDurationMin' | 'status' | 'activityId'
+>;
+
+export interface WorkoutMatch {
+  workoutId: string;
+  activityId: string;
+}
+
+/** An activity matches a workout that is from half to twice as long. */
+const MIN_LENGTH_SIMILARITY = 0.5;
+
+/** A workout that was marked as done without an activity can still receive one. */
+function isAwaitingActivity({ status, activityId }: MatchableWorkout): boolean {
+  return status === 'planned' || (status === 'done' && activityId === null);
+}
+
+/** Pairs activities with workouts of the same local day and sport, the closest lengths first. */
+export function matchWorkouts(
+  activities: readonly MatchableActivity[],
+  workouts: readonly MatchableWorkout[],
+): WorkoutMatch[] {
+  const candidates = cross(activities, workouts.filter(isAwaitingActivity))
+    .filter(
+      ([{ localDate, sport }, workout]) => localDate === workout.date && sport === workout.sport,
+    )
+    .map(([activity, workout]) => ({
+      workoutId: workout.id,
+      activityId: activity.id,
+      similarity: computeSimilarity(activity.durationSec, workout.estDurationMin * 60),
+    }))
+    .filter(({ similarity }) => similarity >= MIN_LENGTH_SIMILARITY);
+
+  const matches: WorkoutMatch[] = [];
+  for (const { workoutId, activityId } of sort(candidates, ({ similarity }) => -similarity)) {
+    const isTaken = matches.some(
+      (match) => match.workoutId === workoutId || match.activityId === activityId,
+    );
+    if (!isTaken) matches.push({ workoutId, activityId });
+  }
+  return matches;
+}
