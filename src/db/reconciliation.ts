@@ -17,6 +17,7 @@ import {
   setEntryStatus,
   updateEntry,
   type LocalChange,
+  type OutboxEntry,
 } from './outbox';
 import { deleteServerCopies, findServerCopies, saveServerCopies } from './serverCopies';
 import type { OwnerScope } from './sql';
@@ -79,22 +80,31 @@ function includesChange(record: StampedFields | undefined, change: SyncChange): 
   });
 }
 
+function chooseSettlement(
+  entry: OutboxEntry,
+  serverCopy: StampedFields | undefined,
+): 'remove' | 'resend' | 'keep' {
+  if (entry.refusalCode === 'incomplete_record') return serverCopy ? 'resend' : 'keep';
+  if (includesChange(serverCopy, entry)) return 'remove';
+  return entry.status === 'acknowledged' ? 'resend' : 'keep';
+}
+
 /**
- * After a complete pull, removes the answered changes that the server's records include. An
- * acknowledged change that they lack was lost in a server restore, and becomes pending again.
+ * After a complete pull, removes the answered changes that the server's records include. Two kinds
+ * become pending again, both caused by a server restore: an acknowledged change that is missing,
+ * and an edit that was refused because its record was missing, once the record is back.
  */
 export async function settleAnsweredEntries(scope: OwnerScope): Promise<readonly RecordRef[]> {
   const entries = await listEntriesByStatus(scope, ['acknowledged', 'refused']);
   if (entries.length === 0) return [];
   const copies = indexByRecordKey(await findServerCopies(scope, entries));
-  const byIsIncluded = group(entries, (entry) =>
-    includesChange(copies.get(getRecordKey(entry)), entry),
+  const entriesBySettlement = group(entries, (entry) =>
+    chooseSettlement(entry, copies.get(getRecordKey(entry))),
   );
-  const settledEntries = byIsIncluded.get(true) ?? [];
-  const lostEntries = byIsIncluded.get(false)?.filter(({ status }) => status === 'acknowledged');
-  await setEntryStatus(scope, lostEntries ?? [], 'pending');
-  await deleteEntries(scope, settledEntries);
-  return rebuildRecords(scope, settledEntries);
+  const removedEntries = entriesBySettlement.get('remove') ?? [];
+  await setEntryStatus(scope, entriesBySettlement.get('resend') ?? [], 'pending');
+  await deleteEntries(scope, removedEntries);
+  return rebuildRecords(scope, removedEntries);
 }
 
 /**

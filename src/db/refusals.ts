@@ -16,10 +16,11 @@ export function isRefused(entry: OutboxEntry): boolean {
   return entry.status === 'refused';
 }
 
-/** Returns one record's refused entries that hold a since-edited value, with the latest values. */
+/** Returns one record's invalid entries that hold a since-edited value, with the latest values. */
 function listCorrectedEntries(entries: readonly OutboxEntry[]): OutboxEntry[] {
   const latest = entries.reduce<StampedFields>(mergeChange, { fields: {}, stamps: {} });
-  return entries.filter(isRefused).flatMap((entry) => {
+  const invalidEntries = entries.filter((entry) => entry.refusalCode === 'invalid_change');
+  return invalidEntries.flatMap((entry) => {
     const names = Object.keys(entry.fields);
     const fields = Object.fromEntries(names.map((name) => [name, latest.fields[name]]));
     const isUnchanged = serializeCanonically(fields) === serializeCanonically(entry.fields);

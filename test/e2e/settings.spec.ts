@@ -1,3 +1,4 @@
+import { json } from 'node:stream/consumers';
 import { openTab } from './actions';
 import { expectAccessible, saveScreenshots } from './checks';
 import { expect, test } from './fixtures';
@@ -31,4 +32,60 @@ test('units and theme survive a restart', async ({ openApp }) => {
 
   await openTab(page, 'You');
   await expect(page.getByText('Imperial · Dark')).toBeVisible();
+});
+
+test('zones edited on one phone reach another', async ({ openApp }) => {
+  const { page, api, email } = await openSettings(openApp);
+  await page.getByRole('button', { name: 'Training zones' }).click();
+  await page.getByRole('button', { name: 'Edit Run pace zones' }).click();
+  await page.getByRole('textbox', { name: 'Z3 starts at' }).fill('500');
+  await saveScreenshots(page, 'zone-sheet');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect.poll(() => api.listRecords('zone')).toHaveLength(5);
+  await expectAccessible(page);
+  await saveScreenshots(page, 'zones');
+
+  const { page: otherPage } = await openSettings(openApp, { email });
+  await otherPage.getByRole('button', { name: 'Training zones' }).click();
+
+  await expect(otherPage.getByText('5:00–5:27 /km')).toBeVisible();
+});
+
+test('the calculator reads 3:10 as hours for a marathon', async ({ openApp }) => {
+  const { page, email } = await openSettings(openApp);
+  await page.getByRole('button', { name: email }).click();
+  await page.getByRole('button', { name: 'Work it out from a race' }).click();
+
+  await page.getByRole('radio', { name: 'Marathon', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Finish time' }).fill('3:10');
+
+  await expect(page.getByText('4:14 /km')).toBeVisible();
+  await saveScreenshots(page, 'calculator');
+});
+
+test('the export is one JSON file with the records on the server', async ({ openApp }) => {
+  const { page, email } = await openSettings(openApp);
+
+  await page.getByRole('button', { name: 'Export my data' }).click();
+  const downloadPromise = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Save file' }).click();
+
+  const download = await downloadPromise;
+  expect(await json(await download.createReadStream())).toMatchObject({
+    account: { email },
+    records: { profile: [PROFILE] },
+    unsentChanges: [],
+  });
+});
+
+test('deleting the account also closes it on another phone', async ({ openApp }) => {
+  const { page, email } = await openSettings(openApp);
+  const { page: otherPage } = await openSettings(openApp, { email });
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('button', { name: 'Delete everything' }).click();
+  await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+
+  await otherPage.reload();
+  await expect(otherPage.getByText('Your account has been deleted.')).toBeVisible();
 });

@@ -144,6 +144,24 @@ describe('after the server is restored from a backup', () => {
     expect(await otherPhone.listRecords('workout')).toMatchObject([{ title: 'Tempo' }]);
   });
 
+  it('an edit that was refused because its record was missing is sent again', async ({
+    account,
+    phone,
+    otherPhone,
+  }) => {
+    const restoreBackup = await account.createBackup();
+    const id = await phone.createRecord('workout', SAMPLE_WORKOUT);
+    interceptResponse(phone, 'pushChanges', async () => {
+      await restoreBackup();
+      await phone.updateRecord('workout', id, { title: 'Tempo' });
+    });
+    await phone.runSync();
+
+    await syncPhones(phone, otherPhone);
+
+    expect(await otherPhone.listRecords('workout')).toMatchObject([{ title: 'Tempo' }]);
+  });
+
   it('a change acknowledged just before it is sent again', async ({
     account,
     phone,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/app/renderApp';
 
 const FREE_STATUS = { isPro: false, proExpiresAt: null };
@@ -48,4 +48,12 @@ test('a restore with no purchase stays on the paywall with a message', async () 
   await user.press(await screen.findByRole('button', { name: 'Restore purchase' }));
 
   expect(await screen.findByText(/no active purchase to restore/)).toBeOnTheScreen();
+});
+
+test('a renewal that only the store knows of is picked up on launch', async () => {
+  const { server } = await renderApp({
+    billing: createBilling({ getStatus: async () => PRO_STATUS }),
+  });
+
+  await waitFor(() => expect(server.requests.map(({ path }) => path)).toContain('/me/entitlement'));
 });
