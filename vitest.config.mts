@@ -5,7 +5,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
-    include: ['{domain,backend,src,dev,test}/**/*.test.ts'],
+    include: ['{domain,backend,src,admin,dev,test}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

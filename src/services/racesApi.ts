@@ -21,10 +21,10 @@ function isCoursePointList(value: unknown): value is CoursePoint[] {
 }
 
 // A yup schema per point would block the JavaScript thread on a course of thousands of points.
-const courseResponseSchema = legCourseSchema.shape({
+export const courseResponseSchema = legCourseSchema.shape({
   points: yup.mixed(isCoursePointList).defined(),
 });
-const raceResponseSchema = catalogueRaceSchema.shape({
+export const raceResponseSchema = catalogueRaceSchema.shape({
   courses: yup.array(courseResponseSchema).defined(),
 });
 

@@ -22,6 +22,7 @@ const apiServer = await startDevServer({
   databaseUrl: database.url,
   port: 0,
   appOrigins: [appUrl],
+  adminDirectory: fileURLToPath(new URL('../../admin/dist', import.meta.url)),
 });
 
 process.once('SIGTERM', async () => {

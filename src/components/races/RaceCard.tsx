@@ -21,6 +21,7 @@ export const RACE_LIST_SKELETON = [90, 90, 90, 90, 90];
 interface RaceCardProps {
   race: RaceFormat & Pick<RaceEvent, 'name' | 'date' | 'city' | 'country'>;
   outline: readonly Position[] | undefined;
+  isSelected?: boolean;
   onPress: () => void;
   /** Shown beside the name. */
   badge?: ReactNode;
@@ -42,12 +43,19 @@ function SportsThumbnail({ race }: { race: RaceFormat }): ReactNode {
 }
 
 /** A race in a list: its course or sports, name, location, distance and date. */
-export function RaceCard({ race, outline, onPress, badge, children }: RaceCardProps): ReactNode {
+export function RaceCard({
+  race,
+  outline,
+  isSelected,
+  onPress,
+  badge,
+  children,
+}: RaceCardProps): ReactNode {
   const styles = useStyles();
   const units = useUnits();
   const dateStyle = isThisYear(getLocalMidnight(race.date)) ? 'weekdayDate' : 'weekdayDateYear';
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={[styles.card, isSelected && styles.selected]}>
       {outline ? (
         <RouteThumbnail points={outline} size={THUMBNAIL_SIZE} />
       ) : (
@@ -88,6 +96,7 @@ const useStyles = defineStyles((colors) => ({
     borderRadius: RADIUS.thumbnail,
     backgroundColor: colors.input,
   },
+  selected: { borderColor: colors.brandStroke },
   name: { flex: 1 },
   footer: { minHeight: 22, marginTop: SPACE.xs, columnGap: SPACE.sm },
 }));

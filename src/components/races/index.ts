@@ -1,3 +1,4 @@
 export * from './CatalogueRaceCard';
 export * from './RaceCard';
+export * from './RaceChangeRow';
 export * from './RaceListHeader';

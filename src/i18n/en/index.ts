@@ -1,3 +1,4 @@
+export { admin } from './admin';
 export { auth } from './auth';
 export { calendar } from './calendar';
 export { charts } from './charts';

@@ -119,6 +119,23 @@ export const races = {
       C: 'A race that you train through.',
     },
   },
+  changes: {
+    aspects: {
+      name: 'Name',
+      date: 'Date',
+      start: 'Start time',
+      format: 'Distance',
+      cutoff: 'Cutoff',
+      ascent: 'Ascent',
+      location: 'Location',
+      course: 'Course',
+    },
+    before: 'Was: {{value}}',
+    after: 'Now: {{value}}',
+    notSet: 'not set',
+    courseUpdated: 'The course has been updated.',
+    courseRemoved: 'The course has been removed.',
+  },
   presets: {
     run5k: '5K',
     run10k: '10K',

@@ -1,0 +1,112 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Column,
+  Logo,
+  Notice,
+  PendingContent,
+  Row,
+  Screen,
+  StatusMessage,
+  Text,
+  TextButton,
+  useAsyncAction,
+} from '@/components/common';
+import { defineStyles, SPACE } from '@/theme';
+import { confirmLeavingForm } from '../editor/unsavedChanges';
+import { restoreAccount, signIn, signOut, useIsSessionExpired } from './session';
+
+function PageHeader({ email, onSignOut }: { email?: string; onSignOut: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md" role="banner" style={useStyles().header}>
+      <Logo width={36} />
+      <Row fill gap="sm" align="baseline">
+        <Text variant="title" weight={900}>
+          {t('common.appName')}
+        </Text>
+        <Text variant="lead" tone="secondary">
+          {t('admin.title')}
+        </Text>
+      </Row>
+      {email ? (
+        <>
+          <Text variant="caption" tone="secondary">
+            {email}
+          </Text>
+          <TextButton label={t('admin.session.signOut')} onPress={onSignOut} />
+        </>
+      ) : null}
+    </Row>
+  );
+}
+
+/** Shows `children` to a signed-in editor. They stay mounted when the session expires. */
+export function EditorGate({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isExpired = useIsSessionExpired();
+  const account = useQuery({ queryKey: ['account'], queryFn: restoreAccount, staleTime: Infinity });
+
+  const [startSession] = useAsyncAction(async () => {
+    await signIn();
+    await account.refetch();
+  });
+  const [endSession] = useAsyncAction(async () => {
+    if (!(await confirmLeavingForm())) return;
+    await signOut();
+    await account.refetch();
+  });
+  const signInAction = { label: t('admin.session.signIn'), onPress: () => startSession() };
+
+  function renderRefusal(): ReactNode {
+    if (account.data === undefined)
+      return <PendingContent source={account} skeletonHeights={[240]} />;
+    if (account.data === null) {
+      return (
+        <StatusMessage
+          icon="flag-outline"
+          title={t('admin.session.welcomeTitle')}
+          message={t('admin.session.welcome')}
+          action={signInAction}
+        />
+      );
+    }
+    return (
+      <StatusMessage
+        icon="lock-closed-outline"
+        title={t('admin.session.notEditorTitle')}
+        message={t('admin.session.notEditor')}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <PageHeader email={account.data?.email} onSignOut={() => endSession()} />
+      {account.data?.isEditor ? (
+        <Column fill role="main">
+          {isExpired && (
+            <Notice tone="error" message={t('admin.session.expired')} action={signInAction} />
+          )}
+          {children}
+        </Column>
+      ) : (
+        <Column fill justify="center" role="main" style={styles.refusal}>
+          {renderRefusal()}
+        </Column>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  header: {
+    minHeight: 60,
+    paddingHorizontal: SPACE.gutter,
+    borderBottomWidth: 1,
+    borderColor: colors.cardBorder,
+  },
+  refusal: { alignSelf: 'center', width: '100%', maxWidth: 420 },
+}));
