@@ -18,7 +18,7 @@ interface LoaderProps {
   children: (pacing: RacePacing) => ReactNode;
 }
 
-/** Shows the state of `source` while it has no data. Without `source`, the race or leg is gone. */
+/** Shows the state of `source` while it has no data. No `source`, or null data, means that the race or leg is gone. */
 export function UnavailableScreen({
   title,
   source,
@@ -32,7 +32,7 @@ export function UnavailableScreen({
     <Screen>
       <TitleBar title={title} onBack={navigation.goBack} />
       <ScreenBody>
-        {source ? (
+        {source && source.data !== null ? (
           <PendingContent source={source} skeletonHeights={[200, 200]} />
         ) : (
           <StatusMessage
@@ -58,7 +58,5 @@ export function RacePacingLoader({
 }: LoaderProps & { raceId: string }): ReactNode {
   const source = useRecord('plannedRace', raceId);
   if (source.data) return <PacingLoader race={source.data} {...props} />;
-  return (
-    <UnavailableScreen title={props.title} source={source.data === null ? undefined : source} />
-  );
+  return <UnavailableScreen title={props.title} source={source} />;
 }

@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  skipToken,
   useInfiniteQuery,
   useQuery,
   type UseInfiniteQueryResult,
@@ -7,12 +8,17 @@ import {
 } from '@tanstack/react-query';
 import {
   applyUpcomingDefault,
+  isRaceOpen,
+  listPendingAspects,
   mergeRacePages,
+  type CatalogueRace,
   type RaceFilter,
   type RaceSummary,
 } from '@taperline/domain/races';
+import type { PlannedRace } from '@taperline/domain/records';
 import {
   loadCatalogueRace,
+  loadNewerRace,
   prefetchUpcomingRaces,
   searchCatalogue,
   type CatalogueRaceResult,
@@ -21,7 +27,9 @@ import {
 import { useToday } from './useClock';
 import { useAccount } from './useServices';
 
-export interface RaceSearchResult {
+const UPDATE_CHECK_INTERVAL_MS = 15 * 60_000;
+
+interface RaceSearchResult {
   races: RaceSummary[];
   isFromCache: boolean;
 }
@@ -59,4 +67,17 @@ export function useCatalogueRace(id: string): UseQueryResult<CatalogueRaceResult
     queryKey: ['catalogueRace', id],
     queryFn: () => loadCatalogueRace(services, id),
   });
+}
+
+/** Returns the catalogue's race when it has changes that the athlete has not reviewed. */
+export function useCatalogueUpdate(race: PlannedRace): CatalogueRace | null {
+  const services = useAccount();
+  const id = isRaceOpen(race) ? race.catalogueRaceId : null;
+  const knownVersion = race.catalogueVersion ?? 0;
+  const { data: newerRace } = useQuery({
+    queryKey: ['catalogueUpdate', id, knownVersion],
+    queryFn: id === null ? skipToken : () => loadNewerRace(services, id, knownVersion),
+    refetchInterval: UPDATE_CHECK_INTERVAL_MS,
+  });
+  return newerRace && listPendingAspects(race, newerRace).length > 0 ? newerRace : null;
 }

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { getRaceStatus, type DerivedRaceStatus } from '@taperline/domain/races';
-import type { Course, PlannedRace } from '@taperline/domain/records';
+import { deriveRecordId, type Course, type PlannedRace } from '@taperline/domain/records';
 import { useMemo } from 'react';
 import type { Loadable } from '@/components/common';
 import { useClockValue } from './useClock';
-import { useRecordQuery, useRecords } from './useRecords';
+import { useRecord, useRecordQuery, useRecords } from './useRecords';
 
 export function useRaceStatus(race: PlannedRace): DerivedRaceStatus {
   return useClockValue((now) => getRaceStatus(race, now));
@@ -52,4 +52,11 @@ export function useMainCourse(race: Pick<PlannedRace, 'id'>): UseQueryResult<Cou
       return course ?? null;
     },
   });
+}
+
+/** Returns the finish time of the pacing plan, else the training plan's estimate, else null. */
+export function usePredictedFinishSec(race: PlannedRace): number | null {
+  const pacingPlan = useRecord('pacingPlan', deriveRecordId('pacingPlan', race.id)).data;
+  const trainingPlan = useRecord('trainingPlan', race.activePlanId).data;
+  return pacingPlan?.finishSec ?? trainingPlan?.verdict?.predictedFinish?.likelySec ?? null;
 }

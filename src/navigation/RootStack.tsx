@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { RaceResultScreen } from '@/screens/race/RaceResultScreen';
 import { RaceDetailScreen } from '@/screens/races/RaceDetailScreen';
 import { RaceFormScreen } from '@/screens/races/RaceFormScreen';
 import { FuelProductsScreen } from '@/screens/nutrition/FuelProductsScreen';
@@ -19,6 +20,7 @@ export function RootStack(): ReactNode {
       <StackScreen name="Tabs" component={Tabs} />
       <StackScreen name="RaceDetail" component={RaceDetailScreen} />
       <StackScreen name="RaceForm" component={RaceFormScreen} />
+      <StackScreen name="RaceResult" component={RaceResultScreen} />
       <StackScreen name="PlanGenerator" component={PlanGeneratorScreen} />
       <StackScreen name="PlanBlock" component={PlanBlockScreen} />
       <StackScreen name="Course" component={CourseScreen} />

@@ -45,6 +45,7 @@ export type RootRoutes = {
 
   RaceDetail: { catalogueRaceId: string };
   RaceForm: { raceId?: string } | undefined;
+  RaceResult: { raceId: string };
   Race: { raceId: string; tab?: RaceTabName };
 
   Course: { raceId: string; legIndex: number };

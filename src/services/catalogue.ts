@@ -9,7 +9,7 @@ import {
 import { cacheRacePage, searchCachedRaces } from '@/db/catalogueSummaries';
 import type { AccountServices } from './accountServices';
 import { isConnectionError, RequestError } from './http';
-import { fetchRace, fetchRacePage } from './racesApi';
+import { fetchRace, fetchRacePage, fetchRaceVersion } from './racesApi';
 
 type CatalogueServices = Pick<AccountServices, 'http' | 'store' | 'cache'>;
 
@@ -74,4 +74,15 @@ export async function loadCatalogueRace(
     if (!cachedRace) throw error;
     return { race: cachedRace, isFromCache: true };
   }
+}
+
+/** Resolves to null, without downloading the courses, unless the race is past `knownVersion`. */
+export async function loadNewerRace(
+  services: CatalogueServices,
+  id: string,
+  knownVersion: number,
+): Promise<CatalogueRace | null> {
+  const version = await fetchRaceVersion(services.http, id);
+  if (version === undefined || version <= knownVersion) return null;
+  return (await loadCatalogueRace(services, id)).race;
 }

@@ -1,5 +1,20 @@
-import { pickEventFields, type CatalogueRace, type LegCourse } from '@taperline/domain/races';
-import { deriveRecordId } from '@taperline/domain/records';
+import {
+  getRaceLegs,
+  isSameGround,
+  listPendingAspects,
+  pickAspectFields,
+  pickEventFields,
+  type CatalogueRace,
+  type LegCourse,
+} from '@taperline/domain/races';
+import {
+  deriveRecordId,
+  MAX_CHECKPOINT_COUNT,
+  type Checkpoint,
+  type Course,
+  type PlannedRace,
+} from '@taperline/domain/records';
+import { sort } from 'd3-array';
 import type { RecordEdit } from '@/db';
 
 function buildCourseCopy(plannedRaceId: string, course: LegCourse): RecordEdit {
@@ -11,9 +26,21 @@ function buildCourseCopy(plannedRaceId: string, course: LegCourse): RecordEdit {
   };
 }
 
-/** Copies `race` and its courses. The id is derived, so two phones that add it create one race. */
+function buildCourseDeletion({ id }: Course): RecordEdit {
+  return { action: 'delete', kind: 'course', id };
+}
+
+function isCatalogueCourse(course: Course): boolean {
+  return course.source === 'catalogue';
+}
+
+/** The id is derived, so two phones that add the same catalogue race create one record. */
+export function getRaceCopyId(race: Pick<CatalogueRace, 'id'>): string {
+  return deriveRecordId('plannedRace', race.id);
+}
+
 export function buildAddRaceEdits(race: CatalogueRace): RecordEdit[] {
-  const id = deriveRecordId('plannedRace', race.id);
+  const id = getRaceCopyId(race);
   const fields = {
     ...pickEventFields(race),
     catalogueRaceId: race.id,
@@ -22,5 +49,70 @@ export function buildAddRaceEdits(race: CatalogueRace): RecordEdit[] {
   return [
     { action: 'create', kind: 'plannedRace', id, fields },
     ...race.courses.map((course) => buildCourseCopy(id, course)),
+  ];
+}
+
+/** Keeps the athlete's own checkpoints, and their stops and cutoffs at those that `course` names. */
+function mergeCheckpoints(course: LegCourse, previous: readonly Checkpoint[]): Checkpoint[] {
+  const updated = course.checkpoints.map((checkpoint) => ({
+    ...checkpoint,
+    ...previous.find(({ name }) => name === checkpoint.name),
+    km: checkpoint.km,
+  }));
+  const retained = previous.filter(
+    ({ name, km }) =>
+      km <= course.totalKm && !updated.some((checkpoint) => checkpoint.name === name),
+  );
+  return sort([...retained, ...updated].slice(0, MAX_CHECKPOINT_COUNT), ({ km }) => km);
+}
+
+/** Replaces the catalogue courses of `race`. A course that the athlete imported or drew stays. */
+function buildCourseUpdates(
+  race: PlannedRace,
+  courses: readonly Course[],
+  original: CatalogueRace,
+): RecordEdit[] {
+  const newCourses = original.courses.filter(({ legIndex }) =>
+    isSameGround(getRaceLegs(original)[legIndex], getRaceLegs(race)[legIndex]),
+  );
+  const copies = newCourses.flatMap((course) => {
+    const previous = courses.find(({ legIndex }) => legIndex === course.legIndex);
+    if (previous && !isCatalogueCourse(previous)) return [];
+    return buildCourseCopy(race.id, {
+      ...course,
+      checkpoints: mergeCheckpoints(course, previous?.checkpoints ?? []),
+    });
+  });
+  const deletions = courses
+    .filter(isCatalogueCourse)
+    .filter((course) => !newCourses.some(({ legIndex }) => legIndex === course.legIndex))
+    .map(buildCourseDeletion);
+  return [...copies, ...deletions];
+}
+
+/** Applies every pending change of `original` to the athlete's copy and its `courses`. */
+export function buildAcceptEdits(
+  race: PlannedRace,
+  courses: readonly Course[],
+  original: CatalogueRace,
+): RecordEdit[] {
+  const aspects = listPendingAspects(race, original);
+  const fields = { ...pickAspectFields(original, aspects), catalogueVersion: original.version };
+  const hasNewCourses = aspects.includes('course') || aspects.includes('format');
+  return [
+    { action: 'update', kind: 'plannedRace', id: race.id, fields },
+    ...(hasNewCourses ? buildCourseUpdates({ ...race, ...fields }, courses, original) : []),
+  ];
+}
+
+/** Marks the changes of `original` as reviewed without applying them. */
+export function buildKeepEdits(race: PlannedRace, original: CatalogueRace): RecordEdit[] {
+  return [
+    {
+      action: 'update',
+      kind: 'plannedRace',
+      id: race.id,
+      fields: { catalogueVersion: original.version },
+    },
   ];
 }

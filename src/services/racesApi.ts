@@ -2,6 +2,7 @@ import {
   catalogueRaceSchema,
   legCourseSchema,
   racePageSchema,
+  raceVersionsSchema,
   type CatalogueRace,
   type RacePage,
   type RaceSearch,
@@ -44,4 +45,14 @@ export function fetchRacePage(
 
 export function fetchRace(http: HttpClient, id: string): Promise<CatalogueRace> {
   return http.requestJson({ path: `/races/${encodeURIComponent(id)}`, schema: raceResponseSchema });
+}
+
+/** Resolves to undefined when the race was deleted. */
+export async function fetchRaceVersion(http: HttpClient, id: string): Promise<number | undefined> {
+  const { versions } = await http.requestJson({
+    path: '/races/versions',
+    query: { id },
+    schema: raceVersionsSchema,
+  });
+  return versions[0]?.version;
 }

@@ -16,7 +16,7 @@ export function untrackLegs(legs: readonly TrackedLeg[]): RaceLeg[] {
   return legs.map(({ sport, km, terrain }) => (terrain ? { sport, km, terrain } : { sport, km }));
 }
 
-function isSameGround(first: RaceLeg | undefined, second: RaceLeg | undefined): boolean {
+export function isSameGround(first: RaceLeg | undefined, second: RaceLeg | undefined): boolean {
   if (!first || first.sport !== second?.sport) return false;
   return areLengthsSimilar(second.km, first.km);
 }

@@ -52,3 +52,8 @@ export function getRaceStatus(
   if (now.getTime() < startMs) return 'planned';
   return now.getTime() < endMs ? 'racing' : 'awaitingResult';
 }
+
+/** Returns the goal time, or null when the goal is to finish. */
+export function getGoalTimeSec(race: Pick<PlannedRace, 'goalType' | 'goalTimeSec'>): number | null {
+  return race.goalType === 'time' ? race.goalTimeSec : null;
+}

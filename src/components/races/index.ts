@@ -2,3 +2,4 @@ export * from './CatalogueRaceCard';
 export * from './RaceCard';
 export * from './RaceChangeRow';
 export * from './RaceListHeader';
+export * from './RaceResult';

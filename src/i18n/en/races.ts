@@ -1,5 +1,6 @@
 export const races = {
   views: { label: 'Race lists', find: 'Find', mine: 'My races' },
+  openRace: 'Open',
   dateUnconfirmed: 'Date to be confirmed',
   ascent: '{{ascent}} ascent',
   statuses: {

@@ -4,9 +4,10 @@ import { AsyncContent, LargeTitleBar, Screen, ScreenBody } from '@/components/co
 import { usePullToRefresh, useToday } from '@/hooks';
 import { formatCalendarDate } from '@/i18n/dates';
 import { AddMenuButton } from './AddMenuButton';
-import { CountdownCard } from './CountdownCard';
 import { FindRaceCard } from './FindRaceCard';
 import { LoadCard } from './LoadCard';
+import { NextRaceCard } from './NextRaceCard';
+import { RacePrompts } from './RacePrompts';
 import { RaceSuggestions } from './RaceSuggestions';
 import { TodaySection } from './TodaySection';
 import { useHomeData } from './useHomeData';
@@ -25,8 +26,9 @@ export function HomeScreen(): ReactNode {
         <AsyncContent source={homeData} skeletonHeights={[250, 146, 126, 84]}>
           {({ nextRace, hasAnyRace, hasTraining, weekDays, nextWorkout, dailyLoads }) => (
             <>
+              <RacePrompts />
               {nextRace ? (
-                <CountdownCard race={nextRace} />
+                <NextRaceCard race={nextRace} />
               ) : (
                 <FindRaceCard isFirstRace={!hasAnyRace} isCompact={hasTraining} />
               )}

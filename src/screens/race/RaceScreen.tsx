@@ -1,21 +1,29 @@
 import { countDaysBetween } from '@taperline/domain/dates';
+import { isRaceOpen } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PendingContent, Screen, ScreenBody, StatusMessage, TitleBar } from '@/components/common';
+import { Screen, TitleBar } from '@/components/common';
 import { useRecord, useToday } from '@/hooks';
+import { UnavailableScreen } from '@/hooks/RacePacingLoader';
 import { formatCalendarDate } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
+import { RaceMenuButton } from './RaceMenuButton';
+import { RaceStatusBanner } from './RaceStatusBanner';
 import { RaceTabs, type RaceTab } from './RaceTabs';
 
 function RaceTitleBar({ race, onBack }: { race: PlannedRace; onBack: () => void }): ReactNode {
   const { t } = useTranslation();
   const dayCount = countDaysBetween(useToday(), race.date);
   const subtitle =
-    dayCount < 0
+    dayCount < 0 || !isRaceOpen(race)
       ? formatCalendarDate(race.date, 'weekdayDateYear')
       : `${formatCalendarDate(race.date)} · ${t('common.daysToGo', { count: dayCount })}`;
-  return <TitleBar title={race.name} subtitle={subtitle} onBack={onBack} />;
+  return (
+    <TitleBar title={race.name} subtitle={subtitle} onBack={onBack}>
+      <RaceMenuButton race={race} />
+    </TitleBar>
+  );
 }
 
 export function RaceScreen({
@@ -28,23 +36,11 @@ export function RaceScreen({
   const raceQuery = useRecord('plannedRace', raceId);
   const race = raceQuery.data;
 
-  if (!race) {
-    return (
-      <Screen>
-        <TitleBar title={t('race.title')} onBack={navigation.goBack} />
-        <ScreenBody>
-          {race === null ? (
-            <StatusMessage icon="flag-outline" message={t('race.removed')} />
-          ) : (
-            <PendingContent source={raceQuery} skeletonHeights={[44, 120, 220]} />
-          )}
-        </ScreenBody>
-      </Screen>
-    );
-  }
+  if (!race) return <UnavailableScreen title={t('race.title')} source={raceQuery} />;
   return (
     <Screen>
       <RaceTitleBar race={race} onBack={navigation.goBack} />
+      <RaceStatusBanner race={race} />
       <RaceTabs
         race={race}
         tabs={tabs}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, useAsyncAction } from '@/components/common';
 import { useClockValue, useRecords, useRecordWriter } from '@/hooks';
-import { buildAddRaceEdits } from '@/services/raceEdits';
+import { buildAddRaceEdits, getRaceCopyId } from '@/services/raceEdits';
 import { useAddedRaceReveal } from './useAddedRaceReveal';
 
 /** Adds `race` to the athlete's plan, or opens their copy when they already have one. */
@@ -17,7 +17,7 @@ export function AddRaceButton({ race }: { race: CatalogueRace }): ReactNode {
   const isPast = useClockValue((now) => race.date < getDateAtRace(race, now));
   const [addRace, isAdding] = useAsyncAction(async () => {
     await writeRecords(buildAddRaceEdits(race));
-    revealAddedRace(race.name);
+    revealAddedRace(getRaceCopyId(race), race.name);
   }, t('common.errors.save'));
 
   const copy = copies.data?.[0];

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Text, type Tone } from '@/components/common';
 import { RaceCard } from '@/components/races';
 import { useToday } from '@/hooks';
+import { useCatalogueUpdate } from '@/hooks/useCatalogue';
 import { useMainCourse, useRaceStatus } from '@/hooks/useRaces';
 
 const STATUS_TONES: Record<DerivedRaceStatus, Tone> = {
@@ -24,6 +25,7 @@ export function PlannedRaceCard({ race }: { race: PlannedRace }): ReactNode {
   const navigation = useNavigation();
   const status = useRaceStatus(race);
   const course = useMainCourse(race).data;
+  const updatedRace = useCatalogueUpdate(race);
   const dayCount = Math.max(0, countDaysBetween(useToday(), race.date));
   return (
     <RaceCard
@@ -32,6 +34,7 @@ export function PlannedRaceCard({ race }: { race: PlannedRace }): ReactNode {
       badge={<Badge tone={STATUS_TONES[status]} label={t(`races.statuses.${status}`)} />}
       onPress={() => navigation.navigate('Race', { raceId: race.id })}
     >
+      {updatedRace && <Badge tone="warning" label={t('race.update.badge')} />}
       {status === 'planned' && (
         <Text variant="label" weight={700} tone="brand">
           {t('common.daysToGo', { count: dayCount })}

@@ -1,7 +1,7 @@
 import { RACE_PRIORITIES, type PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PendingContent, Row, Screen, ScreenBody, TitleBar } from '@/components/common';
+import { Row } from '@/components/common';
 import {
   DateField,
   DurationField,
@@ -12,6 +12,7 @@ import {
   TimeOfDayField,
 } from '@/components/forms';
 import { useRecord, useToday } from '@/hooks';
+import { UnavailableScreen } from '@/hooks/RacePacingLoader';
 import type { ScreenProps } from '@/navigation/routes';
 import { useRaceForm } from './useRaceForm';
 
@@ -58,18 +59,14 @@ function RaceForm({ race }: { race: PlannedRace | null }): ReactNode {
   );
 }
 
-export function RaceFormScreen({ route, navigation }: ScreenProps<'RaceForm'>): ReactNode {
+export function RaceFormScreen({ route }: ScreenProps<'RaceForm'>): ReactNode {
   const { t } = useTranslation();
   const raceId = route.params?.raceId ?? null;
-  const race = useRecord('plannedRace', raceId);
+  const source = useRecord('plannedRace', raceId);
   if (raceId === null) return <RaceForm race={null} />;
-  if (race.data !== undefined) return <RaceForm race={race.data} />;
-  return (
-    <Screen>
-      <TitleBar title={t('races.form.editTitle')} onBack={navigation.goBack} />
-      <ScreenBody>
-        <PendingContent source={race} skeletonHeights={[70, 70, 160]} />
-      </ScreenBody>
-    </Screen>
+  return source.data ? (
+    <RaceForm race={source.data} />
+  ) : (
+    <UnavailableScreen title={t('races.form.editTitle')} source={source} />
   );
 }

@@ -3,11 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { presentToast } from '@/stores/toasts';
 
 /** Returns a function that confirms a newly added race and returns to My races. */
-export function useAddedRaceReveal(): (raceName: string) => void {
+export function useAddedRaceReveal(): (raceId: string, raceName: string) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return function revealAddedRace(raceName) {
-    presentToast({ tone: 'success', message: t('races.detail.added', { name: raceName }) });
+  return function revealAddedRace(raceId, raceName) {
+    presentToast({
+      tone: 'success',
+      message: t('races.detail.added', { name: raceName }),
+      action: {
+        label: t('races.openRace'),
+        onPress: () => navigation.navigate('Race', { raceId }),
+      },
+    });
     navigation.navigate(
       'Tabs',
       { screen: 'RacesTab', params: { screen: 'Races', params: { view: 'mine' } } },

@@ -20,6 +20,7 @@ import * as yup from 'yup';
 import { useForm, useRaceFormatShape, type FormHandle } from '@/components/forms';
 import { createRecordId, useAccount, useToday } from '@/hooks';
 import { useLegWriter } from '@/hooks/useLegWriter';
+import { usePlanAdjustmentOffer } from '@/hooks/usePlanAdjustmentOffer';
 import { useAddedRaceReveal } from './useAddedRaceReveal';
 
 const baseSchema = yup
@@ -88,18 +89,20 @@ export function useRaceForm(race: PlannedRace | null): FormHandle<RaceFormSchema
   const navigation = useNavigation();
   const { store } = useAccount();
   const writeLegs = useLegWriter();
+  const offerPlanAdjustment = usePlanAdjustmentOffer();
   const revealAddedRace = useAddedRaceReveal();
 
   async function addRace(values: RaceFormValues): Promise<void> {
+    const id = createRecordId();
     const fields = { ...buildRaceFields(values), disciplines: untrackLegs(values.disciplines) };
-    await store.writeRecords([
-      { action: 'create', kind: 'plannedRace', id: createRecordId(), fields },
-    ]);
-    revealAddedRace(fields.name);
+    await store.writeRecords([{ action: 'create', kind: 'plannedRace', id, fields }]);
+    revealAddedRace(id, fields.name);
   }
 
   async function updateRace(current: PlannedRace, values: RaceFormValues): Promise<void> {
-    if (await writeLegs({ race: current, fields: buildRaceFields(values) })) navigation.goBack();
+    if (!(await writeLegs({ race: current, fields: buildRaceFields(values) }))) return;
+    navigation.goBack();
+    await offerPlanAdjustment(current, values.date);
   }
 
   return useForm({

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { addCalendarDays } from '@taperline/domain/dates';
+import type { PlannedRace } from '@taperline/domain/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, CardHeader, Notice } from '@/components/common';
+import { RaceResult } from '@/components/races';
+import { useRecords, useToday } from '@/hooks';
+import { useCatalogueUpdate } from '@/hooks/useCatalogue';
+import { useOpenRaces, usePredictedFinishSec } from '@/hooks/useRaces';
+import { formatCalendarDate } from '@/i18n/dates';
+
+const RECENT_RESULT_DAY_COUNT = 7;
+
+function UpdateNotice({ race }: { race: PlannedRace }): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  if (!useCatalogueUpdate(race)) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={t('race.update.namedNotice', { name: race.name })}
+      action={{ label: t('races.openRace'), onPress: () => navigate('Race', { raceId: race.id }) }}
+    />
+  );
+}
+
+function ResultPrompt({ race }: { race: PlannedRace }): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <Card>
+      <CardHeader
+        title={t('race.result.prompt', { name: race.name })}
+        detail={formatCalendarDate(race.date)}
+      />
+      <Button
+        icon="stopwatch-outline"
+        label={t('race.result.add')}
+        onPress={() => navigate('RaceResult', { raceId: race.id })}
+      />
+    </Card>
+  );
+}
+
+function RecentResultCard({ race }: { race: PlannedRace }): ReactNode {
+  const { navigate } = useNavigation();
+  return (
+    <Card onPress={() => navigate('Race', { raceId: race.id })}>
+      <CardHeader title={race.name} detail={formatCalendarDate(race.date)} />
+      <RaceResult race={race} predictedSec={usePredictedFinishSec(race)} />
+    </Card>
+  );
+}
+
+/** Catalogue changes to review, past races without a result, and the past week's results. */
+export function RacePrompts(): ReactNode {
+  const openRaces = useOpenRaces(['planned', 'racing', 'awaitingResult']).data;
+  const racesAwaitingResult = useOpenRaces(['awaitingResult']).data;
+  const recentRaces = useRecords('plannedRace', {
+    where: {
+      status: 'finished',
+      date: { from: addCalendarDays(useToday(), -RECENT_RESULT_DAY_COUNT) },
+    },
+    orderBy: 'date',
+    descending: true,
+  }).data;
+  return (
+    <>
+      {openRaces?.map((race) => (
+        <UpdateNotice key={race.id} race={race} />
+      ))}
+      {racesAwaitingResult?.map((race) => (
+        <ResultPrompt key={race.id} race={race} />
+      ))}
+      {recentRaces?.map((race) => (
+        <RecentResultCard key={race.id} race={race} />
+      ))}
+    </>
+  );
+}
