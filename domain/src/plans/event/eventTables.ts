@@ -149,3 +149,19 @@ export const SWIMRUN_EVENTS: EventTable = [
     run: { share: 0.64, floorMin: 120, aimMin: [140, 165, 190] },
   },
 ];
+
+/** For a multisport race whose only trainable legs are swims. */
+export const SWIM_EVENTS: EventTable = [
+  {
+    km: 2,
+    lowHours: [2, 3, 4],
+    topHours: [3, 5, 7],
+    swim: { share: 1, floorMin: 0, aimMin: [60, 70, 80] },
+  },
+  {
+    km: 10,
+    lowHours: [4, 5, 6],
+    topHours: [6, 8, 10],
+    swim: { share: 1, floorMin: 0, aimMin: [105, 120, 120] },
+  },
+];

@@ -4,6 +4,7 @@ import {
   BIKE_EVENTS,
   DUATHLON_EVENTS,
   RUN_EVENTS,
+  SWIM_EVENTS,
   SWIMRUN_EVENTS,
   TRIATHLON_EVENTS,
   type EventTable,
@@ -92,6 +93,7 @@ const TRIATHLON_GROUP: EventGroup = {
 };
 
 function selectEventGroup(sports: readonly EnduranceSport[]): EventGroup {
+  if (sports[0] === 'swim') return { ...SWIMRUN_GROUP, table: SWIM_EVENTS };
   const hasBike = sports.includes('bike');
   if (sports.includes('swim')) return hasBike ? TRIATHLON_GROUP : SWIMRUN_GROUP;
   if (!hasBike) return RUN_GROUP;

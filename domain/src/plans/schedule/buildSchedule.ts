@@ -4,6 +4,7 @@ import { scaleLevel, takeLowerLevel, type TrainingLevel } from '../athlete';
 import type { PlanContext, WeekOutline } from '../planContext';
 import { getRecentLevel, type TrainingHistory } from './growthLimits';
 import { limitHardSessions } from './hardSessions';
+import { applyInterruptions } from './interruptions';
 import { getRestartFactor, isRestartWeek, mergeBreaks } from './restart';
 import type { ScheduledWeek } from './scheduledWeek';
 import { allocateDurations } from './sessionDurations';
@@ -55,10 +56,11 @@ function appendWeek(
 
   const isRecovery = target.isRecovery && !restart;
   let targetLevel = restart ? takeLowerLevel(target.level, restart.level) : target.level;
-  if (isRecovery && previousWeek) targetLevel = computeRecoveryLevel(context, previousWeek);
+  if (isRecovery) targetLevel = computeRecoveryLevel(context, targetLevel, history);
 
   const level = limitWeekLevel(context, targetLevel, outline, history);
-  const sessions = allocateDurations(outline.slots, level, context.demands, history);
+  const fullWeekSessions = allocateDurations(outline.slots, level, context.demands, history);
+  const sessions = applyInterruptions(fullWeekSessions, outline);
   const totalMin =
     sum(sessions, (session) => session.durationMin) +
     sum(outline.keptWorkouts, (workout) => workout.estDurationMin);

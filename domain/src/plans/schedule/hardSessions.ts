@@ -4,14 +4,14 @@ import type { ByExperience } from '../event/eventTables';
 import type { PlanContext } from '../planContext';
 import type { ScheduledWeek, Session } from './scheduledWeek';
 import { MIN_SESSION_MIN } from './slotDays';
-import type { CalendarWeek } from './trainingDays';
+import { isTooLateForHardWork, type CalendarWeek } from './trainingDays';
 import { isQualityRole } from './weekSlots';
 
 const MAX_HARD_SESSIONS: ByExperience = [1, 2, 3];
 const MAX_HARD_SESSIONS_IN_BASE: ByExperience = [1, 1, 2];
 const MIN_HARD_SESSION_MIN = 25;
 /** A second hard session in a sport needs this many sessions of it, so that some stay easy. */
-const MIN_SESSIONS_FOR_SECOND_KEY = 4;
+const MIN_SESSIONS_FOR_SECOND_KEY = 5;
 
 const NEW_RUNNER_LONGEST_RUN_MIN = 20;
 const BEGINNER_RUN_WALK_WEEK_COUNT = 8;
@@ -69,7 +69,8 @@ export function limitHardSessions(
     .map(({ day }) => day.offset);
 
   function canBeHard({ sport, day, durationMin }: Session): boolean {
-    if (day.isEasyOnly || durationMin < getMinHardDuration(context.request)) return false;
+    if (isTooLateForHardWork(day) || durationMin < getMinHardDuration(context.request))
+      return false;
     if (sport !== 'run') return true;
     const isBesideHardRun = hardRunOffsets.some((offset) => Math.abs(offset - day.offset) <= 1);
     return canRunHard && !isBesideHardRun && !day.isBesideKeptHardRun;

@@ -35,8 +35,8 @@ const TAPER_SHAPES: readonly TaperShape[] = [
 const EASY_INTENSITY_FACTOR = getZoneIntensityFactor(2);
 /** The mean over a hard session, with its warm-up and recoveries. */
 const HARD_INTENSITY_FACTOR = 0.8;
-/** Form above this fraction of fitness is lost fitness, not freshness. */
-const MAX_USEFUL_FORM_FRACTION = 0.3;
+/** Form counts up to this fraction of fitness for each week of taper. More is only lost fitness. */
+const USEFUL_FORM_PER_TAPER_WEEK = 0.09;
 const FORM_WEIGHT = 0.6;
 
 function estimateSessionLoad({ sport, role, durationMin }: Session): number {
@@ -62,7 +62,10 @@ function scoreSchedule(context: PlanContext, weeks: readonly ScheduledWeek[]): n
     computeEnduranceLoad(context.startingLevel.weekMin * 60, EASY_INTENSITY_FACTOR) / 7;
   const { fitness = 0, form = 0 } =
     computeDailyFitness(dailyLoads, { fitness: initialLoad, fatigue: initialLoad }).pop() ?? {};
-  return fitness + FORM_WEIGHT * Math.min(form, MAX_USEFUL_FORM_FRACTION * fitness);
+  const taperWeekCount = Math.min(weeks[weeks.length - 1]?.calendar.phaseWeekCount ?? 1, 2);
+  return (
+    fitness + FORM_WEIGHT * Math.min(form, USEFUL_FORM_PER_TAPER_WEEK * taperWeekCount * fitness)
+  );
 }
 
 /** Returns a schedule for every combination of volume curve and taper. */

@@ -59,8 +59,8 @@ export function allocateDurations(
     );
     const limitMin = Math.min(size.maxMin[sport], computeSessionLimit(history, sport, day.offset));
     const longSession = longSessions.find((session) => session.sport === sport);
-    if (role === 'long' || !longSession) return Math.min(limitMin, longTargetMin);
-    const longMin = longSession.durationMin;
+    if (role === 'long') return Math.min(limitMin, longTargetMin);
+    const longMin = longSession?.durationMin ?? longTargetMin;
     const supportMin = Math.max(size.maxFractionOfLong * longMin, UNRESTRICTED_SUPPORT_MIN);
     return Math.min(limitMin, longMin, supportMin);
   }

@@ -1,4 +1,5 @@
 import type { EnduranceSport } from '../../records';
+import { roundDownToStep } from '../arithmetic';
 import { MIN_SESSION_MIN } from './slotDays';
 import type { SessionRole, Slot } from './weekSlots';
 
@@ -18,7 +19,7 @@ const QUALITY_SIZE: RoleSize = {
 const EASY_SIZE: RoleSize = {
   weight: 1,
   maxFractionOfLong: 0.75,
-  maxMin: { swim: 60, bike: 105, run: 75 },
+  maxMin: { swim: 60, bike: 105, run: 90 },
 };
 
 export const ROLE_SIZES: Record<SessionRole, RoleSize> = {
@@ -29,7 +30,7 @@ export const ROLE_SIZES: Record<SessionRole, RoleSize> = {
   easy: EASY_SIZE,
   strength: EASY_SIZE,
   opener: EASY_SIZE,
-  medium: { weight: 1.4, maxFractionOfLong: 0.8, maxMin: { swim: 75, bike: 180, run: 120 } },
+  medium: { weight: 1.4, maxFractionOfLong: 0.75, maxMin: { swim: 75, bike: 180, run: 120 } },
   backToBack: { weight: 2.2, maxFractionOfLong: 0.6, maxMin: { swim: 0, bike: 0, run: 210 } },
   brick: { weight: 0.5, maxFractionOfLong: 0.5, maxMin: { swim: 110, bike: 0, run: 40 } },
   double: { weight: 0.5, maxFractionOfLong: 0.5, maxMin: { swim: 0, bike: 0, run: 40 } },
@@ -37,14 +38,14 @@ export const ROLE_SIZES: Record<SessionRole, RoleSize> = {
 
 /** A session is worth adding at `baseMin` plus `weekFraction` of the week, up to `maxMin`. */
 const WORTHWHILE_SIZES = {
-  swim: { baseMin: 20, weekFraction: 0.03, maxMin: 40 },
-  bike: { baseMin: 25, weekFraction: 0.06, maxMin: 60 },
-  run: { baseMin: 15, weekFraction: 0.07, maxMin: 40 },
+  swim: { baseMin: 20, weekFraction: 0.04, maxMin: 50 },
+  bike: { baseMin: 25, weekFraction: 0.07, maxMin: 75 },
+  run: { baseMin: 18, weekFraction: 0.07, maxMin: 45 },
 };
 
 const MIN_WEEK_FOR_STRENGTH_MIN = 180;
 const MIN_WEEK_FOR_FULL_STRENGTH_MIN = 420;
-const MIN_WEEK_FOR_DOUBLES_MIN = 600;
+const MIN_WEEK_FOR_DOUBLES_MIN = 630;
 
 export function getStrengthDuration(weekMin: number): number {
   return weekMin >= MIN_WEEK_FOR_FULL_STRENGTH_MIN ? 30 : 20;
@@ -58,5 +59,5 @@ export function getWorthwhileDuration({ sport, role }: Slot, weekMin: number): n
   if (role === 'double' && weekMin < MIN_WEEK_FOR_DOUBLES_MIN) return Infinity;
   if (role === 'opener' || (role === 'brick' && sport === 'run')) return MIN_SESSION_MIN;
   const { baseMin, weekFraction, maxMin } = WORTHWHILE_SIZES[sport];
-  return Math.min(baseMin + weekFraction * weekMin, maxMin);
+  return roundDownToStep(Math.min(baseMin + weekFraction * weekMin, maxMin));
 }

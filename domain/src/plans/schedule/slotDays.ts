@@ -1,5 +1,10 @@
 import { least, sum } from 'd3-array';
-import { countDaysApart, type CalendarWeek, type TrainingDay } from './trainingDays';
+import {
+  countDaysApart,
+  isTooLateForHardWork,
+  type CalendarWeek,
+  type TrainingDay,
+} from './trainingDays';
 import { isQualityRole, type Slot } from './weekSlots';
 
 export interface PlacedSlot extends Slot {
@@ -11,7 +16,8 @@ export const MIN_SESSION_MIN = 15;
 const COSTS = {
   sameDay: 20,
   sameDayAsLong: 30,
-  demandingOnEasyDay: 15,
+  qualityJustBeforeRace: 15,
+  easyJustBeforeRace: 2,
   demandingPair: 4,
   sameSportOnNextDay: 2,
   strengthBeforeDemanding: 6,
@@ -38,6 +44,10 @@ function computePairCost(slot: Slot, day: TrainingDay, other: PlacedSlot): numbe
   return (1 + sportCost + demandCost) / daysApart ** 2 + sorenessCost;
 }
 
+function getLateDayCost({ role }: Slot): number {
+  return isQualityRole(role) ? COSTS.qualityJustBeforeRace : COSTS.easyJustBeforeRace;
+}
+
 function canPlaceSlot(slot: Slot, day: TrainingDay, placedSlots: readonly PlacedSlot[]): boolean {
   const daySlots = placedSlots.filter((other) => other.day === day);
   const sportSlots = placedSlots.filter((other) => other.sport === slot.sport);
@@ -46,17 +56,22 @@ function canPlaceSlot(slot: Slot, day: TrainingDay, placedSlots: readonly Placed
   if ((daySlots.length + 1) * MIN_SESSION_MIN > day.maxMin) return false;
 
   switch (slot.role) {
+    case 'long':
+      return placedSlots.length > 0 || day.isLongDay;
+    case 'backToBack':
+      return placedSlots.some(
+        (other) => other.role === 'long' && countDaysApart(day.offset, other.day.offset) === 1,
+      );
     case 'opener':
       return day.offset === -1;
     case 'brick':
       return day.isLongDay && hasLongSession && !hasSameSport;
     case 'double':
-      return daySlots.length === 1 && !hasLongSession && !day.isEasyOnly;
+      return daySlots.length === 1 && !hasLongSession;
     case 'strength':
       return (
         daySlots.length < 2 &&
         !hasLongSession &&
-        !day.isEasyOnly &&
         sportSlots.every((other) => countDaysApart(day.offset, other.day.offset) > 1)
       );
     default:
@@ -74,44 +89,16 @@ function findBestDay(
     days.filter((day) => canPlaceSlot(slot, day, placedSlots)),
     (day) =>
       sum(placedSlots, (other) => computePairCost(slot, day, other)) +
-      (day.isEasyOnly && isQualityRole(slot.role) ? COSTS.demandingOnEasyDay : 0),
+      (isTooLateForHardWork(day) ? getLateDayCost(slot) : 0),
   );
 }
 
-/** Returns the days on which `slot` can keep its role. */
-function listRoleDays(
-  slot: Slot,
-  week: CalendarWeek,
-  placedSlots: readonly PlacedSlot[],
-): TrainingDay[] {
-  const mainLongSlot = placedSlots.find((other) => other.role === 'long');
-  const normalDays = week.days.filter((day) => !day.isEasyOnly);
-  if (slot.role === 'long') {
-    const hasKeptLongSession = week.keptWorkouts.some(
-      ({ sport, purpose }) => sport === slot.sport && purpose === 'long',
-    );
-    if (week.hasOtherRace || hasKeptLongSession) return [];
-    return placedSlots.length === 0 ? normalDays.filter((day) => day.isLongDay) : normalDays;
-  }
-  if (slot.role === 'backToBack') {
-    if (!mainLongSlot) return [];
-    return normalDays.filter((day) => countDaysApart(day.offset, mainLongSlot.day.offset) === 1);
-  }
-  return week.days;
-}
-
-/**
- * Gives each slot in turn its best day. A long session without a suitable day becomes an easy
- * one, and a slot that fits on no day is dropped.
- */
+/** Gives each slot in turn its best day. A slot that fits on no day is dropped. */
 export function placeSlots(slots: readonly Slot[], week: CalendarWeek): PlacedSlot[] {
   const placedSlots: PlacedSlot[] = [];
   for (const slot of slots) {
-    const roleDays = listRoleDays(slot, week, placedSlots);
-    const keepsRole = roleDays.length > 0;
-    const candidate: Slot = keepsRole ? slot : { sport: slot.sport, role: 'easy' };
-    const day = findBestDay(candidate, keepsRole ? roleDays : week.days, placedSlots);
-    if (day) placedSlots.push({ ...candidate, day });
+    const day = findBestDay(slot, week.days, placedSlots);
+    if (day) placedSlots.push({ ...slot, day });
   }
   return placedSlots;
 }

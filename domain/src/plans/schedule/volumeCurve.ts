@@ -1,7 +1,7 @@
 import { interpolateValue } from '../../courses/interpolation';
-import { clampValue } from '../arithmetic';
+import { clampValue, roundUpToStep } from '../arithmetic';
 import { computeSessionAim, scaleLevel, takeLowerLevel, type TrainingLevel } from '../athlete';
-import type { PlanContext } from '../planContext';
+import type { PlanContext, WeekOutline } from '../planContext';
 import { estimateRaceDuration } from '../verdict/finishTime';
 import type { CalendarWeek } from './trainingDays';
 
@@ -23,7 +23,10 @@ const PEAK_GROWTH_PER_WEEK = 0.05;
 const PEAK_MARGIN_ABOVE_FLOOR = 1.1;
 /** On a plateau, each week of a cycle is this much lighter than the next. */
 const CYCLE_STEP = 0.05;
-const FIRST_RECOVERY_WEEK_INDEX = 2;
+/** The longest runs end about three weeks before the race. */
+const VERY_LONG_RUN_MIN = 150;
+const LAST_VERY_LONG_RUN_OFFSET = -18;
+const POST_PEAK_FRACTION = 0.9;
 /** The curve starts no lower than this fraction of the floors; the growth limits bridge the gap. */
 const MIN_START_FRACTION_OF_FLOOR = 0.5;
 const MAX_START_FRACTION_OF_PEAK_SESSION = 0.8;
@@ -74,39 +77,73 @@ function interpolateLevel(
   return { weekMin: interpolateValue(startWeekMin, peak.weekMin, progress), longestMin };
 }
 
+/** Returns whether a race, or the easy days around a race or a break, replace the long session. */
+function isAlreadyLight(week: CalendarWeek | undefined): boolean {
+  if (!week) return false;
+  return week.hasOtherRace || week.days.some((day) => day.isLongDay && (day.easyLimitMin ?? 0) > 0);
+}
+
 /**
- * Returns each week's distance from the biggest week of its cycle. Cycles are counted back from
- * the taper, and from any week that a race or a break already makes light.
+ * Returns the recovery weeks. Cycles are counted back from the taper, and from any week that
+ * is already light.
  */
-function listWeeksToCycleTop(weeks: readonly CalendarWeek[], cycleWeekCount: number): number[] {
-  const distances: number[] = [];
-  let distance = 0;
-  for (const week of [...weeks].reverse()) {
-    distances.push(week.isInterrupted ? 0 : distance);
-    distance = week.isInterrupted ? 0 : (distance + 1) % cycleWeekCount;
+function findRecoveryWeeks(
+  weeks: readonly CalendarWeek[],
+  cycleWeekCount: number,
+): Set<CalendarWeek | undefined> {
+  const recoveryWeeks = new Set<CalendarWeek | undefined>();
+  let loadWeekCount = 0;
+  for (const [position, week] of [...weeks.entries()].reverse()) {
+    loadWeekCount = isAlreadyLight(week) ? 0 : loadWeekCount + 1;
+    if (loadWeekCount < cycleWeekCount) continue;
+    loadWeekCount = 0;
+    if (week.index === 0 || isAlreadyLight(weeks[position - 1])) continue;
+    // After a single week there is nothing to recover from yet.
+    recoveryWeeks.add(week.index === 1 ? weeks[position + 1] : week);
   }
-  return distances.reverse();
+  return recoveryWeeks;
+}
+
+/** Returns whether the last week before the taper is too late for a run as long as the peak's. */
+function needsEarlyPeak(weeks: readonly WeekOutline[], peak: TrainingLevel): boolean {
+  const longSlot = weeks[weeks.length - 1]?.slots[0];
+  return (
+    longSlot?.sport === 'run' &&
+    longSlot.day.offset > LAST_VERY_LONG_RUN_OFFSET &&
+    peak.longestMin.run >= VERY_LONG_RUN_MIN
+  );
+}
+
+/** Returns the level after an early peak. It keeps the floors, which may not be reached yet. */
+function computePostPeakLevel({ demands }: PlanContext, peak: TrainingLevel): TrainingLevel {
+  const { weekMin, longestMin } = scaleLevel(peak, POST_PEAK_FRACTION);
+  const floorRunMin = demands.sportDemands[0]?.floorSessionMin ?? 0;
+  return {
+    weekMin: Math.max(weekMin, roundUpToStep(demands.floorWeekMin)),
+    longestMin: { ...longestMin, run: floorRunMin },
+  };
 }
 
 /** Returns a target for each week before the taper. */
 export function buildVolumeCurve(context: PlanContext, shape: CurveShape): WeekTarget[] {
   const weeks = context.weeks.filter((week) => week.phase !== 'taper');
   const peak = computePeakLevel(context, weeks.length);
+  const peakIndex = weeks.length - (needsEarlyPeak(weeks, peak) ? 2 : 1);
+  const recoveryWeeks = findRecoveryWeeks(weeks, shape.cycleWeekCount);
   const getRampLevel = (index: number): TrainingLevel =>
-    interpolateLevel(context, peak, Math.min(1, (index + 1) / (shape.rampFraction * weeks.length)));
+    interpolateLevel(
+      context,
+      peak,
+      Math.min(1, (index + 1) / (shape.rampFraction * (peakIndex + 1))),
+    );
 
-  const weeksToCycleTop = listWeeksToCycleTop(weeks, shape.cycleWeekCount);
-  const recoveryIndexes = new Set(
-    weeksToCycleTop.flatMap((distance, index) => {
-      const followsFullWeek = weeks[index - 1]?.isInterrupted === false;
-      const startsCycle = distance === shape.cycleWeekCount - 1;
-      return startsCycle && followsFullWeek ? [Math.max(index, FIRST_RECOVERY_WEEK_INDEX)] : [];
-    }),
-  );
-
-  return weeksToCycleTop.map((distance, index) => {
-    const rampLevel = getRampLevel(index);
-    const stepLevel = scaleLevel(getRampLevel(index + distance), 1 - CYCLE_STEP * distance);
-    return { level: takeLowerLevel(rampLevel, stepLevel), isRecovery: recoveryIndexes.has(index) };
+  return weeks.map((week, index) => {
+    const isRecovery = recoveryWeeks.has(week);
+    if (index > peakIndex) return { level: computePostPeakLevel(context, peak), isRecovery };
+    let topIndex = index;
+    while (topIndex < peakIndex && !recoveryWeeks.has(weeks[topIndex + 1])) topIndex += 1;
+    const stepCount = Math.min(topIndex - index, shape.cycleWeekCount - 1);
+    const stepLevel = scaleLevel(getRampLevel(index + stepCount), 1 - CYCLE_STEP * stepCount);
+    return { level: takeLowerLevel(getRampLevel(index), stepLevel), isRecovery };
   });
 }

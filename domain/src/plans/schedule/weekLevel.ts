@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import { DURATION_STEP_MIN, roundDownToStep } from '../arithmetic';
 import { scaleLevel, takeLowerLevel, type TrainingLevel } from '../athlete';
 import type { PlanContext } from '../planContext';
@@ -8,7 +7,6 @@ import {
   measureLevel,
   type TrainingHistory,
 } from './growthLimits';
-import type { ScheduledWeek } from './scheduledWeek';
 import { MIN_SESSION_MIN } from './slotDays';
 import type { CalendarWeek } from './trainingDays';
 
@@ -18,37 +16,48 @@ export type TaperShape = readonly number[];
 const RECOVERY_FRACTION = 0.75;
 const MAX_RECOVERY_FRACTION = 0.84;
 const MIN_SHORT_NOTICE_WEEK_MIN = 60;
-/** Long sessions shrink faster than the week does in a taper, and runs fastest. */
+const PRE_TAPER_WEEK_COUNT = 4;
+/** Long runs and rides shrink faster than the week does in a taper, and swims slower. */
 const TAPER_SESSION_FACTORS = { swim: 1.2, bike: 0.9, run: 0.85 };
 
-/** The longest sessions from which an athlete recovers in the one to two weeks before a race. */
-const FINAL_FORTNIGHT_LEVEL: TrainingLevel = {
-  weekMin: Infinity,
-  longestMin: { swim: Infinity, bike: 180, run: 120 },
-};
+/** The longest sessions that leave time to recover, in race week and in the week before it. */
+const FINAL_WEEKS_LONGEST_MIN: readonly TrainingLevel['longestMin'][] = [
+  { swim: 45, bike: 75, run: 50 },
+  { swim: 75, bike: 180, run: 120 },
+];
 
-/** Returns the level of a recovery week, from what `previousWeek` really holds. */
+/** Returns the level of a recovery week, from what the week before it really holds. */
 export function computeRecoveryLevel(
   { demands }: PlanContext,
-  previousWeek: ScheduledWeek,
+  target: TrainingLevel,
+  history: TrainingHistory,
 ): TrainingLevel {
-  const level = scaleLevel(measureLevel([previousWeek]), RECOVERY_FRACTION);
+  const previousWeek = history.weeks[history.weeks.length - 1];
+  const previousLevel =
+    previousWeek && !previousWeek.calendar.isInterrupted
+      ? measureLevel([previousWeek])
+      : takeLowerLevel(getRecentLevel(history), target);
+  const level = scaleLevel(previousLevel, RECOVERY_FRACTION);
   const everySportMin = Math.min(
     demands.sports.length * MIN_SESSION_MIN,
-    MAX_RECOVERY_FRACTION * previousWeek.totalMin,
+    MAX_RECOVERY_FRACTION * previousLevel.weekMin,
   );
   return { ...level, weekMin: Math.max(level.weekMin, everySportMin) };
 }
 
 /** Returns the level from which the taper descends. */
-export function getPreTaperLevel(context: PlanContext, history: TrainingHistory): TrainingLevel {
-  const { request, demands } = context;
-  const lastWeeks = history.weeks.filter((week) => !week.calendar.isInterrupted).slice(-4);
-  if (lastWeeks.some((week) => week.calendar.capacity === 1)) return measureLevel(lastWeeks);
+export function getPreTaperLevel(
+  { demands, request }: PlanContext,
+  history: TrainingHistory,
+): TrainingLevel {
+  const lastWeeks = history.weeks
+    .filter((week) => !week.calendar.isInterrupted)
+    .slice(-PRE_TAPER_WEEK_COUNT);
+  if (lastWeeks.length > 0) return measureLevel(lastWeeks);
 
   const { weekMin, longestMin } = getRecentLevel(history);
   for (const { sport, aimSessionMin, maxSessionMin } of demands.sportDemands) {
-    const currentMin = sport === 'swim' ? aimSessionMin / 2 : longestMin[sport];
+    const currentMin = sport === 'swim' ? aimSessionMin : longestMin[sport];
     longestMin[sport] = Math.min(currentMin, aimSessionMin, maxSessionMin);
   }
   const maintainedMin = Math.max(weekMin, MIN_SHORT_NOTICE_WEEK_MIN);
@@ -71,27 +80,25 @@ export function computeTaperLevel(
   };
 }
 
-/** Returns the part of `target` that the limits and the remaining days of `week` allow. */
+/** Returns the part of `target` that the athlete's hours and `history` allow in `week`. */
 export function limitWeekLevel(
-  { isShortNotice }: PlanContext,
+  { request, isShortNotice }: PlanContext,
   target: TrainingLevel,
   week: CalendarWeek,
   history: TrainingHistory,
 ): TrainingLevel {
   const previousWeek = history.weeks[history.weeks.length - 1];
-  const mustDescend = !isShortNotice && previousWeek?.calendar.phase === 'taper';
-  const isAfterPartialWeek = history.weeks.length === 1 && previousWeek?.calendar.capacity !== 1;
-  const fullWeekMin = Math.min(
-    Math.max(target.weekMin, MIN_SESSION_MIN),
+  const mustDescend =
+    !isShortNotice &&
+    previousWeek?.calendar.phase === 'taper' &&
+    previousWeek.calendar.startDate >= request.today;
+  const weekMin = Math.min(
+    target.weekMin,
+    request.profile.weeklyHours * 60,
     computeWeekLimit(history),
-    mustDescend && !isAfterPartialWeek ? previousWeek.totalMin - DURATION_STEP_MIN : Infinity,
+    mustDescend ? previousWeek.totalMin - DURATION_STEP_MIN : Infinity,
   );
-  // Missed days take their share with them, so that work is never piled onto the days left.
-  const remainingDaysMin = Math.max(fullWeekMin * week.capacity, MIN_SESSION_MIN);
-  const keptMin = sum(week.keptWorkouts, (workout) => workout.estDurationMin);
-  const level = {
-    weekMin: roundDownToStep(Math.min(remainingDaysMin, fullWeekMin - keptMin)),
-    longestMin: target.longestMin,
-  };
-  return week.weeksToRace <= 1 ? takeLowerLevel(level, FINAL_FORTNIGHT_LEVEL) : level;
+  const level = { ...target, weekMin: Math.max(roundDownToStep(weekMin), MIN_SESSION_MIN) };
+  const longestMin = FINAL_WEEKS_LONGEST_MIN[week.weeksToRace];
+  return longestMin ? takeLowerLevel(level, { ...level, longestMin }) : level;
 }

@@ -30,28 +30,30 @@ export interface Slot {
 
 type SlotList = readonly (readonly [WorkoutSport, SessionRole])[];
 
-const MARATHON_SLOTS: SlotList = [
-  ['run', 'long'],
-  ['run', 'key'],
-  ['run', 'medium'],
-  ['run', 'easy'],
-  ['strength', 'strength'],
-  ['run', 'secondKey'],
-  ['strength', 'strength'],
-  ['run', 'easy'],
-  ['run', 'double'],
-  ['run', 'double'],
-];
+const STRENGTH = ['strength', 'strength'] as const;
 
 const SHORT_RUN_SLOTS: SlotList = [
   ['run', 'long'],
   ['run', 'key'],
   ['run', 'secondKey'],
   ['run', 'easy'],
-  ['strength', 'strength'],
   ['run', 'easy'],
-  ['strength', 'strength'],
+  STRENGTH,
   ['run', 'easy'],
+  STRENGTH,
+  ['run', 'double'],
+];
+
+const MARATHON_SLOTS: SlotList = [
+  ['run', 'long'],
+  ['run', 'key'],
+  ['run', 'secondKey'],
+  ['run', 'medium'],
+  ['run', 'easy'],
+  STRENGTH,
+  ['run', 'easy'],
+  STRENGTH,
+  ['run', 'double'],
   ['run', 'double'],
 ];
 
@@ -60,9 +62,9 @@ const ULTRA_SLOTS: SlotList = [
   ['run', 'backToBack'],
   ['run', 'key'],
   ['run', 'medium'],
-  ['strength', 'strength'],
+  STRENGTH,
   ['run', 'skills'],
-  ['strength', 'strength'],
+  STRENGTH,
   ['run', 'easy'],
   ['run', 'easy'],
 ];
@@ -70,11 +72,11 @@ const ULTRA_SLOTS: SlotList = [
 const BIKE_SLOTS: SlotList = [
   ['bike', 'long'],
   ['bike', 'key'],
-  ['bike', 'medium'],
   ['bike', 'secondKey'],
-  ['strength', 'strength'],
-  ['bike', 'easy'],
-  ['strength', 'strength'],
+  ['bike', 'medium'],
+  ['bike', 'skills'],
+  STRENGTH,
+  STRENGTH,
   ['bike', 'easy'],
 ];
 
@@ -86,9 +88,9 @@ const MULTISPORT_SLOTS: SlotList = [
   ['run', 'brick'],
   ['swim', 'easy'],
   ['run', 'key'],
-  ['strength', 'strength'],
+  STRENGTH,
   ['bike', 'medium'],
-  ['strength', 'strength'],
+  STRENGTH,
   ['run', 'easy'],
   ['swim', 'medium'],
 ];
@@ -100,9 +102,9 @@ const SWIMRUN_SLOTS: SlotList = [
   ['swim', 'brick'],
   ['swim', 'easy'],
   ['run', 'medium'],
-  ['strength', 'strength'],
+  STRENGTH,
   ['run', 'easy'],
-  ['strength', 'strength'],
+  STRENGTH,
   ['swim', 'medium'],
 ];
 
@@ -111,8 +113,8 @@ const SWIM_SLOTS: SlotList = [
   ['swim', 'key'],
   ['swim', 'easy'],
   ['swim', 'medium'],
-  ['strength', 'strength'],
-  ['strength', 'strength'],
+  STRENGTH,
+  STRENGTH,
 ];
 
 /** In order of importance: a week with little time keeps the first few. */
@@ -128,7 +130,8 @@ const SLOTS_BY_FAMILY: Record<EventFamily, SlotList> = {
 };
 
 const MAX_BEGINNER_SESSIONS_PER_SPORT = 5;
-const MIN_DAYS_FOR_DOUBLES = 5;
+/** With fewer days, a second quality session or a double would leave too little that is easy. */
+const MIN_DAYS_FOR_EXTRA_WORK = 5;
 
 export function isQualityRole(role: SessionRole): boolean {
   return role === 'key' || role === 'secondKey';
@@ -136,7 +139,7 @@ export function isQualityRole(role: SessionRole): boolean {
 
 function listRaceWeekSlots(sports: readonly EnduranceSport[]): Slot[] {
   const createSlots = (role: SessionRole): Slot[] => sports.map((sport) => ({ sport, role }));
-  const extraSlots = sports.length === 1 ? createSlots('easy') : [];
+  const extraSlots = sports.length === 1 ? [...createSlots('skills'), ...createSlots('easy')] : [];
   return [
     ...createSlots('key'),
     ...createSlots('opener').slice(0, 1),
@@ -154,6 +157,7 @@ export function listWeekSlots(
   if (week.weeksToRace === 0) return listRaceWeekSlots(sports);
 
   const isBase = week.phase === 'base';
+  const hasDaysForExtraWork = week.days.length >= MIN_DAYS_FOR_EXTRA_WORK;
   const slots: Slot[] = [];
 
   function isSlotNeeded({ sport, role }: Slot): boolean {
@@ -162,9 +166,8 @@ export function listWeekSlots(
     if (!sports.includes(sport)) return false;
     if (role === 'brick') return !isBase;
     if (role === 'backToBack') return week.phase === 'build' || week.phase === 'peak';
-    if (role === 'double') {
-      return experience === 'advanced' && week.days.length >= MIN_DAYS_FOR_DOUBLES;
-    }
+    if (role === 'secondKey') return experience !== 'beginner' && hasDaysForExtraWork;
+    if (role === 'double') return experience === 'advanced' && hasDaysForExtraWork;
     return experience !== 'beginner' || sportSlotCount < MAX_BEGINNER_SESSIONS_PER_SPORT;
   }
 

@@ -19,6 +19,7 @@ const HARD_ROLES: EnduranceTemplate['roles'] = ['key', 'secondKey', 'steady'];
 const LABELLED_ROLES: EnduranceTemplate['roles'] = [...HARD_ROLES, 'runWalk'];
 const STRENGTH_ROUND_MIN = 10;
 const LIBRARY_DURATIONS_MIN = { easy: 45, hard: 60, long: 120, strength: 30 };
+const MAX_LIBRARY_SWIM_MIN = 60;
 const LIBRARY_PROGRESS = 0.5;
 
 function hasAnyRole(template: SessionTemplate, roles: EnduranceTemplate['roles']): boolean {
@@ -28,7 +29,7 @@ function hasAnyRole(template: SessionTemplate, roles: EnduranceTemplate['roles']
 function getTemplatePurpose(template: SessionTemplate): WorkoutPurpose {
   if (template.sport === 'strength') return 'strength';
   if (hasAnyRole(template, HARD_ROLES)) return 'hard';
-  return template.roles[0] === 'long' ? 'long' : 'easy';
+  return template.roles.includes('long') ? 'long' : 'easy';
 }
 
 function buildStrengthSteps({ exercises }: StrengthTemplate, durationMin: number): WorkoutStep[] {
@@ -61,7 +62,8 @@ export function buildSession(
 /** Returns every session of the library at a typical size, with the athlete's own targets. */
 export function listLibrarySessions(zoneSettings: ZoneSettings): LibrarySession[] {
   return [...ENDURANCE_SESSIONS, ...STRENGTH_SESSIONS].map((template) => {
-    const durationMin = LIBRARY_DURATIONS_MIN[getTemplatePurpose(template)];
+    const maxMin = template.sport === 'swim' ? MAX_LIBRARY_SWIM_MIN : Infinity;
+    const durationMin = Math.min(LIBRARY_DURATIONS_MIN[getTemplatePurpose(template)], maxMin);
     const size = { durationMin, progress: LIBRARY_PROGRESS };
     return { id: template.id, ...buildSession(template, size, { zoneSettings }).content };
   });

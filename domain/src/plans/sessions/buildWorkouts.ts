@@ -57,7 +57,6 @@ export function buildWorkouts(
         return {
           date: addCalendarDays(request.race.date, session.day.offset),
           ...(intensityScale < 1 ? buildSession(template, reducedSize, settings).content : content),
-          purpose: session.role === 'long' ? 'long' : content.purpose,
         };
       });
   }

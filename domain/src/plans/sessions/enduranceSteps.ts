@@ -41,7 +41,7 @@ function getWarmupSec(durationMin: number): number {
 }
 
 function getCooldownSec(durationMin: number): number {
-  return clampValue(roundDownToStep(durationMin / 6), 3, 10) * 60;
+  return clampValue(roundDownToStep(durationMin / 8), 3, 10) * 60;
 }
 
 function createStep(

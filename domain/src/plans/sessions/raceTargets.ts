@@ -1,5 +1,5 @@
 import { getSportThreshold } from '../../pacing/endurance';
-import type { StepTarget } from '../../records';
+import type { EnduranceSport, StepTarget } from '../../records';
 import { clampValue } from '../arithmetic';
 import type { PlanContext } from '../planContext';
 import { estimateRaceDuration, estimateSports, predictFinishRange } from '../verdict/finishTime';
@@ -11,15 +11,18 @@ const SLOWEST_RUN_PACE_SEC_PER_KM = 900;
 /** A multisport goal moves each sport's effort by at most this factor from the sustainable one. */
 const MIN_SPEED_FACTOR = 0.9;
 const MAX_SPEED_FACTOR = 1.04;
+/** The longest races in which a sport is done in a zone. */
+const MAX_ZONE_4_HOURS = 1.5;
+const MAX_ZONE_3_HOURS = { swim: Infinity, bike: 6.5, run: 4.25 };
 
 function createRangeTarget(metric: 'pace' | 'power', value: number): StepTarget {
   const tolerance = value * TOLERANCES[metric];
   return { metric, lower: Math.round(value - tolerance), upper: Math.round(value + tolerance) };
 }
 
-function getRaceZone(durationSec: number): 2 | 3 | 4 {
-  if (durationSec <= 1.5 * 3600) return 4;
-  return durationSec <= 5 * 3600 ? 3 : 2;
+function getRaceZone(sport: EnduranceSport, raceSec: number): 2 | 3 | 4 {
+  if (raceSec <= MAX_ZONE_4_HOURS * 3600) return 4;
+  return raceSec <= MAX_ZONE_3_HOURS[sport] * 3600 ? 3 : 2;
 }
 
 /** Returns the finish time to train for: the goal, unless it is out of reach. */
@@ -55,7 +58,7 @@ export function computeRaceTargets(context: PlanContext): RaceTargets {
     if (sport === 'other') continue;
     const isOnTrails = sport === 'run' && demands.hasTrailRun;
     if (isOnTrails || getSportThreshold(request.profile, sport) === null) {
-      const zone = sport === 'swim' ? 3 : getRaceZone(estimatedSec);
+      const zone = getRaceZone(sport, estimatedSec);
       const zoneSettings = { thresholdHr: request.profile.thresholdHr };
       targets[sport] = resolveTarget({ effort: zone }, sport, { zoneSettings });
     } else if (effortType === 'power') {

@@ -8,6 +8,8 @@ import type { EnduranceTemplate, SessionTemplate } from './sessionTemplate';
 
 type TemplateRole = EnduranceTemplate['roles'][number];
 
+const MIN_MEDIUM_RUN_MIN = 60;
+
 function listMatchingTemplates(
   { demands }: PlanContext,
   { calendar }: ScheduledWeek,
@@ -37,7 +39,7 @@ function isSpecificLongWeek({ calendar, isRecovery }: ScheduledWeek): boolean {
 function listCandidates(
   context: PlanContext,
   week: ScheduledWeek,
-  { sport, role }: Session,
+  { sport, role, durationMin }: Session,
 ): readonly SessionTemplate[] {
   const { profile, goal } = context.request;
   if (sport === 'strength') {
@@ -52,6 +54,14 @@ function listCandidates(
     const steadyTemplates = listMatchingTemplates(context, week, sport, 'steady');
     if (steadyTemplates.length > 0) return steadyTemplates;
     return listMatchingTemplates(context, week, sport, 'skills');
+  }
+
+  if (
+    sport === 'run' &&
+    (role === 'medium' || role === 'backToBack') &&
+    durationMin < MIN_MEDIUM_RUN_MIN
+  ) {
+    return listMatchingTemplates(context, week, sport, 'easy');
   }
 
   const templates = listMatchingTemplates(context, week, sport, role);

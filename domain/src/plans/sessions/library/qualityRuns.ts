@@ -48,7 +48,7 @@ export const QUALITY_RUNS: readonly EnduranceTemplate[] = [
   {
     id: 'run-tempo',
     sport: 'run',
-    roles: ['key', 'secondKey'],
+    roles: ['key'],
     phases: ['base'],
     title: 'Tempo',
     rationale: 'Controlled tempo raises your aerobic ceiling before the harder work begins.',
@@ -101,7 +101,7 @@ export const QUALITY_RUNS: readonly EnduranceTemplate[] = [
     id: 'run-fartlek',
     sport: 'run',
     roles: ['secondKey'],
-    phases: ['build', 'peak'],
+    phases: ['base', 'build', 'peak'],
     title: 'Fartlek',
     rationale: 'A few fast minutes keep your stride economical while the long work accumulates.',
     mainSet: {

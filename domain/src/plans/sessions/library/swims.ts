@@ -8,7 +8,7 @@ export const SWIMS: readonly EnduranceTemplate[] = [
   {
     id: 'swim-easy',
     sport: 'swim',
-    roles: ['opener', 'medium', 'long'],
+    roles: ['opener', 'medium'],
     title: 'Continuous swim',
     rationale: 'Unbroken easy swimming builds the calm rhythm that open water needs.',
   },
@@ -51,10 +51,25 @@ export const SWIMS: readonly EnduranceTemplate[] = [
   {
     id: 'swim-endurance',
     sport: 'swim',
-    roles: ['skills', 'long'],
+    roles: ['skills'],
     title: 'Endurance swim',
     rationale: 'Repeats with short rests build distance while your stroke stays tidy.',
     mainSet: { work: { metres: 200, effort: 2 }, rest: defineRest(20), repeats: [8, 12] },
+  },
+  {
+    id: 'swim-long',
+    sport: 'swim',
+    roles: ['long'],
+    title: 'Long swim',
+    rationale: 'Time in the water builds the endurance and the calm that a long swim needs.',
+  },
+  {
+    id: 'swim-long-repeats',
+    sport: 'swim',
+    roles: ['long'],
+    title: 'Long swim in repeats',
+    rationale: 'Brief rests let you cover a long distance without losing your stroke.',
+    mainSet: { work: { metres: 500, effort: 2 }, rest: defineRest(30), repeats: [4, 8] },
   },
   {
     id: 'swim-steady',
