@@ -1,11 +1,11 @@
 import { sum } from 'd3-array';
-import type { TrainingBreak } from '../../records';
-import { scaleLevel, takeLowerLevel, type TrainingLevel } from '../athlete';
+
+import { takeLowerLevel, type TrainingLevel } from '../athlete';
 import type { PlanContext, WeekOutline } from '../planContext';
 import { getRecentLevel, type TrainingHistory } from './growthLimits';
 import { limitHardSessions } from './hardSessions';
 import { applyInterruptions } from './interruptions';
-import { getRestartFactor, isRestartWeek, mergeBreaks } from './restart';
+import { isRestartWeek, mergeBreaks, needsRestart, planRestart, type Restart } from './restart';
 import type { ScheduledWeek } from './scheduledWeek';
 import { allocateDurations } from './sessionDurations';
 import type { WeekTarget } from './volumeCurve';
@@ -21,23 +21,19 @@ import {
 export interface Schedule {
   weeks: ScheduledWeek[];
   history: TrainingHistory;
-  /** The level at which training restarts after each break that has begun. */
-  restarts: { trainingBreak: TrainingBreak; level: TrainingLevel }[];
+  /** One for each break that has begun and is long enough to need one. */
+  restarts: Restart[];
 }
 
-/** Records the level before each long enough break that has begun by the end of `week`. */
 function listRestarts(
   { request }: PlanContext,
   { history, restarts }: Schedule,
   week: WeekOutline,
-): Schedule['restarts'] {
+): Restart[] {
   const newRestarts = mergeBreaks(request.breaks ?? [])
-    .filter((item) => item.from <= week.endDate && getRestartFactor(item) < 1)
+    .filter((item) => item.from <= week.endDate && needsRestart(item))
     .slice(restarts.length)
-    .map((trainingBreak) => ({
-      trainingBreak,
-      level: scaleLevel(getRecentLevel(history), getRestartFactor(trainingBreak)),
-    }));
+    .map((trainingBreak) => planRestart(trainingBreak, getRecentLevel(history)));
   return [...restarts, ...newRestarts];
 }
 
@@ -51,12 +47,14 @@ function appendWeek(
   const restarts = listRestarts(context, schedule, outline);
   const restart = restarts.filter((item) => isRestartWeek(outline, item.trainingBreak)).pop();
   const history: TrainingHistory = restart
-    ? { baseline: restart.level, baselineOffset: outline.startOffset - 1, weeks: [] }
+    ? { baseline: restart.baseline, baselineOffset: outline.startOffset - 1, weeks: [] }
     : schedule.history;
 
-  const isRecovery = target.isRecovery && !restart;
-  let targetLevel = restart ? takeLowerLevel(target.level, restart.level) : target.level;
-  if (isRecovery) targetLevel = computeRecoveryLevel(context, targetLevel, history);
+  const emphasis = restart ? 'recovery' : target.emphasis;
+  let targetLevel = target.level;
+  if (restart) targetLevel = takeLowerLevel(targetLevel, restart.level);
+  else if (emphasis === 'recovery')
+    targetLevel = computeRecoveryLevel(context, targetLevel, history);
 
   const level = limitWeekLevel(context, targetLevel, outline, history);
   const fullWeekSessions = allocateDurations(outline.slots, level, context.demands, history);
@@ -64,7 +62,7 @@ function appendWeek(
   const totalMin =
     sum(sessions, (session) => session.durationMin) +
     sum(outline.keptWorkouts, (workout) => workout.estDurationMin);
-  const draft = { calendar: outline, isRecovery, sessions, totalMin };
+  const draft = { calendar: outline, emphasis, sessions, totalMin };
   const week = { ...draft, sessions: limitHardSessions(context, draft, previousWeek) };
   return {
     weeks: [...schedule.weeks, week],
@@ -98,7 +96,7 @@ export function scheduleTaper(
   let schedule = training;
   for (const outline of context.weeks.slice(training.weeks.length)) {
     const level = computeTaperLevel(preTaperLevel, shape, outline);
-    schedule = appendWeek(context, schedule, outline, { level, isRecovery: false });
+    schedule = appendWeek(context, schedule, outline, { level, emphasis: 'taper' });
   }
   return schedule.weeks;
 }

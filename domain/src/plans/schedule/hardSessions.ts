@@ -35,6 +35,19 @@ function getMinHardDuration({ profile, goal }: PlanRequest): number {
   return needsIntensity ? MIN_SESSION_MIN : MIN_HARD_SESSION_MIN;
 }
 
+/** Such an athlete gets strides and steady work in place of intervals. */
+export function avoidsIntervals({ profile, goal }: PlanRequest): boolean {
+  return profile.experience === 'beginner' && goal.type === 'finish';
+}
+
+function getMaxHardCount(request: PlanRequest, { calendar, emphasis }: ScheduledWeek): number {
+  const isBase = calendar.phase === 'base';
+  if (emphasis === 'recovery' || (isBase && avoidsIntervals(request))) return 0;
+  const limits = isBase ? MAX_HARD_SESSIONS_IN_BASE : MAX_HARD_SESSIONS;
+  const keptHardCount = calendar.keptWorkouts.filter(({ purpose }) => purpose === 'hard').length;
+  return limits[EXPERIENCE_INDEXES[request.profile.experience]] - keptHardCount;
+}
+
 /** Rotates the key sessions by week, so that each sport gets its turn at being hard. */
 function orderCandidates({ calendar, sessions }: ScheduledWeek): Session[] {
   const keySessions = sessions.filter((session) => session.role === 'key');
@@ -57,12 +70,8 @@ export function limitHardSessions(
   week: ScheduledWeek,
   previousWeek: ScheduledWeek | undefined,
 ): Session[] {
-  const { calendar, isRecovery, sessions } = week;
-  const limits = calendar.phase === 'base' ? MAX_HARD_SESSIONS_IN_BASE : MAX_HARD_SESSIONS;
-  const keptHardCount = calendar.keptWorkouts.filter(({ purpose }) => purpose === 'hard').length;
-  const maxCount = isRecovery
-    ? 0
-    : limits[EXPERIENCE_INDEXES[context.request.profile.experience]] - keptHardCount;
+  const { calendar, sessions } = week;
+  const maxCount = getMaxHardCount(context.request, week);
   const canRunHard = getRunWalkProgress(context, calendar) === null;
   const hardRunOffsets = (previousWeek?.sessions ?? [])
     .filter(({ sport, role }) => sport === 'run' && isQualityRole(role))
@@ -82,9 +91,14 @@ export function limitHardSessions(
     hardSessions.add(session);
     if (session.sport === 'run') hardRunOffsets.push(session.day.offset);
   }
-  return sessions.map((session) =>
-    isQualityRole(session.role) && !hardSessions.has(session)
-      ? { ...session, role: session.role === 'key' || !isRecovery ? 'skills' : 'easy' }
-      : session,
+  // Each sport keeps one skills session, and any further session without hard work is plain easy.
+  const skillCandidates = sessions.filter(
+    (session) =>
+      session.role === 'skills' || (isQualityRole(session.role) && !hardSessions.has(session)),
   );
+  return sessions.map((session) => {
+    if (!skillCandidates.includes(session)) return session;
+    const isFirstOfSport = session === skillCandidates.find(({ sport }) => sport === session.sport);
+    return { ...session, role: isFirstOfSport ? 'skills' : 'easy' };
+  });
 }

@@ -1,10 +1,20 @@
 import { addCalendarDays, countDaysBetween } from '../../dates';
 import type { TrainingBreak } from '../../records';
+import { scaleLevel, type TrainingLevel } from '../athlete';
 import type { PlanWeek } from '../planWeeks';
+
+export interface Restart {
+  trainingBreak: TrainingBreak;
+  /** The most that the first seven days back may hold. */
+  level: TrainingLevel;
+  /** What later weeks grow from. Lost fitness returns faster than it was built. */
+  baseline: TrainingLevel;
+}
 
 const MIN_BREAK_DAY_COUNT = 7;
 export const LONG_BREAK_DAY_COUNT = 14;
 const SHORT_BREAK_FACTOR = 0.7;
+const REBOUND_FACTOR = 1.15;
 const RECENT_DAY_COUNT = 28;
 
 export function countBreakDays({ from, to }: TrainingBreak): number {
@@ -26,11 +36,24 @@ export function mergeBreaks(breaks: readonly TrainingBreak[]): TrainingBreak[] {
  * Returns the fraction of the earlier volume at which training restarts after `trainingBreak`.
  * After a long break that is the mean of the last four weeks, the days off included.
  */
-export function getRestartFactor(trainingBreak: TrainingBreak): number {
+function getRestartFactor(trainingBreak: TrainingBreak): number {
   const dayCount = countBreakDays(trainingBreak);
-  if (dayCount < MIN_BREAK_DAY_COUNT) return 1;
+
   if (dayCount < LONG_BREAK_DAY_COUNT) return SHORT_BREAK_FACTOR;
   return Math.max(0, 1 - dayCount / RECENT_DAY_COUNT);
+}
+
+export function needsRestart(trainingBreak: TrainingBreak): boolean {
+  return countBreakDays(trainingBreak) >= MIN_BREAK_DAY_COUNT;
+}
+
+export function planRestart(trainingBreak: TrainingBreak, earlierLevel: TrainingLevel): Restart {
+  const factor = getRestartFactor(trainingBreak);
+  return {
+    trainingBreak,
+    level: scaleLevel(earlierLevel, factor),
+    baseline: scaleLevel(earlierLevel, factor * REBOUND_FACTOR),
+  };
 }
 
 /** Returns whether `week` holds any of the first seven days after `trainingBreak`. */

@@ -5,10 +5,13 @@ export interface Session extends PlacedSlot {
   durationMin: number;
 }
 
+/** `longSession` weeks have the longest and the event-specific long sessions. */
+export type WeekEmphasis = 'longSession' | 'volume' | 'recovery' | 'taper';
+
 /** A week whose sessions have their days and durations, but no steps yet. */
 export interface ScheduledWeek {
   calendar: CalendarWeek;
-  isRecovery: boolean;
+  emphasis: WeekEmphasis;
   /** The most important first. */
   sessions: Session[];
   /** Includes the workouts kept from an earlier plan. */

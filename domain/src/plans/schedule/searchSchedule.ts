@@ -1,4 +1,4 @@
-import { greatest } from 'd3-array';
+import { greatest, sum } from 'd3-array';
 import { computeDailyFitness } from '../../load';
 import { computeEnduranceLoad, computeStrengthLoad, getZoneIntensityFactor } from '../../zones';
 import type { PlanContext } from '../planContext';
@@ -11,7 +11,8 @@ import { isQualityRole } from './weekSlots';
 
 export interface ScheduleCandidate {
   weeks: ScheduledWeek[];
-  shortfallCount: number;
+  /** The fractions by which the floors are missed, summed. */
+  deficit: number;
   score: number;
 }
 
@@ -27,9 +28,9 @@ const CURVE_SHAPES: readonly CurveShape[] = [
 ];
 
 const TAPER_SHAPES: readonly TaperShape[] = [
-  [0.35, 0.6, 0.85],
-  [0.42, 0.68, 0.9],
-  [0.5, 0.75, 0.95],
+  [0.44, 0.62, 0.8],
+  [0.49, 0.68, 0.85],
+  [0.54, 0.75, 0.9],
 ];
 
 const EASY_INTENSITY_FACTOR = getZoneIntensityFactor(2);
@@ -76,18 +77,18 @@ export function listScheduleCandidates(context: PlanContext): ScheduleCandidate[
       const weeks = scheduleTaper(context, training, taperShape);
       return {
         weeks,
-        shortfallCount: listShortfalls(context, weeks).length,
+        deficit: sum(listShortfalls(context, weeks), (item) => 1 - item.plannedMin / item.floorMin),
         score: scoreSchedule(context, weeks),
       };
     });
   });
 }
 
-/** Returns the candidate that reaches most floors and, among those, has the best score. */
+/** Returns the candidate that is closest to the floors and, among those, has the best score. */
 export function findBestSchedule(context: PlanContext): ScheduledWeek[] {
   const bestCandidate = greatest(
     listScheduleCandidates(context),
-    (a, b) => b.shortfallCount - a.shortfallCount || a.score - b.score,
+    (a, b) => b.deficit - a.deficit || a.score - b.score,
   );
   return bestCandidate?.weeks ?? [];
 }

@@ -1,6 +1,6 @@
 import { least, sum } from 'd3-array';
 import type { WorkoutSport } from '../../records';
-import { DURATION_STEP_MIN, roundUpToStep } from '../arithmetic';
+import { clampValue, DURATION_STEP_MIN, roundDownToStep, roundUpToStep } from '../arithmetic';
 import type { TrainingLevel } from '../athlete';
 import type { EventDemands } from '../event/eventDemands';
 import { computeSessionLimit, computeWeeklyRunLimit, type TrainingHistory } from './growthLimits';
@@ -29,7 +29,9 @@ function isEssential(slot: PlacedSlot, slots: readonly PlacedSlot[]): boolean {
 function computeLongShare(sport: WorkoutSport, demands: EventDemands): number {
   const floorMin = demands.sportDemands.find((demand) => demand.sport === sport)?.floorSessionMin;
   const factor = demands.sports.length === 1 ? SINGLE_SPORT_LONG_SHARE_FACTOR : 1;
-  return floorMin ? Math.min((factor * floorMin) / demands.floorWeekMin, MAX_LONG_SHARE) : 0.5;
+  if (!floorMin) return MAX_LONG_SHARE;
+  const shareAtFloors = roundUpToStep(floorMin) / Math.round(demands.floorWeekMin);
+  return Math.min(factor * shareAtFloors, MAX_LONG_SHARE);
 }
 
 /**
@@ -93,8 +95,9 @@ export function allocateDurations(
     budget.tryExtend(session, MIN_SESSION_MIN);
   }
   for (const session of longSessions.filter(isIncluded)) {
-    const shareMin = roundUpToStep(computeLongShare(session.sport, demands) * level.weekMin);
-    budget.extendTo(session, Math.min(shareMin, getMaxDuration(session)));
+    const shareMin = roundDownToStep(computeLongShare(session.sport, demands) * level.weekMin);
+    const worthwhileMin = getWorthwhileDuration(session, level.weekMin);
+    budget.extendTo(session, clampValue(shareMin, worthwhileMin, getMaxDuration(session)));
   }
   for (const session of supportSessions) {
     const worthwhileMin = getWorthwhileDuration(session, level.weekMin);

@@ -43,8 +43,8 @@ const WORTHWHILE_SIZES = {
   run: { baseMin: 18, weekFraction: 0.07, maxMin: 45 },
 };
 
-const MIN_WEEK_FOR_STRENGTH_MIN = 180;
-const MIN_WEEK_FOR_FULL_STRENGTH_MIN = 420;
+const MIN_WEEK_FOR_STRENGTH_MIN = 210;
+const MIN_WEEK_FOR_FULL_STRENGTH_MIN = 480;
 const MIN_WEEK_FOR_DOUBLES_MIN = 630;
 
 export function getStrengthDuration(weekMin: number): number {
@@ -57,6 +57,7 @@ export function getWorthwhileDuration({ sport, role }: Slot, weekMin: number): n
     return weekMin >= MIN_WEEK_FOR_STRENGTH_MIN ? getStrengthDuration(weekMin) : Infinity;
   }
   if (role === 'double' && weekMin < MIN_WEEK_FOR_DOUBLES_MIN) return Infinity;
+  if (role === 'medium' && sport === 'swim') return ROLE_SIZES.medium.maxMin.swim;
   if (role === 'opener' || (role === 'brick' && sport === 'run')) return MIN_SESSION_MIN;
   const { baseMin, weekFraction, maxMin } = WORTHWHILE_SIZES[sport];
   return roundDownToStep(Math.min(baseMin + weekFraction * weekMin, maxMin));

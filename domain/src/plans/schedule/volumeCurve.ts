@@ -3,7 +3,8 @@ import { clampValue, roundUpToStep } from '../arithmetic';
 import { computeSessionAim, scaleLevel, takeLowerLevel, type TrainingLevel } from '../athlete';
 import type { PlanContext, WeekOutline } from '../planContext';
 import { estimateRaceDuration } from '../verdict/finishTime';
-import type { CalendarWeek } from './trainingDays';
+import { findRecoveryWeeks } from './recoveryWeeks';
+import type { WeekEmphasis } from './scheduledWeek';
 
 export interface CurveShape {
   /** The number of weeks from one recovery week to the next. */
@@ -15,7 +16,7 @@ export interface CurveShape {
 /** What a week before the taper aims for. The growth limits may allow less. */
 export interface WeekTarget {
   level: TrainingLevel;
-  isRecovery: boolean;
+  emphasis: WeekEmphasis;
 }
 
 /** The peak is at most this much above the starting volume for each week of training. */
@@ -23,8 +24,10 @@ const PEAK_GROWTH_PER_WEEK = 0.05;
 const PEAK_MARGIN_ABOVE_FLOOR = 1.1;
 /** On a plateau, each week of a cycle is this much lighter than the next. */
 const CYCLE_STEP = 0.05;
+/** Sessions beyond these come every second week, with a shorter one between. */
+const VERY_LONG_SESSION_MIN = { swim: Infinity, bike: 240, run: 150 };
+const ALTERNATE_WEEK_FRACTION = 0.75;
 /** The longest runs end about three weeks before the race. */
-const VERY_LONG_RUN_MIN = 150;
 const LAST_VERY_LONG_RUN_OFFSET = -18;
 const POST_PEAK_FRACTION = 0.9;
 /** The curve starts no lower than this fraction of the floors; the growth limits bridge the gap. */
@@ -77,40 +80,13 @@ function interpolateLevel(
   return { weekMin: interpolateValue(startWeekMin, peak.weekMin, progress), longestMin };
 }
 
-/** Returns whether a race, or the easy days around a race or a break, replace the long session. */
-function isAlreadyLight(week: CalendarWeek | undefined): boolean {
-  if (!week) return false;
-  return week.hasOtherRace || week.days.some((day) => day.isLongDay && (day.easyLimitMin ?? 0) > 0);
-}
-
-/**
- * Returns the recovery weeks. Cycles are counted back from the taper, and from any week that
- * is already light.
- */
-function findRecoveryWeeks(
-  weeks: readonly CalendarWeek[],
-  cycleWeekCount: number,
-): Set<CalendarWeek | undefined> {
-  const recoveryWeeks = new Set<CalendarWeek | undefined>();
-  let loadWeekCount = 0;
-  for (const [position, week] of [...weeks.entries()].reverse()) {
-    loadWeekCount = isAlreadyLight(week) ? 0 : loadWeekCount + 1;
-    if (loadWeekCount < cycleWeekCount) continue;
-    loadWeekCount = 0;
-    if (week.index === 0 || isAlreadyLight(weeks[position - 1])) continue;
-    // After a single week there is nothing to recover from yet.
-    recoveryWeeks.add(week.index === 1 ? weeks[position + 1] : week);
-  }
-  return recoveryWeeks;
-}
-
 /** Returns whether the last week before the taper is too late for a run as long as the peak's. */
 function needsEarlyPeak(weeks: readonly WeekOutline[], peak: TrainingLevel): boolean {
   const longSlot = weeks[weeks.length - 1]?.slots[0];
   return (
     longSlot?.sport === 'run' &&
     longSlot.day.offset > LAST_VERY_LONG_RUN_OFFSET &&
-    peak.longestMin.run >= VERY_LONG_RUN_MIN
+    peak.longestMin.run >= VERY_LONG_SESSION_MIN.run
   );
 }
 
@@ -122,6 +98,22 @@ function computePostPeakLevel({ demands }: PlanContext, peak: TrainingLevel): Tr
     weekMin: Math.max(weekMin, roundUpToStep(demands.floorWeekMin)),
     longestMin: { ...longestMin, run: floorRunMin },
   };
+}
+
+function shortenVeryLongSessions({ demands }: PlanContext, level: TrainingLevel): TrainingLevel {
+  const longestMin = { ...level.longestMin };
+  for (const { sport, floorSessionMin } of demands.sportDemands) {
+    const shortestMin = Math.max(
+      floorSessionMin,
+      ALTERNATE_WEEK_FRACTION * VERY_LONG_SESSION_MIN[sport],
+    );
+    longestMin[sport] = clampValue(
+      ALTERNATE_WEEK_FRACTION * longestMin[sport],
+      shortestMin,
+      longestMin[sport],
+    );
+  }
+  return { ...level, longestMin };
 }
 
 /** Returns a target for each week before the taper. */
@@ -137,13 +129,17 @@ export function buildVolumeCurve(context: PlanContext, shape: CurveShape): WeekT
       Math.min(1, (index + 1) / (shape.rampFraction * (peakIndex + 1))),
     );
 
-  return weeks.map((week, index) => {
-    const isRecovery = recoveryWeeks.has(week);
-    if (index > peakIndex) return { level: computePostPeakLevel(context, peak), isRecovery };
+  return weeks.map((week, index): WeekTarget => {
+    if (recoveryWeeks.has(week)) return { level: getRampLevel(index), emphasis: 'recovery' };
+    if (index > peakIndex)
+      return { level: computePostPeakLevel(context, peak), emphasis: 'volume' };
     let topIndex = index;
     while (topIndex < peakIndex && !recoveryWeeks.has(weeks[topIndex + 1])) topIndex += 1;
     const stepCount = Math.min(topIndex - index, shape.cycleWeekCount - 1);
     const stepLevel = scaleLevel(getRampLevel(index + stepCount), 1 - CYCLE_STEP * stepCount);
-    return { level: takeLowerLevel(getRampLevel(index), stepLevel), isRecovery };
+    const level = takeLowerLevel(getRampLevel(index), stepLevel);
+    return stepCount % 2 === 0
+      ? { level, emphasis: 'longSession' }
+      : { level: shortenVeryLongSessions(context, level), emphasis: 'volume' };
   });
 }

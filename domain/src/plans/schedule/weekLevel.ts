@@ -80,6 +80,16 @@ export function computeTaperLevel(
   };
 }
 
+/** The minutes cut from the long sessions leave the week, so that the other sessions do not grow. */
+function limitFinalWeeks(level: TrainingLevel, { weeksToRace }: CalendarWeek): TrainingLevel {
+  const maxLongestMin = FINAL_WEEKS_LONGEST_MIN[weeksToRace];
+  if (!maxLongestMin) return level;
+  const { longestMin } = takeLowerLevel(level, { ...level, longestMin: maxLongestMin });
+  const cutMin = level.longestMin.bike + level.longestMin.run - longestMin.bike - longestMin.run;
+  // Race week has no long sessions to cut.
+  return { weekMin: level.weekMin - (weeksToRace > 0 ? cutMin : 0), longestMin };
+}
+
 /** Returns the part of `target` that the athlete's hours and `history` allow in `week`. */
 export function limitWeekLevel(
   { request, isShortNotice }: PlanContext,
@@ -92,13 +102,12 @@ export function limitWeekLevel(
     !isShortNotice &&
     previousWeek?.calendar.phase === 'taper' &&
     previousWeek.calendar.startDate >= request.today;
+  const { weekMin: targetMin, longestMin } = limitFinalWeeks(target, week);
   const weekMin = Math.min(
-    target.weekMin,
+    targetMin,
     request.profile.weeklyHours * 60,
     computeWeekLimit(history),
     mustDescend ? previousWeek.totalMin - DURATION_STEP_MIN : Infinity,
   );
-  const level = { ...target, weekMin: Math.max(roundDownToStep(weekMin), MIN_SESSION_MIN) };
-  const longestMin = FINAL_WEEKS_LONGEST_MIN[week.weeksToRace];
-  return longestMin ? takeLowerLevel(level, { ...level, longestMin }) : level;
+  return { weekMin: Math.max(roundDownToStep(weekMin), MIN_SESSION_MIN), longestMin };
 }

@@ -112,7 +112,7 @@ const SWIM_SLOTS: SlotList = [
   ['swim', 'long'],
   ['swim', 'key'],
   ['swim', 'easy'],
-  ['swim', 'medium'],
+  ['swim', 'skills'],
   STRENGTH,
   STRENGTH,
 ];
@@ -143,7 +143,7 @@ function listRaceWeekSlots(sports: readonly EnduranceSport[]): Slot[] {
   return [
     ...createSlots('key'),
     ...createSlots('opener').slice(0, 1),
-    ...createSlots('easy'),
+    ...createSlots('easy').reverse(),
     ...extraSlots,
   ];
 }

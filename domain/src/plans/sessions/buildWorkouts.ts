@@ -16,9 +16,9 @@ const MAX_INTENSE_FRACTION = 0.23;
 const MAX_PROGRESS = { beginner: 0.5, intermediate: 0.8, advanced: 1 };
 
 /** Main sets grow through base and build, start halfway in the peak, and shrink in the taper. */
-function getSetProgress({ calendar, isRecovery }: ScheduledWeek): number {
-  const { phase, indexInPhase, phaseWeekCount, weeksToRace, isInterrupted } = calendar;
-  if (isRecovery || isInterrupted) return 0;
+function getSetProgress({ calendar, emphasis }: ScheduledWeek): number {
+  const { phase, indexInPhase, phaseWeekCount, weeksToRace } = calendar;
+  if (emphasis === 'recovery') return 0;
   if (phase === 'taper') return Math.min(weeksToRace, 1);
   const progress = indexInPhase / Math.max(phaseWeekCount - 1, 1);
   return phase === 'peak' ? (1 + progress) / 2 : progress;
@@ -57,6 +57,8 @@ export function buildWorkouts(
         return {
           date: addCalendarDays(request.race.date, session.day.offset),
           ...(intensityScale < 1 ? buildSession(template, reducedSize, settings).content : content),
+          // A new runner's long session is a run-walk, whose template is an easy one.
+          purpose: session.role === 'long' ? 'long' : content.purpose,
         };
       });
   }

@@ -1,6 +1,6 @@
 import { least } from 'd3-array';
 import type { PlanContext } from '../planContext';
-import { getRunWalkProgress } from '../schedule/hardSessions';
+import { avoidsIntervals, getRunWalkProgress } from '../schedule/hardSessions';
 import type { ScheduledWeek, Session } from '../schedule/scheduledWeek';
 import { isQualityRole } from '../schedule/weekSlots';
 import { ENDURANCE_SESSIONS, RUN_WALKS, STRENGTH_SESSIONS } from './library';
@@ -26,14 +26,10 @@ function listMatchingTemplates(
   );
 }
 
-/**
- * An event's own long sessions come every second week in the build phase, and in the first two
- * weeks of the peak. The weeks between them, and recovery weeks, get a plain one.
- */
-function isSpecificLongWeek({ calendar, isRecovery }: ScheduledWeek): boolean {
-  if (isRecovery || calendar.isInterrupted) return false;
-  if (calendar.phase === 'taper') return calendar.weeksToRace === 1;
-  return calendar.phase === 'peak' ? calendar.indexInPhase < 2 : calendar.weeksToRace % 2 === 0;
+/** Returns whether the week has the event's own long session, in place of a plain one. */
+function isSpecificLongWeek({ calendar, emphasis }: ScheduledWeek): boolean {
+  if (calendar.isInterrupted) return false;
+  return emphasis === 'taper' ? calendar.weeksToRace === 1 : emphasis === 'longSession';
 }
 
 function listCandidates(
@@ -41,7 +37,6 @@ function listCandidates(
   week: ScheduledWeek,
   { sport, role, durationMin }: Session,
 ): readonly SessionTemplate[] {
-  const { profile, goal } = context.request;
   if (sport === 'strength') {
     return STRENGTH_SESSIONS.filter(({ phases }) => phases?.includes(week.calendar.phase));
   }
@@ -50,10 +45,8 @@ function listCandidates(
     const index = Math.round(runWalkProgress * (RUN_WALKS.length - 1));
     return RUN_WALKS.slice(index, index + 1);
   }
-  if (isQualityRole(role) && profile.experience === 'beginner' && goal.type === 'finish') {
-    const steadyTemplates = listMatchingTemplates(context, week, sport, 'steady');
-    if (steadyTemplates.length > 0) return steadyTemplates;
-    return listMatchingTemplates(context, week, sport, 'skills');
+  if (isQualityRole(role) && avoidsIntervals(context.request)) {
+    return listMatchingTemplates(context, week, sport, 'steady');
   }
 
   if (
