@@ -1,13 +1,19 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { computeFitnessGain, getFitnessGainRange } from '@taperline/domain/plans';
-import type { TrainingPlan } from '@taperline/domain/records';
+import type { PlannedRace, TrainingPlan } from '@taperline/domain/records';
 import { useMemo } from 'react';
-import { readActivePlan, type ActivePlan } from '@/db/planQueries';
+import {
+  listOverlappingPlans,
+  readActivePlan,
+  readPlanFormSource,
+  type ActivePlan,
+  type PlanFormSource,
+} from '@/db/planQueries';
 import { useToday } from './useClock';
 import { useRecordQuery } from './useRecords';
 import { useTrainingLog } from './useWorkouts';
 
-export type { ActivePlan };
+export type { ActivePlan, PlanFormSource };
 
 /** `data` is null when the race has no plan. */
 export function useActivePlan(raceId: string): UseQueryResult<ActivePlan | null> {
@@ -24,4 +30,25 @@ export function useFitnessGain({ startDate }: TrainingPlan): number | undefined 
   const today = useToday();
   const log = useTrainingLog(getFitnessGainRange(startDate, today)).data;
   return useMemo(() => log && computeFitnessGain(log, startDate, today), [log, startDate, today]);
+}
+
+/** `data` is null when the race no longer exists. */
+export function usePlanFormSource(raceId: string): UseQueryResult<PlanFormSource | null> {
+  const today = useToday();
+  return useRecordQuery({
+    queryKey: ['planFormSource', raceId, today],
+    kinds: ['plannedRace', 'trainingPlan', 'workout', 'activity'],
+    read: (store) => readPlanFormSource(store, raceId, today),
+  });
+}
+
+/** Returns the first later race whose plan runs through `race`, unless `race` has passed. */
+export function useOverlappingPlanRace(race: PlannedRace): PlannedRace | undefined {
+  const { data } = useRecordQuery({
+    queryKey: ['overlappingPlans', race.id, race.updatedAt],
+    kinds: ['plannedRace', 'trainingPlan'],
+    read: (store) => listOverlappingPlans(store, race),
+    enabled: race.date >= useToday(),
+  });
+  return data?.[0]?.race;
 }

@@ -6,6 +6,7 @@ import { FuelProductsScreen } from '@/screens/nutrition/FuelProductsScreen';
 import { CourseScreen } from '@/screens/pacing/course/CourseScreen';
 import { LegsScreen } from '@/screens/pacing/legs/LegsScreen';
 import { SegmentsScreen } from '@/screens/pacing/segments/SegmentsScreen';
+import { AdjustPlanScreen } from '@/screens/plan/adjust/AdjustPlanScreen';
 import { PlanBlockScreen } from '@/screens/plan/PlanBlockScreen';
 import { PlanGeneratorScreen } from '@/screens/plan/PlanGeneratorScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
@@ -22,6 +23,7 @@ export function RootStack(): ReactNode {
       <StackScreen name="RaceForm" component={RaceFormScreen} />
       <StackScreen name="RaceResult" component={RaceResultScreen} />
       <StackScreen name="PlanGenerator" component={PlanGeneratorScreen} />
+      <StackScreen name="AdjustPlan" component={AdjustPlanScreen} />
       <StackScreen name="PlanBlock" component={PlanBlockScreen} />
       <StackScreen name="Course" component={CourseScreen} />
       <StackScreen name="Segments" component={SegmentsScreen} />

@@ -53,6 +53,7 @@ export type RootRoutes = {
   Legs: { raceId: string };
 
   PlanGenerator: { raceId: string };
+  AdjustPlan: { raceId: string };
   PlanBlock: { raceId: string; phase: Phase };
 
   FuelProducts: { raceId: string };

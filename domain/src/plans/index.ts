@@ -2,12 +2,18 @@ export { assumeRecentHours, suggestWeeklyHours } from './athlete';
 export { classifyEvent } from './event/eventType';
 export * from './generatePlan';
 export * from './performance';
-export { getRecoveryEndDate, SHORT_NOTICE_DAY_COUNT } from './phases';
+export { getRecoveryEndDate } from './phases';
 export * from './planWeeks';
 export * from './requestProblems';
 export { listLibrarySessions, type LibrarySession } from './sessions/buildSession';
+export * from './tracking/adjustment';
 export * from './tracking/fitnessGain';
+export * from './tracking/planChanges';
 export * from './tracking/planProgress';
-export * from './tracking/recentTraining';
+export {
+  getRecentRange,
+  summarizeRecentTraining,
+  type RecentTraining,
+} from './tracking/recentTraining';
 export * from './tracking/season';
 export { getGoalTimeRange } from './verdict/goalTimeRange';

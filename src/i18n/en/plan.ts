@@ -4,6 +4,9 @@ export const plan = {
     message:
       'It starts from the training you do now, fits your days, and tells you honestly whether your goal is in reach.',
     action: 'Create plan',
+    covered:
+      'Your plan for {{name}} runs through this race and can make room for it, so this one needs no plan of its own.',
+    openCovering: 'Open',
     pastRace: 'This race has passed, so there is nothing left to plan.',
     distantRace: 'Plans cover up to three years. Come back when this race is closer.',
     cancelledRace: 'This race is cancelled, so its workouts are off your calendar.',
@@ -16,7 +19,6 @@ export const plan = {
     goalTime: 'Finish time',
     availableDays: 'Days you can train',
     longSessionDay: 'Long-session day',
-    longSessionDayError: 'Choose one of the days you can train.',
     experience: 'Experience',
     weeklyHours: 'Most hours you can train in a week',
     hoursUnit: 'h',
@@ -34,6 +36,8 @@ export const plan = {
       proRequired: 'Making a plan needs Pro. Nothing was saved.',
       failed: 'We couldn’t make your plan. Nothing was saved.',
     },
+    restartsLaterPlan:
+      'One plan runs at a time. Your plan for {{name}} will start again once you have recovered from this race.',
     created: 'Your plan is on the calendar.',
   },
   verdict: {
@@ -64,7 +68,7 @@ export const plan = {
         'Your target time isn’t rated: that takes a road course and, in your profile, a threshold for each sport.',
       cutoff_at_risk: 'Your predicted finish may be slower than the cutoff.',
     },
-    range: 'Your thresholds point to {{fast}}–{{slow}} on race day.',
+    range: 'Likely range: {{fast}}–{{slow}}',
     whatWouldChangeIt: 'What would change it',
     remedies: {
       more_hours: 'Make room for {{value}} hours in your biggest weeks.',
@@ -113,6 +117,46 @@ export const plan = {
     statuses: { done: 'Done', skipped: 'Skipped' },
     noWorkouts: 'No workouts',
     missing: 'This block is no longer part of the plan.',
+  },
+  changes: {
+    race_changed: 'This race has changed since the plan was made.',
+    goal_changed: 'Your goal has changed since the plan was made.',
+    season_changed: 'Your other races have changed. Adjust the plan to fit around them.',
+    training_missed:
+      'No training is logged for a week or more. Ease back in instead of catching up.',
+    adjust: 'Adjust',
+    adjustedToday: 'You changed this plan today.',
+    undone: 'Your earlier plan is back.',
+  },
+  adjust: {
+    title: 'Adjust plan',
+    submit: 'Preview changes',
+    recentHint:
+      'Worked out from the four weeks before today, or before your time off. Type only what is wrong.',
+    schedule: { title: 'Goal and time', hint: 'Changes apply from today.' },
+    breaks: {
+      title: 'Time off',
+      hint: 'Past or ahead. Missed work is dropped, and after a week off you restart lighter.',
+      reasons: { illness: 'Illness', travel: 'Travel', missed: 'Missed days' },
+      remove: 'Remove {{reason}}',
+      from: 'First day off',
+      to: 'Last day off',
+      orderError: 'Choose a day on or after the first.',
+      illnessAdvice: 'Don’t train with a fever. See a doctor about chest pain or breathlessness.',
+    },
+  },
+  preview: {
+    title: 'Preview',
+    apply: 'Apply changes',
+    applied: 'Your plan is updated.',
+    comparison: 'From today',
+    before: 'Before',
+    after: 'After',
+    nextWeek: 'Next 7 days',
+    biggestWeek: 'Biggest week',
+    total: 'Training left',
+    workouts: 'Workouts left',
+    untouched: 'Past days, done workouts and any that you made or edited stay as they are.',
   },
   actions: { adjust: 'Adjust plan', openCalendar: 'Open calendar' },
 };

@@ -6,6 +6,7 @@ import { Button, ReadOnlyNotice, Row, ScreenBody } from '@/components/common';
 import { useIsPro, usePullToRefresh, useToday } from '@/hooks';
 import type { ActivePlan } from '@/hooks/usePlans';
 import { BlockList } from './BlockList';
+import { PlanChangeNotice } from './PlanChangeNotice';
 import { PlanWarnings } from './PlanWarnings';
 import { ProgressFigures } from './ProgressFigures';
 import { VerdictCard } from './VerdictCard';
@@ -39,7 +40,7 @@ export function PlanOverview({
           fill
           variant="surface"
           label={t('plan.actions.adjust')}
-          onPress={() => navigation.navigate('PlanGenerator', { raceId: race.id })}
+          onPress={() => navigation.navigate('AdjustPlan', { raceId: race.id })}
         />
       )}
       <Button fill label={t('plan.actions.openCalendar')} onPress={openCalendar} />
@@ -51,6 +52,7 @@ export function PlanOverview({
       {!isPro && (
         <ReadOnlyNotice onUpgrade={() => navigation.navigate('Paywall', { raceId: race.id })} />
       )}
+      {isAdjustable && <PlanChangeNotice race={race} plan={plan} />}
       <PlanWarnings warnings={plan.warnings} startDate={plan.startDate} />
       <VerdictCard verdict={plan.verdict} goalTimeSec={plan.request?.goal.timeSec}>
         <ProgressFigures plan={plan} progress={progress} />

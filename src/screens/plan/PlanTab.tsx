@@ -4,10 +4,26 @@ import { MAX_PLAN_DAY_COUNT } from '@taperline/domain/plans';
 import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PendingContent, ProNotice, ScreenBody, StatusMessage } from '@/components/common';
+import { Notice, PendingContent, ProNotice, ScreenBody, StatusMessage } from '@/components/common';
 import { useIsPro, useToday } from '@/hooks';
-import { useActivePlan } from '@/hooks/usePlans';
+import { useActivePlan, useOverlappingPlanRace } from '@/hooks/usePlans';
 import { PlanOverview } from './PlanOverview';
+
+/** Points to the plan for a later race, when that plan already runs through this one. */
+function CoveringPlanNotice({ race }: { race: PlannedRace }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const laterRace = useOverlappingPlanRace(race);
+  if (!laterRace) return null;
+  const openLaterPlan = (): void =>
+    navigation.navigate('Race', { raceId: laterRace.id, tab: 'plan' });
+  return (
+    <Notice
+      message={t('plan.empty.covered', { name: laterRace.name })}
+      action={{ label: t('plan.empty.openCovering'), onPress: openLaterPlan }}
+    />
+  );
+}
 
 function PlanInvitation({ race }: { race: PlannedRace }): ReactNode {
   const { t } = useTranslation();
@@ -49,6 +65,7 @@ export function PlanTab({ race }: { race: PlannedRace }): ReactNode {
   if (source.data) return <PlanOverview race={race} {...source.data} />;
   return (
     <ScreenBody>
+      {source.data === null && <CoveringPlanNotice race={race} />}
       {source.data === null ? (
         <PlanInvitation race={race} />
       ) : (

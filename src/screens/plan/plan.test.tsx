@@ -25,14 +25,18 @@ async function pressButton(user, name) {
   await user.press(await screen.findByRole('button', { name }));
 }
 
+async function submitGenerator(user) {
+  await pressButton(user, 'Create plan');
+  await pressButton(user, 'Generate plan');
+}
+
 function getLastPlanRequest(server) {
   return server.requests.findLast(({ path }) => path === '/plans').body;
 }
 
 it('saves a generated plan with its workouts and makes it active', async () => {
   const { server, user } = await renderPlanTab();
-  await pressButton(user, 'Create plan');
-  await pressButton(user, 'Generate plan');
+  await submitGenerator(user);
 
   expect(await screen.findByText('On track to finish')).toBeOnTheScreen();
   await waitFor(() => expect(server.listRecords('workout')).toHaveLength(4));
@@ -44,8 +48,7 @@ it('saves nothing when the plan service fails, and one plan after trying again',
   const { server, user } = await renderPlanTab({
     handlers: { 'POST /plans': () => buildErrorResponse(503, 'unavailable') },
   });
-  await pressButton(user, 'Create plan');
-  await pressButton(user, 'Generate plan');
+  await submitGenerator(user);
   expect(await screen.findByText(/Nothing was saved/)).toBeOnTheScreen();
 
   server.handlers['POST /plans'] = handlePlanRequest;
@@ -68,8 +71,7 @@ it('sends the last four weeks of activities as the recent training', async () =>
     }),
   );
   const { server, user } = await renderPlanTab({ records: runs });
-  await pressButton(user, 'Create plan');
-  await pressButton(user, 'Generate plan');
+  await submitGenerator(user);
   await screen.findByText('On track to finish');
 
   expect(getLastPlanRequest(server).recent).toMatchObject({ weeklyHours: 1, longestRunMin: 120 });
@@ -77,10 +79,31 @@ it('sends the last four weeks of activities as the recent training', async () =>
 
 it('opens a block to its weeks', async () => {
   const { user } = await renderPlanTab();
-  await pressButton(user, 'Create plan');
-  await pressButton(user, 'Generate plan');
+  await submitGenerator(user);
   await pressButton(user, /^Build/);
 
   expect(await screen.findByRole('heading', { name: 'Week 8' })).toBeOnTheScreen();
   expect(screen.getByText('First build run')).toBeOnTheScreen();
+});
+
+it('moves the long session when its day is deselected', async () => {
+  const { user } = await renderPlanTab();
+  await pressButton(user, 'Create plan');
+  await user.press(await screen.findByRole('checkbox', { name: 'Sunday' }));
+
+  expect(screen.getByRole('radio', { name: 'Saturday' })).toBeChecked();
+});
+
+it('previews and applies an adjustment for illness', async () => {
+  const { server, user } = await renderPlanTab();
+  await submitGenerator(user);
+  await pressButton(user, 'Adjust plan');
+  await pressButton(user, 'Illness');
+  await pressButton(user, 'Preview changes');
+  await pressButton(user, 'Apply changes');
+
+  expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  expect(getLastPlanRequest(server).breaks).toEqual([
+    { reason: 'illness', from: getRelativeDate(0), to: getRelativeDate(3) },
+  ]);
 });

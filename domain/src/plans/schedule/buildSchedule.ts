@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 
-import { takeLowerLevel, type TrainingLevel } from '../athlete';
+import { takeLowerLevel } from '../athlete';
 import type { PlanContext, WeekOutline } from '../planContext';
 import { getRecentLevel, type TrainingHistory } from './growthLimits';
 import { limitHardSessions } from './hardSessions';

@@ -6,13 +6,16 @@ import type { ScheduledWeek } from './scheduledWeek';
 
 export type Shortfall = Required<VerdictReason>;
 
+/** Recent volume is a mean of four weeks, which usually include a recovery week. */
+const MEAN_FRACTION_OF_BIGGEST_WEEK = 0.85;
+
 /** A plan too short to build anything, or one that continues another, rests on recent training. */
 function getPreparationLevel(context: PlanContext, weeks: readonly ScheduledWeek[]): TrainingLevel {
   const planned = measureLevel(weeks);
   if (!context.isShortNotice && !context.request.firstPlannedOn) return planned;
   const { weekMin, longestMin } = context.startingLevel;
   return {
-    weekMin: Math.max(planned.weekMin, weekMin),
+    weekMin: Math.max(planned.weekMin, Math.round(weekMin / MEAN_FRACTION_OF_BIGGEST_WEEK)),
     longestMin: {
       swim: planned.longestMin.swim,
       bike: Math.max(planned.longestMin.bike, longestMin.bike),

@@ -1,7 +1,7 @@
 import type { CalendarWeek } from './trainingDays';
 
 /** Returns whether a race, or the easy days around a race or a break, replace the long session. */
-function isAlreadyLight(week: CalendarWeek | undefined): boolean {
+export function isAlreadyLight(week: CalendarWeek | undefined): boolean {
   if (!week) return false;
   return week.hasOtherRace || week.days.some((day) => day.isLongDay && (day.easyLimitMin ?? 0) > 0);
 }

@@ -1,20 +1,17 @@
 import { least, sum } from 'd3-array';
 import type { WorkoutSport } from '../../records';
-import { clampValue, DURATION_STEP_MIN, roundDownToStep, roundUpToStep } from '../arithmetic';
+import { clampValue, DURATION_STEP_MIN, roundUpToStep } from '../arithmetic';
 import type { TrainingLevel } from '../athlete';
 import type { EventDemands } from '../event/eventDemands';
 import { computeSessionLimit, computeWeeklyRunLimit, type TrainingHistory } from './growthLimits';
 import type { Session } from './scheduledWeek';
-import { getWorthwhileDuration, ROLE_SIZES } from './sessionSizes';
+import { computeLongSessionShare, getWorthwhileDuration, ROLE_SIZES } from './sessionSizes';
 import { MIN_SESSION_MIN, type PlacedSlot } from './slotDays';
 import { WeekBudget } from './weekBudget';
 
 const MIN_LONG_SESSION_MIN = { swim: 30, bike: 45, run: 25 };
 /** A supporting session may last this long even when that is most of the long session. */
 const UNRESTRICTED_SUPPORT_MIN = 35;
-/** In a single sport the long session may take a little more of the week than at the floors. */
-const SINGLE_SPORT_LONG_SHARE_FACTOR = 1.1;
-const MAX_LONG_SHARE = 0.6;
 
 /** The first session of each sport, and the first quality session, come before any duration. */
 function isEssential(slot: PlacedSlot, slots: readonly PlacedSlot[]): boolean {
@@ -23,15 +20,6 @@ function isEssential(slot: PlacedSlot, slots: readonly PlacedSlot[]): boolean {
     slot === slots.find(({ sport }) => sport === slot.sport) ||
     slot === slots.find(({ role }) => role === 'key')
   );
-}
-
-/** Returns the fraction of a week that the long session of `sport` is entitled to. */
-function computeLongShare(sport: WorkoutSport, demands: EventDemands): number {
-  const floorMin = demands.sportDemands.find((demand) => demand.sport === sport)?.floorSessionMin;
-  const factor = demands.sports.length === 1 ? SINGLE_SPORT_LONG_SHARE_FACTOR : 1;
-  if (!floorMin) return MAX_LONG_SHARE;
-  const shareAtFloors = roundUpToStep(floorMin) / Math.round(demands.floorWeekMin);
-  return Math.min(factor * shareAtFloors, MAX_LONG_SHARE);
 }
 
 /**
@@ -95,7 +83,7 @@ export function allocateDurations(
     budget.tryExtend(session, MIN_SESSION_MIN);
   }
   for (const session of longSessions.filter(isIncluded)) {
-    const shareMin = roundDownToStep(computeLongShare(session.sport, demands) * level.weekMin);
+    const shareMin = computeLongSessionShare(session.sport, level.weekMin, demands);
     const worthwhileMin = getWorthwhileDuration(session, level.weekMin);
     budget.extendTo(session, clampValue(shareMin, worthwhileMin, getMaxDuration(session)));
   }

@@ -1,5 +1,6 @@
-import type { EnduranceSport } from '../../records';
-import { roundDownToStep } from '../arithmetic';
+import type { EnduranceSport, WorkoutSport } from '../../records';
+import { roundDownToStep, roundUpToStep } from '../arithmetic';
+import type { EventDemands } from '../event/eventDemands';
 import { MIN_SESSION_MIN } from './slotDays';
 import type { SessionRole, Slot } from './weekSlots';
 
@@ -47,7 +48,29 @@ const MIN_WEEK_FOR_STRENGTH_MIN = 210;
 const MIN_WEEK_FOR_FULL_STRENGTH_MIN = 480;
 const MIN_WEEK_FOR_DOUBLES_MIN = 630;
 
-export function getStrengthDuration(weekMin: number): number {
+/** In a single sport the long session may take a little more of the week than at the floors. */
+const SINGLE_SPORT_LONG_SHARE_FACTOR = 1.1;
+const MAX_LONG_SHARE = 0.6;
+const TWO_SHORT_SESSIONS_MIN = 45;
+
+/** Returns the minutes of a week of `weekMin` that the long session of `sport` is entitled to. */
+export function computeLongSessionShare(
+  sport: WorkoutSport,
+  weekMin: number,
+  demands: EventDemands,
+): number {
+  const demand = demands.sportDemands.find((candidate) => candidate.sport === sport);
+  const floorMin = roundUpToStep(demand?.floorSessionMin ?? 0);
+  const shareAtFloors = floorMin > 0 ? floorMin / Math.round(demands.floorWeekMin) : MAX_LONG_SHARE;
+  if (demands.sports.length > 1) return roundDownToStep(shareAtFloors * weekMin);
+
+  const share = Math.min(SINGLE_SPORT_LONG_SHARE_FACTOR * shareAtFloors, MAX_LONG_SHARE);
+  // With fewer hours than the floor, the long session matters most, up to half of the week.
+  const priorityMin = Math.min(floorMin, weekMin / 2, weekMin - TWO_SHORT_SESSIONS_MIN);
+  return roundDownToStep(Math.max(share * weekMin, priorityMin));
+}
+
+function getStrengthDuration(weekMin: number): number {
   return weekMin >= MIN_WEEK_FOR_FULL_STRENGTH_MIN ? 30 : 20;
 }
 

@@ -44,9 +44,16 @@ export function countDaysApart(first: number, second: number): number {
 }
 
 /** Returns `availableDays`, less a rest day after the long sessions when all seven are free. */
-function listTrainingWeekdays({ availableDays, longSessionDay }: PlanRequest): number[] {
+function listTrainingWeekdays(
+  { availableDays, longSessionDay }: PlanRequest,
+  firstWeek: PlanWeek,
+): number[] {
   const weekdays = [...new Set(availableDays)];
-  const restWeekday = longSessionDay >= 6 ? 1 : longSessionDay + 1;
+  const preferredWeekday = longSessionDay >= 6 ? 1 : longSessionDay + 1;
+  const wouldEmptyFirstWeek =
+    firstWeek.startDate === firstWeek.endDate &&
+    getIsoWeekday(firstWeek.endDate) === preferredWeekday;
+  const restWeekday = wouldEmptyFirstWeek ? preferredWeekday + 1 : preferredWeekday;
   return weekdays.length < 7 ? weekdays : weekdays.filter((weekday) => weekday !== restWeekday);
 }
 
@@ -56,17 +63,19 @@ export function buildCalendarWeeks(
   planWeeks: readonly PlanWeek[],
   maxDayMin: number,
 ): CalendarWeek[] {
+  const [firstWeek] = planWeeks;
+  if (!firstWeek) return [];
   const { today, race, otherRaces = [], keptWorkouts = [] } = request;
   const getOffset = (date: CalendarDate): number => countDaysBetween(race.date, date);
   const raceWeekday = getIsoWeekday(race.date);
   const isOnWeekday = (offset: number, weekday: number): boolean =>
     countDaysApart(raceWeekday + offset, weekday) === 0;
 
-  const weekdays = listTrainingWeekdays(request);
+  const weekdays = listTrainingWeekdays(request, firstWeek);
   const longWeekday =
     least(weekdays, (weekday) => countDaysApart(weekday, request.longSessionDay)) ??
     request.longSessionDay;
-  const restrictions = listRestrictions(request, planWeeks[0]?.startDate ?? today);
+  const restrictions = listRestrictions(request, firstWeek.startDate);
   const raceOffsets = otherRaces.map((otherRace) => getOffset(otherRace.date));
   const datedWorkouts = keptWorkouts.map((workout) => ({
     ...workout,

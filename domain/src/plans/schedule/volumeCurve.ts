@@ -3,7 +3,7 @@ import { clampValue, roundUpToStep } from '../arithmetic';
 import { computeSessionAim, scaleLevel, takeLowerLevel, type TrainingLevel } from '../athlete';
 import type { PlanContext, WeekOutline } from '../planContext';
 import { estimateRaceDuration } from '../verdict/finishTime';
-import { findRecoveryWeeks } from './recoveryWeeks';
+import { findRecoveryWeeks, isAlreadyLight } from './recoveryWeeks';
 import type { WeekEmphasis } from './scheduledWeek';
 
 export interface CurveShape {
@@ -122,6 +122,8 @@ export function buildVolumeCurve(context: PlanContext, shape: CurveShape): WeekT
   const peak = computePeakLevel(context, weeks.length);
   const peakIndex = weeks.length - (needsEarlyPeak(weeks, peak) ? 2 : 1);
   const recoveryWeeks = findRecoveryWeeks(weeks, shape.cycleWeekCount);
+  const isLightWeek = (index: number): boolean =>
+    recoveryWeeks.has(weeks[index]) || isAlreadyLight(weeks[index]);
   const getRampLevel = (index: number): TrainingLevel =>
     interpolateLevel(
       context,
@@ -134,7 +136,7 @@ export function buildVolumeCurve(context: PlanContext, shape: CurveShape): WeekT
     if (index > peakIndex)
       return { level: computePostPeakLevel(context, peak), emphasis: 'volume' };
     let topIndex = index;
-    while (topIndex < peakIndex && !recoveryWeeks.has(weeks[topIndex + 1])) topIndex += 1;
+    while (topIndex < peakIndex && !isLightWeek(topIndex + 1)) topIndex += 1;
     const stepCount = Math.min(topIndex - index, shape.cycleWeekCount - 1);
     const stepLevel = scaleLevel(getRampLevel(index + stepCount), 1 - CYCLE_STEP * stepCount);
     const level = takeLowerLevel(getRampLevel(index), stepLevel);

@@ -17,6 +17,7 @@ const RECOVERY_FRACTION = 0.75;
 const MAX_RECOVERY_FRACTION = 0.84;
 const MIN_SHORT_NOTICE_WEEK_MIN = 60;
 const PRE_TAPER_WEEK_COUNT = 4;
+const MAX_WEEK_CUT_FRACTION = 0.25;
 /** Long runs and rides shrink faster than the week does in a taper, and swims slower. */
 const TAPER_SESSION_FACTORS = { swim: 1.2, bike: 0.9, run: 0.85 };
 
@@ -80,14 +81,20 @@ export function computeTaperLevel(
   };
 }
 
-/** The minutes cut from the long sessions leave the week, so that the other sessions do not grow. */
-function limitFinalWeeks(level: TrainingLevel, { weeksToRace }: CalendarWeek): TrainingLevel {
+/** In a taper, minutes cut from the long sessions leave the week, so that no other session grows. */
+function limitFinalWeeks(
+  level: TrainingLevel,
+  { phase, weeksToRace }: CalendarWeek,
+): TrainingLevel {
   const maxLongestMin = FINAL_WEEKS_LONGEST_MIN[weeksToRace];
   if (!maxLongestMin) return level;
   const { longestMin } = takeLowerLevel(level, { ...level, longestMin: maxLongestMin });
   const cutMin = level.longestMin.bike + level.longestMin.run - longestMin.bike - longestMin.run;
-  // Race week has no long sessions to cut.
-  return { weekMin: level.weekMin - (weeksToRace > 0 ? cutMin : 0), longestMin };
+  const hasTaperLongSessions = phase === 'taper' && weeksToRace > 0;
+  const weekCutMin = hasTaperLongSessions
+    ? Math.min(cutMin, MAX_WEEK_CUT_FRACTION * level.weekMin)
+    : 0;
+  return { weekMin: level.weekMin - weekCutMin, longestMin };
 }
 
 /** Returns the part of `target` that the athlete's hours and `history` allow in `week`. */

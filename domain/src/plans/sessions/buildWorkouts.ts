@@ -19,7 +19,7 @@ const MAX_PROGRESS = { beginner: 0.5, intermediate: 0.8, advanced: 1 };
 function getSetProgress({ calendar, emphasis }: ScheduledWeek): number {
   const { phase, indexInPhase, phaseWeekCount, weeksToRace } = calendar;
   if (emphasis === 'recovery') return 0;
-  if (phase === 'taper') return Math.min(weeksToRace, 1);
+  if (phase === 'taper') return weeksToRace === 0 ? 0 : 0.5;
   const progress = indexInPhase / Math.max(phaseWeekCount - 1, 1);
   return phase === 'peak' ? (1 + progress) / 2 : progress;
 }

@@ -9,7 +9,7 @@ import { resolveTarget, type RaceTargets } from './stepTargets';
 const TOLERANCES = { pace: 0.01, power: 0.03 };
 const SLOWEST_RUN_PACE_SEC_PER_KM = 900;
 /** A multisport goal moves each sport's effort by at most this factor from the sustainable one. */
-const MIN_SPEED_FACTOR = 0.9;
+const MIN_SPEED_FACTOR = 0.95;
 const MAX_SPEED_FACTOR = 1.04;
 /** The longest races in which a sport is done in a zone. */
 const MAX_ZONE_4_HOURS = 1.5;

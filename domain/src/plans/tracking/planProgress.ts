@@ -1,5 +1,5 @@
 import { group, sum } from 'd3-array';
-import { listRangeDates, type CalendarDate } from '../../dates';
+import { addCalendarDays, listRangeDates, type CalendarDate } from '../../dates';
 import type { PlanBlock, Workout } from '../../records';
 import { listPlanWeeks, type PlanWeek } from '../planWeeks';
 
@@ -60,5 +60,31 @@ export function summarizePlanProgress<Entry extends PlanEntry>(
     doneCount: sum(weeks, (week) => week.doneCount),
     dueCount: planWorkouts.filter((workout) => workout.date < today || isDone(workout)).length,
     workoutCount: planWorkouts.length,
+  };
+}
+
+export interface RemainingTraining {
+  nextWeekMin: number;
+  biggestWeekMin: number;
+  totalMin: number;
+  workoutCount: number;
+}
+
+export function summarizeRemainingTraining(
+  { weeks }: PlanProgress,
+  today: CalendarDate,
+): RemainingTraining {
+  const remainingWeeks = weeks.filter((week) => week.endDate >= today);
+  const workouts = remainingWeeks
+    .flatMap((week) => week.workouts)
+    .filter(({ date }) => date >= today);
+  const nextWeekEndDate = addCalendarDays(today, 6);
+  return {
+    nextWeekMin: sum(workouts, ({ date, estDurationMin }) =>
+      date <= nextWeekEndDate ? estDurationMin : 0,
+    ),
+    biggestWeekMin: Math.max(0, ...remainingWeeks.map((week) => week.totalMin)),
+    totalMin: sum(workouts, (workout) => workout.estDurationMin),
+    workoutCount: workouts.length,
   };
 }

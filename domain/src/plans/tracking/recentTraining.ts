@@ -18,7 +18,8 @@ export function getRecentRange(date: CalendarDate): DateRange {
   return { from: addCalendarDays(date, -7 * RECENT_WEEK_COUNT), to: addCalendarDays(date, -1) };
 }
 
-function summarizeSessions(sessions: readonly TrainingSession[]): RecentTraining {
+/** Averages `sessions` over four weeks. */
+export function summarizeSessions(sessions: readonly TrainingSession[]): Required<RecentTraining> {
   const findLongest = (sport: ActivitySport): number =>
     Math.round(
       max(sessions, (session) => (session.sport === sport ? session.durationMin : 0)) ?? 0,
@@ -31,18 +32,21 @@ function summarizeSessions(sessions: readonly TrainingSession[]): RecentTraining
   };
 }
 
+export function listCompletedTraining(log: TrainingLog): TrainingSession[] {
+  const sessions = listCompletedSessions(log).map((session) => ({
+    date: session.date,
+    sport: (session.activity ?? session.workout)?.sport,
+    durationMin: session.durationSec / 60,
+  }));
+  // Walks and the like do not prepare the body for training.
+  return sessions.filter(({ sport }) => sport !== 'other');
+}
+
 /** Returns what was completed in the four weeks before `date`, or null when nothing was. */
 export function summarizeRecentTraining(
   log: TrainingLog,
   date: CalendarDate,
 ): RecentTraining | null {
-  const sessions = filterByDateRange(listCompletedSessions(log), getRecentRange(date))
-    .map((session) => ({
-      date: session.date,
-      sport: (session.activity ?? session.workout)?.sport,
-      durationMin: session.durationSec / 60,
-    }))
-    // Walks and the like do not prepare the body for training.
-    .filter(({ sport }) => sport !== 'other');
+  const sessions = filterByDateRange(listCompletedTraining(log), getRecentRange(date));
   return sessions.length > 0 ? summarizeSessions(sessions) : null;
 }

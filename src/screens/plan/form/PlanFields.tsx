@@ -1,30 +1,16 @@
-import { classifyEvent, getGoalTimeRange } from '@taperline/domain/plans';
+import { classifyEvent, getGoalTimeRange, type RecentTraining } from '@taperline/domain/plans';
 import { EXPERIENCE_LEVELS, GOAL_TYPES, type PlannedRace } from '@taperline/domain/records';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Row, Text, type Option } from '@/components/common';
-import {
-  ChoiceField,
-  DurationField,
-  MultiChoiceField,
-  NumberField,
-  SegmentedField,
-} from '@/components/forms';
-import { formatWeekday } from '@/i18n/dates';
+import { Column, Row, Text } from '@/components/common';
+import { DurationField, NumberField, SegmentedField } from '@/components/forms';
+
+import { useUnits } from '@/i18n/units';
 import type { PlanValues } from './planForm';
 
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 /** A race that nobody finishes faster than this has its goal typed in hours. */
 const MIN_SEC_FOR_HOURS_SCALE = 15 * 60;
-
-function toWeekdayOption(value: number): Option<number> {
-  return {
-    value,
-    label: formatWeekday(value),
-    accessibilityLabel: formatWeekday(value, 'weekdayLong'),
-  };
-}
 
 export function SectionHeading({ title, hint }: { title: string; hint: string }): ReactNode {
   return (
@@ -57,27 +43,6 @@ export function GoalFields({ race }: { race: PlannedRace }): ReactNode {
   );
 }
 
-export function DayFields(): ReactNode {
-  const { t } = useTranslation();
-  const { availableDays } = useFormikContext<PlanValues>().values;
-  return (
-    <>
-      <MultiChoiceField
-        name="availableDays"
-        label={t('plan.form.availableDays')}
-        options={ISO_WEEKDAYS.map(toWeekdayOption)}
-      />
-      {availableDays.length > 0 && (
-        <ChoiceField
-          name="longSessionDay"
-          label={t('plan.form.longSessionDay')}
-          options={availableDays.map(toWeekdayOption)}
-        />
-      )}
-    </>
-  );
-}
-
 export function ExperienceField(): ReactNode {
   const { t } = useTranslation();
   return (
@@ -103,21 +68,30 @@ export function WeeklyHoursField(): ReactNode {
   );
 }
 
+interface RecentTrainingFieldsProps {
+  race: PlannedRace;
+  hint: string;
+  /** Shown as placeholders: the values that apply to fields left empty. */
+  estimate?: RecentTraining | null;
+}
+
 export function RecentTrainingFields({
   race,
   hint,
-}: {
-  race: PlannedRace;
-  hint: string;
-}): ReactNode {
+  estimate,
+}: RecentTrainingFieldsProps): ReactNode {
+  const { formatNumber } = useUnits();
   const { t } = useTranslation();
   const { sports } = classifyEvent(race);
   const unit = t('plan.form.minutesUnit');
+  const formatEstimate = (value?: number): string | undefined =>
+    value === undefined ? undefined : formatNumber(value, 1);
   return (
     <>
       <SectionHeading title={t('plan.form.recent.title')} hint={hint} />
       <NumberField
         name="recentWeeklyHours"
+        placeholder={formatEstimate(estimate?.weeklyHours)}
         label={t('plan.form.recent.weeklyHours')}
         unit={t('plan.form.hoursUnit')}
       />
@@ -126,6 +100,7 @@ export function RecentTrainingFields({
           <NumberField
             fill
             name="longestRunMin"
+            placeholder={formatEstimate(estimate?.longestRunMin)}
             label={t('plan.form.recent.longestRun')}
             unit={unit}
           />
@@ -134,6 +109,7 @@ export function RecentTrainingFields({
           <NumberField
             fill
             name="longestRideMin"
+            placeholder={formatEstimate(estimate?.longestRideMin)}
             label={t('plan.form.recent.longestRide')}
             unit={unit}
           />

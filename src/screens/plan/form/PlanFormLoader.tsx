@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { getRecentRange, summarizeRecentTraining } from '@taperline/domain/plans';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,10 +9,8 @@ import {
   StatusMessage,
   TitleBar,
 } from '@/components/common';
-import { findActivePlan } from '@/db/planQueries';
-import { readTrainingLog } from '@/db/trainingQueries';
-import { useIsPro, useRecordQuery, useToday } from '@/hooks';
-import type { PlanFormSource } from './planForm';
+import { useIsPro } from '@/hooks';
+import { usePlanFormSource, type PlanFormSource } from '@/hooks/usePlans';
 
 interface PlanFormLoaderProps {
   title: string;
@@ -26,21 +23,7 @@ export function PlanFormLoader({ title, raceId, children }: PlanFormLoaderProps)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPro = useIsPro();
-  const today = useToday();
-  const query = useRecordQuery<PlanFormSource | null>({
-    queryKey: ['planFormSource', raceId, today],
-    kinds: ['plannedRace', 'trainingPlan', 'workout', 'activity'],
-    read: async (store) => {
-      const race = await store.getRecord('plannedRace', raceId);
-      if (!race) return null;
-      const log = await readTrainingLog(store, getRecentRange(today));
-      return {
-        race,
-        plan: await findActivePlan(store, race),
-        recent: summarizeRecentTraining(log, today),
-      };
-    },
-  });
+  const query = usePlanFormSource(raceId);
 
   if (query.data && isPro) return children(query.data);
   return (

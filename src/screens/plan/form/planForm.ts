@@ -2,19 +2,24 @@ import type { CalendarDate } from '@taperline/domain/dates';
 import {
   assumeRecentHours,
   getGoalTimeRange,
+  listCurrentBreaks,
   suggestWeeklyHours,
   type RecentTraining,
 } from '@taperline/domain/plans';
 import { isSingleSport } from '@taperline/domain/races';
 import {
+  defineCalendarDate,
+  defineList,
+  MAX_BREAK_COUNT,
   planInputFields,
+  trainingBreakSchema,
   type FieldsOf,
   type PlannedRace,
-  type TrainingPlan,
 } from '@taperline/domain/records';
 import type { ZoneSettings } from '@taperline/domain/zones';
 import * as yup from 'yup';
 import type { FormValues } from '@/components/forms';
+import type { PlanFormSource } from '@/hooks/usePlans';
 import { i18n } from '@/i18n';
 import type { PlanInputs } from '@/services/planDrafts';
 
@@ -25,27 +30,26 @@ const planFormSchema = yup.object({
   goalType: planInputFields.goalType,
   goalTimeSec: planInputFields.goalTimeSec.nullable(),
   availableDays: planInputFields.availableDays,
-  longSessionDay: planInputFields.longSessionDay.test(
-    'available',
-    () => i18n.t('plan.form.longSessionDayError'),
-    (day, { parent }) => parent.availableDays.includes(day),
-  ),
+  longSessionDay: planInputFields.longSessionDay,
   experience: planInputFields.experience,
   weeklyHours: planInputFields.weeklyHours.integer(),
   recentWeeklyHours: planInputFields.recentWeeklyHours.nullable(),
   longestRunMin: planInputFields.longestRunMin.nullable(),
   longestRideMin: planInputFields.longestRideMin.nullable(),
+  breaks: defineList(
+    trainingBreakSchema.shape({
+      to: defineCalendarDate().test(
+        'order',
+        () => i18n.t('plan.adjust.breaks.orderError'),
+        (to, { parent }) => to >= parent.from,
+      ),
+    }),
+    MAX_BREAK_COUNT,
+  ),
 });
 
 export type PlanFormSchema = typeof planFormSchema;
 export type PlanValues = yup.InferType<PlanFormSchema>;
-
-/** What the plan forms are filled in from. */
-export interface PlanFormSource {
-  race: PlannedRace;
-  plan: TrainingPlan | null;
-  recent: RecentTraining | null;
-}
 
 export function buildPlanFormSchema(race: PlannedRace): PlanFormSchema {
   const { minSec, maxSec } = getGoalTimeRange(race);
@@ -60,8 +64,9 @@ export function buildPlanFormSchema(race: PlannedRace): PlanFormSchema {
 }
 
 export function getInitialValues(
-  { race, plan, recent }: PlanFormSource,
+  { race, plan }: PlanFormSource,
   profile: FieldsOf<'profile'>,
+  recent: RecentTraining | null,
 ): FormValues<PlanFormSchema> {
   const request = plan?.request;
   const experience = profile.experience ?? 'beginner';
@@ -78,6 +83,7 @@ export function getInitialValues(
     recentWeeklyHours: recent?.weeklyHours ?? null,
     longestRunMin: recent?.longestRunMin ?? null,
     longestRideMin: recent?.longestRideMin ?? null,
+    breaks: [],
   };
 }
 
@@ -105,6 +111,7 @@ export function toPlanInputs(
         : { type: 'finish' },
     availableDays,
     longSessionDay,
+    breaks: listCurrentBreaks(values.breaks, today),
     recent: {
       weeklyHours: values.recentWeeklyHours ?? assumeRecentHours(race, profile),
       longestRunMin: values.longestRunMin ?? undefined,

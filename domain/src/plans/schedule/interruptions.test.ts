@@ -1,0 +1,108 @@
+import { describe, expect, it } from 'vitest';
+import { sumMinutes } from '../../../../test/plans/planFacts';
+import {
+  buildPlanRequest,
+  buildRun,
+  buildTriathlon,
+  getPlanDate,
+  TODAY,
+} from '../../../../test/plans/requests';
+import { filterByDateRange } from '../../dates';
+import { generatePlan } from '../generatePlan';
+
+function buildPlan(overrides) {
+  return generatePlan(buildPlanRequest(overrides));
+}
+
+function listWorkoutsBetween(plan, fromDay, toDay) {
+  return filterByDateRange(plan.workouts, { from: getPlanDate(fromDay), to: getPlanDate(toDay) });
+}
+
+function listPurposesBetween(plan, fromDay, toDay) {
+  return [...new Set(listWorkoutsBetween(plan, fromDay, toDay).map(({ purpose }) => purpose))];
+}
+
+function buildBreak(reason, fromDay, toDay) {
+  return { reason, from: getPlanDate(fromDay), to: getPlanDate(toDay) };
+}
+
+describe('another race on day 56', () => {
+  it.each([
+    ['10 km', buildRun(10, 8), 3],
+    ['half marathon', buildRun(21.1, 8), 5],
+    ['half triathlon', buildTriathlon(0.5, 8), 7],
+    ['marathon', buildRun(42.2, 8), 14],
+  ])('has only easy days after a %s', (_, race, dayCount) => {
+    const plan = buildPlan({ otherRaces: [{ ...race, priority: 'B' }] });
+    expect(listPurposesBetween(plan, 57, 56 + dayCount)).toEqual(['easy']);
+  });
+
+  it.each([
+    ['A', 5],
+    ['B', 4],
+    ['C', 3],
+  ])('of priority %s has %i light days before it', (priority, dayCount) => {
+    const plan = buildPlan({ otherRaces: [{ ...buildRun(10, 8), priority }] });
+    const durations = listWorkoutsBetween(plan, 56 - dayCount, 55).map(
+      (workout) => workout.estDurationMin,
+    );
+    expect(Math.max(...durations)).toBe(50);
+  });
+
+  it('has no workout on its day', () => {
+    const plan = buildPlan({ otherRaces: [{ ...buildRun(10, 8), priority: 'C' }] });
+    expect(listWorkoutsBetween(plan, 56, 56)).toEqual([]);
+  });
+
+  it('delays the plan until after its recovery when it has its own', () => {
+    const plan = buildPlan({
+      otherRaces: [{ ...buildRun(21.1, 8), priority: 'A', hasPlan: true }],
+    });
+    expect(plan.blocks[0].startDate).toBe(getPlanDate(64));
+  });
+});
+
+describe('a break', () => {
+  it('drops its workouts without adding to the other days', () => {
+    const plan = buildPlan({ breaks: [buildBreak('travel', 9, 11)] });
+    expect(sumMinutes(listWorkoutsBetween(plan, 8, 14))).toBe(
+      sumMinutes(listWorkoutsBetween(buildPlan(), 12, 14)),
+    );
+  });
+
+  it.each([7, 8, 9, 10, 11, 12, 13])('of %i days restarts at 70%% or less', (dayCount) => {
+    const plan = buildPlan({ breaks: [buildBreak('missed', 1, dayCount)] });
+    const restartMin = sumMinutes(listWorkoutsBetween(plan, dayCount + 1, dayCount + 7));
+    expect(restartMin).toBeGreaterThan(0.6 * 360);
+    expect(restartMin).toBeLessThanOrEqual(0.7 * 360);
+  });
+
+  it('of three weeks restarts from the mean of the last four', () => {
+    const plan = buildPlan({ breaks: [buildBreak('missed', 1, 21)] });
+    expect(sumMinutes(listWorkoutsBetween(plan, 22, 28))).toBeLessThanOrEqual(360 / 4);
+  });
+
+  it('for illness is followed by as many easy days', () => {
+    const plan = buildPlan({ breaks: [buildBreak('illness', 34, 38)] });
+    expect(listPurposesBetween(plan, 39, 43)).toEqual(['easy']);
+  });
+});
+
+describe('a plan continued on day 38', () => {
+  const continuation = { today: getPlanDate(38), firstPlannedOn: TODAY };
+
+  it('keeps its phases', () => {
+    expect(buildPlan(continuation).blocks).toEqual(buildPlan().blocks);
+  });
+
+  it('starts on that day', () => {
+    expect(buildPlan(continuation).workouts[0].date).toBe(getPlanDate(38));
+  });
+
+  it('adds no second long run to a week whose long run the athlete moved', () => {
+    const keptWorkouts = [
+      { date: getPlanDate(48), sport: 'run', purpose: 'long', estDurationMin: 120 },
+    ];
+    expect(listWorkoutsBetween(buildPlan({ ...continuation, keptWorkouts }), 48, 49)).toEqual([]);
+  });
+});

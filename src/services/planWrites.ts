@@ -1,0 +1,119 @@
+import { isWorkoutVisible } from '@taperline/domain/calendar';
+import { isWorkoutKept } from '@taperline/domain/plans';
+import {
+  PROFILE_ID,
+  type PlannedRace,
+  type PlanRequest,
+  type TrainingPlan,
+  type Workout,
+} from '@taperline/domain/records';
+import { randomUUID } from 'expo-crypto';
+import type { RecordEdit, RecordStore } from '@/db';
+import type { PlanDraft, PlanDrafts } from './planDrafts';
+
+function toGoalFields({ goal }: PlanRequest): Pick<PlannedRace, 'goalType' | 'goalTimeSec'> {
+  return { goalType: goal.type, goalTimeSec: goal.timeSec ?? null };
+}
+
+function toProfileEdit({ profile: { experience, weeklyHours } }: PlanRequest): RecordEdit {
+  return { action: 'update', kind: 'profile', id: PROFILE_ID, fields: { experience, weeklyHours } };
+}
+
+/** Returns the edits that store `draft` with its workouts and make it the race's active plan. */
+function listDraftEdits(
+  { planId, race, request, plan }: PlanDraft,
+  createdAt: string,
+): RecordEdit[] {
+  const { blocks, warnings, verdict } = plan;
+  return [
+    {
+      action: 'create',
+      kind: 'trainingPlan',
+      id: planId,
+      fields: {
+        plannedRaceId: race.id,
+        createdAt,
+        startDate: blocks[0]?.startDate ?? request.today,
+        blocks,
+        warnings,
+        verdict,
+        request,
+        previousPlanId: race.activePlanId,
+      },
+    },
+    ...plan.workouts.map((workout): RecordEdit => ({
+      action: 'create',
+      kind: 'workout',
+      id: randomUUID(),
+      fields: { ...workout, planId },
+    })),
+    {
+      action: 'update',
+      kind: 'plannedRace',
+      id: race.id,
+      fields: {
+        activePlanId: planId,
+        ...toGoalFields(request),
+      },
+    },
+  ];
+}
+
+function toDeletion({ id }: Workout): RecordEdit {
+  return { action: 'delete', kind: 'workout', id };
+}
+
+/** Lists the workouts that are hidden already, and that no undo can bring back any more. */
+async function listObsoleteWorkouts(store: RecordStore, race: PlannedRace): Promise<Workout[]> {
+  const plans = await store.listRecords('trainingPlan', { where: { plannedRaceId: race.id } });
+  const workouts = await store.listRecords('workout', {
+    where: { planId: plans.map(({ id }) => id) },
+  });
+  return workouts.filter((workout) => !isWorkoutVisible(workout, { plans, races: [race] }));
+}
+
+/** Stores the plans, their workouts and the athlete's answers in one transaction. */
+export async function savePlanDrafts(store: RecordStore, drafts: PlanDrafts): Promise<void> {
+  const createdAt = new Date().toISOString();
+
+  const edits: RecordEdit[] = [toProfileEdit(drafts[0].request)];
+  for (const draft of drafts) {
+    // Another phone may have replaced the plan since the draft was requested.
+    const race = (await store.getRecord('plannedRace', draft.race.id)) ?? draft.race;
+    const obsoleteWorkouts = await listObsoleteWorkouts(store, race);
+    edits.push(
+      ...listDraftEdits({ ...draft, race }, createdAt),
+      ...obsoleteWorkouts.map(toDeletion),
+    );
+  }
+  await store.writeRecords(edits);
+}
+
+/** Removes `plan` and the plans saved with it, and makes those that they replaced active again. */
+export async function undoPlan(store: RecordStore, plan: TrainingPlan): Promise<void> {
+  const plans = await store.listRecords('trainingPlan', { where: { createdAt: plan.createdAt } });
+  const edits: RecordEdit[] = [];
+  for (const { id, plannedRaceId, previousPlanId } of plans) {
+    const race = await store.getRecord('plannedRace', plannedRaceId);
+    if (race?.activePlanId !== id) continue;
+    const workouts = await store.listRecords('workout', { where: { planId: id } });
+    const previousRequest = previousPlanId
+      ? (await store.getRecord('trainingPlan', previousPlanId))?.request
+      : null;
+    if (previousRequest && id === plan.id) edits.push(toProfileEdit(previousRequest));
+    edits.push(
+      {
+        action: 'update',
+        kind: 'plannedRace',
+        id: plannedRaceId,
+        fields: {
+          activePlanId: previousPlanId,
+          ...(previousRequest && toGoalFields(previousRequest)),
+        },
+      },
+      ...workouts.filter((workout) => !isWorkoutKept(workout)).map(toDeletion),
+      { action: 'delete', kind: 'trainingPlan', id },
+    );
+  }
+  await store.writeRecords(edits);
+}
