@@ -66,11 +66,11 @@ export async function listOverlappingPlans(
   race: PlannedRace,
 ): Promise<{ race: PlannedRace; plan: TrainingPlan }[]> {
   const laterRaces = await store.listRecords('plannedRace', {
-    where: { date: { from: addCalendarDays(race.date, 1) }, status: 'planned' },
+    where: { date: { from: addCalendarDays(race.date, 1) } },
     orderBy: 'date',
   });
   const overlappingPlans = [];
-  for (const laterRace of laterRaces) {
+  for (const laterRace of laterRaces.filter(isTrainingContinued)) {
     const plan = await findActivePlan(store, laterRace);
     if (plan && plan.startDate <= getRecoveryEndDate(race))
       overlappingPlans.push({ race: laterRace, plan });

@@ -103,9 +103,9 @@ it('shows one plan after two phones each generate one', async () => {
   const transport = createMemorySyncServer();
   const phones = [await createPhone({ transport }), await createPhone({ transport })];
   const raceId = await createRace(phones[0]);
-  for (const phone of phones) await phone.synchronize();
+  for (const phone of phones) await phone.runSync();
   for (const phone of phones) await savePlan(phone, raceId, 0);
-  for (const phone of [...phones, ...phones]) await phone.synchronize();
+  for (const phone of [...phones, ...phones]) await phone.runSync();
 
   const planIds = await listCalendarPlanIds(phones[0]);
   expect(planIds).toHaveLength(1);

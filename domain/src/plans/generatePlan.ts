@@ -6,6 +6,7 @@ import {
   workoutFields,
   type PlanRequest,
   type PlanWarning,
+  type WorkoutStep,
 } from '../records';
 import { getPlanningDate } from './phases';
 import { createPlanContext, type PlanContext } from './planContext';
@@ -21,7 +22,9 @@ export const generatedPlanSchema = yup.object({
   workouts: defineList(
     yup
       .object(workoutFields)
-      .pick(['date', 'sport', 'title', 'steps', 'estDurationMin', 'estLoad', 'purpose', 'note']),
+      .pick(['date', 'sport', 'title', 'estDurationMin', 'estLoad', 'purpose', 'note'])
+      // Checking every step takes seconds on a phone. Sync validates them when they are stored.
+      .shape({ steps: yup.mixed<WorkoutStep[]>(Array.isArray).defined() }),
     MAX_WORKOUT_COUNT,
   ),
   warnings: trainingPlanFields.warnings,

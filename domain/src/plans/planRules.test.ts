@@ -9,6 +9,7 @@ import {
   seasonRequestArbitrary,
 } from '../../../test/plans/requestArbitraries';
 import { buildPlanRequest, getPlanDate } from '../../../test/plans/requests';
+import { workoutFields } from '../records';
 import { estimateWorkout } from '../workouts';
 import { generatedPlanSchema, generatePlan } from './generatePlan';
 
@@ -71,6 +72,9 @@ it('gives each workout steps that add up to its duration', () => {
 it('returns plans that are valid as records', () => {
   assertForPlans(requestArbitrary, { numRuns: 30 }, ({ plan }) => {
     expect(generatedPlanSchema.isValidSync(plan, { strict: true })).toBe(true);
+    expect(plan.workouts.filter(({ steps }) => !workoutFields.steps.isValidSync(steps))).toEqual(
+      [],
+    );
   });
 });
 

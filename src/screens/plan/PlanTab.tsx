@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isTrainingContinued } from '@taperline/domain/calendar';
 import { countDaysBetween } from '@taperline/domain/dates';
 import { MAX_PLAN_DAY_COUNT } from '@taperline/domain/plans';
 import type { PlannedRace } from '@taperline/domain/records';
@@ -55,7 +56,7 @@ export function PlanTab({ race }: { race: PlannedRace }): ReactNode {
   const { t } = useTranslation();
   const source = useActivePlan(race.id);
 
-  if (race.status === 'cancelled') {
+  if (!isTrainingContinued(race)) {
     return (
       <ScreenBody>
         <StatusMessage icon="flag-outline" message={t('plan.empty.cancelledRace')} />

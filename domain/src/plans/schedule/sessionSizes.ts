@@ -1,5 +1,5 @@
 import type { EnduranceSport, WorkoutSport } from '../../records';
-import { roundDownToStep, roundUpToStep } from '../arithmetic';
+import { clampValue, roundDownToStep, roundUpToStep } from '../arithmetic';
 import type { EventDemands } from '../event/eventDemands';
 import { MIN_SESSION_MIN } from './slotDays';
 import type { SessionRole, Slot } from './weekSlots';
@@ -44,6 +44,7 @@ const WORTHWHILE_SIZES = {
   run: { baseMin: 18, weekFraction: 0.07, maxMin: 45 },
 };
 
+const LONGEST_SWIM_WEEK_FRACTION = 0.15;
 const MIN_WEEK_FOR_STRENGTH_MIN = 210;
 const MIN_WEEK_FOR_FULL_STRENGTH_MIN = 480;
 const MIN_WEEK_FOR_DOUBLES_MIN = 630;
@@ -80,7 +81,15 @@ export function getWorthwhileDuration({ sport, role }: Slot, weekMin: number): n
     return weekMin >= MIN_WEEK_FOR_STRENGTH_MIN ? getStrengthDuration(weekMin) : Infinity;
   }
   if (role === 'double' && weekMin < MIN_WEEK_FOR_DOUBLES_MIN) return Infinity;
-  if (role === 'medium' && sport === 'swim') return ROLE_SIZES.medium.maxMin.swim;
+  if (sport === 'swim' && (role === 'medium' || role === 'brick')) {
+    return roundDownToStep(
+      clampValue(
+        LONGEST_SWIM_WEEK_FRACTION * weekMin,
+        WORTHWHILE_SIZES.swim.baseMin,
+        ROLE_SIZES[role].maxMin.swim,
+      ),
+    );
+  }
   if (role === 'opener' || (role === 'brick' && sport === 'run')) return MIN_SESSION_MIN;
   const { baseMin, weekFraction, maxMin } = WORTHWHILE_SIZES[sport];
   return roundDownToStep(Math.min(baseMin + weekFraction * weekMin, maxMin));

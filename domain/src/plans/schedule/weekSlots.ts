@@ -89,10 +89,10 @@ const MULTISPORT_SLOTS: SlotList = [
   ['swim', 'easy'],
   ['run', 'key'],
   STRENGTH,
+  ['swim', 'medium'],
+  ['run', 'easy'],
   ['bike', 'medium'],
   STRENGTH,
-  ['run', 'easy'],
-  ['swim', 'medium'],
 ];
 
 const SWIMRUN_SLOTS: SlotList = [
@@ -102,10 +102,11 @@ const SWIMRUN_SLOTS: SlotList = [
   ['swim', 'brick'],
   ['swim', 'easy'],
   ['run', 'medium'],
-  STRENGTH,
-  ['run', 'easy'],
-  STRENGTH,
   ['swim', 'medium'],
+  STRENGTH,
+  STRENGTH,
+  ['swim', 'skills'],
+  ['run', 'easy'],
 ];
 
 const SWIM_SLOTS: SlotList = [
@@ -165,6 +166,8 @@ export function listWeekSlots(
     if (sport === 'strength') return sportSlotCount < (isBase ? 2 : 1);
     if (!sports.includes(sport)) return false;
     if (role === 'brick') return !isBase;
+    // After base, a swimrun's longest swim is the one that is joined to the long run.
+    if (family === 'swimrun' && sport === 'swim' && role === 'medium') return isBase;
     if (role === 'backToBack') return week.phase === 'build' || week.phase === 'peak';
     if (role === 'secondKey') return experience !== 'beginner' && hasDaysForExtraWork;
     if (role === 'double') return experience === 'advanced' && hasDaysForExtraWork;

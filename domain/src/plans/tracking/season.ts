@@ -1,3 +1,4 @@
+import { isTrainingContinued } from '../../calendar/visibility';
 import type { CalendarDate } from '../../dates';
 import type { OtherRace, PlannedRace, PlanRace } from '../../records';
 import { getRecoveryEndDate } from '../phases';
@@ -7,6 +8,11 @@ export function toPlanRace(race: PlannedRace): PlanRace {
   return { date, sport, disciplines, distanceKm, ascentM, cutoffMin };
 }
 
+/** A cancelled race still takes its days while the athlete follows its plan. */
+function needsRoom(race: PlannedRace): boolean {
+  return race.activePlanId ? isTrainingContinued(race) : race.status !== 'cancelled';
+}
+
 /** Returns the races before `race` that a plan made on `today` has to make room for. */
 export function listOtherRaces(
   race: PlannedRace,
@@ -14,7 +20,7 @@ export function listOtherRaces(
   today: CalendarDate,
 ): OtherRace[] {
   return races
-    .filter((other) => other.status !== 'cancelled' && other.date < race.date)
+    .filter((other) => other.date < race.date && needsRoom(other))
     .filter((other) => getRecoveryEndDate(other) >= today)
     .sort((a, b) => a.date.localeCompare(b.date) || a.id.localeCompare(b.id))
     .map(({ date, sport, disciplines, distanceKm, priority, activePlanId }) => ({
