@@ -127,7 +127,12 @@ export function estimateWorkout(
     const zoneSec = new Array<number>(ZONE_COUNT).fill(0);
     return { durationSec, load: computeStrengthLoad(durationSec), zoneSec, stepEstimates: [] };
   }
-  const stepEstimates = expandSteps(steps).map((step) => estimateStep(step, sport, settings));
+  const estimatesByStep = new Map<EnduranceStep, StepEstimate>();
+  const stepEstimates = expandSteps(steps).map((step) => {
+    const estimate = estimatesByStep.get(step) ?? estimateStep(step, sport, settings);
+    estimatesByStep.set(step, estimate);
+    return estimate;
+  });
   return {
     durationSec: sum(stepEstimates, (step) => step.durationSec),
     load: sum(stepEstimates, (step) =>
