@@ -1,3 +1,4 @@
+import { isTrainingContinued } from '@taperline/domain/calendar';
 import { addCalendarDays, type CalendarDate, type DateRange } from '@taperline/domain/dates';
 import {
   getBlockEndDate,

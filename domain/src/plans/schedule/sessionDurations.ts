@@ -49,7 +49,9 @@ export function allocateDurations(
     );
     const limitMin = Math.min(size.maxMin[sport], computeSessionLimit(history, sport, day.offset));
     const longSession = longSessions.find((session) => session.sport === sport);
-    if (role === 'long') return Math.min(limitMin, longTargetMin);
+    // Outside a swimming race no swim has the long role, so any of them may be the longest.
+    const mayBeLongest = role === 'long' || (sport === 'swim' && !longSession);
+    if (mayBeLongest) return Math.min(limitMin, longTargetMin);
     const longMin = longSession?.durationMin ?? longTargetMin;
     const supportMin = Math.max(size.maxFractionOfLong * longMin, UNRESTRICTED_SUPPORT_MIN);
     return Math.min(limitMin, longMin, supportMin);

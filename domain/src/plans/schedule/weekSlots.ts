@@ -89,8 +89,8 @@ const MULTISPORT_SLOTS: SlotList = [
   ['swim', 'easy'],
   ['run', 'key'],
   STRENGTH,
-  ['swim', 'medium'],
   ['run', 'easy'],
+  ['swim', 'medium'],
   ['bike', 'medium'],
   STRENGTH,
 ];
