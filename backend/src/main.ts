@@ -2,7 +2,9 @@ import { fileURLToPath } from 'node:url';
 import { createLogger } from './core/logger';
 import { readSettings, SettingsError } from './core/settings';
 import { createServer } from './createServer';
+import { createProviderClients } from './providers/clients';
 import { createSmtpMailer } from './providers/mailer';
+import { readProviderSettings } from './providers/providerSettings';
 
 async function startServer(): Promise<void> {
   const { host, port, logLevel, smtp, ...settings } = readSettings(process.env);
@@ -10,6 +12,7 @@ async function startServer(): Promise<void> {
     settings,
     logger: createLogger(logLevel),
     mailer: createSmtpMailer(smtp),
+    providerClients: createProviderClients(readProviderSettings(process.env)),
     adminDirectory: fileURLToPath(new URL('../../admin/dist', import.meta.url)),
   });
   await app.listen({ host, port });

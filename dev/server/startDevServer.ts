@@ -2,11 +2,13 @@ import { createHash } from 'node:crypto';
 import { createLogger } from '../../backend/src/core/logger';
 import type { Settings } from '../../backend/src/core/settings';
 import { createServer, type Server } from '../../backend/src/createServer';
+import { createProviderClients } from '../../backend/src/providers/clients';
 import { createSmtpMailer } from '../../backend/src/providers/mailer';
 import { seedDemoData } from './demo/seedDemoData';
 import { registerDevRoutes } from './devRoutes';
 import { createEntitlementTable, readLocalEntitlement } from './localEntitlements';
 import { startMailInbox, type InboxMessage } from './mailInbox';
+import { startProviderStandIns } from './providers/startProviderStandIns';
 
 export interface DevServerOptions {
   databaseUrl: string;
@@ -40,14 +42,15 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   };
 
   const inbox = await startMailInbox(onMail);
+  const standIns = await startProviderStandIns(networkAddress);
   const { app, context }: Server = await createServer({
     settings,
     logger: createLogger(process.env.LOG_LEVEL ?? 'warn'),
     mailer: createSmtpMailer({ url: inbox.smtpUrl, from: 'Taperline <sign-in@example.com>' }),
+    providerClients: createProviderClients(standIns.settings),
     entitlementSource: { getEntitlement: (userId) => readLocalEntitlement(context.pool, userId) },
     adminDirectory,
   });
-  app.addHook('onClose', () => inbox.close());
   registerDevRoutes(app, context, inbox);
   await createEntitlementTable(context.pool);
   await seedDemoData(context);
@@ -55,5 +58,13 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const address = await app.listen({ host: networkAddress ? '0.0.0.0' : 'localhost', port });
   // An ephemeral port is known only now.
   settings.publicUrl = `http://${hostname}:${new URL(address).port}`;
-  return { app, context, url: settings.publicUrl, close: () => app.close() };
+  return {
+    app,
+    context,
+    url: settings.publicUrl,
+    async close() {
+      await app.close();
+      await Promise.all([inbox.close(), standIns.close()]);
+    },
+  };
 }

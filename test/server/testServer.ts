@@ -53,6 +53,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
           sentMail.push(message);
         },
       },
+      providerClients: {},
       ...options,
       settings: {
         databaseUrl: ownDatabase?.url ?? '',

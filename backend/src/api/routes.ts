@@ -6,9 +6,12 @@ import { registerRaceEditorRoutes } from './raceEditorRoutes';
 import { registerRaceRoutes } from './raceRoutes';
 import { registerSessionRoutes } from './sessionRoutes';
 import { registerSignInPageRoutes } from './signInPageRoutes';
+import { registerConnectionPageRoutes } from './connectionPageRoutes';
+import { registerConnectionRoutes } from './connectionRoutes';
 import { registerPlanRoutes } from './planRoutes';
 import { registerSyncRoutes } from './syncRoutes';
 import { registerSystemRoutes } from './systemRoutes';
+import { registerWebhookRoutes } from './webhookRoutes';
 
 type RouteGroup = (app: FastifyInstance, context: ServerContext) => void | Promise<void>;
 
@@ -23,4 +26,7 @@ export const ROUTE_GROUPS: RouteGroup[] = [
   registerRaceRoutes,
   registerRaceEditorRoutes,
   registerPlanRoutes,
+  registerConnectionRoutes,
+  registerConnectionPageRoutes,
+  registerWebhookRoutes,
 ];

@@ -27,7 +27,7 @@ interface ProcessSettings extends Settings {
 
 export class SettingsError extends Error {}
 
-type Environment = Record<string, string | undefined>;
+export type Environment = Record<string, string | undefined>;
 
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'silent'];
 const MIN_DISTINCT_KEY_BYTE_COUNT = 16;

@@ -5,6 +5,7 @@ export interface RetentionDays {
   idleSessions: number;
   syncCommits: number;
   deletedAccountTokens: number;
+  releasedGrants: number;
 }
 
 export async function deleteExpiredRows(database: Database, days: RetentionDays): Promise<void> {
@@ -17,6 +18,10 @@ export async function deleteExpiredRows(database: Database, days: RetentionDays)
     database
       .deleteFrom('deletedAccountTokens')
       .where('deletedAt', '<', subDays(now, days.deletedAccountTokens)),
+    database.deleteFrom('connectionAttempts').where('expiresAt', '<', now),
+    database
+      .deleteFrom('providerGrants')
+      .where('releasedAt', '<', subDays(now, days.releasedGrants)),
   ];
   for (const deletion of deletions) await deletion.execute();
 }

@@ -1,11 +1,16 @@
 import { Logger as JobLogger } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Logger } from '../core/logger';
+import type { ProviderEvent } from '../providers/providerClient';
 import type { Database } from './database';
 
 export interface JobPayloads {
   purgeAccount: { userId: string };
   deleteExpiredRows: object;
+  requestDueImports: object;
+  importConnection: { grantId: string };
+  handleProviderEvent: { grantId: string; event: ProviderEvent };
+  revokeGrant: { grantId: string };
 }
 
 export type JobName = keyof JobPayloads;

@@ -1,4 +1,5 @@
 import type { Generated, GeneratedAlways } from 'kysely';
+import type { ConnectionTables } from './connectionTables';
 import type { CatalogueRacesTable } from './catalogueRaces';
 
 export interface UsersTable {
@@ -67,7 +68,7 @@ export interface ActivitySamplesTable {
  * Names are camelCase here and snake_case in PostgreSQL. The tables of synced records are absent:
  * `records.ts` reads and writes them generically.
  */
-export interface Tables {
+export interface Tables extends ConnectionTables {
   users: UsersTable;
   sessions: SessionsTable;
   deletedAccountTokens: DeletedAccountTokensTable;

@@ -4,12 +4,15 @@ import type { Settings } from '../core/settings';
 import type { Database } from '../db/database';
 import type { EntitlementSource } from '../providers/entitlementSource';
 import type { Mailer } from '../providers/mailer';
+import type { ProviderClients } from '../providers/providerClient';
 
 /** What an entry point passes to `createServer`. */
 export interface ServerDependencies {
   settings: Settings;
   logger: Logger;
   mailer: Mailer;
+  /** A provider without a client shows as unavailable. */
+  providerClients: ProviderClients;
   /** Without one, only an operator can grant Pro. */
   entitlementSource?: EntitlementSource;
   /** The absolute path of the admin screen's static export. */
