@@ -11,6 +11,7 @@ import { PlanBlockScreen } from '@/screens/plan/PlanBlockScreen';
 import { PlanGeneratorScreen } from '@/screens/plan/PlanGeneratorScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { PaywallScreen } from '@/screens/subscription/PaywallScreen';
+import { ConnectionsScreen } from '@/screens/you/connections/ConnectionsScreen';
 import { RaceRoute } from './RaceRoute';
 import { StackNavigator, StackScreen } from './stack';
 import { Tabs } from './Tabs';
@@ -35,6 +36,7 @@ export function RootStack(): ReactNode {
         options={{ animation: 'slide_from_bottom' }}
       />
       <StackScreen name="Profile" component={ProfileScreen} />
+      <StackScreen name="Connections" component={ConnectionsScreen} />
       <StackScreen name="Race" component={RaceRoute} />
     </StackNavigator>
   );

@@ -42,6 +42,7 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Paywall: { raceId?: string } | undefined;
   Profile: undefined;
+  Connections: undefined;
 
   RaceDetail: { catalogueRaceId: string };
   RaceForm: { raceId?: string } | undefined;

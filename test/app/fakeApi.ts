@@ -66,6 +66,7 @@ export function createFakeApi({
     'POST /me/entitlement': () => account,
     'POST /auth/session': () => ({ token: SESSION_TOKEN, user: account }),
     'DELETE /auth/session': () => undefined,
+    'GET /connections': () => ({ connections: [] }),
     'GET /sync': ({ query }) => syncServer.pullRecords(query.since ?? null),
     'POST /sync': ({ body }) => syncServer.pushChanges(body.changes),
   };

@@ -18,6 +18,8 @@ interface ActionButtonProps extends ControlProps {
   variant?: Appearance;
   /** 56 dp high instead of 48, for a screen's main action. */
   isLarge?: boolean;
+  /** Has a smaller label and less padding, for the end of a row. */
+  isCompact?: boolean;
   isBusy?: boolean;
   /** Shares the width of a row equally. */
   fill?: boolean;
@@ -33,6 +35,7 @@ export function Button({
   variant = 'brand',
   tone = getDefaultTone(variant),
   isLarge,
+  isCompact,
   isBusy,
   fill,
   onPress,
@@ -41,12 +44,20 @@ export function Button({
 }: ActionButtonProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const labelVariant = isLarge ? 'section' : 'strong';
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       onPress={isBusy ? undefined : onPress}
-      style={[styles.button, styles[variant], isLarge && styles.large, fill && styles.fill, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        isLarge && styles.large,
+        isCompact && styles.compact,
+        fill && styles.fill,
+        style,
+      ]}
       {...props}
     >
       {isBusy ? (
@@ -55,7 +66,7 @@ export function Button({
         <>
           {icon && <Icon name={icon} tone={tone} />}
           <Text
-            variant={isLarge ? 'section' : 'strong'}
+            variant={isCompact ? 'label' : labelVariant}
             weight={700}
             tone={tone}
             style={styles.label}
@@ -118,6 +129,7 @@ const useStyles = defineStyles((colors) => ({
   text: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   label: { flexShrink: 1, textAlign: 'center' },
   large: { minHeight: 56 },
+  compact: { minWidth: 96, minHeight: 44, paddingHorizontal: SPACE.md },
   fill: { flex: 1, paddingHorizontal: SPACE.sm },
   brand: { backgroundColor: colors.brand },
   surface: { backgroundColor: colors.input },

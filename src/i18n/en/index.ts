@@ -3,6 +3,7 @@ export { auth } from './auth';
 export { calendar } from './calendar';
 export { charts } from './charts';
 export { common } from './common';
+export { connections } from './connections';
 export { courses } from './courses';
 export { device } from './device';
 export { forms } from './forms';

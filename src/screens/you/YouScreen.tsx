@@ -13,6 +13,7 @@ import { useSignOut } from '@/hooks/useSignOut';
 import { useSubscriptionLabel } from '@/hooks/useSubscriptionLabel';
 import type { ScreenProps } from '@/navigation/routes';
 import { DeleteAccountRow, ExportRow } from './AccountDataRows';
+import { ConnectionsSection } from './connections/ConnectionsSection';
 import { DisplayRow } from './DisplayRow';
 import { ProfileCard } from './ProfileCard';
 import { useSyncLabel } from './useSyncLabel';
@@ -30,6 +31,7 @@ export function YouScreen({ navigation }: ScreenProps<'You'>): ReactNode {
       </LargeTitleBar>
       <ScreenBody refresh={refresh}>
         <ProfileCard onPress={() => navigation.navigate('Profile')} />
+        <ConnectionsSection />
         <RowGroup title={t('you.settings')}>
           <ListRow
             icon="star-outline"

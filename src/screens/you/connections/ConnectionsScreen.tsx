@@ -1,0 +1,47 @@
+import { INITIAL_IMPORT_DAY_COUNT } from '@taperline/domain/connections';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AsyncContent,
+  Notice,
+  Screen,
+  ScreenBody,
+  Text,
+  TitleBar,
+  useAsyncAction,
+} from '@/components/common';
+import { useConnections } from '@/hooks/useConnections';
+import type { ScreenProps } from '@/navigation/routes';
+import { ConnectionCard } from './ConnectionCard';
+
+export function ConnectionsScreen({ navigation }: ScreenProps<'Connections'>): ReactNode {
+  const { t } = useTranslation();
+  const connectionList = useConnections();
+  const [onRefresh, refreshing] = useAsyncAction(() => connectionList.refetch());
+  return (
+    <Screen>
+      <TitleBar title={t('connections.title')} onBack={navigation.goBack} />
+      <ScreenBody refresh={{ refreshing, onRefresh }}>
+        <AsyncContent
+          source={connectionList}
+          skeletonHeights={[60, 160, 160, 160]}
+          errorMessage={t('connections.loadFailed')}
+        >
+          {({ connections, isFromCache }) => (
+            <>
+              <Text tone="secondary">
+                {t('connections.intro', { dayCount: INITIAL_IMPORT_DAY_COUNT })}
+              </Text>
+              {isFromCache && (
+                <Notice icon="cloud-offline-outline" message={t('connections.offline')} />
+              )}
+              {connections.map((connection) => (
+                <ConnectionCard key={connection.provider} connection={connection} />
+              ))}
+            </>
+          )}
+        </AsyncContent>
+      </ScreenBody>
+    </Screen>
+  );
+}
