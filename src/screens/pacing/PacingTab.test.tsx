@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { mockPickedFile } from '../../../test/app/actions';
+import { nativeDevice } from '@/device/native';
+import { mockPickedFile, pressMap } from '../../../test/app/actions';
 import { renderApp } from '../../../test/app/renderApp';
 import {
   buildClimbCourse,
@@ -107,8 +108,153 @@ describe('courses', () => {
     expect(await screen.findByText(/isn’t a GPX file/)).toBeOnTheScreen();
   });
 
+  it('refuses an oversize file without reading it', async () => {
+    const { pressButton } = await openPacing([race, plan]);
+    const readBytes = jest.fn();
+    jest
+      .spyOn(nativeDevice.filePicker, 'pickFile')
+      .mockResolvedValueOnce({ name: 'year.gpx', sizeBytes: 30e6, readBytes });
+    await pressButton('Add course');
+    await pressButton('Import a GPX file');
+    await screen.findByText(/over 20 MB/);
+    expect(readBytes).not.toHaveBeenCalled();
+  });
+
+  it('repeats a lap', async () => {
+    const { pressButton } = await openPacing([race, course, plan]);
+    await pressButton('Change course');
+    await pressButton(/Repeat as laps/);
+    await fillField('Laps', '2');
+    await pressButton('Use this course');
+    expect(await findFinish('1:56:30')).toBeOnTheScreen();
+  });
+
+  it('uses the trail time of a mountainous course when asked to', async () => {
+    const { user, pressButton } = await openPacing([race, plan]);
+    mockPickedFile('summit.gpx', buildClimbGpx(10, 10));
+    await pressButton('Add course');
+    await pressButton('Import a GPX file');
+    await user.press(await screen.findByRole('radio', { name: 'Trail · 1:16:03' }));
+    await pressButton('Use this course');
+    expect(await findFinish('1:16:03')).toBeOnTheScreen();
+  });
+
   it('brings a saved plan up to date with its course', async () => {
     const { listSaved } = await openPacing([race, course, plan]);
     await waitFor(() => expect(listSaved('pacingPlan')[0].finishSec).toBeCloseTo(3495));
+  });
+});
+
+describe('drawing', () => {
+  async function drawPoints(...latitudes) {
+    const app = await openPacing([race, plan]);
+    await app.pressButton('Add course');
+    await app.pressButton(/Draw on the map/);
+    for (const lat of latitudes) pressMap({ lat, lon: 7 });
+    return app;
+  }
+
+  it('undoes the last point', async () => {
+    const { pressButton } = await drawPoints(46, 46.01, 46.5);
+    await pressButton('Undo');
+    expect(screen.getByText('1.11 km')).toBeOnTheScreen();
+  });
+
+  it('moves a dragged point', async () => {
+    await drawPoints(46, 46.01);
+    fireEvent(screen.getByLabelText(/^Point 1/), 'dragEnd', {
+      nativeEvent: { coordinate: { latitude: 45.99, longitude: 7 } },
+    });
+    expect(screen.getByText('2.22 km')).toBeOnTheScreen();
+  });
+
+  it('saves a typed elevation', async () => {
+    const { pressButton, listSaved } = await drawPoints(46, 46.01);
+    await pressButton(/Elevation/);
+    await fillField('Elevation', '12');
+    await pressButton('Save');
+    await pressButton('Check the course');
+    await pressButton('Use this course');
+    await waitFor(() =>
+      expect(listSaved('course')).toMatchObject([{ source: 'drawn', ascentM: 12 }]),
+    );
+  });
+
+  it('asks before a drawing is discarded', async () => {
+    const { pressButton } = await drawPoints(46, 46.01);
+    await pressButton('Back');
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('checkpoints', () => {
+  it('shows the margin to a typed cutoff on a leg with no course', async () => {
+    const { pressButton } = await openPacing([race, plan]);
+    await pressButton(/Add checkpoint/);
+    await fillField('Distance', '6');
+    await fillField('Cutoff (optional)', '0:45:00');
+    await pressButton('Save');
+    expect(await screen.findByText('15:00 before cutoff')).toBeOnTheScreen();
+  });
+
+  it('refuses a distance past the finish', async () => {
+    const { pressButton } = await openPacing([race, plan]);
+    await pressButton(/Add checkpoint/);
+    await fillField('Distance', '12');
+    await pressButton('Save');
+    expect(await screen.findByText('Enter 0 to 10.')).toBeOnTheScreen();
+  });
+
+  it("adds a stop at a course's checkpoint to the finish", async () => {
+    const checkpoints = [{ name: 'Hut', km: 4 }];
+    const { pressButton } = await openPacing([
+      race,
+      buildClimbCourse(race.id, { checkpoints }),
+      plan,
+    ]);
+    await pressButton(/Hut/);
+    await fillField('Stop (optional)', '5');
+    await pressButton('Save');
+    expect(await findFinish('1:03:15')).toBeOnTheScreen();
+  });
+});
+
+describe('legs', () => {
+  const rideCourse = buildClimbCourse(race.id, { legIndex: 1 });
+
+  async function removeLeg(legNumber) {
+    const app = await openPacing([triathlon, rideCourse]);
+    await app.pressButton('Edit legs');
+    await app.pressButton(`Leg ${legNumber} options`);
+    await app.pressButton(/Remove/);
+    await app.pressButton('Save');
+    return app;
+  }
+
+  it('keeps a course with its leg when an earlier leg is removed', async () => {
+    const { listSaved } = await removeLeg(1);
+    await waitFor(() => expect(listSaved('course')).toMatchObject([{ legIndex: 0, totalKm: 10 }]));
+  });
+
+  it("asks before a removed leg's course is lost", async () => {
+    await removeLeg(2);
+    expect(await screen.findByText('Remove a course?')).toBeOnTheScreen();
+  });
+
+  it('reads a pasted list of swimrun legs', async () => {
+    const swimrun = { ...buildHillRace({ sport: 'swimrun' }), id: race.id };
+    const { pressButton, listSaved } = await openPacing([swimrun]);
+    await pressButton('Edit legs');
+    await pressButton('Paste a list');
+    await fillField('Every leg, in order', '1200, 300, 2.5 km');
+    await pressButton('Use these legs');
+    await pressButton('Save');
+    await waitFor(() =>
+      expect(listSaved('plannedRace')[0].disciplines).toMatchObject([
+        { km: 1.2 },
+        { sport: 'swim', km: 0.3 },
+        { km: 2.5 },
+      ]),
+    );
   });
 });
