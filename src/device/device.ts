@@ -38,6 +38,8 @@ export interface ShareSheet {
   shareFile(file: SharedFile): Promise<void>;
   /** Opens the sheet once `writeContent` has resolved. */
   shareStreamedFile(file: StreamedFile): Promise<void>;
+  /** Deletes the app's own copies of the files that it has shared. */
+  deleteSharedFiles(): void;
   shareText(text: string): Promise<void>;
 }
 

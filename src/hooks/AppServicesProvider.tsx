@@ -16,16 +16,17 @@ export function AppServicesProvider({
   children,
 }: AppServicesProviderProps): ReactNode {
   const tokenStorage = useDevice('tokenStorage');
+  const shareSheet = useDevice('shareSheet');
   const [services, setServices] = useState<AppServices | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
     if (services || hasFailed) return;
-    startAppServices(apiUrl, tokenStorage).then(setServices, (error) => {
+    startAppServices(apiUrl, { tokenStorage, shareSheet }).then(setServices, (error) => {
       console.warn('Starting the app services failed', error);
       setHasFailed(true);
     });
-  }, [apiUrl, tokenStorage, services, hasFailed]);
+  }, [apiUrl, tokenStorage, shareSheet, services, hasFailed]);
 
   if (hasFailed) return renderFailure(() => setHasFailed(false));
   return services && <AppServicesContext value={services}>{children}</AppServicesContext>;

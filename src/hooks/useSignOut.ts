@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '@/components/common';
-import { revokeSession } from '@/services/accountApi';
 import { requestConfirmation } from '@/stores/confirmations';
 import { useAccount, useAppServices } from './useServices';
 
@@ -8,7 +7,7 @@ import { useAccount, useAppServices } from './useServices';
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const { sessionManager } = useAppServices();
-  const { session, http, replica } = useAccount();
+  const { session, replica } = useAccount();
 
   async function countUnsentChanges(): Promise<number> {
     const { pendingCount, refusedCount } = await replica.countChanges();
@@ -26,8 +25,6 @@ export function useSignOut(): () => Promise<void> {
     if (!isConfirmed) return;
     const clearsData = (await countUnsentChanges()) === 0;
     await sessionManager.endSession(session, { reason: 'signedOut', clearsData });
-    // A token that cannot be revoked now is gone from the phone, and expires on the server.
-    await revokeSession(http).catch((error) => console.warn('Revoking the session failed', error));
   });
   return signOut;
 }

@@ -3,7 +3,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } 
 import { useSession } from '@/stores/session';
 import { useSyncStatus } from '@/stores/syncStatus';
 import { updateUser } from '../../backend/src/db/users';
-import { pullPage } from '../../test/server/syncRequests';
+import { createChange, pullPage, pushChanges } from '../../test/server/syncRequests';
 import { startTestServer } from '../../test/server/testServer';
 import { SAMPLE_FUEL_PRODUCT, SAMPLE_WORKOUT } from '../../test/support/sampleFields';
 import { openTestDatabase } from '../../test/support/testPhone';
@@ -14,6 +14,7 @@ let server;
 let apiUrl;
 let database;
 let storedToken;
+let sessionManager;
 
 const tokenStorage = {
   readToken: async () => storedToken,
@@ -41,7 +42,7 @@ afterAll(() => server.close());
 
 async function startApp({ token }) {
   storedToken = token;
-  const sessionManager = createSessionManager({ apiUrl, database, tokenStorage });
+  sessionManager = createSessionManager({ apiUrl, database, tokenStorage, onClearData: vi.fn() });
   await sessionManager.restoreSession();
   const { session } = useSession.getState();
   return createAccountServices({ database, sessionManager, session, onRecordsChange: vi.fn() });
@@ -91,6 +92,22 @@ it('keeps the session through a 503', async () => {
   await expect(app.sync.synchronize()).rejects.toMatchObject({ status: 503 });
 
   expect(useSession.getState().session).not.toBeNull();
+});
+
+it('stores nothing from a pull that was in flight when the data was cleared', async () => {
+  const user = await server.createUser();
+  await pushChanges(user, createChange('workout'));
+  const app = await startApp(user);
+  const realFetch = globalThis.fetch;
+  vi.spyOn(globalThis, 'fetch').mockImplementation(async (url, init) => {
+    if (init.method === 'GET')
+      await sessionManager.endSession(app.session, { reason: 'deleted', clearsData: true });
+    return realFetch(url, init);
+  });
+
+  await expect(app.sync.synchronize()).rejects.toMatchObject({ code: 'cancelled' });
+
+  expect(await app.store.listRecords('workout')).toEqual([]);
 });
 
 describe('after a 401', () => {

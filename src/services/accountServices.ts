@@ -56,7 +56,7 @@ export function createAccountServices(options: AccountServicesOptions): AccountS
     onWrite: handleWrite,
   });
   const replica = createReplica({ database, ownerId, onChange: handleChange });
-  const transport = createSyncTransport(http, session.signal);
+  const transport = createSyncTransport(http);
   const engine = createSyncEngine({ replica, transport, getNowMs, onPullProgress: publishStatus });
   const sync = createSyncScheduler(runSync);
 

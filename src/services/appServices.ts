@@ -7,7 +7,7 @@ import {
   initializeDatabase,
   type Database,
 } from '@/db';
-import type { TokenStorage } from '@/device';
+import type { Device } from '@/device';
 import { usePreferences, type Preferences } from '@/stores/preferences';
 import { createSessionManager, type SessionManager } from './sessionManager';
 
@@ -34,12 +34,17 @@ function configureReachability(apiUrl: string): void {
 /** Opens the database and restores the preferences and the session, without the network. */
 export async function startAppServices(
   apiUrl: string,
-  tokenStorage: TokenStorage,
+  { tokenStorage, shareSheet }: Pick<Device, 'tokenStorage' | 'shareSheet'>,
 ): Promise<AppServices> {
   configureReachability(apiUrl);
   const database = await initializeDatabase(await openDatabaseAsync(DATABASE_NAME));
   const deviceCache = createKeyValueCache(database, DEVICE_OWNER_ID);
-  const sessionManager = createSessionManager({ apiUrl, database, tokenStorage });
+  const sessionManager = createSessionManager({
+    apiUrl,
+    database,
+    tokenStorage,
+    onClearData: shareSheet.deleteSharedFiles,
+  });
 
   usePreferences.setState({
     ...usePreferences.getInitialState(),

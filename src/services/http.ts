@@ -55,6 +55,8 @@ export interface HttpClient {
 export interface HttpClientOptions {
   baseUrl: string;
   getToken?: () => string | null;
+  /** Cancels every request of this client. */
+  signal?: AbortSignal;
   /** Called on a 401, before the request rejects. */
   onUnauthorized?: (error: RequestError) => Promise<void> | void;
 }
@@ -96,6 +98,7 @@ export function createHttpClient({
   baseUrl,
   getToken,
   onUnauthorized,
+  signal: clientSignal,
 }: HttpClientOptions): HttpClient {
   /** Only the API's own error body counts as a 401: a proxy's or a captive portal's does not. */
   async function readError(response: Response): Promise<RequestError> {
@@ -109,7 +112,9 @@ export function createHttpClient({
     request: HttpRequest,
     readBody: (response: Response, restartTimeout: () => void) => Promise<Body>,
   ): Promise<Body> {
-    const { path, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
+    const { path, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
+    const signals = [clientSignal, request.signal].filter((signal) => signal !== undefined);
+    const isCancelled = (): boolean => signals.some((signal) => signal.aborted);
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     let timer = setTimeout(abortRequest, timeoutMs);
@@ -119,8 +124,8 @@ export function createHttpClient({
       timer = setTimeout(abortRequest, timeoutMs);
     }
 
-    signal?.addEventListener('abort', abortRequest);
-    if (signal?.aborted) abortRequest();
+    for (const signal of signals) signal.addEventListener('abort', abortRequest);
+    if (isCancelled()) abortRequest();
     try {
       const response = await fetch(buildUrl(baseUrl, request), {
         ...buildRequestInit(request, getToken?.()),
@@ -130,14 +135,14 @@ export function createHttpClient({
       return await readBody(response, restartTimeout);
     } catch (error) {
       if (error instanceof RequestError) throw error;
-      if (signal?.aborted) throw new RequestError('cancelled', `Request to ${path} was cancelled`);
+      if (isCancelled()) throw new RequestError('cancelled', `Request to ${path} was cancelled`);
       if (controller.signal.aborted) {
         throw new RequestError('timeout', `Request to ${path} exceeded ${timeoutMs} ms`);
       }
       throw new RequestError('offline', `Request to ${path} failed: ${error}`);
     } finally {
       clearTimeout(timer);
-      signal?.removeEventListener('abort', abortRequest);
+      for (const signal of signals) signal.removeEventListener('abort', abortRequest);
     }
   }
 

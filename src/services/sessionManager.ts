@@ -1,9 +1,10 @@
 import { ACCOUNT_DELETED_CODE, type Account } from '@taperline/domain/accounts';
+import { shallow } from 'zustand/shallow';
 import { createKeyValueCache, deleteOwnerData, DEVICE_OWNER_ID, type Database } from '@/db';
 import type { TokenStorage } from '@/device';
 import { useSession, type Session, type SessionEndReason } from '@/stores/session';
 import { useSyncStatus } from '@/stores/syncStatus';
-import { exchangeGrant, fetchAccount, type SignInGrant } from './accountApi';
+import { exchangeGrant, fetchAccount, revokeSession, type SignInGrant } from './accountApi';
 import { createHttpClient, type HttpClient } from './http';
 
 /** Starts and ends sessions, and publishes the current one in `useSession`. */
@@ -16,7 +17,7 @@ export interface SessionManager {
     session: Session,
     options: { reason: SessionEndReason; clearsData: boolean },
   ): Promise<void>;
-  /** Returns a client that sends the token of `session` only, and ends that session on a 401. */
+  /** Returns a client that works for as long as `session` lasts, and ends it on a 401. */
   createSessionClient(session: Session): HttpClient;
 }
 
@@ -24,6 +25,8 @@ export interface SessionManagerOptions {
   apiUrl: string;
   database: Database;
   tokenStorage: TokenStorage;
+  /** Removes what the account left outside the database. */
+  onClearData: () => void;
 }
 
 /** Lets the app start offline. `tokenSuffix` pairs it with the token, which is stored elsewhere. */
@@ -39,6 +42,7 @@ export function createSessionManager({
   apiUrl,
   database,
   tokenStorage,
+  onClearData,
 }: SessionManagerOptions): SessionManager {
   const deviceCache = createKeyValueCache(database, DEVICE_OWNER_ID);
   let controller = new AbortController();
@@ -58,12 +62,23 @@ export function createSessionManager({
     });
   }
 
+  function createTokenClient(token: string): HttpClient {
+    return createHttpClient({ baseUrl: apiUrl, getToken: () => token });
+  }
+
+  /** A token that cannot be revoked now is gone from the phone, and expires on the server. */
+  function revokeToken(token: string): Promise<void> {
+    return revokeSession(createTokenClient(token)).catch((error) =>
+      console.warn('Revoking the session failed', error),
+    );
+  }
+
   /** The token can exist without its account: the iOS keychain survives a reinstall. */
   async function findAccount(token: string): Promise<Account | null> {
     const stored = await deviceCache.read<StoredAccount>(ACCOUNT_KEY);
     if (stored && token.endsWith(stored.tokenSuffix)) return stored.account;
     try {
-      return await fetchAccount(createHttpClient({ baseUrl: apiUrl, getToken: () => token }));
+      return await fetchAccount(createTokenClient(token));
     } catch (error) {
       console.warn('Fetching the account of the stored token failed', error);
       return null;
@@ -85,7 +100,8 @@ export function createSessionManager({
     },
 
     async updateAccount(session, account) {
-      if (session.signal.aborted) return;
+      const currentAccount = useSession.getState().session?.account;
+      if (session.signal.aborted || shallow(account, currentAccount)) return;
       useSession.setState({ session: { ...session, account } });
       await storeAccount(session.token, account);
     },
@@ -98,12 +114,15 @@ export function createSessionManager({
       if (clearsData) await deleteOwnerData(database, session.account.id);
       await deviceCache.remove(ACCOUNT_KEY);
       await tokenStorage.deleteToken();
+      if (clearsData) onClearData();
+      if (reason === 'signedOut') await revokeToken(session.token);
     },
 
     createSessionClient: (session) =>
       createHttpClient({
         baseUrl: apiUrl,
         getToken: () => session.token,
+        signal: session.signal,
         onUnauthorized: ({ code }) =>
           code === ACCOUNT_DELETED_CODE
             ? manager.endSession(session, { reason: 'deleted', clearsData: true })

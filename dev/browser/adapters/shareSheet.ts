@@ -10,6 +10,8 @@ export const useShareRequest = create<{ request: ShareRequest | null }>(() => ({
 
 /** Opens `ShareSheetHost`. Like the system sheet, it resolves when the sheet closes. */
 export const shareSheet: ShareSheet = {
+  deleteSharedFiles: () => useShareRequest.getState().request?.closeSheet(),
+
   shareFile: (file) =>
     new Promise((resolve) => {
       function closeSheet(): void {

@@ -27,6 +27,8 @@ function convertToFileUri(pathOrUri: string): string {
 }
 
 export const shareSheet: ShareSheet = {
+  deleteSharedFiles: resetShareDirectory,
+
   async shareFile({ name, mimeType, content }) {
     const file = prepareOutgoingFile(name);
     if ('text' in content) {

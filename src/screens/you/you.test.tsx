@@ -229,6 +229,21 @@ describe('deleting the account', () => {
     await waitFor(async () => expect(await countLocalRows('profiles')).toBe(0));
   });
 
+  test('deletes the last exported file', async () => {
+    Object.assign(server.handlers, {
+      'GET /me/export': () => server.account,
+      'DELETE /me': () => undefined,
+    });
+    await pressText('Export my data');
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+    const [uri] = jest.mocked(shareAsync).mock.lastCall;
+
+    await pressText('Delete account');
+    await pressText('Delete everything');
+
+    await waitFor(() => expect(new File(uri).exists).toBe(false));
+  });
+
   test('keeps everything when the server is unreachable', async () => {
     server.isOffline = true;
 

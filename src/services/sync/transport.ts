@@ -48,8 +48,8 @@ const pullResponseSchema = yup.object({
   remainingCount: yup.number(),
 });
 
-export function createSyncTransport(http: HttpClient, signal?: AbortSignal): SyncTransport {
-  const request = { path: '/sync', timeoutMs: SYNC_TIMEOUT_MS, signal };
+export function createSyncTransport(http: HttpClient): SyncTransport {
+  const request = { path: '/sync', timeoutMs: SYNC_TIMEOUT_MS };
   return {
     pushChanges: (changes) =>
       http.requestJson({
