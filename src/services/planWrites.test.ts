@@ -100,7 +100,7 @@ it('restores the calendar on undo', async () => {
 });
 
 it('shows one plan after two phones each generate one', async () => {
-  const transport = createMemorySyncServer();
+  const transport = createMemorySyncServer({ isPro: () => true });
   const phones = [await createPhone({ transport }), await createPhone({ transport })];
   const raceId = await createRace(phones[0]);
   for (const phone of phones) await phone.runSync();

@@ -8,7 +8,8 @@ import { useUnits } from '@/i18n/units';
 export function ProgressFigures({ plan, progress }: ActivePlan): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useUnits();
-  const fitnessGain = Math.round(useFitnessGain(plan) ?? 0);
+  const fitnessGain = useFitnessGain(plan);
+  const formatGain = (gain: number): string => (gain >= 0.5 ? '+' : '') + formatNumber(gain);
   const { doneCount, dueCount, workoutCount } = progress;
   const prediction = plan.verdict?.predictedFinish;
 
@@ -20,7 +21,7 @@ export function ProgressFigures({ plan, progress }: ActivePlan): ReactNode {
     },
     {
       label: t('plan.verdict.fitnessGained'),
-      value: (fitnessGain > 0 ? '+' : '') + formatNumber(fitnessGain),
+      value: fitnessGain === undefined ? '–' : formatGain(fitnessGain),
     },
     prediction
       ? { label: t('plan.verdict.predictedFinish'), value: formatClockTime(prediction.likelySec) }

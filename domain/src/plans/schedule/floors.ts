@@ -8,11 +8,15 @@ export type Shortfall = Required<VerdictReason>;
 
 /** Recent volume is a mean of four weeks, which usually include a recovery week. */
 const MEAN_FRACTION_OF_BIGGEST_WEEK = 0.85;
+const LASTING_FITNESS_WEEK_COUNT = 5;
 
-/** A plan too short to build anything, or one that continues another, rests on recent training. */
+/** Recent training counts at short notice, and in a plan that is continued close to the race. */
 function getPreparationLevel(context: PlanContext, weeks: readonly ScheduledWeek[]): TrainingLevel {
   const planned = measureLevel(weeks);
-  if (!context.isShortNotice && !context.request.firstPlannedOn) return planned;
+  const isLateContinuation =
+    context.request.firstPlannedOn !== undefined &&
+    context.weeks.length <= LASTING_FITNESS_WEEK_COUNT;
+  if (!context.isShortNotice && !isLateContinuation) return planned;
   const { weekMin, longestMin } = context.startingLevel;
   return {
     weekMin: Math.max(planned.weekMin, Math.round(weekMin / MEAN_FRACTION_OF_BIGGEST_WEEK)),

@@ -39,7 +39,7 @@ export const ROLE_SIZES: Record<SessionRole, RoleSize> = {
 
 /** A session is worth adding at `baseMin` plus `weekFraction` of the week, up to `maxMin`. */
 const WORTHWHILE_SIZES = {
-  swim: { baseMin: 20, weekFraction: 0.04, maxMin: 50 },
+  swim: { baseMin: 20, weekFraction: 0.03, maxMin: 45 },
   bike: { baseMin: 25, weekFraction: 0.07, maxMin: 75 },
   run: { baseMin: 18, weekFraction: 0.07, maxMin: 45 },
 };

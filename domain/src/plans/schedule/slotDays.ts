@@ -52,6 +52,7 @@ function canPlaceSlot(slot: Slot, day: TrainingDay, placedSlots: readonly Placed
   const daySlots = placedSlots.filter((other) => other.day === day);
   const sportSlots = placedSlots.filter((other) => other.sport === slot.sport);
   const hasSameSport = daySlots.some((other) => other.sport === slot.sport);
+  const hasStrength = daySlots.some((other) => other.sport === 'strength');
   const hasLongSession = daySlots.some((other) => other.role === 'long');
   if ((daySlots.length + 1) * MIN_SESSION_MIN > day.maxMin) return false;
 
@@ -75,8 +76,8 @@ function canPlaceSlot(slot: Slot, day: TrainingDay, placedSlots: readonly Placed
         sportSlots.every((other) => countDaysApart(day.offset, other.day.offset) > 1)
       );
     default:
-      // Only the first session of a sport may be the third of a day.
-      return !hasSameSport && daySlots.length < (sportSlots.length === 0 ? 3 : 2);
+      // A day gets a third session only beside strength, or for a sport that has none yet.
+      return !hasSameSport && daySlots.length < (hasStrength || sportSlots.length === 0 ? 3 : 2);
   }
 }
 

@@ -70,6 +70,10 @@ export interface RemainingTraining {
   workoutCount: number;
 }
 
+function sumMinutesFrom(workouts: readonly PlanEntry[], firstDate: CalendarDate): number {
+  return sum(workouts, ({ date, estDurationMin }) => (date >= firstDate ? estDurationMin : 0));
+}
+
 export function summarizeRemainingTraining(
   { weeks }: PlanProgress,
   today: CalendarDate,
@@ -83,8 +87,11 @@ export function summarizeRemainingTraining(
     nextWeekMin: sum(workouts, ({ date, estDurationMin }) =>
       date <= nextWeekEndDate ? estDurationMin : 0,
     ),
-    biggestWeekMin: Math.max(0, ...remainingWeeks.map((week) => week.totalMin)),
-    totalMin: sum(workouts, (workout) => workout.estDurationMin),
+    biggestWeekMin: Math.max(
+      0,
+      ...remainingWeeks.map((week) => sumMinutesFrom(week.workouts, today)),
+    ),
+    totalMin: sumMinutesFrom(workouts, today),
     workoutCount: workouts.length,
   };
 }

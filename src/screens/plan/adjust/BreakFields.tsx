@@ -2,6 +2,7 @@ import { addCalendarDays } from '@taperline/domain/dates';
 import { BREAK_REASONS, type BreakReason, type TrainingBreak } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Card, Chip, IconButton, Row, Text } from '@/components/common';
 import { DateField, useFormField } from '@/components/forms';
 import { useToday } from '@/hooks';
@@ -33,19 +34,16 @@ function BreakCard({ name, reason, onRemove }: BreakCardProps): ReactNode {
           onPress={onRemove}
         />
       </Row>
-      <Row gap="sm" align="flex-start">
-        <DateField
-          fill
-          name={`${name}.from`}
-          label={t('plan.adjust.breaks.from')}
-          dateStyle="dayMonth"
-        />
-        <DateField
-          fill
-          name={`${name}.to`}
-          label={t('plan.adjust.breaks.to')}
-          dateStyle="dayMonth"
-        />
+      <Row gap="sm" align="flex-start" wrap>
+        {(['from', 'to'] as const).map((end) => (
+          <View key={end} style={styles.date}>
+            <DateField
+              name={`${name}.${end}`}
+              label={t(`plan.adjust.breaks.${end}`)}
+              dateStyle="dayMonth"
+            />
+          </View>
+        ))}
       </Row>
       {reason === 'illness' && (
         <Text variant="caption" tone="secondary">
@@ -93,3 +91,8 @@ export function BreakFields(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Two dates share a row where both fit unabbreviated.
+  date: { flexGrow: 1, flexBasis: 140 },
+});
