@@ -233,6 +233,9 @@ CREATE TABLE posters (
   subject_id TEXT NOT NULL,
   template TEXT NOT NULL,
   image_uri TEXT NOT NULL,
+  size TEXT NOT NULL,
+  athlete_name TEXT NOT NULL,
+  milestone TEXT,
   PRIMARY KEY (owner_id, id)
 );
 

@@ -226,7 +226,10 @@ export const RECORDS_SQL = [
     `subject_type text not null,
      subject_id text not null,
      template text not null,
-     image_uri text not null`,
+     image_uri text not null,
+     size text not null,
+     athlete_name text not null,
+     milestone jsonb`,
   ),
   ACTIVITY_STORAGE_SQL,
 ].join('\n');
