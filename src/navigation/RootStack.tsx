@@ -9,6 +9,7 @@ import { SegmentsScreen } from '@/screens/pacing/segments/SegmentsScreen';
 import { AdjustPlanScreen } from '@/screens/plan/adjust/AdjustPlanScreen';
 import { PlanBlockScreen } from '@/screens/plan/PlanBlockScreen';
 import { PlanGeneratorScreen } from '@/screens/plan/PlanGeneratorScreen';
+import { PosterScreen } from '@/screens/poster/PosterScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { PaywallScreen } from '@/screens/subscription/PaywallScreen';
 import { ConnectionsScreen } from '@/screens/you/connections/ConnectionsScreen';
@@ -35,6 +36,7 @@ export function RootStack(): ReactNode {
         component={PaywallScreen}
         options={{ animation: 'slide_from_bottom' }}
       />
+      <StackScreen name="Poster" component={PosterScreen} />
       <StackScreen name="Profile" component={ProfileScreen} />
       <StackScreen name="Connections" component={ConnectionsScreen} />
       <StackScreen name="Race" component={RaceRoute} />

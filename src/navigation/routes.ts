@@ -43,6 +43,8 @@ export type RootRoutes = {
   Paywall: { raceId?: string } | undefined;
   Profile: undefined;
   Connections: undefined;
+  /** Without a race, it opens on the milestones. */
+  Poster: { raceId: string } | undefined;
 
   RaceDetail: { catalogueRaceId: string };
   RaceForm: { raceId?: string } | undefined;

@@ -27,6 +27,7 @@ export function getChromiumLaunchOptions(): { executablePath: string; args: stri
       '--disable-sync',
       '--disable-quic',
       '--no-first-run',
+      '--font-render-hinting=none',
     ],
   };
 }

@@ -7,8 +7,11 @@ import { defineStyles, RADIUS, useTheme } from '@/theme';
 import { fitProjection } from './projection';
 import { useMeasuredWidth } from './useMeasuredWidth';
 
-const ROUTE_PADDING = 8;
-const ENDPOINT_RADIUS = 5;
+/** In stroke widths. */
+const ROUTE_PADDING = 3;
+const ENDPOINT_RADIUS = 1.7;
+const ENDPOINT_RING_WIDTH = 0.7;
+
 const POINTS_PER_DP = 2;
 
 interface RouteDrawingProps {
@@ -26,7 +29,7 @@ function samplePositions(positions: readonly Position[], maxCount: number): Posi
   return positions.filter((_, index) => index % stride === 0 || index === positions.length - 1);
 }
 
-function RouteDrawing({
+export function RouteDrawing({
   routes,
   width,
   height,
@@ -39,7 +42,7 @@ function RouteDrawing({
     color,
   }));
   const positions = sampledRoutes.flatMap(({ points }) => points);
-  const project = fitProjection(positions, { width, height, padding: ROUTE_PADDING });
+  const project = fitProjection(positions, { width, height, padding: ROUTE_PADDING * strokeWidth });
 
   function renderEndpoint(position: Position | undefined, fill: string | undefined): ReactNode {
     if (!position || !hasEndpoints) return null;
@@ -48,10 +51,10 @@ function RouteDrawing({
       <Circle
         cx={x}
         cy={y}
-        r={ENDPOINT_RADIUS}
+        r={ENDPOINT_RADIUS * strokeWidth}
         fill={fill}
         stroke={colors.markerRing}
-        strokeWidth={2}
+        strokeWidth={ENDPOINT_RING_WIDTH * strokeWidth}
       />
     );
   }

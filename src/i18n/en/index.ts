@@ -13,6 +13,7 @@ export { load } from './load';
 export { nutrition } from './nutrition';
 export { pacing } from './pacing';
 export { plan } from './plan';
+export { poster } from './poster';
 export { privacy } from './privacy';
 export { profile } from './profile';
 export { race } from './race';

@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Column,
+  IconButton,
+  ListRow,
+  Row,
+  RowGroup,
+  Sheet,
+  StatusMessage,
+  useAsyncAction,
+} from '@/components/common';
+import { useRecordWriter } from '@/hooks';
+import type { PosterLibrary, PosterSubject } from '@/hooks/usePosterLibrary';
+import { presentToast } from '@/stores/toasts';
+import { formatSubjectLabel } from './posterContent';
+
+interface SavedPostersButtonProps {
+  library: PosterLibrary;
+  onSelect: (subject: PosterSubject) => void;
+}
+
+export function SavedPostersButton({
+  library: { posters, subjects },
+  onSelect,
+}: SavedPostersButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const writeRecords = useRecordWriter();
+  const [isOpen, setIsOpen] = useState(false);
+  const [restorePoster] = useAsyncAction((id: string) =>
+    writeRecords([{ action: 'restore', kind: 'poster', id }]),
+  );
+  const [deletePoster] = useAsyncAction(async (id: string) => {
+    await writeRecords([{ action: 'delete', kind: 'poster', id }]);
+    presentToast({
+      message: t('poster.saved.deleted'),
+      action: { label: t('common.actions.undo'), onPress: () => restorePoster(id) },
+    });
+  });
+
+  const rows = posters.flatMap(({ id, subjectId }) => {
+    const subject = subjects.find((candidate) => candidate.id === subjectId);
+    return subject ? [{ id, subject, name: formatSubjectLabel(subject) }] : [];
+  });
+
+  function openPoster(subject: PosterSubject): void {
+    setIsOpen(false);
+    onSelect(subject);
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="images-outline"
+        label={t('poster.saved.title')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t('poster.saved.title')} onClose={() => setIsOpen(false)}>
+          {rows.length === 0 ? (
+            <StatusMessage icon="images-outline" message={t('poster.saved.empty')} />
+          ) : (
+            <RowGroup>
+              {rows.map(({ id, subject, name }) => (
+                <Row key={id}>
+                  <Column fill>
+                    <ListRow title={name} onPress={() => openPoster(subject)} />
+                  </Column>
+                  <IconButton
+                    icon="trash-outline"
+                    tone="secondary"
+                    label={t('poster.saved.delete', { name })}
+                    onPress={() => deletePoster(id)}
+                  />
+                </Row>
+              ))}
+            </RowGroup>
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}
