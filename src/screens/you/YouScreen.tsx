@@ -32,6 +32,13 @@ export function YouScreen({ navigation }: ScreenProps<'You'>): ReactNode {
       <ScreenBody refresh={refresh}>
         <ProfileCard onPress={() => navigation.navigate('Profile')} />
         <ConnectionsSection />
+        <RowGroup>
+          <ListRow
+            icon="trophy-outline"
+            title={t('poster.entry')}
+            onPress={() => navigation.navigate('Poster')}
+          />
+        </RowGroup>
         <RowGroup title={t('you.settings')}>
           <ListRow
             icon="star-outline"

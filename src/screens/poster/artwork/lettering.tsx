@@ -21,6 +21,7 @@ export function PosterText({
   size,
   lineHeight = 1.35,
   letterSpacing = 0,
+  color,
   ...props
 }: PosterTextProps): ReactNode {
   const { scale, palette } = useCanvas();
@@ -30,7 +31,7 @@ export function PosterText({
     <Text
       allowFontScaling={false}
       weight={700}
-      color={palette.text}
+      color={color ?? palette.text}
       style={{
         fontSize,
         lineHeight: fontSize * lineHeight,
