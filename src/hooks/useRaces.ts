@@ -1,5 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { getRaceStatus, type DerivedRaceStatus } from '@taperline/domain/races';
+import { addCalendarDays } from '@taperline/domain/dates';
+import {
+  findRecordedResult,
+  getRaceStatus,
+  type DerivedRaceStatus,
+  type RecordedResult,
+} from '@taperline/domain/races';
 import { deriveRecordId, type Course, type PlannedRace } from '@taperline/domain/records';
 import { useMemo } from 'react';
 import type { Loadable } from '@/components/common';
@@ -59,4 +65,12 @@ export function usePredictedFinishSec(race: PlannedRace): number | null {
   const pacingPlan = useRecord('pacingPlan', deriveRecordId('pacingPlan', race.id)).data;
   const trainingPlan = useRecord('trainingPlan', race.activePlanId).data;
   return pacingPlan?.finishSec ?? trainingPlan?.verdict?.predictedFinish?.likelySec ?? null;
+}
+
+/** Returns the result that the athlete's activities suggest for an open race, or null. */
+export function useRecordedResult(race: PlannedRace): RecordedResult | null {
+  const { data: activities = [] } = useRecords('activity', {
+    where: { localDate: { from: race.date, to: addCalendarDays(race.date, 1) } },
+  });
+  return findRecordedResult(race, activities);
 }

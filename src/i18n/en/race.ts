@@ -53,6 +53,9 @@ export const race = {
       cancelled: 'The race is listed as cancelled.',
     },
     time: 'Finish time',
+    recorded: 'You recorded {{distance}} on race day. Did you finish?',
+    confirmRecorded: 'Yes, in {{time}}',
+    other: 'Enter another result',
   },
   margins: {
     goal: { under: '{{time}} under goal', over: '{{time}} over goal', equal: 'Right on goal' },

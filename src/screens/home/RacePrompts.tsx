@@ -3,12 +3,13 @@ import { addCalendarDays } from '@taperline/domain/dates';
 import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, CardHeader, Notice } from '@/components/common';
+import { Card, CardHeader, Notice } from '@/components/common';
 import { RaceResult } from '@/components/races';
 import { useRecords, useToday } from '@/hooks';
 import { useCatalogueUpdate } from '@/hooks/useCatalogue';
 import { useOpenRaces, usePredictedFinishSec } from '@/hooks/useRaces';
 import { formatCalendarDate } from '@/i18n/dates';
+import { ResultPrompt } from './ResultPrompt';
 
 const RECENT_RESULT_DAY_COUNT = 7;
 
@@ -25,24 +26,6 @@ function UpdateNotice({ race }: { race: PlannedRace }): ReactNode {
   );
 }
 
-function ResultPrompt({ race }: { race: PlannedRace }): ReactNode {
-  const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  return (
-    <Card>
-      <CardHeader
-        title={t('race.result.prompt', { name: race.name })}
-        detail={formatCalendarDate(race.date)}
-      />
-      <Button
-        icon="stopwatch-outline"
-        label={t('race.result.add')}
-        onPress={() => navigate('RaceResult', { raceId: race.id })}
-      />
-    </Card>
-  );
-}
-
 function RecentResultCard({ race }: { race: PlannedRace }): ReactNode {
   const { navigate } = useNavigation();
   return (
@@ -56,7 +39,7 @@ function RecentResultCard({ race }: { race: PlannedRace }): ReactNode {
 /** Catalogue changes to review, past races without a result, and the past week's results. */
 export function RacePrompts(): ReactNode {
   const openRaces = useOpenRaces(['planned', 'racing', 'awaitingResult']).data;
-  const racesAwaitingResult = useOpenRaces(['awaitingResult']).data;
+  const startedRaces = useOpenRaces(['racing', 'awaitingResult']).data;
   const recentRaces = useRecords('plannedRace', {
     where: {
       status: 'finished',
@@ -70,7 +53,7 @@ export function RacePrompts(): ReactNode {
       {openRaces?.map((race) => (
         <UpdateNotice key={race.id} race={race} />
       ))}
-      {racesAwaitingResult?.map((race) => (
+      {startedRaces?.map((race) => (
         <ResultPrompt key={race.id} race={race} />
       ))}
       {recentRaces?.map((race) => (

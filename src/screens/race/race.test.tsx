@@ -1,0 +1,138 @@
+import { pickEventFields, reviseRace } from '@taperline/domain/races';
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderApp } from '../../../test/app/renderApp';
+import { buildCatalogueRace } from '../../../test/catalogue';
+import { buildRecord, getRelativeDate } from '../../../test/records';
+
+const original = buildCatalogueRace();
+
+function buildRace(overrides = {}) {
+  return buildRecord('plannedRace', { ...pickEventFields(original), ...overrides });
+}
+
+function renderRacePage(race, handlers = {}) {
+  return renderApp({
+    records: [race],
+    route: { name: 'Race', params: { raceId: race.id } },
+    handlers,
+  });
+}
+
+function expectSyncedRace(server, fields) {
+  return waitFor(() => expect(server.listRecords('plannedRace')).toMatchObject([{ fields }]));
+}
+
+describe('Home', () => {
+  it('shows the race-day view on race day', async () => {
+    await renderApp({ records: [buildRace({ date: getRelativeDate(0) })] });
+
+    expect(await screen.findByText('The work is done. Enjoy it!')).toBeOnTheScreen();
+  });
+
+  it('asks for the result of a past race and compares it with the goal', async () => {
+    const race = buildRace({ date: getRelativeDate(-1), goalType: 'time', goalTimeSec: 12_600 });
+    const { user } = await renderApp({ records: [race] });
+
+    await user.press(await screen.findByRole('button', { name: 'Add result' }));
+    await user.paste(await screen.findByLabelText('Finish time'), '32815');
+    await user.press(screen.getByRole('button', { name: 'Save result' }));
+
+    expect(await screen.findByText('1:45 under goal')).toBeOnTheScreen();
+  });
+
+  it('saves a DNF without a time', async () => {
+    const { server, user } = await renderApp({
+      records: [buildRace({ date: getRelativeDate(-1) })],
+    });
+
+    await user.press(await screen.findByRole('button', { name: 'Add result' }));
+    await user.press(await screen.findByRole('radio', { name: 'Didn’t finish' }));
+    await user.press(screen.getByRole('button', { name: 'Save result' }));
+
+    await expectSyncedRace(server, { status: 'dnf', resultTimeSec: null });
+  });
+
+  it('asks whether an activity of 95% of the distance was a finish', async () => {
+    const date = getRelativeDate(-1);
+    const activity = buildRecord('activity', {
+      provider: 'file',
+      externalId: 'race',
+      sport: 'run',
+      startTime: `${date}T09:00:00Z`,
+      localDate: date,
+      durationSec: 12_000,
+      distanceM: 40_100,
+      load: 300,
+    });
+    const { server, user } = await renderApp({ records: [buildRace({ date }), activity] });
+
+    await user.press(await screen.findByRole('button', { name: 'Yes, in 3:20:00' }));
+
+    await expectSyncedRace(server, { status: 'finished', resultTimeSec: 12_000 });
+  });
+});
+
+describe('the race menu', () => {
+  async function pressMenuItem(user, name) {
+    await user.press(await screen.findByRole('button', { name: 'Race options' }));
+    await user.press(await screen.findByRole('button', { name }));
+  }
+
+  it('edits the priority', async () => {
+    const { server, user } = await renderRacePage(buildRace());
+
+    await pressMenuItem(user, /Edit race/);
+    await user.press(await screen.findByRole('radio', { name: 'B race' }));
+    await user.press(screen.getByRole('button', { name: 'Save' }));
+
+    await expectSyncedRace(server, { priority: 'B' });
+  });
+
+  it('cancels the race', async () => {
+    const { server, user } = await renderRacePage(buildRace());
+
+    await pressMenuItem(user, /Cancel race/);
+    await user.press(await screen.findByLabelText('Cancel race'));
+
+    await expectSyncedRace(server, { status: 'cancelled' });
+  });
+
+  it('removes the race', async () => {
+    const { user } = await renderRacePage(buildRace());
+
+    await pressMenuItem(user, /Remove race/);
+    await user.press(await screen.findByLabelText('Remove race'));
+
+    expect(await screen.findByRole('button', { name: 'Find your first race' })).toBeOnTheScreen();
+  });
+});
+
+it('restores a cancelled race', async () => {
+  const { server, user } = await renderRacePage(buildRace({ status: 'cancelled' }));
+
+  await user.press(await screen.findByRole('button', { name: 'Restore' }));
+
+  await expectSyncedRace(server, { status: 'planned' });
+});
+
+describe('a new date in the catalogue', () => {
+  const rescheduled = reviseRace(original, { ...original, date: getRelativeDate(107) });
+
+  it.each([
+    ['Accept changes', rescheduled.date],
+    ['Keep my copy', original.date],
+  ])('is reviewed with "%s"', async (buttonName, expectedDate) => {
+    const { server, user } = await renderRacePage(
+      buildRace({ catalogueRaceId: original.id, catalogueVersion: 1 }),
+      {
+        'GET /races/versions': () => ({ versions: [{ id: original.id, version: 2 }] }),
+        'GET /races/:id': () => rescheduled,
+      },
+    );
+
+    await user.press(await screen.findByRole('button', { name: 'Review' }));
+    await user.press(await screen.findByRole('button', { name: buttonName }));
+
+    await expectSyncedRace(server, { date: expectedDate, catalogueVersion: 2 });
+  });
+});
