@@ -29,6 +29,12 @@ function useMenuItems(
       hint: t('race.menu.editHint'),
       onPress: () => navigate('RaceForm', { raceId }),
     },
+    status !== 'cancelled' &&
+      status !== 'dnf' && {
+        icon: 'image-outline',
+        title: t('poster.create'),
+        onPress: () => navigate('Poster', { raceId }),
+      },
     catalogueRaceId !== null && {
       icon: 'map-outline',
       title: t('race.menu.details'),
