@@ -4,7 +4,7 @@ import { build } from 'esbuild';
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 await build({
-  entryPoints: ['src/main.ts', 'src/operator.ts'],
+  entryPoints: ['src/main.ts', 'src/operator.ts', 'src/activityFileWorker.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

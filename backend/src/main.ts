@@ -13,6 +13,7 @@ async function startServer(): Promise<void> {
     logger: createLogger(logLevel),
     mailer: createSmtpMailer(smtp),
     providerClients: createProviderClients(readProviderSettings(process.env)),
+    activityFileWorkerPath: fileURLToPath(new URL('activityFileWorker.js', import.meta.url)),
     adminDirectory: fileURLToPath(new URL('../../admin/dist', import.meta.url)),
   });
   await app.listen({ host, port });

@@ -9,6 +9,7 @@ import { registerDevRoutes } from './devRoutes';
 import { createEntitlementTable, readLocalEntitlement } from './localEntitlements';
 import { startMailInbox, type InboxMessage } from './mailInbox';
 import { startProviderStandIns } from './providers/startProviderStandIns';
+import { SOURCE_WORKER_PATH } from './sourceWorkerPath';
 
 export interface DevServerOptions {
   databaseUrl: string;
@@ -44,6 +45,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const inbox = await startMailInbox(onMail);
   const standIns = await startProviderStandIns(networkAddress);
   const { app, context }: Server = await createServer({
+    activityFileWorkerPath: SOURCE_WORKER_PATH,
     settings,
     logger: createLogger(process.env.LOG_LEVEL ?? 'warn'),
     mailer: createSmtpMailer({ url: inbox.smtpUrl, from: 'Taperline <sign-in@example.com>' }),

@@ -1,7 +1,8 @@
-import { KIND_DEFINITIONS, RECORD_KINDS } from '@taperline/domain/records';
+import { RECORD_KINDS } from '@taperline/domain/records';
 import {
   getNextStamp,
   MAX_CLOCK_LEAD_MS,
+  isAthleteWritable,
   mergeChange,
   OLDEST_STAMP,
   splitByStamp,
@@ -151,9 +152,11 @@ export async function requeueAllRecords(scope: OwnerScope): Promise<void> {
   await deleteEntries(scope, entries);
 
   for (const kind of RECORD_KINDS) {
-    if (KIND_DEFINITIONS[kind].writer === 'server') continue;
     const records = await listStampedRecords(scope, kind);
-    const syncedRecords = records.filter((record) => !queuedKeys.has(getRecordKey(record)));
+    const syncedRecords = records.filter(
+      (record) =>
+        isAthleteWritable(kind, {}, record.fields) && !queuedKeys.has(getRecordKey(record)),
+    );
     await appendChanges(scope, syncedRecords.flatMap(convertToChanges));
   }
   await appendChanges(scope, serverCopies.flatMap(convertToChanges));

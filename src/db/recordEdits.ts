@@ -5,7 +5,7 @@ import {
   type NewFieldsOf,
   type RecordKind,
 } from '@taperline/domain/records';
-import { serializeCanonically, type FieldValues } from '@taperline/domain/sync';
+import { isAthleteWritable, serializeCanonically, type FieldValues } from '@taperline/domain/sync';
 import type { RecordRef } from './stampedRecords';
 
 /**
@@ -33,7 +33,6 @@ export class RecordWriteError extends Error {
 /** Deleting a Pro record, and undoing that, need no subscription. */
 export function assertEditAllowed(edit: RecordEdit, isPro: boolean): void {
   const { writer } = KIND_DEFINITIONS[edit.kind];
-  if (writer === 'server') throw new RecordWriteError('not_writable', edit);
   if (writer === 'proAthlete' && !isPro && 'fields' in edit) {
     throw new RecordWriteError('pro_required', edit);
   }
@@ -59,8 +58,7 @@ function selectUpdatedFields(
   );
 }
 
-/** Returns the fields that `edit` writes; none if it changes nothing. */
-export function getEditedFields(
+function selectEditedFields(
   edit: RecordEdit,
   current: FieldValues | undefined,
   stamp: string,
@@ -72,4 +70,15 @@ export function getEditedFields(
   if (!current) throw new RecordWriteError('not_found', edit);
   if (edit.action === 'update') return selectUpdatedFields(edit.kind, current, edit.fields);
   return { deletedAt: edit.action === 'delete' ? stamp : null };
+}
+
+/** Returns the fields that `edit` writes; none if it changes nothing. */
+export function getEditedFields(
+  edit: RecordEdit,
+  current: FieldValues | undefined,
+  stamp: string,
+): FieldValues {
+  const fields = selectEditedFields(edit, current, stamp);
+  if (isAthleteWritable(edit.kind, current ?? {}, fields)) return fields;
+  throw new RecordWriteError('not_writable', edit);
 }

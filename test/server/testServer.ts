@@ -11,6 +11,7 @@ import type { MailMessage } from '../../backend/src/providers/mailer';
 import type { ServerDependencies } from '../../backend/src/services/context';
 import { createSession } from '../../backend/src/services/sessions';
 import { createTaskList } from '../../backend/src/tasks/worker';
+import { SOURCE_WORKER_PATH } from '../../dev/server/sourceWorkerPath';
 import { createTestDatabase } from './testDatabase';
 
 export interface TestUser {
@@ -54,6 +55,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
         },
       },
       providerClients: {},
+      activityFileWorkerPath: SOURCE_WORKER_PATH,
       ...options,
       settings: {
         databaseUrl: ownDatabase?.url ?? '',

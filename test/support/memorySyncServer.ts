@@ -2,6 +2,7 @@ import { KIND_DEFINITIONS, type FieldShape } from '@taperline/domain/records';
 import {
   CURSOR_INVALID_CODE,
   getLatestStamp,
+  isAthleteWritable,
   MAX_CLOCK_LEAD_MS,
   mergeChange,
   selectWinningFields,
@@ -26,7 +27,7 @@ function validateChange({ kind, fields }: SyncChange): RefusalCode | undefined {
   if (!definition) return 'invalid_change';
   const shape: FieldShape = definition.fields;
   const entries = Object.entries(fields).filter(([name]) => name !== 'deletedAt');
-  if (definition.writer === 'server' || entries.some(([name]) => !(name in shape))) {
+  if (entries.some(([name]) => !(name in shape))) {
     return 'not_writable';
   }
   const isValid = entries.every(([name, value]) =>
@@ -82,6 +83,7 @@ export function createMemorySyncServer({
   function authorizeChange(change: SyncChange): RefusalCode | undefined {
     if (Date.parse(change.updatedAt) > Date.now() + MAX_CLOCK_LEAD_MS) return 'clock_ahead';
     const current = getState(change);
+    if (!isAthleteWritable(change.kind, current.fields, change.fields)) return 'not_writable';
     const winners = selectWinningFields(current, change);
     const modifiesContent = Object.keys(winners).some((name) => name !== 'deletedAt');
     if (KIND_DEFINITIONS[change.kind].writer === 'proAthlete' && modifiesContent && !isPro())

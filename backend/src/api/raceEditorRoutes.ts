@@ -9,6 +9,7 @@ import { toJsonSchema } from '../core/jsonSchema';
 import { createRace, deleteRace, updateRace, type RaceInput } from '../services/catalogueEditing';
 import type { ServerContext } from '../services/context';
 import { RACE_PARAMS_SCHEMA, toRaceResponse } from './raceRoutes';
+import { readUploadedFile } from './uploads';
 
 const MAX_RACE_BYTES = 32 * 1024 * 1024;
 const MAX_RAW_POINT_COUNT = 200_000;
@@ -81,10 +82,6 @@ export async function registerRaceEditorRoutes(
         consumes: ['multipart/form-data'],
       },
     },
-    async (request) => {
-      const file = request.isMultipart() ? await request.file() : undefined;
-      if (!file) throw new HttpError(400, 'invalid_request', 'file is required', { field: 'file' });
-      return courseFromGpx(await file.toBuffer());
-    },
+    async (request) => courseFromGpx(await readUploadedFile(request)),
   );
 }

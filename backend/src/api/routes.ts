@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../services/context';
 import { registerAccountRoutes } from './accountRoutes';
+import { registerActivityRoutes } from './activityRoutes';
 import { registerAdminRoutes } from './adminRoutes';
 import { registerRaceEditorRoutes } from './raceEditorRoutes';
 import { registerRaceRoutes } from './raceRoutes';
@@ -29,4 +30,5 @@ export const ROUTE_GROUPS: RouteGroup[] = [
   registerConnectionRoutes,
   registerConnectionPageRoutes,
   registerWebhookRoutes,
+  registerActivityRoutes,
 ];

@@ -22,6 +22,6 @@ export async function findLatestUtcOffsetMin(
   const { rows } = await sql<{ utcOffsetMin: number }>`
     select utc_offset_min as "utcOffsetMin" from activities
     where user_id = ${userId} and utc_offset_min is not null and deleted_at is null
-    order by start_time desc limit 1`.execute(database);
+    order by local_date desc, start_time desc limit 1`.execute(database);
   return rows[0]?.utcOffsetMin ?? null;
 }

@@ -11,6 +11,7 @@ export interface JobPayloads {
   importConnection: { grantId: string };
   handleProviderEvent: { grantId: string; event: ProviderEvent };
   revokeGrant: { grantId: string };
+  rescoreActivities: { userId: string };
 }
 
 export type JobName = keyof JobPayloads;

@@ -10,6 +10,7 @@ import { listSessions } from '../db/sessions';
 import type { User } from '../db/users';
 import { toAccount } from './accounts';
 import { listConnections } from './connections/status';
+import { iterateSamplePages } from './activitySamples';
 import type { ServerContext } from './context';
 
 /**
@@ -26,5 +27,6 @@ export async function exportAccount(context: ServerContext, user: User): Promise
     records: streamJsonObject(
       mapKinds((kind) => streamJsonArray(iterateRecordPages(database, user.id, kind))),
     ),
+    activitySamples: streamJsonArray(iterateSamplePages(database, user.id)),
   });
 }

@@ -1,25 +1,28 @@
 import {
   getLocalStart,
-  getStartMs,
-  listCompletions,
+  matchWorkouts,
   resolveDuplicates,
   type IdentifiedActivity,
 } from '@taperline/domain/analysis';
 import { isWorkoutVisible } from '@taperline/domain/calendar';
-import { addCalendarDays, MS_PER_DAY, type CalendarDate } from '@taperline/domain/dates';
+import { addCalendarDays, type CalendarDate } from '@taperline/domain/dates';
+import { findRecordedResult } from '@taperline/domain/races';
 import type { Activity, Workout } from '@taperline/domain/records';
-import { extent, sort } from 'd3-array';
+import { sort } from 'd3-array';
 import type { RecordTransaction } from './recordTransaction';
 
-/** Lists the live activities that start within a day of the span of `activities`. */
+/** Returns the local day of each activity, and the days before and after it. */
+function listNearbyDates(activities: readonly IdentifiedActivity[]): CalendarDate[] {
+  return activities.flatMap((activity) =>
+    [-1, 0, 1].map((dayCount) => addCalendarDays(getLocalStart(activity).date, dayCount)),
+  );
+}
+
 function listNearbyActivities(
   transaction: RecordTransaction,
   activities: readonly IdentifiedActivity[],
 ): Promise<Activity[]> {
-  const [firstMs = 0, lastMs = 0] = extent(activities, getStartMs);
-  const from = new Date(firstMs - MS_PER_DAY).toISOString();
-  const to = new Date(lastMs + MS_PER_DAY).toISOString();
-  return transaction.listRecords('activity', { where: { startTime: { from, to } } });
+  return transaction.listRecords('activity', { where: { localDate: listNearbyDates(activities) } });
 }
 
 async function listVisibleWorkouts(
@@ -94,20 +97,37 @@ export async function deduplicateActivities(
   return savedActivities.filter(({ id }) => countedIds.get(id) === id && !knownSessionIds.has(id));
 }
 
-/** Marks the workouts that `newSessions` match as done, and finishes the races that they cover. */
-export async function applyCompletions(
+/** Marks the workouts that `newSessions` match as done. */
+export async function completeWorkouts(
   transaction: RecordTransaction,
   newSessions: readonly IdentifiedActivity[],
 ): Promise<void> {
-  if (newSessions.length === 0) return;
   const dates = newSessions.map((activity) => getLocalStart(activity).date);
-  // The last leg of a long race can start on the day after race day.
-  const raceDates = dates.flatMap((date) => [addCalendarDays(date, -1), date]);
+  const matches = matchWorkouts(newSessions, await listVisibleWorkouts(transaction, dates));
   await transaction.writeInferredRecords(
-    listCompletions(newSessions, {
-      activities: await listNearbyActivities(transaction, newSessions),
-      workouts: await listVisibleWorkouts(transaction, dates),
-      races: await transaction.listRecords('plannedRace', { where: { date: raceDates } }),
-    }),
+    matches.map(({ workoutId, activityId }) => ({
+      kind: 'workout',
+      id: workoutId,
+      fields: { status: 'done', activityId },
+    })),
   );
+}
+
+/** Finishes each open race whose distance is covered with the help of `newSessions`. */
+export async function finishRaces(
+  transaction: RecordTransaction,
+  newSessions: readonly IdentifiedActivity[],
+): Promise<void> {
+  const races = await transaction.listRecords('plannedRace', {
+    where: { date: listNearbyDates(newSessions) },
+  });
+  if (races.length === 0) return;
+  const activities = await listNearbyActivities(transaction, newSessions);
+  for (const race of races) {
+    const result = findRecordedResult(race, activities);
+    if (!result?.isFinish || !newSessions.some(({ id }) => result.activityIds.includes(id)))
+      continue;
+    const fields = { status: 'finished', resultTimeSec: result.timeSec } as const;
+    await transaction.writeInferredRecords([{ kind: 'plannedRace', id: race.id, fields }]);
+  }
 }

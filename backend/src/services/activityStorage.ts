@@ -4,7 +4,7 @@ import { findLatestUtcOffsetMin } from '../db/activities';
 import { saveSamples } from '../db/activitySamples';
 import type { Database } from '../db/database';
 import { listRecords } from '../db/records';
-import { applyCompletions, deduplicateActivities } from './activityLinks';
+import { completeWorkouts, deduplicateActivities, finishRaces } from './activityLinks';
 import { prepareActivity, type PreparedActivity } from './activityPreparation';
 import type { ServerContext } from './context';
 import { runRecordTransaction, type RecordTransaction } from './recordTransaction';
@@ -60,7 +60,8 @@ export async function saveActivities(
     ),
   );
   const newSessions = await deduplicateActivities(transaction, activities);
-  await applyCompletions(transaction, newSessions);
+  await completeWorkouts(transaction, newSessions);
+  await finishRaces(transaction, newSessions);
   return {
     addedIds: newSessions.map(({ id }) => id),
     duplicateCount: activities.length - newSessions.length,

@@ -13,6 +13,8 @@ export interface ServerDependencies {
   mailer: Mailer;
   /** A provider without a client shows as unavailable. */
   providerClients: ProviderClients;
+  /** The absolute path of the module that worker threads load to read activity files. */
+  activityFileWorkerPath: string;
   /** Without one, only an operator can grant Pro. */
   entitlementSource?: EntitlementSource;
   /** The absolute path of the admin screen's static export. */

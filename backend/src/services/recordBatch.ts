@@ -56,6 +56,11 @@ export class RecordBatch {
     return undefined;
   }
 
+  /** Returns the fields that the record had before this batch; undefined for a new record. */
+  getStoredFields(recordKey: RecordKey): StampedFields['fields'] | undefined {
+    return this.storedRecords.get(serializeKey(recordKey))?.fields;
+  }
+
   getModifiedRecords(): SyncRecord[] {
     return [...this.modifiedRecords.values()];
   }

@@ -1,5 +1,6 @@
 import { KIND_DEFINITIONS } from '@taperline/domain/records';
 import {
+  isAthleteWritable,
   MAX_CLOCK_LEAD_MS,
   selectWinningFields,
   type ChangeResult,
@@ -10,6 +11,7 @@ import {
 import { millisecondsInDay } from 'date-fns/constants';
 import type { User } from '../db/users';
 import { isProUser } from './accounts';
+import { reconcileActivities } from './activityReconciliation';
 import { isRefusal, parseChange, type Refusal } from './changeValidation';
 import type { ServerContext } from './context';
 import { runRecordTransaction } from './recordTransaction';
@@ -37,8 +39,8 @@ function authorizeChange(
   change: SyncChange,
 ): Refusal | undefined {
   const { writer } = KIND_DEFINITIONS[change.kind];
-  if (writer === 'server') {
-    return { code: 'not_writable', message: `${change.kind} is written only by the server` };
+  if (!isAthleteWritable(change.kind, current.fields, change.fields)) {
+    return { code: 'not_writable', message: `Only the server writes this ${change.kind}` };
   }
   if (Date.parse(change.updatedAt) > Date.now() + MAX_CLOCK_LEAD_MS) {
     const message = `updatedAt is more than ${MAX_CLOCK_LEAD_MS} ms ahead of serverTime`;
@@ -73,6 +75,7 @@ export async function pushChanges(
       return authorizeChange(user, batch.getState(change), change) ?? batch.applyChange(change);
     });
     await transaction.saveBatch(batch);
+    await reconcileActivities(transaction, batch);
     return outcomes;
   });
   return {

@@ -6,6 +6,7 @@ import { importConnection } from '../services/connections/connectionImport';
 import { revokeGrant } from '../services/connections/grants';
 import { handleProviderEvent } from '../services/connections/providerEvents';
 import { requestDueImports } from '../services/connections/scheduling';
+import { rescoreProvisionalActivities } from '../services/activityRescoring';
 import type { ServerContext } from '../services/context';
 import { SESSION_IDLE_TIMEOUT_DAYS } from '../services/sessions';
 
@@ -29,6 +30,7 @@ const RETENTION_DAYS: RetentionDays = {
 export function createTaskList(context: ServerContext): TaskList {
   const handlers: JobHandlers = {
     purgeAccount: ({ userId }) => purgeAccount(context, userId),
+    rescoreActivities: ({ userId }) => rescoreProvisionalActivities(context, userId),
     deleteExpiredRows: () => deleteExpiredRows(context.database, RETENTION_DAYS),
     requestDueImports: () => requestDueImports(context.database),
     importConnection: ({ grantId }, { abortSignal }) =>

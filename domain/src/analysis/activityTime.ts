@@ -21,3 +21,7 @@ export function getLocalStart(activity: ActivityStart): { date: CalendarDate; ti
   const wallClockMs = getStartMs(activity) + (activity.utcOffsetMin ?? 0) * 60_000;
   return { date: getUtcDate(wallClockMs), time: new Date(wallClockMs).toISOString().slice(11, 16) };
 }
+
+export function getActivityDate(activity: Pick<Activity, 'startTime' | 'localDate'>): CalendarDate {
+  return activity.localDate ?? getUtcDate(getStartMs(activity));
+}

@@ -3,10 +3,12 @@ import { measureSegments } from './distance';
 import type { RawSample, Recording } from './recording';
 import { SENSOR_CHANNELS, type Samples, type SensorChannel, type Series } from './samples';
 import { computeCoveredSec, getSampleDuration, interpolateColumn } from './series';
-import { inferPauses, splitAtPauses } from './timerTime';
+import { computeMinGapSec, inferPauses, splitAtPauses } from './timerTime';
 
 /** A channel describes an activity only if it has readings for this share of the time. */
 export const MIN_CHANNEL_COVERAGE = 0.5;
+
+const MIN_DROPOUT_SEC = 60;
 
 /** A reading outside its range is a sensor fault. Devices write a heart rate of 0 for "none". */
 const VALID_RANGES: Record<SensorChannel, { min: number; max: number }> = {
@@ -35,6 +37,15 @@ function mergeBySecond(samples: readonly RawSample[]): RawSample[] {
   return rows;
 }
 
+/** Ends each dropout with an empty row, so that the reading after it does not stand for all of it. */
+function markDropouts(rows: readonly RawSample[]): RawSample[] {
+  const maxIntervalSec = Math.max(MIN_DROPOUT_SEC, computeMinGapSec(rows));
+  return rows.flatMap((row, index) => {
+    const intervalSec = row.t - (rows[index - 1] ?? row).t;
+    return intervalSec > maxIntervalSec ? [{ t: row.t - 1 }, row] : row;
+  });
+}
+
 function buildDistanceColumn(rows: readonly RawSample[]): number[] {
   const measuredRows = [{ t: 0, distanceM: 0 }, ...rows.filter((row) => row.distanceM != null)];
   const times = measuredRows.map((row) => row.t);
@@ -61,7 +72,7 @@ export function buildSamples(
   const orderedSamples = recording.samples.filter(({ t }) => t >= 0).sort((a, b) => a.t - b.t);
   const pauses = recording.pauses ?? inferPauses(orderedSamples, recording.durationSec);
   const segments = splitAtPauses(orderedSamples, pauses);
-  const rows = mergeBySecond(measureSegments(segments, recording.distanceM));
+  const rows = markDropouts(mergeBySecond(measureSegments(segments, recording.distanceM)));
   const channels = SENSOR_CHANNELS.filter((channel) => rows.some((row) => row[channel]));
   const hasDistance = rows.some((row) => row.distanceM);
   if (rows.length < 2 || (channels.length === 0 && !hasDistance)) return null;

@@ -2,7 +2,7 @@ import { computeDistanceKm } from '../courses';
 import type { Position } from '../records';
 import type { RawSample } from './recording';
 
-function hasPosition(sample: RawSample): sample is RawSample & Position {
+export function hasPosition(sample: RawSample): sample is RawSample & Position {
   const { lat, lon } = sample;
   return Number.isFinite(lat) && Number.isFinite(lon) && (lat !== 0 || lon !== 0);
 }

@@ -16,6 +16,10 @@ export interface WorkoutMatch {
 /** An activity matches a workout that is from half to twice as long. */
 const MIN_LENGTH_SIMILARITY = 0.5;
 
+export function isMatchedTo(workout: MatchableWorkout, activityId: string): boolean {
+  return workout.status === 'done' && workout.activityId === activityId;
+}
+
 /** A workout that was marked as done without an activity can still receive one. */
 function isAwaitingActivity({ status, activityId }: MatchableWorkout): boolean {
   return status === 'planned' || (status === 'done' && activityId === null);
@@ -26,7 +30,10 @@ export function matchWorkouts(
   activities: readonly MatchableActivity[],
   workouts: readonly MatchableWorkout[],
 ): WorkoutMatch[] {
-  const candidates = cross(activities, workouts.filter(isAwaitingActivity))
+  const unmatchedActivities = activities.filter(
+    ({ id }) => !workouts.some((workout) => isMatchedTo(workout, id)),
+  );
+  const candidates = cross(unmatchedActivities, workouts.filter(isAwaitingActivity))
     .filter(
       ([{ localDate, sport }, workout]) => localDate === workout.date && sport === workout.sport,
     )

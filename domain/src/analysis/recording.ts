@@ -1,4 +1,5 @@
 import type { ActivityEffort, ActivitySport } from '../records';
+import { ActivityFileError } from './activityFileError';
 
 /** One reading as a device or a provider gives it. Several may share a second. */
 export interface RawSample {
@@ -53,4 +54,18 @@ export interface Recording {
   laps: RawLap[];
   /** In ascending order. When absent, they are inferred from the gaps between samples. */
   pauses?: Pause[];
+}
+
+export type FileRecording = Omit<Recording, 'externalId' | 'legIndex'>;
+
+/** Numbers the recordings of one file that have a duration. Throws if there is none. */
+export function identifyRecordings(
+  recordings: readonly FileRecording[],
+  externalId: string,
+): Recording[] {
+  const timedRecordings = recordings.filter((recording) => recording.durationSec > 0);
+  if (timedRecordings.length === 0) {
+    throw new ActivityFileError('no_activity', 'The file has no activity with a duration');
+  }
+  return timedRecordings.map((recording, legIndex) => ({ ...recording, externalId, legIndex }));
 }

@@ -35,7 +35,7 @@ export function computeCoveredSec(times: readonly number[], values: Series): num
   );
 }
 
-/** Returns the mean of the `windowSec` that end at each sample. A gap stays a gap. */
+/** Returns the mean of non-negative `values` over the `windowSec` up to each sample. Gaps stay. */
 export function computeRollingMeans(
   times: readonly number[],
   values: Series,
@@ -56,8 +56,16 @@ export function computeRollingMeans(
       total -= expiredValue * expiredSec;
       coveredSec -= expiredSec;
     }
-    return total / coveredSec;
+    // Subtraction can leave a negative floating-point residue.
+    return Math.max(0, total / coveredSec);
   });
+}
+
+export const SMOOTHING_WINDOW_SEC = 10;
+
+/** Evens out the second-to-second noise of speed or power. */
+export function smoothSeries(times: readonly number[], values: Series): Series {
+  return computeRollingMeans(times, values, SMOOTHING_WINDOW_SEC);
 }
 
 /** Interpolates `outputs` linearly at `input`, clamped to the ends. `inputs` must not decrease. */

@@ -15,6 +15,8 @@ import { computeMean } from './series';
 import { measureAscentM } from './terrain';
 import { computeWeightedPower } from './weightedPower';
 
+export type IdentifiedActivity = FieldsOf<'activity'> & { id: string };
+
 function buildLaps(rawLaps: readonly RawLap[]): Lap[] {
   return rawLaps
     .filter((lap) => lap.durationSec > 0)

@@ -1,12 +1,14 @@
 import { computeAscentM } from '../courses/ascent';
 import { computeRunGradeFactor } from '../pacing/gradeFactors';
-import type { Samples } from './samples';
+import type { ActivitySport } from '../records';
+import type { Samples, Series } from './samples';
+import { smoothSeries } from './series';
 
 /** Grade is measured over this distance, as altimeter noise dominates shorter ones. */
 const GRADE_STEP_M = 100;
 
 /** Returns the multiplier that turns each sample's running speed into its flat equivalent. */
-export function computeGradeFactors({ t, distanceM, eleM }: Samples): number[] {
+function computeGradeFactors({ t, distanceM, eleM }: Samples): number[] {
   const factors = new Array<number>(t.length).fill(1);
   if (!distanceM || !eleM) return factors;
 
@@ -19,6 +21,15 @@ export function computeGradeFactors({ t, distanceM, eleM }: Samples): number[] {
     startIndex = index;
   });
   return factors;
+}
+
+/** Returns smoothed speeds, adjusted for grade in a run. */
+export function computeEffortSpeeds(samples: Samples, sport: ActivitySport): Series | undefined {
+  if (!samples.speed) return undefined;
+  const speeds = smoothSeries(samples.t, samples.speed);
+  if (sport !== 'run') return speeds;
+  const gradeFactors = computeGradeFactors(samples);
+  return speeds.map((speed, index) => (speed === null ? null : speed * gradeFactors[index]!));
 }
 
 /** Returns the flat distance that costs a runner as much as one metre of the activity. */

@@ -1,8 +1,13 @@
 import { median, pairs, sort, sum } from 'd3-array';
 import type { Pause, RawSample } from './recording';
 
-/** A gap can be a pause only if it is this many times the usual interval between samples. */
-const MIN_PAUSE_INTERVAL_RATIO = 3;
+const MIN_GAP_INTERVAL_RATIO = 3;
+
+/** Returns the shortest time between two samples that the device's sampling rate does not explain. */
+export function computeMinGapSec(samples: readonly RawSample[]): number {
+  const usualIntervalSec = median(pairs(samples, (from, to) => to.t - from.t)) ?? 1;
+  return Math.max(1, usualIntervalSec) * MIN_GAP_INTERVAL_RATIO;
+}
 
 export function sumPauses(pauses: readonly Pause[]): number {
   return sum(pauses, (pause) => pause.endSec - pause.startSec);
@@ -14,10 +19,8 @@ export function inferPauses(samples: readonly RawSample[], durationSec: number):
   if (excessSec <= 0) return [];
 
   const gaps = pairs(samples, (from, to) => ({ startSec: from.t, lengthSec: to.t - from.t }));
-  const usualIntervalSec = Math.max(1, median(gaps, (gap) => gap.lengthSec) ?? 1);
-  const longGaps = gaps.filter(
-    (gap) => gap.lengthSec >= usualIntervalSec * MIN_PAUSE_INTERVAL_RATIO,
-  );
+  const minGapSec = computeMinGapSec(samples);
+  const longGaps = gaps.filter((gap) => gap.lengthSec >= minGapSec);
   const pauses: Pause[] = [];
   for (const { startSec, lengthSec } of sort(longGaps, (gap) => -gap.lengthSec)) {
     if (excessSec <= 0) break;

@@ -8,11 +8,8 @@ import {
   type ZoneSettings,
 } from '../zones';
 import type { Samples, Series } from './samples';
-import { computeRollingMeans, getSampleDuration } from './series';
-import { computeGradeFactors } from './terrain';
-
-/** Pace zones are narrower than the second-to-second noise of GPS speed. */
-export const SPEED_SMOOTHING_SEC = 10;
+import { getSampleDuration } from './series';
+import { computeEffortSpeeds } from './terrain';
 
 /** Returns the sport whose zones apply. Sports without their own use running's heart-rate zones. */
 export function getZoneSport(sport: ActivitySport): EnduranceSport {
@@ -24,12 +21,10 @@ export function listIntensityMetrics(sport: ActivitySport): readonly ZoneMetric[
   return sport === 'strength' || sport === 'other' ? ['hr'] : METRICS_BY_SPORT[sport];
 }
 
-/** Returns s/km, grade-adjusted for a run. Standing still is an infinite pace, in zone 1. */
+/** Returns s/km. Standing still is an infinite pace, in zone 1. */
 function computeEffortPaces(samples: Samples, sport: ActivitySport): Series | undefined {
-  if (!samples.speed) return undefined;
-  const gradeFactors = sport === 'run' ? computeGradeFactors(samples) : [];
-  return computeRollingMeans(samples.t, samples.speed, SPEED_SMOOTHING_SEC).map((speed, index) =>
-    speed === null ? null : 1000 / (Math.max(0, speed) * (gradeFactors[index] ?? 1)),
+  return computeEffortSpeeds(samples, sport)?.map((speed) =>
+    speed === null ? null : 1000 / speed,
   );
 }
 

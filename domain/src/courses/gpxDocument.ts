@@ -4,7 +4,7 @@ import { removeDeclarations, removeNamespacePrefixes } from './xml';
 
 export const MAX_GPX_BYTES = 20 * 1024 * 1024;
 
-const ROOT_TAG_PATTERN = /<(?:[\w.-]+:)?([\w.-]+)([^<>]*)/;
+export const ROOT_TAG_PATTERN = /<(?:[\w.-]+:)?([\w.-]+)([^<>]*)/;
 const HTML_ROOT_PATTERN = /^(html|head|body|meta|title|script|div)$/i;
 
 /** Lets a caller refuse a file by its size, before reading it. */

@@ -1,6 +1,6 @@
 import { sanitizeName, type Position } from '../records';
 import type { RawPoint } from './buildCourse';
-import { decodeEntities } from './xml';
+import { decodeEntities, parseDecimal, sliceElement } from './xml';
 
 export interface Waypoint extends Position {
   name: string;
@@ -16,25 +16,12 @@ const ELEVATION_PATTERN = /<ele(?:\s[^<>]*)?>([^<]*)/;
 const NAME_PATTERN = /<name(?:\s[^<>]*)?>([^<]*)/;
 const AID_PATTERN = /\b(aid|water|food|feed|drinks?|ravito|ravitaillement|verpflegung)\b/i;
 
-/** Accepts a decimal comma. Returns `NaN` for absent or blank `text`. */
-function parseDecimal(text = ''): number {
-  return Number(text) || (text.trim() === '' ? NaN : Number(text.replace(',', '.')));
-}
-
-/** Cuts `source` at the end of its element, so that no later sibling's child is read as its own. */
-function sliceElement(source: string, tagName: string): string {
-  const tagEndIndex = source.indexOf('>');
-  const isSelfClosing = source[tagEndIndex - 1] === '/';
-  const endIndex = isSelfClosing ? tagEndIndex : source.indexOf(`</${tagName}`);
-  return endIndex < 0 ? source : source.slice(0, endIndex);
-}
-
 function createPoint(lat: number, lon: number, eleM: number): RawPoint | null {
   const isValid = lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
   return isValid ? { lat, lon, eleM } : null;
 }
 
-function parseElement(element: string): RawPoint | null {
+export function parsePointElement(element: string): RawPoint | null {
   return createPoint(
     parseDecimal(LAT_PATTERN.exec(element)?.[1]),
     parseDecimal(LON_PATTERN.exec(element)?.[1]),
@@ -50,12 +37,12 @@ export function parsePoint(xml: string, startIndex: number, tagName: string): Ra
     return createPoint(parseFloat(match[1]!), parseFloat(match[2]!), parseFloat(match[3]!));
 
   const nextIndex = xml.indexOf(`<${tagName}`, startIndex + 1);
-  return parseElement(
+  return parsePointElement(
     sliceElement(xml.slice(startIndex, nextIndex < 0 ? undefined : nextIndex), tagName),
   );
 }
 
-function parseName(element: string): string {
+export function parseName(element: string): string {
   return sanitizeName(decodeEntities(NAME_PATTERN.exec(element)?.[1] ?? ''));
 }
 
@@ -65,7 +52,7 @@ export function parseWaypoints(xml: string): Waypoint[] {
   const sources = xml.split('<wpt').slice(1);
   return sources.flatMap((source) => {
     const element = sliceElement(source, 'wpt');
-    const point = parseElement(element);
+    const point = parsePointElement(element);
     if (!point) return [];
     return {
       lat: point.lat,

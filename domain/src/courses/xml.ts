@@ -69,3 +69,28 @@ function decodeEntity(entity: string, numericReference?: string): string {
 export function decodeEntities(text: string): string {
   return text.replace(/&(?:[a-z]+|#(\d+|x[\da-f]+));/gi, decodeEntity);
 }
+
+/** Accepts a decimal comma. Returns `NaN` for absent or blank `text`. */
+export function parseDecimal(text = ''): number {
+  return Number(text) || (text.trim() === '' ? NaN : Number(text.replace(',', '.')));
+}
+
+/** Cuts `source` at the end of its element, so that no later sibling's child is read as its own. */
+export function sliceElement(source: string, tagName: string): string {
+  const tagEndIndex = source.indexOf('>');
+  const isSelfClosing = source[tagEndIndex - 1] === '/';
+  const endIndex = isSelfClosing ? tagEndIndex : source.search(`</${tagName}\\s*>`);
+  return endIndex < 0 ? source : source.slice(0, endIndex);
+}
+
+/** Returns the source of each `tagName` element, from its attributes up to its end tag. */
+export function listElements(xml: string, tagName: string): string[] {
+  const sources = xml.split(new RegExp(`<${tagName}(?=[\\s/>])`)).slice(1);
+  return sources.map((source) => sliceElement(source, tagName));
+}
+
+/** Returns a function that reads the text of the first element named one of `tagNames`. */
+export function createTextReader(...tagNames: string[]): (xml: string) => string | undefined {
+  const pattern = new RegExp(`<(?:${tagNames.join('|')})(?:\\s[^<>]*)?>([^<]*)`, 'i');
+  return (xml) => pattern.exec(xml)?.[1];
+}

@@ -1,4 +1,5 @@
-import { getUtcDate, type CalendarDate } from '../dates';
+import { getActivityDate } from '../analysis/activityTime';
+import type { CalendarDate } from '../dates';
 import type { Activity, Workout } from '../records';
 
 export type WorkoutSummary = Pick<
@@ -24,10 +25,6 @@ export interface CompletedSession<Entry extends WorkoutSummary = WorkoutSummary>
   load: number;
   activity?: ActivitySummary;
   workout?: Entry;
-}
-
-function getActivityDate(activity: ActivitySummary): CalendarDate {
-  return activity.localDate ?? getUtcDate(Date.parse(activity.startTime));
 }
 
 /**

@@ -61,7 +61,25 @@ export const KIND_DEFINITIONS = {
     writer: 'athlete',
     fieldGroups: [['sport', 'steps', 'estDurationMin', 'estLoad', 'purpose']],
   }),
-  activity: defineKind({ table: 'activities', fields: activityFields, writer: 'server' }),
+  activity: defineKind({
+    table: 'activities',
+    fields: activityFields,
+    // `isAthleteWritable` lists the exceptions.
+    writer: 'server',
+    fieldGroups: [
+      ['startTime', 'localDate', 'utcOffsetMin'],
+      [
+        'durationSec',
+        'distanceM',
+        'avgHr',
+        'effort',
+        'load',
+        'loadSource',
+        'intensityFactor',
+        'zoneSec',
+      ],
+    ],
+  }),
   readiness: defineKind({ table: 'readiness_days', fields: readinessFields, writer: 'server' }),
   pacingPlan: defineKind({
     table: 'pacing_plans',

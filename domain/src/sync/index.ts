@@ -1,3 +1,4 @@
 export * from './merge';
 export * from './protocol';
 export * from './stamps';
+export * from './permissions';

@@ -138,6 +138,14 @@ CREATE TABLE activities (
 );
 CREATE INDEX activities_by_local_date ON activities (owner_id, local_date, id);
 CREATE INDEX activities_by_start_time ON activities (owner_id, start_time, id);
+CREATE INDEX activities_by_sport ON activities (owner_id, sport, local_date, id);
+
+CREATE TABLE activity_samples (
+  owner_id TEXT NOT NULL,
+  activity_id TEXT NOT NULL,
+  encoded_columns TEXT NOT NULL,
+  PRIMARY KEY (owner_id, activity_id)
+);
 
 CREATE TABLE readiness_days (
   ${RECORD_COLUMNS},

@@ -28,7 +28,7 @@ const SYNC_COMMITS_SQL = `
   create index on sync_commits (superseded_at);`;
 
 const ACTIVITY_STORAGE_SQL = `
-  create index on activities (user_id, start_time);
+  create index on activities (user_id, local_date);
   create index on activities (user_id, provider, external_id);
   create index on workouts (user_id, date);
   create table activity_samples (

@@ -1,6 +1,8 @@
 import {
   ActivityFileError,
+  identifyRecordings,
   sumPauses,
+  type FileRecording,
   type RawLap,
   type Recording,
 } from '@taperline/domain/analysis';
@@ -11,7 +13,6 @@ import { readHeartBeats, type HeartBeat } from './heartRateMessages';
 import { isInWindow, readPauses, readSamples, type SessionWindow } from './sessionSamples';
 
 type Session = NonNullable<ParsedFit['sessions']>[number];
-type SessionRecording = Omit<Recording, 'externalId'>;
 
 /** A timestamp below 0x10000000 counts seconds since the device was switched on. */
 const MIN_CLOCK_TIME_MS = Date.UTC(1989, 11, 31) + 0x10000000 * 1000;
@@ -80,7 +81,7 @@ function readSession(
   session: Session,
   window: SessionWindow,
   beats: readonly HeartBeat[],
-): SessionRecording {
+): FileRecording {
   const samples = readSamples(part, beats, window);
   const pauses = readPauses(part, window);
   const elapsedSec = session.total_elapsed_time ?? samples.at(-1)?.t ?? 0;
@@ -101,7 +102,7 @@ function readSession(
   };
 }
 
-function readPart(part: ParsedFit, beats: readonly HeartBeat[]): SessionRecording[] {
+function readPart(part: ParsedFit, beats: readonly HeartBeat[]): FileRecording[] {
   const sessions = listSessions(part);
   return sessions.flatMap((session, index) => {
     if (session.sport === 'transition') return [];
@@ -117,11 +118,6 @@ export async function readFit(bytes: Uint8Array, externalId: string): Promise<Re
     throw new ActivityFileError('course_file', 'The FIT file holds a course, not an activity');
   }
   const beats = readHeartBeats(parts);
-  const recordings = parts
-    .flatMap((part) => readPart(part, beats))
-    .filter((recording) => recording.durationSec > 0);
-  if (recordings.length === 0) {
-    throw new ActivityFileError('no_activity', 'The FIT file has no session with a duration');
-  }
-  return recordings.map((recording, legIndex) => ({ ...recording, externalId, legIndex }));
+  const recordings = parts.flatMap((part) => readPart(part, beats));
+  return identifyRecordings(recordings, externalId);
 }

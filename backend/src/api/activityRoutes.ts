@@ -1,0 +1,68 @@
+import multipart from '@fastify/multipart';
+import { ActivityFileError, MAX_ACTIVITY_FILE_BYTES } from '@taperline/domain/analysis';
+import { defineId, defineTimeZone } from '@taperline/domain/records';
+import type { FastifyInstance } from 'fastify';
+import * as yup from 'yup';
+import { HttpError } from '../core/errors';
+import { toJsonSchema } from '../core/jsonSchema';
+import { findCompressedSamples } from '../db/activitySamples';
+import { createActivityFileImporter } from '../services/activityFileImport';
+import { decompressColumns } from '../services/activitySamples';
+import type { ServerContext } from '../services/context';
+import { readUploadedFile } from './uploads';
+
+const IMPORT_RATE_LIMIT = { maxRequestCount: 600, windowSec: 600 };
+
+export async function registerActivityRoutes(
+  app: FastifyInstance,
+  context: ServerContext,
+): Promise<void> {
+  const importer = createActivityFileImporter(context);
+  app.addHook('onClose', importer.close);
+  await app.register(multipart, { limits: { fileSize: MAX_ACTIVITY_FILE_BYTES, files: 1 } });
+  // The thrown error goes on to the root handler.
+  app.setErrorHandler((error) => {
+    if (error instanceof app.multipartErrors.RequestFileTooLargeError) {
+      throw new HttpError(413, 'file_too_large', `file exceeds ${MAX_ACTIVITY_FILE_BYTES} bytes`);
+    }
+    throw error instanceof ActivityFileError
+      ? new HttpError(400, error.code, error.message)
+      : error;
+  });
+
+  app.post<{ Querystring: { timeZone?: string } }>(
+    '/activities/import',
+    {
+      config: { rateLimit: IMPORT_RATE_LIMIT },
+      schema: {
+        summary: 'Store the activities of the FIT, TCX or GPX file in the field `file`',
+        consumes: ['multipart/form-data'],
+        querystring: toJsonSchema(yup.object({ timeZone: defineTimeZone().optional() })),
+      },
+    },
+    async (request) =>
+      importer.importFile(request.user.id, await readUploadedFile(request), request.query.timeZone),
+  );
+
+  app.get<{ Params: { id: string } }>(
+    '/activities/:id/samples',
+    {
+      schema: {
+        summary: 'Get the samples of an activity as delta columns',
+        params: toJsonSchema(yup.object({ id: defineId() })),
+      },
+    },
+    async (request, reply) => {
+      const columns = await findCompressedSamples(
+        context.database,
+        request.user.id,
+        request.params.id,
+      );
+      if (!columns) throw new HttpError(404, 'not_found', 'The activity has no samples.');
+      reply.type('application/json');
+      const acceptsGzip = request.headers['accept-encoding']?.includes('gzip');
+      if (!acceptsGzip) return reply.send(await decompressColumns(columns));
+      return reply.header('content-encoding', 'gzip').send(columns);
+    },
+  );
+}

@@ -1,0 +1,55 @@
+import type { Thresholds } from '@taperline/domain/zones';
+import { enqueueJob } from '../db/jobs';
+import { completeWorkouts, deduplicateActivities, finishRaces } from './activityLinks';
+import { rescoreActivity } from './activityRescoring';
+import type { RecordBatch } from './recordBatch';
+import type { RecordTransaction } from './recordTransaction';
+import { loadZoneSettings } from './zoneSettings';
+
+const THRESHOLD_NAMES: (keyof Thresholds)[] = [
+  'thresholdPaceSecPerKm',
+  'swimThresholdPaceSecPerKm',
+  'ftpW',
+  'thresholdHr',
+];
+
+function hasNewThreshold(batch: RecordBatch): boolean {
+  const profiles = batch.getModifiedRecords().filter(({ kind }) => kind === 'profile');
+  return profiles.some((profile) =>
+    THRESHOLD_NAMES.some((name) => profile.fields[name] && !batch.getStoredFields(profile)?.[name]),
+  );
+}
+
+/** Brings scores, duplicates, matches and race results in line with a saved `batch` from a phone. */
+export async function reconcileActivities(
+  transaction: RecordTransaction,
+  batch: RecordBatch,
+): Promise<void> {
+  const { database, userId } = transaction;
+  if (hasNewThreshold(batch)) {
+    await enqueueJob(database, 'rescoreActivities', { userId }, { jobKey: `rescore:${userId}` });
+  }
+
+  const ids = batch.getModifiedRecords().flatMap(({ kind, id }) => (kind === 'activity' ? id : []));
+  if (ids.length === 0) return;
+  const activities = await transaction.listRecords('activity', {
+    where: { id: ids },
+    includeDeleted: true,
+  });
+  const reclassifiedActivities = activities.filter(
+    ({ id, provider, sport }) =>
+      provider === 'file' && sport !== batch.getStoredFields({ kind: 'activity', id })?.sport,
+  );
+  for (const activity of reclassifiedActivities) {
+    await rescoreActivity(transaction, activity, await loadZoneSettings(database, userId));
+  }
+
+  const sessions = await deduplicateActivities(transaction, activities);
+  const reclassifiedSessions = sessions.filter((session) =>
+    reclassifiedActivities.some(({ id }) => id === session.id),
+  );
+  const manualSessions = sessions.filter(({ provider }) => provider === 'manual');
+  // The phone matches a manual activity itself, so that matching works offline.
+  await completeWorkouts(transaction, reclassifiedSessions);
+  await finishRaces(transaction, [...reclassifiedSessions, ...manualSessions]);
+}
