@@ -6,8 +6,7 @@ import type { Database } from '../db/database';
 import { listRecords } from '../db/records';
 import { completeWorkouts, deduplicateActivities, finishRaces } from './activityLinks';
 import { prepareActivity, type PreparedActivity } from './activityPreparation';
-import type { ServerContext } from './context';
-import { runRecordTransaction, type RecordTransaction } from './recordTransaction';
+import type { RecordTransaction } from './recordTransaction';
 import { loadZoneSettings } from './zoneSettings';
 
 /** Returns those of `externalIds` that need no import. One that the athlete deleted stays known. */
@@ -84,17 +83,4 @@ export async function prepareRecordings(
     candidates.push(await prepareActivity(provider, { ...recording, utcOffsetMin }, settings));
   }
   return candidates;
-}
-
-/** Throws `InvalidRecordError`, and stores nothing, if a recording has values out of range. */
-export async function storeActivities(
-  { database }: Pick<ServerContext, 'database'>,
-  userId: string,
-  provider: Provider,
-  recordings: readonly Recording[],
-): Promise<ImportResult> {
-  const candidates = await prepareRecordings(database, userId, provider, recordings);
-  return runRecordTransaction(database, userId, (transaction) =>
-    saveActivities(transaction, candidates),
-  );
 }

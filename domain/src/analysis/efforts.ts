@@ -1,6 +1,6 @@
 import { max, range, sum } from 'd3-array';
 import { computeSimilarity } from './duplicates';
-import { findWorkThreshold, MAX_HARD_SHARE } from './intensityLevels';
+import { findWorkThreshold } from './intensityLevels';
 import type { Series } from './samples';
 import { computeMean, getSampleDuration, SMOOTHING_WINDOW_SEC } from './series';
 

@@ -4,7 +4,7 @@ const ITERATION_COUNT = 5;
 /** The hard level must exceed the easy one by this factor. */
 const MIN_LEVEL_RATIO = 1.12;
 /** With more of the time at the hard level, it is a steady session with a few stops. */
-export const MAX_HARD_SHARE = 0.8;
+const MAX_HARD_SHARE = 0.8;
 /** With more of the time in the middle third between the levels, the effort only drifts. */
 const MAX_INTERMEDIATE_SHARE = 0.12;
 
