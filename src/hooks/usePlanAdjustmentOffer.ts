@@ -5,7 +5,7 @@ import type { PlannedRace } from '@taperline/domain/records';
 import { useTranslation } from 'react-i18next';
 import { formatCalendarDate } from '@/i18n/dates';
 import { requestConfirmation } from '@/stores/confirmations';
-import { useIsPro, useToday } from './useClock';
+import { useToday } from './useClock';
 
 /** Returns a function to call after `race` has moved to `newDate`. It offers to adjust its plan. */
 export function usePlanAdjustmentOffer(): (
@@ -14,7 +14,6 @@ export function usePlanAdjustmentOffer(): (
 ) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isPro = useIsPro();
   const today = useToday();
 
   return async function offerPlanAdjustment(race, newDate) {
@@ -26,6 +25,6 @@ export function usePlanAdjustmentOffer(): (
       confirmLabel: t('race.adjust.confirm'),
       cancelLabel: t('race.adjust.later'),
     });
-    if (isAccepted) navigation.navigate(isPro ? 'PlanGenerator' : 'Paywall', { raceId: race.id });
+    if (isAccepted) navigation.navigate('AdjustPlan', { raceId: race.id });
   };
 }

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { addCalendarDays } from '@taperline/domain/dates';
 import {
+  abbreviateCredit,
   findRecordedResult,
   getRaceStatus,
   type DerivedRaceStatus,
@@ -9,6 +10,7 @@ import {
 import { deriveRecordId, type Course, type PlannedRace } from '@taperline/domain/records';
 import { useMemo } from 'react';
 import type { Loadable } from '@/components/common';
+import { listCourseCredits } from '@/db/courseCredits';
 import { useClockValue } from './useClock';
 import { useRecord, useRecordQuery, useRecords } from './useRecords';
 
@@ -58,6 +60,16 @@ export function useMainCourse(race: Pick<PlannedRace, 'id'>): UseQueryResult<Cou
       return course ?? null;
     },
   });
+}
+
+/** Returns the distinct short credits of the athlete's courses. */
+export function useCourseCredits(): string[] {
+  const { data: credits = [] } = useRecordQuery({
+    queryKey: ['courseCredits'],
+    kinds: ['course'],
+    read: listCourseCredits,
+  });
+  return [...new Set(credits.map(abbreviateCredit))];
 }
 
 /** Returns the finish time of the pacing plan, else the training plan's estimate, else null. */

@@ -22,10 +22,28 @@ async function acceptChanges(store, changes) {
   await store.writeRecords(buildAcceptEdits(race, await store.listRecords('course'), revised));
 }
 
-it('creates one race when the same catalogue race is added twice', async () => {
-  const store = await createStoreWithRace();
-  await store.writeRecords(buildAddRaceEdits(original));
-  expect(await store.listRecords('plannedRace')).toHaveLength(1);
+describe('adding a catalogue race', () => {
+  it('on a second phone before it has synced keeps one race, with its goal', async () => {
+    const firstPhone = await createStoreWithRace();
+    await firstPhone.updateRecord('plannedRace', raceId, { goalType: 'time', goalTimeSec: 12_600 });
+    await firstPhone.runSync();
+    const secondPhone = await createTestPhone({ transport: firstPhone.transport });
+
+    await secondPhone.writeRecords(buildAddRaceEdits(original));
+    await secondPhone.runSync();
+
+    expect(await secondPhone.listRecords('plannedRace')).toMatchObject([{ goalTimeSec: 12_600 }]);
+  });
+
+  it('that was cancelled and removed lists it as planned', async () => {
+    const store = await createStoreWithRace();
+    await store.updateRecord('plannedRace', raceId, { status: 'cancelled' });
+    await store.deleteRecord('plannedRace', raceId);
+
+    await store.writeRecords(buildAddRaceEdits(original));
+
+    expect(await store.listRecords('plannedRace')).toMatchObject([{ status: 'planned' }]);
+  });
 });
 
 describe('accepting a catalogue change', () => {

@@ -12,18 +12,32 @@ import {
   MAX_CHECKPOINT_COUNT,
   type Checkpoint,
   type Course,
+  type NewFieldsOf,
   type PlannedRace,
+  type RecordKind,
 } from '@taperline/domain/records';
 import { sort } from 'd3-array';
-import type { RecordEdit } from '@/db';
+import type { RecordEdit, RecordEditOf } from '@/db';
 
-function buildCourseCopy(plannedRaceId: string, course: LegCourse): RecordEdit {
-  return {
-    action: 'create',
-    kind: 'course',
-    id: deriveRecordId('course', plannedRaceId, course.legIndex),
-    fields: { ...course, plannedRaceId, source: 'catalogue' },
-  };
+/**
+ * Creates a record, or revives and updates a deleted one. Unlike `create`, it cannot overwrite what
+ * another phone has meanwhile written to the same derived id, such as a goal or the active plan.
+ */
+function buildUpsertEdits<Kind extends RecordKind>(
+  kind: Kind,
+  id: string,
+  fields: NewFieldsOf<Kind>,
+): RecordEditOf<Kind>[] {
+  return [
+    { action: 'createDefault', kind, id, fields },
+    { action: 'restore', kind, id },
+    { action: 'update', kind, id, fields },
+  ];
+}
+
+function buildCourseCopy(plannedRaceId: string, course: LegCourse): RecordEdit[] {
+  const id = deriveRecordId('course', plannedRaceId, course.legIndex);
+  return buildUpsertEdits('course', id, { ...course, plannedRaceId, source: 'catalogue' });
 }
 
 function buildCourseDeletion({ id }: Course): RecordEdit {
@@ -40,15 +54,17 @@ export function getRaceCopyId(race: Pick<CatalogueRace, 'id'>): string {
 }
 
 export function buildAddRaceEdits(race: CatalogueRace): RecordEdit[] {
-  const id = getRaceCopyId(race);
-  const fields = {
+  const plannedRaceId = getRaceCopyId(race);
+  const raceEdits = buildUpsertEdits('plannedRace', plannedRaceId, {
     ...pickEventFields(race),
     catalogueRaceId: race.id,
     catalogueVersion: race.version,
-  };
+    status: 'planned',
+    resultTimeSec: null,
+  });
   return [
-    { action: 'create', kind: 'plannedRace', id, fields },
-    ...race.courses.map((course) => buildCourseCopy(id, course)),
+    ...raceEdits,
+    ...race.courses.flatMap((course) => buildCourseCopy(plannedRaceId, course)),
   ];
 }
 

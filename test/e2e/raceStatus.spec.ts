@@ -85,6 +85,8 @@ test('moving a race offers to adjust its plan', async ({ openApp }) => {
 
   await pickDate(page.getByRole('button', { name: 'Race date' }), getRelativeDate(70));
   await page.getByRole('button', { name: 'Save' }).click();
-
   await expect(page.getByText('Adjust your training plan?')).toBeVisible();
+  await page.getByRole('button', { name: 'Adjust plan' }).last().click();
+
+  await expect(page.getByRole('heading', { name: 'Adjust plan' })).toBeVisible();
 });

@@ -57,6 +57,11 @@ describe('listPendingAspects', () => {
     expect(listPendingAspects(copy, reviseRace(original, { ...fields, info: 'Flat' }))).toEqual([]);
   });
 
+  it('omits legs that were only spelled out', () => {
+    const disciplines = [{ sport: 'run', km: 42.195, terrain: 'road' }];
+    expect(listPendingAspects(copy, reviseRace(original, { ...fields, disciplines }))).toEqual([]);
+  });
+
   it('lists a new course', () => {
     const revised = reviseRace(original, { ...fields, courses: [{ legIndex: 0, points: [] }] });
     expect(listPendingAspects(copy, revised)).toEqual(['course']);

@@ -7,6 +7,8 @@ import {
   type RaceAspect,
   type RaceEvent,
 } from './catalogueRace';
+import { getLegKind, LEG_KINDS } from './legKinds';
+import { getRaceLegs } from './legs';
 
 /** Every field of `RaceEvent` belongs to one aspect. Courses are separate records. */
 const EVENT_FIELDS_BY_ASPECT: Record<RaceAspect, (keyof RaceEvent)[]> = {
@@ -36,11 +38,23 @@ export function pickEventFields(race: RaceEvent): RaceEvent {
   return pickAspectFields(race, RACE_ASPECTS) as RaceEvent;
 }
 
+/** Spells out implicit legs and terrain, so that equal formats compare as equal. */
+function normalizeLegs(race: RaceEvent): RaceEvent {
+  const disciplines = getRaceLegs(race).map((leg) => ({
+    ...LEG_KINDS[getLegKind(leg)],
+    km: leg.km,
+  }));
+  return { ...race, disciplines };
+}
+
 /** Returns the aspects in which the event fields of `first` and `second` differ. */
 function listDifferingAspects(first: RaceEvent, second: RaceEvent): RaceAspect[] {
   return RACE_ASPECTS.filter(
     (aspect) =>
-      !areValuesEqual(pickAspectFields(first, [aspect]), pickAspectFields(second, [aspect])),
+      !areValuesEqual(
+        pickAspectFields(normalizeLegs(first), [aspect]),
+        pickAspectFields(normalizeLegs(second), [aspect]),
+      ),
   );
 }
 

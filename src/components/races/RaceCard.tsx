@@ -53,6 +53,8 @@ export function RaceCard({
 }: RaceCardProps): ReactNode {
   const styles = useStyles();
   const units = useUnits();
+  // A no-break space keeps the figure and its unit on one line.
+  const distance = units.formatQuantity('distance', race.distanceKm).replace(' ', '\u00a0');
   const dateStyle = isThisYear(getLocalMidnight(race.date)) ? 'weekdayDate' : 'weekdayDateYear';
   return (
     <Card onPress={onPress} style={[styles.card, isSelected && styles.selected]}>
@@ -69,10 +71,7 @@ export function RaceCard({
           {badge}
         </Row>
         <Text variant="caption" tone="secondary" numberOfLines={2}>
-          {joinFacts(
-            formatRaceLocation(race.city, race.country),
-            units.formatQuantity('distance', race.distanceKm),
-          )}
+          {joinFacts(formatRaceLocation(race.city, race.country), distance)}
         </Text>
         <Row wrap justify="space-between" style={styles.footer}>
           <Text variant="label">{formatCalendarDate(race.date, dateStyle)}</Text>

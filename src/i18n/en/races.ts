@@ -80,7 +80,7 @@ export const races = {
     failed: 'We couldn’t load this race. Check your connection and try again.',
   },
   mine: {
-    upcoming: 'Upcoming',
+    upcoming: 'In your plan',
     past: 'Past and cancelled',
     priority: '{{priority}} race',
     addCustom: 'Add custom race',

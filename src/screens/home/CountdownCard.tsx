@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { countDaysBetween } from '@taperline/domain/dates';
+import { getGoalTimeSec } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
 import { formatClockTime } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
@@ -29,7 +30,7 @@ function DayCount({ dayCount }: { dayCount: number }): ReactNode {
 function RaceTarget({ race }: { race: PlannedRace }): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
-  const goalTimeSec = race.goalType === 'time' ? race.goalTimeSec : null;
+  const goalTimeSec = getGoalTimeSec(race);
   return (
     <>
       <Text variant="micro" tone="secondary">

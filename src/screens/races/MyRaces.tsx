@@ -15,6 +15,7 @@ import {
 } from '@/components/common';
 import { RACE_LIST_SKELETON } from '@/components/races';
 import { usePullToRefresh, useRecords } from '@/hooks';
+import { useCourseCredits } from '@/hooks/useRaces';
 import { SPACE } from '@/theme';
 import { PlannedRaceCard } from './PlannedRaceCard';
 
@@ -30,6 +31,18 @@ function buildSections(races: readonly PlannedRace[]): RaceSection[] {
     { key: 'past', data: races.filter((race) => !isRaceOpen(race)).reverse() },
   ];
   return sections.filter((section) => section.data.length > 0);
+}
+
+/** Credits the courses that the thumbnails show. */
+function CourseCreditLine(): ReactNode {
+  const { t } = useTranslation();
+  const credit = useCourseCredits().join(', ');
+  if (!credit) return null;
+  return (
+    <Text variant="micro" tone="muted" align="right">
+      {t('races.finder.routeCredit', { credit })}
+    </Text>
+  );
 }
 
 export function MyRaces({ onFindRace }: { onFindRace: () => void }): ReactNode {
@@ -59,6 +72,7 @@ export function MyRaces({ onFindRace }: { onFindRace: () => void }): ReactNode {
           </Text>
         )}
         renderItem={({ item }) => <PlannedRaceCard race={item} />}
+        ListFooterComponent={CourseCreditLine}
         ListEmptyComponent={
           <Column>
             <AsyncContent source={races} skeletonHeights={RACE_LIST_SKELETON}>

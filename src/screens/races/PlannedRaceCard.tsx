@@ -10,6 +10,7 @@ import { RaceCard } from '@/components/races';
 import { useToday } from '@/hooks';
 import { useCatalogueUpdate } from '@/hooks/useCatalogue';
 import { useMainCourse, useRaceStatus } from '@/hooks/useRaces';
+import { joinFacts } from '@/i18n/races';
 
 const STATUS_TONES: Record<DerivedRaceStatus, Tone> = {
   planned: 'default',
@@ -37,7 +38,10 @@ export function PlannedRaceCard({ race }: { race: PlannedRace }): ReactNode {
       {updatedRace && <Badge tone="warning" label={t('race.update.badge')} />}
       {status === 'planned' && (
         <Text variant="label" weight={700} tone="brand">
-          {t('common.daysToGo', { count: dayCount })}
+          {joinFacts(
+            race.priority !== 'A' && t('races.mine.priority', { priority: race.priority }),
+            t('common.daysToGo', { count: dayCount }),
+          )}
         </Text>
       )}
       {status === 'finished' && race.resultTimeSec !== null && (

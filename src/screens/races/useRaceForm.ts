@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import {
   DEFAULT_DISTANCES_KM,
   defineDurationForLegs,
+  getGoalTimeSec,
   getRaceLegs,
   hasLegTotals,
   sumLegDistances,
@@ -73,7 +74,7 @@ function getInitialValues(race: FieldsOf<'plannedRace'>): RaceFormValues {
     priority,
     disciplines: trackLegs(getRaceLegs(race)),
     legsAreTotals: hasLegTotals(race),
-    goalTimeSec: race.goalType === 'time' ? race.goalTimeSec : null,
+    goalTimeSec: getGoalTimeSec(race),
   };
 }
 
