@@ -1,3 +1,5 @@
-export * from './days';
 export * from './daySummary';
+export * from './days';
+export * from './icalendar';
 export * from './visibility';
+export * from './workoutChanges';

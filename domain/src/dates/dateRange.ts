@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   countDaysBetween,
+  getUtcDate,
   getWeekStart,
   listCalendarDates,
   type CalendarDate,
@@ -31,4 +32,19 @@ export function listRangeDates({ from, to }: DateRange): CalendarDate[] {
 export function getWeekRange(date: CalendarDate): DateRange {
   const from = getWeekStart(date);
   return { from, to: addCalendarDays(from, 6) };
+}
+
+/** Returns the month `monthOffset` months after the one that contains `date`. */
+export function getMonthRange(date: CalendarDate, monthOffset = 0): DateRange {
+  const year = new Date(date).getUTCFullYear();
+  const monthIndex = new Date(date).getUTCMonth() + monthOffset;
+  return {
+    from: getUtcDate(Date.UTC(year, monthIndex, 1)),
+    to: getUtcDate(Date.UTC(year, monthIndex + 1, 0)),
+  };
+}
+
+/** Extends `range` back to a Monday and forward to a Sunday. */
+export function extendToFullWeeks({ from, to }: DateRange): DateRange {
+  return { from: getWeekStart(from), to: getWeekRange(to).to };
 }

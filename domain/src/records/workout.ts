@@ -26,6 +26,12 @@ export type WorkoutStatus = (typeof WORKOUT_STATUSES)[number];
 export const WORKOUT_PURPOSES = ['easy', 'long', 'hard', 'strength'] as const;
 export type WorkoutPurpose = (typeof WORKOUT_PURPOSES)[number];
 
+export const MAX_STEP_COUNT = 100;
+export const MAX_GROUP_STEP_COUNT = 20;
+export const MAX_REPEAT_COUNT = 100;
+export const MAX_STEP_DURATION_SEC = 86_400;
+export const MAX_STEP_DISTANCE_M = 1_000_000;
+
 const zoneTargetSchema = yup.object({ zone: defineInteger(1, 5) });
 
 /** In s/km, W or bpm. */
@@ -38,19 +44,19 @@ export const rangeTargetSchema = yup.object({
 export const enduranceStepSchema = yup.object({
   type: defineEnum(STEP_TYPES),
   /** A step has `durationSec` or `distanceM`. With both, `durationSec` applies. */
-  durationSec: defineNumber(1, 86_400).optional(),
-  distanceM: defineNumber(1, 1_000_000).optional(),
+  durationSec: defineNumber(1, MAX_STEP_DURATION_SEC).optional(),
+  distanceM: defineNumber(1, MAX_STEP_DISTANCE_M).optional(),
   target: defineUnion([zoneTargetSchema, rangeTargetSchema]),
   /** Absent means 1. */
-  repeats: defineInteger(1, 100).optional(),
+  repeats: defineInteger(1, MAX_REPEAT_COUNT).optional(),
   note: defineText(MAX_NAME_LENGTH).optional(),
 });
 export type EnduranceStep = yup.InferType<typeof enduranceStepSchema>;
 export type StepTarget = EnduranceStep['target'];
 
 export const repeatGroupSchema = yup.object({
-  repeats: defineInteger(1, 100),
-  steps: defineList(enduranceStepSchema, 20).min(1),
+  repeats: defineInteger(1, MAX_REPEAT_COUNT),
+  steps: defineList(enduranceStepSchema, MAX_GROUP_STEP_COUNT).min(1),
 });
 export type RepeatGroup = yup.InferType<typeof repeatGroupSchema>;
 
@@ -72,7 +78,7 @@ export const workoutFields = {
   title: defineName(),
   steps: defineList<WorkoutStep>(
     defineUnion([enduranceStepSchema, repeatGroupSchema, strengthSetSchema]),
-    100,
+    MAX_STEP_COUNT,
   ),
   estDurationMin: defineNumber(0, MAX_DURATION_MIN),
   estLoad: defineNumber(0, 1_000_000),

@@ -8,6 +8,10 @@ export function isStrengthSet(step: WorkoutStep): step is StrengthSet {
   return 'exercise' in step;
 }
 
+export function isEnduranceStep(step: WorkoutStep): step is EnduranceStep {
+  return 'target' in step;
+}
+
 /** Returns the endurance steps in the order in which they are done, once per repetition. */
 export function expandSteps(steps: readonly WorkoutStep[]): EnduranceStep[] {
   return steps.flatMap((step) => {
