@@ -1,4 +1,4 @@
-import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { CalendarDay } from '@taperline/domain/calendar';
 import type { DateRange } from '@taperline/domain/dates';
 import type { RecordKind, Workout } from '@taperline/domain/records';
@@ -11,7 +11,7 @@ import {
 import { useRecordQuery } from './useRecords';
 
 const WORKOUT_KINDS: RecordKind[] = ['workout', 'trainingPlan', 'plannedRace'];
-const TRAINING_KINDS: RecordKind[] = [...WORKOUT_KINDS, 'activity'];
+export const TRAINING_KINDS: RecordKind[] = [...WORKOUT_KINDS, 'activity'];
 
 /** The workouts that the calendar shows in `range`, in date order. */
 export function useWorkouts(range: DateRange): UseQueryResult<Workout[]> {
@@ -31,12 +31,10 @@ export function useTrainingLog(range: DateRange): UseQueryResult<StoredTrainingL
   });
 }
 
-/** While a new `range` loads, `data` holds the days of the previous one. */
 export function useCalendarDays(range: DateRange): UseQueryResult<CalendarDay[]> {
   return useRecordQuery({
     queryKey: ['calendarDays', range],
     kinds: TRAINING_KINDS,
     read: (store) => readCalendarDays(store, range),
-    placeholderData: keepPreviousData,
   });
 }

@@ -1,6 +1,11 @@
 import { group, sum } from 'd3-array';
 import { listRangeDates, type CalendarDate, type DateRange } from '../dates';
-import { listCompletedSessions, type CompletedSession, type TrainingLog } from '../load';
+import {
+  listCompletedSessions,
+  type ActivitySummary,
+  type CompletedSession,
+  type TrainingLog,
+} from '../load';
 import { listPlanWeeks, type PlanWeek } from '../plans';
 import type { PlannedRace, TrainingPlan, Workout } from '../records';
 
@@ -41,6 +46,13 @@ export function listCalendarDays(records: CalendarRecords, range: DateRange): Ca
     workouts: workoutsByDate.get(date) ?? [],
     sessions: sessionsByDate.get(date) ?? [],
   }));
+}
+
+/** Lists the activities of `day` that no workout of that day represents. */
+export function listUnplannedActivities({ date, sessions }: CalendarDay): ActivitySummary[] {
+  return sessions.flatMap(({ activity, workout }) =>
+    activity && workout?.date !== date ? activity : [],
+  );
 }
 
 /** Sums the estimates of every workout, whatever its status. */

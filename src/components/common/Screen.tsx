@@ -5,6 +5,7 @@ import {
   RefreshControl,
   ScrollView,
   View,
+  type ScrollViewProps,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,6 +47,7 @@ interface ScreenBodyProps {
   /** False when the content is a list or a map, which then gets no padding. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
+  onScroll?: ScrollViewProps['onScroll'];
   children: ReactNode;
 }
 
@@ -54,6 +56,7 @@ export function ScreenBody({
   refresh,
   isScrollable = true,
   scrollRef,
+  onScroll,
   children,
 }: ScreenBodyProps): ReactNode {
   const { colors } = useTheme();
@@ -65,6 +68,8 @@ export function ScreenBody({
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
+          onScroll={onScroll}
+          scrollEventThrottle={16}
           // Lets a hardware keyboard scroll a page that has no control.
           tabIndex={0}
           contentContainerStyle={PAGE_CONTENT_STYLE}

@@ -31,15 +31,17 @@ export function formatStepDistance(
     : units.formatQuantity('distance', distanceM / 1000, STEP_DISTANCE_DECIMALS);
 }
 
-/** Returns text such as `5:00`, `400 m` or `3.1 mi`. */
+/** Returns text such as `5:00`, `6 × 400 m` or `3.1 mi`. */
 export function formatStepLength(
-  { durationSec, distanceM = 0 }: EnduranceStep,
+  { durationSec, distanceM = 0, repeats = 1 }: EnduranceStep,
   sport: EnduranceSport,
   units: UnitFormatter,
 ): string {
-  return durationSec === undefined
-    ? formatStepDistance(distanceM, sport, units)
-    : formatClockTime(durationSec);
+  const length =
+    durationSec === undefined
+      ? formatStepDistance(distanceM, sport, units)
+      : formatClockTime(durationSec);
+  return repeats > 1 ? `${i18n.t('workouts.repeatCount', { repeats })} ${length}` : length;
 }
 
 /** Returns text such as `Z4 · 4:15–4:31 /km`, `Z4` or `200–220 W`. */

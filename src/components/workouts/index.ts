@@ -1,2 +1,3 @@
 export * from './formatting';
+export * from './menuItems';
 export * from './statusIcons';

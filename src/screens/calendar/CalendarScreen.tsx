@@ -1,50 +1,77 @@
-import { addCalendarDays, getWeekRange, type CalendarDate } from '@taperline/domain/dates';
-import type { Workout } from '@taperline/domain/records';
+import { filterByDateRange, type CalendarDate } from '@taperline/domain/dates';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AsyncContent, Column, LargeTitleBar, Screen, ScreenBody } from '@/components/common';
+import {
+  AsyncContent,
+  IconButton,
+  LargeTitleBar,
+  Screen,
+  SegmentedControl,
+} from '@/components/common';
+import { DragScreenBody } from '@/components/drag';
 import { usePullToRefresh, useToday } from '@/hooks';
-import { useCalendarDays } from '@/hooks/useWorkouts';
 import type { ScreenProps } from '@/navigation/routes';
+import { ExportRow } from './export/ExportRow';
+import { MonthView } from './month/MonthView';
 import { PeriodHeader } from './PeriodHeader';
 import { PeriodTotals } from './PeriodTotals';
-import { DayRow } from './week/DayRow';
-import { WorkoutMenu } from './WorkoutMenu';
+import {
+  CALENDAR_VIEWS,
+  shiftDate,
+  useCalendarPeriod,
+  type CalendarView,
+} from './useCalendarPeriod';
+import { WeekView } from './WeekView';
+
+const SKELETON_HEIGHTS = [76, 58, 58, 58, 58, 58, 58, 58];
 
 export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const selectedDate = route.params?.date ?? today;
-  const range = getWeekRange(selectedDate);
-  const daysQuery = useCalendarDays(range);
-  const [menuWorkout, setMenuWorkout] = useState<Workout | null>(null);
+  const [view, setView] = useState<CalendarView>('week');
+  const periodQuery = useCalendarPeriod(view, selectedDate);
 
   const selectDate = (date: CalendarDate | undefined): void => navigation.setParams({ date });
 
   return (
     <Screen>
-      <LargeTitleBar title={t('common.tabs.calendar')} />
-      <PeriodHeader
-        range={range}
-        days={daysQuery.data}
-        onShift={(offset) => selectDate(addCalendarDays(selectedDate, 7 * offset))}
-        onSelectToday={() => selectDate(undefined)}
-      />
-      <ScreenBody refresh={usePullToRefresh()}>
-        <AsyncContent source={daysQuery} skeletonHeights={[76, 56, 56, 56, 56, 56, 56, 56]}>
-          {(days) => (
+      <LargeTitleBar title={t('common.tabs.calendar')}>
+        <SegmentedControl
+          label={t('calendar.view')}
+          options={CALENDAR_VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+        <IconButton
+          icon="add"
+          variant="brand"
+          label={t('workouts.add')}
+          onPress={() => navigation.navigate('WorkoutBuilder', { date: selectedDate })}
+        />
+      </LargeTitleBar>
+      {periodQuery.data && (
+        <PeriodHeader
+          period={periodQuery.data}
+          onShift={(offset) => selectDate(shiftDate(view, selectedDate, offset, today))}
+          onSelectToday={() => selectDate(undefined)}
+        />
+      )}
+      <DragScreenBody refresh={usePullToRefresh()}>
+        <AsyncContent source={periodQuery} skeletonHeights={SKELETON_HEIGHTS}>
+          {(period) => (
             <>
-              <PeriodTotals days={days} />
-              <Column gap="sm">
-                {days.map((day) => (
-                  <DayRow key={day.date} day={day} onOpenMenu={setMenuWorkout} />
-                ))}
-              </Column>
+              <PeriodTotals days={filterByDateRange(period.days, period.range)} />
+              {period.view === 'week' ? (
+                <WeekView days={period.days} />
+              ) : (
+                <MonthView period={period} selectedDate={selectedDate} onSelectDate={selectDate} />
+              )}
+              <ExportRow />
             </>
           )}
         </AsyncContent>
-      </ScreenBody>
-      {menuWorkout && <WorkoutMenu workout={menuWorkout} onClose={() => setMenuWorkout(null)} />}
+      </DragScreenBody>
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import type { CalendarDay } from '@taperline/domain/calendar';
-import { isInDateRange, type DateRange } from '@taperline/domain/dates';
+import { isInDateRange } from '@taperline/domain/dates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, IconButton, Row, Text, TextButton } from '@/components/common';
 import { useToday } from '@/hooks';
-import { formatDateRange } from '@/i18n/dates';
+import { formatCalendarDate, formatDateRange } from '@/i18n/dates';
 import { SPACE, useTheme } from '@/theme';
+import type { CalendarPeriod } from './useCalendarPeriod';
 
 /** Plan weeks end on the race's weekday, so a period shows today's plan week, or its middle one. */
 function PhaseBadge({ days }: { days: readonly CalendarDay[] }): ReactNode {
@@ -26,15 +27,13 @@ function PhaseBadge({ days }: { days: readonly CalendarDay[] }): ReactNode {
 }
 
 interface PeriodHeaderProps {
-  range: DateRange;
-  days: readonly CalendarDay[] | undefined;
+  period: CalendarPeriod;
   onShift: (offset: number) => void;
   onSelectToday: () => void;
 }
 
 export function PeriodHeader({
-  range,
-  days,
+  period: { view, range, days },
   onShift,
   onSelectToday,
 }: PeriodHeaderProps): ReactNode {
@@ -44,19 +43,21 @@ export function PeriodHeader({
     <Row style={styles.header}>
       <IconButton
         icon="chevron-back"
-        label={t('calendar.previous.week')}
+        label={t(`calendar.previous.${view}`)}
         onPress={() => onShift(-1)}
       />
       <Row fill wrap justify="center" style={styles.title}>
         <Text variant="section" weight={700} role="heading" aria-live="polite">
-          {formatDateRange(range.from, range.to)}
+          {view === 'week'
+            ? formatDateRange(range.from, range.to)
+            : formatCalendarDate(range.from, 'monthYear')}
         </Text>
-        {days && <PhaseBadge days={days} />}
+        {view === 'week' && <PhaseBadge days={days} />}
       </Row>
       {!includesToday && <TextButton label={t('calendar.today')} onPress={onSelectToday} />}
       <IconButton
         icon="chevron-forward"
-        label={t('calendar.next.week')}
+        label={t(`calendar.next.${view}`)}
         onPress={() => onShift(1)}
       />
     </Row>

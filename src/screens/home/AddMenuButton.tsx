@@ -10,6 +10,11 @@ export function AddMenuButton(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const items: MenuItem[] = [
     {
+      title: t('workouts.add'),
+      icon: 'stopwatch-outline',
+      onPress: () => navigate('WorkoutBuilder', {}),
+    },
+    {
       title: t('home.findRace'),
       icon: 'search',
       onPress: () => navigate('Tabs', RACE_FINDER_PARAMS),

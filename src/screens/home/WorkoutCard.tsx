@@ -17,7 +17,6 @@ import { formatStepTarget, formatWorkoutVolume, WORKOUT_STATUS_ICONS } from '@/c
 import { useZoneSettings } from '@/hooks';
 import { useUnits } from '@/i18n/units';
 import { SPACE } from '@/theme';
-import { buildCalendarParams } from './tabParams';
 
 function StepCaption({ estimate }: { estimate: StepEstimate | undefined }): ReactNode {
   const { t } = useTranslation();
@@ -76,7 +75,7 @@ export function WorkoutCard({ workout, day }: { workout: Workout; day: CalendarD
 
   return (
     <Card
-      onPress={() => navigation.navigate('Tabs', buildCalendarParams(day.date))}
+      onPress={() => navigation.navigate('WorkoutBuilder', { workoutId: workout.id })}
       style={styles.card}
     >
       <Row gap="md">

@@ -1,13 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { getWorkoutVolume, type CalendarDay } from '@taperline/domain/calendar';
 import type { Workout } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, IconButton, SportDisc, Text, Touchable } from '@/components/common';
+import { Icon, SportDisc, Text, Touchable } from '@/components/common';
+import { useDragSourceStyle } from '@/components/drag';
 import { formatWorkoutVolume, WORKOUT_STATUS_ICONS } from '@/components/workouts';
 import { useToday } from '@/hooks';
+import { useWorkoutActions } from '@/hooks/useWorkoutActions';
 import { defineStyles } from '@/theme';
-import { useWorkoutActions } from '../useWorkoutActions';
 import { EntryCard } from './EntryCard';
+import { WorkoutHandle } from './WorkoutHandle';
 
 function StatusCheckbox({ workout }: { workout: Workout }): ReactNode {
   const { t } = useTranslation();
@@ -32,14 +35,8 @@ function StatusCheckbox({ workout }: { workout: Workout }): ReactNode {
   );
 }
 
-interface WorkoutEntryProps {
-  workout: Workout;
-  day: CalendarDay;
-  onOpenMenu: (workout: Workout) => void;
-}
-
-export function WorkoutEntry({ workout, day, onOpenMenu }: WorkoutEntryProps): ReactNode {
-  const { t } = useTranslation();
+export function WorkoutEntry({ workout, day }: { workout: Workout; day: CalendarDay }): ReactNode {
+  const navigation = useNavigation();
   const styles = useStyles();
   const isDueToday = workout.date === useToday() && workout.status === 'planned';
   return (
@@ -48,16 +45,11 @@ export function WorkoutEntry({ workout, day, onOpenMenu }: WorkoutEntryProps): R
       title={workout.title}
       detail={formatWorkoutVolume(getWorkoutVolume(workout, day))}
       isStruckThrough={workout.status === 'skipped'}
-      style={isDueToday && styles.dueToday}
-      onPress={() => onOpenMenu(workout)}
+      style={[isDueToday && styles.dueToday, useDragSourceStyle(workout.id)]}
+      onPress={() => navigation.navigate('WorkoutBuilder', { workoutId: workout.id })}
     >
       <StatusCheckbox workout={workout} />
-      <IconButton
-        icon="ellipsis-vertical"
-        tone="muted"
-        label={t('calendar.optionsFor', { title: workout.title })}
-        onPress={() => onOpenMenu(workout)}
-      />
+      <WorkoutHandle workout={workout} />
     </EntryCard>
   );
 }

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import type { CalendarDate } from '@taperline/domain/dates';
 import type { ActivitySummary } from '@taperline/domain/load';
 import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, IconDisc, Row, SportDisc, Text } from '@/components/common';
+import { Column, Icon, IconDisc, SportDisc, Text, Touchable } from '@/components/common';
 import { formatWorkoutVolume } from '@/components/workouts';
+import { formatCalendarDate } from '@/i18n/dates';
 import { useUnits } from '@/i18n/units';
 import { applyOpacity, defineStyles, RADIUS, SPACE } from '@/theme';
 import { ENTRY_HEIGHT, EntryCard } from './EntryCard';
@@ -38,13 +40,21 @@ export function ActivityEntry({ activity }: { activity: ActivitySummary }): Reac
   );
 }
 
-export function RestEntry(): ReactNode {
+export function RestEntry({ date }: { date: CalendarDate }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <Row style={useStyles().rest}>
+    <Touchable
+      aria-label={t('calendar.addOnRestDay', { date: formatCalendarDate(date) })}
+      onPress={() => navigation.navigate('WorkoutBuilder', { date })}
+      style={useStyles().rest}
+    >
       <Icon name="moon-outline" tone="muted" />
-      <Text tone="secondary">{t('calendar.restDay')}</Text>
-    </Row>
+      <Column fill>
+        <Text tone="secondary">{t('calendar.restDay')}</Text>
+      </Column>
+      <Icon name="add" size={22} tone="secondary" />
+    </Touchable>
   );
 }
 

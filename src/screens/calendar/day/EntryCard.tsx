@@ -15,7 +15,6 @@ interface EntryCardProps {
   isStruckThrough?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
-  onLongPress?: () => void;
   /** Controls beside the pressable area. */
   children?: ReactNode;
 }
@@ -28,7 +27,6 @@ export function EntryCard({
   isStruckThrough,
   style,
   onPress,
-  onLongPress,
   children,
 }: EntryCardProps): ReactNode {
   const styles = useStyles();
@@ -55,7 +53,7 @@ export function EntryCard({
   return (
     <View style={[styles.card, style]} onLayout={onLayout}>
       {onPress ? (
-        <Touchable onPress={onPress} onLongPress={onLongPress} style={styles.content}>
+        <Touchable onPress={onPress} style={styles.content}>
           {content}
         </Touchable>
       ) : (

@@ -1,6 +1,9 @@
-import { summarizeDay, type CalendarDay } from '@taperline/domain/calendar';
+import {
+  listUnplannedActivities,
+  summarizeDay,
+  type CalendarDay,
+} from '@taperline/domain/calendar';
 import type { CalendarDate } from '@taperline/domain/dates';
-import type { Workout } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { Column, Row, Text } from '@/components/common';
 import { useToday } from '@/hooks';
@@ -36,15 +39,7 @@ function DateLabel({ date }: { date: CalendarDate }): ReactNode {
   );
 }
 
-interface DayRowProps {
-  day: CalendarDay;
-  onOpenMenu: (workout: Workout) => void;
-}
-
-export function DayRow({ day, onOpenMenu }: DayRowProps): ReactNode {
-  const unplannedActivities = day.sessions.flatMap(({ activity, workout }) =>
-    activity && !workout ? activity : [],
-  );
+export function DayRow({ day }: { day: CalendarDay }): ReactNode {
   const isRestDay = day.workouts.length === 0 && summarizeDay(day).state === 'rest';
   return (
     <Row gap="sm" align="flex-start" role="group" aria-label={formatCalendarDate(day.date, 'long')}>
@@ -54,12 +49,12 @@ export function DayRow({ day, onOpenMenu }: DayRowProps): ReactNode {
           <RaceEntry key={race.id} race={race} />
         ))}
         {day.workouts.map((workout) => (
-          <WorkoutEntry key={workout.id} workout={workout} day={day} onOpenMenu={onOpenMenu} />
+          <WorkoutEntry key={workout.id} workout={workout} day={day} />
         ))}
-        {unplannedActivities.map((activity) => (
+        {listUnplannedActivities(day).map((activity) => (
           <ActivityEntry key={activity.id} activity={activity} />
         ))}
-        {isRestDay && <RestEntry />}
+        {isRestDay && <RestEntry date={day.date} />}
       </Column>
     </Row>
   );

@@ -1,0 +1,58 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { IconButton } from '@/components/common';
+import { useDragSourceStyle } from './dragContext';
+import type { DragItem } from './dragController';
+import { useDragGesture } from './useDragGesture';
+
+/** Less than the distance at which either platform's scroll view takes over a touch. */
+const ACTIVATION_DISTANCE = 6;
+const LONG_PRESS_MS = 200;
+
+interface DragHandleProps {
+  item: DragItem;
+  label: string;
+  /** Opens the actions that do the same without dragging. */
+  onPress: () => void;
+}
+
+/** A button that drags `item` as soon as the finger moves. */
+export function DragHandle({ item, label, onPress }: DragHandleProps): ReactNode {
+  const [hasDragged, setHasDragged] = useState(false);
+  const gesture = useDragGesture(item, () => setHasDragged(true)).minDistance(ACTIVATION_DISTANCE);
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false}>
+        <IconButton
+          icon="reorder-two-outline"
+          tone="muted"
+          label={label}
+          onPressIn={() => setHasDragged(false)}
+          onPress={hasDragged ? undefined : onPress}
+          style={styles.handle}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** Drags `item` after a long press, so that a swipe over it still scrolls. */
+export function LongPressDraggable({
+  item,
+  children,
+}: {
+  item: DragItem;
+  children: ReactNode;
+}): ReactNode {
+  const gesture = useDragGesture(item).activateAfterLongPress(LONG_PRESS_MS);
+  return (
+    <GestureDetector gesture={gesture}>
+      <View testID={`draggable-${item.id}`} collapsable={false} style={useDragSourceStyle(item.id)}>
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ handle: { flexGrow: 1 } });

@@ -1,0 +1,82 @@
+import { listUnplannedActivities, type CalendarDay } from '@taperline/domain/calendar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text, Touchable } from '@/components/common';
+import { DropTarget } from '@/components/drag';
+import { useToday } from '@/hooks';
+import { formatCalendarDate } from '@/i18n/dates';
+import { defineStyles, RADIUS, SPACE, useTheme } from '@/theme';
+import { RaceMarker, SessionMarker, WorkoutMarker } from './markers';
+
+interface DayCellProps {
+  day: CalendarDay;
+  isInMonth: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** One day of the month grid. Its top border has the colour of the plan's phase. */
+export function DayCell({ day, isInMonth, isSelected, onPress }: DayCellProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isToday = day.date === useToday();
+  const numberTone = isInMonth ? 'default' : 'secondary';
+  const label = [
+    formatCalendarDate(day.date, 'long'),
+    ...day.races.map((race) => race.name),
+    ...day.workouts.map(({ title, status }) => `${title}: ${t(`workouts.status.${status}`)}`),
+  ].join(', ');
+
+  return (
+    <DropTarget
+      targetId={day.date}
+      style={[styles.cell, day.planWeek && { borderColor: colors.phases[day.planWeek.phase] }]}
+    >
+      <Touchable
+        aria-label={label}
+        onPress={onPress}
+        style={[styles.button, isSelected && styles.selected]}
+      >
+        <View style={[styles.number, isToday && styles.today]}>
+          <Text
+            variant="label"
+            weight={isInMonth ? 700 : 400}
+            tone={isToday ? 'onBrand' : numberTone}
+            align="center"
+            maxFontSizeMultiplier={1.2}
+          >
+            {formatCalendarDate(day.date, 'day')}
+          </Text>
+        </View>
+        {day.races.map((race) => (
+          <RaceMarker key={race.id} />
+        ))}
+        {day.workouts.map((workout) => (
+          <WorkoutMarker key={workout.id} workout={workout} />
+        ))}
+        {listUnplannedActivities(day).map((activity) => (
+          <SessionMarker key={activity.id} sport={activity.sport} status="done" />
+        ))}
+      </Touchable>
+    </DropTarget>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  cell: { flex: 1, paddingVertical: 2, borderTopWidth: 2, borderColor: colors.divider },
+  button: {
+    flexGrow: 1,
+    justifyContent: 'flex-start',
+    gap: 2,
+    // Seven 44 dp columns do not fit a 320 dp screen.
+    minWidth: 0,
+    minHeight: 56,
+    padding: SPACE.xs,
+    borderRadius: RADIUS.thumbnail,
+  },
+  selected: { backgroundColor: colors.input },
+  number: { alignSelf: 'center', minWidth: 28, paddingVertical: 1, borderRadius: RADIUS.round },
+  today: { backgroundColor: colors.brand },
+}));

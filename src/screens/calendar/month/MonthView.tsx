@@ -1,0 +1,88 @@
+import type { CalendarDay } from '@taperline/domain/calendar';
+import { getWeekStart, isInDateRange, type CalendarDate } from '@taperline/domain/dates';
+import { groups, range } from 'd3-array';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Legend } from '@/components/charts';
+import { Card, Column, Row, Text } from '@/components/common';
+import { formatWeekday } from '@/i18n/dates';
+import { SPACE, useTheme } from '@/theme';
+import { DayRow } from '../day/DayRow';
+import type { CalendarPeriod } from '../useCalendarPeriod';
+import { DayCell } from './DayCell';
+
+const ISO_WEEKDAYS = range(1, 8);
+
+function WeekdayHeader(): ReactNode {
+  return (
+    <Row aria-hidden style={styles.weekdays}>
+      {ISO_WEEKDAYS.map((isoWeekday) => (
+        <Column key={isoWeekday} fill align="center">
+          <Text variant="micro" weight={700} tone="muted" maxFontSizeMultiplier={1.2}>
+            {formatWeekday(isoWeekday)}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+function GridFooter({ days }: { days: readonly CalendarDay[] }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const phases = [...new Set(days.flatMap((day) => day.planWeek?.phase ?? []))];
+  return (
+    <Row wrap justify="space-between" style={styles.footer}>
+      <Legend
+        items={phases.map((phase) => ({
+          label: t(`common.phases.${phase}`),
+          color: colors.phases[phase],
+        }))}
+      />
+      <Text variant="micro" tone="muted">
+        {t('calendar.dragHint')}
+      </Text>
+    </Row>
+  );
+}
+
+interface MonthViewProps {
+  period: CalendarPeriod;
+  selectedDate: CalendarDate;
+  onSelectDate: (date: CalendarDate) => void;
+}
+
+/** The month's grid, above the entries of the selected day. */
+export function MonthView({ period, selectedDate, onSelectDate }: MonthViewProps): ReactNode {
+  const weeks = groups(period.days, (day) => getWeekStart(day.date));
+  const selectedDay = period.days.find((day) => day.date === selectedDate);
+  return (
+    <>
+      <Card style={styles.grid}>
+        <WeekdayHeader />
+        {weeks.map(([weekStart, days]) => (
+          <Row key={weekStart} align="stretch">
+            {days.map((day) => (
+              <DayCell
+                key={day.date}
+                day={day}
+                isInMonth={isInDateRange(day.date, period.range)}
+                isSelected={day === selectedDay}
+                onPress={() => onSelectDate(day.date)}
+              />
+            ))}
+          </Row>
+        ))}
+        <GridFooter days={period.days} />
+      </Card>
+      {selectedDay && <DayRow day={selectedDay} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: 0, padding: SPACE.xs },
+  weekdays: { paddingVertical: SPACE.sm },
+  footer: { padding: SPACE.sm, columnGap: SPACE.sm, rowGap: SPACE.xs },
+});
