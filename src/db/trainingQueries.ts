@@ -16,7 +16,7 @@ import { sort } from 'd3-array';
 import type { RecordStore } from './recordStore';
 
 /** How far past a date the race of its plan is searched for. */
-const MAX_PLAN_DAY_COUNT = 3 * 365;
+export const MAX_PLAN_DAY_COUNT = 3 * 365;
 
 export interface StoredTrainingLog {
   workouts: Workout[];

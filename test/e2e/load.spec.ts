@@ -23,6 +23,8 @@ test('the Load view charts a season', async ({ openApp }) => {
 
   await expect(page.getByRole('heading', { name: 'Daily load' })).toBeVisible();
   await expect(page.getByRole('img', { name: /^Daily load.*Highest day: 98/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Low \d+%, Moderate 0%, High \d+%/ })).toBeVisible();
+  await expect(page.getByText('At Lakeside Marathon, if you train as planned')).toBeVisible();
   await saveScreenshots(page, 'load');
   await expectAccessible(page);
 });

@@ -11,4 +11,21 @@ export const load = {
     planned: 'Planned',
     chart: 'Daily load, {{range}}. Highest day: {{load}}',
   },
+  measures: {
+    fitness: { name: 'Fitness', meaning: 'The 42-day trend of your daily load.' },
+    fatigue: { name: 'Fatigue', meaning: 'The 7-day trend of your daily load.' },
+    form: { name: 'Form', meaning: 'Fitness minus fatigue. Above 0, you’re fresh.' },
+  },
+  trend: {
+    measure: 'Trend',
+    today: 'Today',
+    change: '{{change}} since {{date}}',
+    raceDay: 'At {{name}}, if you train as planned',
+  },
+  intensity: {
+    title: 'Intensity',
+    period: 'Share of time, last 28 days',
+    levels: { low: 'Low', moderate: 'Moderate', high: 'High' },
+    zones: { low: 'Z1–2', moderate: 'Z3', high: 'Z4–5' },
+  },
 };

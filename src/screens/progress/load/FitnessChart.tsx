@@ -1,0 +1,82 @@
+import type { DailyFitness } from '@taperline/domain/load';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  buildValueAxis,
+  ChartDot,
+  ChartFrame,
+  ChartLabel,
+  ChartLine,
+  ChartRule,
+} from '@/components/charts';
+import { formatCalendarDate } from '@/i18n/dates';
+import { useUnits } from '@/i18n/units';
+import { SPACE, useTheme } from '@/theme';
+
+export const FITNESS_MEASURES = ['fitness', 'fatigue', 'form'] as const;
+export type FitnessMeasure = (typeof FITNESS_MEASURES)[number];
+
+const MIN_AXIS_SPAN = 10;
+
+interface FitnessChartProps {
+  label: string;
+  measure: FitnessMeasure;
+  history: readonly DailyFitness[];
+  /** Starts on the last day of `history`, and is drawn dashed. */
+  projection: readonly DailyFitness[];
+}
+
+export function FitnessChart({
+  label,
+  measure,
+  history,
+  projection,
+}: FitnessChartProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatNumber } = useUnits();
+  const days = [...history, ...projection.slice(1)];
+  const points = days.map((day, index) => ({ x: index, y: day[measure] }));
+  const todayIndex = history.length - 1;
+  const lastIndex = days.length - 1;
+  const yAxis = buildValueAxis(
+    points.map((point) => point.y),
+    formatNumber,
+    { minSpan: MIN_AXIS_SPAN },
+  );
+  const ticks = days.flatMap(({ date }, index) =>
+    index === 0 || index === lastIndex
+      ? { value: index, label: formatCalendarDate(date, 'dayMonth') }
+      : [],
+  );
+  const markedPoints = points.filter(({ x }) => x === todayIndex || x === lastIndex);
+
+  return (
+    <ChartFrame
+      label={label}
+      height={128}
+      xAxis={{ domain: [0, lastIndex], ticks }}
+      yAxis={yAxis}
+      insets={{ top: SPACE.gutter, right: SPACE.sm }}
+      overlay={
+        <ChartLabel isEmphasized text={t('load.trend.today')} x={todayIndex} y={yAxis.domain[1]} />
+      }
+    >
+      <ChartRule x={todayIndex} />
+      <ChartLine
+        points={points.slice(0, history.length)}
+        color={colors.brandStroke}
+        hasFill={measure !== 'form'}
+      />
+      <ChartLine
+        isDashed
+        points={points.slice(todayIndex)}
+        color={colors.brandStroke}
+        hasFill={false}
+      />
+      {markedPoints.map((point) => (
+        <ChartDot key={point.x} {...point} color={colors.brandStroke} />
+      ))}
+    </ChartFrame>
+  );
+}
