@@ -36,6 +36,8 @@ export interface DragController {
   moveDrag: (point: Point) => void;
   dropItem: () => void;
   cancelDrag: () => void;
+  /** True while the event that ended a drag is still being dispatched. */
+  isDropping: () => boolean;
 }
 
 export function measureBounds(view: HostInstance): Promise<Bounds> {
@@ -52,6 +54,7 @@ export function createDragController(): DragController {
   let scrollOffset = 0;
   let pointer: Point = { x: 0, y: 0 };
   let layout: DragLayout | null = null;
+  let isDropping = false;
   let autoScrollTimer: ReturnType<typeof setInterval> | undefined;
 
   function updateHoveredTarget(): void {
@@ -96,6 +99,7 @@ export function createDragController(): DragController {
     store,
     startDrag,
     cancelDrag,
+    isDropping: () => isDropping,
     setScrollView(view) {
       scrollView = view;
     },
@@ -114,6 +118,10 @@ export function createDragController(): DragController {
     dropItem() {
       const { item, hoveredTargetId } = store.getState();
       cancelDrag();
+      isDropping = true;
+      setTimeout(() => {
+        isDropping = false;
+      });
       if (hoveredTargetId !== null) item?.onDrop(hoveredTargetId);
     },
   };

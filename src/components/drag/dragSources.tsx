@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '@/components/common';
-import { useDragSourceStyle } from './dragContext';
+import { useDragContext, useDragSourceStyle } from './dragContext';
 import type { DragItem } from './dragController';
 import { useDragGesture } from './useDragGesture';
 
@@ -19,8 +19,14 @@ interface DragHandleProps {
 
 /** A button that drags `item` as soon as the finger moves. */
 export function DragHandle({ item, label, onPress }: DragHandleProps): ReactNode {
-  const [hasDragged, setHasDragged] = useState(false);
-  const gesture = useDragGesture(item, () => setHasDragged(true)).minDistance(ACTIVATION_DISTANCE);
+  const { controller } = useDragContext();
+  const gesture = useDragGesture(item).minDistance(ACTIVATION_DISTANCE);
+
+  function handlePress(): void {
+    // With a mouse, the release that ends a drag is also a click.
+    if (!controller.isDropping()) onPress();
+  }
+
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false}>
@@ -28,8 +34,7 @@ export function DragHandle({ item, label, onPress }: DragHandleProps): ReactNode
           icon="reorder-two-outline"
           tone="muted"
           label={label}
-          onPressIn={() => setHasDragged(false)}
-          onPress={hasDragged ? undefined : onPress}
+          onPress={handlePress}
           style={styles.handle}
         />
       </View>

@@ -6,13 +6,12 @@ import type { DragItem } from './dragController';
 import type { Point } from './geometry';
 
 /** Returns the gesture that drags `item`. The caller adds its activation criterion. */
-export function useDragGesture(item: DragItem, onPickUp?: () => void): PanGesture {
+export function useDragGesture(item: DragItem): PanGesture {
   const { controller, pointer } = useDragContext();
   const { startDrag, moveDrag, dropItem, cancelDrag } = controller;
 
-  function pickUpItem(point: Point): void {
+  function handleStart(point: Point): void {
     playLightHaptic();
-    onPickUp?.();
     void startDrag(item, point);
   }
 
@@ -21,7 +20,7 @@ export function useDragGesture(item: DragItem, onPickUp?: () => void): PanGestur
     .maxPointers(1)
     .onStart(({ absoluteX: x, absoluteY: y }) => {
       pointer.set({ x, y });
-      scheduleOnRN(pickUpItem, { x, y });
+      scheduleOnRN(handleStart, { x, y });
     })
     .onUpdate(({ absoluteX: x, absoluteY: y }) => {
       pointer.set({ x, y });

@@ -1,3 +1,4 @@
+export * from './calendarEvents';
 export * from './formatting';
 export * from './menuItems';
 export * from './statusIcons';

@@ -14,7 +14,7 @@ export const calendar = {
   moveTo: 'Move to…',
   export: {
     title: 'Export to your calendar',
-    hint: 'Upcoming workouts and races, as an .ics file',
+    hint: 'Upcoming workouts and races',
     empty: 'Nothing is coming up. Add a workout or a race first.',
     raceStart: 'Start {{time}}, local time',
   },

@@ -10,17 +10,18 @@ import {
 } from '@/components/common';
 import { DragScreenBody } from '@/components/drag';
 import { usePullToRefresh, useToday } from '@/hooks';
-import type { ScreenProps } from '@/navigation/routes';
-import { ExportRow } from './export/ExportRow';
-import { MonthView } from './month/MonthView';
-import { PeriodHeader } from './PeriodHeader';
-import { PeriodTotals } from './PeriodTotals';
 import {
   CALENDAR_VIEWS,
   shiftDate,
   useCalendarPeriod,
   type CalendarView,
-} from './useCalendarPeriod';
+} from '@/hooks/useCalendarPeriod';
+import type { ScreenProps } from '@/navigation/routes';
+import { ExportRow } from './export/ExportRow';
+import { MonthView } from './month/MonthView';
+import { SelectedDayPanel } from './month/SelectedDayPanel';
+import { PeriodHeader } from './PeriodHeader';
+import { PeriodTotals } from './PeriodTotals';
 import { WeekView } from './WeekView';
 
 const SKELETON_HEIGHTS = [76, 58, 58, 58, 58, 58, 58, 58];
@@ -57,7 +58,14 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): 
           onSelectToday={() => selectDate(undefined)}
         />
       )}
-      <DragScreenBody refresh={usePullToRefresh()}>
+      <DragScreenBody
+        refresh={usePullToRefresh()}
+        footer={
+          periodQuery.data?.view === 'month' && (
+            <SelectedDayPanel days={periodQuery.data.days} date={selectedDate} />
+          )
+        }
+      >
         <AsyncContent source={periodQuery} skeletonHeights={SKELETON_HEIGHTS}>
           {(period) => (
             <>

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, IconButton, Row, Text, TextButton } from '@/components/common';
 import { useToday } from '@/hooks';
+import type { CalendarPeriod } from '@/hooks/useCalendarPeriod';
 import { formatCalendarDate, formatDateRange } from '@/i18n/dates';
 import { SPACE, useTheme } from '@/theme';
-import type { CalendarPeriod } from './useCalendarPeriod';
 
 /** Plan weeks end on the race's weekday, so a period shows today's plan week, or its middle one. */
 function PhaseBadge({ days }: { days: readonly CalendarDay[] }): ReactNode {

@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Legend } from '@/components/charts';
 import { Card, Column, Row, Text } from '@/components/common';
+import type { CalendarPeriod } from '@/hooks/useCalendarPeriod';
 import { formatWeekday } from '@/i18n/dates';
 import { SPACE, useTheme } from '@/theme';
-import { DayRow } from '../day/DayRow';
-import type { CalendarPeriod } from '../useCalendarPeriod';
 import { DayCell } from './DayCell';
 
 const ISO_WEEKDAYS = range(1, 8);
@@ -53,31 +52,26 @@ interface MonthViewProps {
   onSelectDate: (date: CalendarDate) => void;
 }
 
-/** The month's grid, above the entries of the selected day. */
 export function MonthView({ period, selectedDate, onSelectDate }: MonthViewProps): ReactNode {
   const weeks = groups(period.days, (day) => getWeekStart(day.date));
-  const selectedDay = period.days.find((day) => day.date === selectedDate);
   return (
-    <>
-      <Card style={styles.grid}>
-        <WeekdayHeader />
-        {weeks.map(([weekStart, days]) => (
-          <Row key={weekStart} align="stretch">
-            {days.map((day) => (
-              <DayCell
-                key={day.date}
-                day={day}
-                isInMonth={isInDateRange(day.date, period.range)}
-                isSelected={day === selectedDay}
-                onPress={() => onSelectDate(day.date)}
-              />
-            ))}
-          </Row>
-        ))}
-        <GridFooter days={period.days} />
-      </Card>
-      {selectedDay && <DayRow day={selectedDay} />}
-    </>
+    <Card style={styles.grid}>
+      <WeekdayHeader />
+      {weeks.map(([weekStart, days]) => (
+        <Row key={weekStart} align="stretch">
+          {days.map((day) => (
+            <DayCell
+              key={day.date}
+              day={day}
+              isInMonth={isInDateRange(day.date, period.range)}
+              isSelected={day.date === selectedDate}
+              onPress={() => onSelectDate(day.date)}
+            />
+          ))}
+        </Row>
+      ))}
+      <GridFooter days={period.days} />
+    </Card>
   );
 }
 

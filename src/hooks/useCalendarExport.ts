@@ -4,20 +4,21 @@ import {
   type CalendarEvent,
 } from '@taperline/domain/calendar';
 import { addCalendarDays } from '@taperline/domain/dates';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow, useAsyncAction } from '@/components/common';
+import { buildRaceEvent, buildWorkoutEvent } from '@/components/workouts';
 import { listVisibleWorkouts } from '@/db/trainingQueries';
 import { useDevice } from '@/device';
-import { useAccount, useToday, useZoneSettings } from '@/hooks';
 import { useUnits } from '@/i18n/units';
 import { presentToast } from '@/stores/toasts';
-import { buildRaceEvent, buildWorkoutEvent } from './buildEvents';
+import { useToday } from './useClock';
+import { useZoneSettings } from './useProfile';
+import { useAccount } from './useServices';
 
 const EXPORT_DAY_COUNT = 5 * 365;
 const PREVIOUS_EXPORT_CACHE_KEY = 'calendarExport';
 
-function useCalendarExport(): () => Promise<void> {
+/** Returns a function that opens the share sheet with an iCalendar file of what is coming up. */
+export function useCalendarExport(): () => Promise<void> {
   const { t } = useTranslation();
   const { store, cache } = useAccount();
   const shareSheet = useDevice('shareSheet');
@@ -54,19 +55,4 @@ function useCalendarExport(): () => Promise<void> {
       content: { text: serializeCalendar(events, new Date()) },
     });
   };
-}
-
-export function ExportRow(): ReactNode {
-  const { t } = useTranslation();
-  const [exportCalendar] = useAsyncAction(useCalendarExport());
-  return (
-    <Card isFlush>
-      <ListRow
-        icon="share-outline"
-        title={t('calendar.export.title')}
-        hint={t('calendar.export.hint')}
-        onPress={exportCalendar}
-      />
-    </Card>
-  );
 }

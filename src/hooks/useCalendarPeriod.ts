@@ -10,8 +10,8 @@ import {
   type DateRange,
 } from '@taperline/domain/dates';
 import { readCalendarDays } from '@/db/trainingQueries';
-import { useRecordQuery } from '@/hooks';
-import { TRAINING_KINDS } from '@/hooks/useWorkouts';
+import { useRecordQuery } from './useRecords';
+import { TRAINING_KINDS } from './useWorkouts';
 
 export const CALENDAR_VIEWS = ['week', 'month'] as const;
 export type CalendarView = (typeof CALENDAR_VIEWS)[number];
