@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { RaceResultScreen } from '@/screens/race/RaceResultScreen';
+import { WorkoutBuilderScreen } from '@/screens/builder/WorkoutBuilderScreen';
 import { RaceDetailScreen } from '@/screens/races/RaceDetailScreen';
 import { RaceFormScreen } from '@/screens/races/RaceFormScreen';
 import { FuelProductsScreen } from '@/screens/nutrition/FuelProductsScreen';
@@ -21,6 +22,7 @@ export function RootStack(): ReactNode {
   return (
     <StackNavigator>
       <StackScreen name="Tabs" component={Tabs} />
+      <StackScreen name="WorkoutBuilder" component={WorkoutBuilderScreen} />
       <StackScreen name="RaceDetail" component={RaceDetailScreen} />
       <StackScreen name="RaceForm" component={RaceFormScreen} />
       <StackScreen name="RaceResult" component={RaceResultScreen} />

@@ -60,13 +60,14 @@ export const repeatGroupSchema = yup.object({
 });
 export type RepeatGroup = yup.InferType<typeof repeatGroupSchema>;
 
-export const strengthSetSchema = yup.object({
+export const strengthSetFields = {
   exercise: defineName(),
   sets: defineInteger(1, 50),
   reps: defineInteger(1, 500),
   /** 0 means body weight. */
   loadKg: defineNumber(0, 600),
-});
+};
+export const strengthSetSchema = yup.object(strengthSetFields);
 export type StrengthSet = yup.InferType<typeof strengthSetSchema>;
 
 export type WorkoutStep = EnduranceStep | RepeatGroup | StrengthSet;

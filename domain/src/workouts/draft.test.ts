@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { listLibrarySessions } from '../plans';
 import { buildWorkoutFields, buildWorkoutUpdate, convertStepsToSport, createDraft } from '.';
 
 const DATE = '2027-01-07';
@@ -51,12 +50,15 @@ describe('a strength session', () => {
   });
 });
 
-it.each(['easy', 'hard'])('classifies the library’s %s sessions as the library does', (purpose) => {
-  const sessions = listLibrarySessions({}).filter((session) => session.purpose === purpose);
-  const misclassified = sessions.filter(
-    (session) => buildWorkoutFields(createDraft(session, DATE), {}).purpose !== purpose,
-  );
-  expect(misclassified.map((session) => session.title)).toEqual([]);
+it.each([
+  [60, 2, 'easy'],
+  [2, 5, 'easy'],
+  [120, 2, 'long'],
+  [20, 3, 'hard'],
+  [5, 5, 'hard'],
+])('classifies %i minutes of running in zone %i as %s', (durationMin, zone, expectedPurpose) => {
+  const draft = createDraft({ ...RUN, steps: [createStep(durationMin, { zone })] }, DATE);
+  expect(buildWorkoutFields(draft, {}).purpose).toBe(expectedPurpose);
 });
 
 describe('convertStepsToSport', () => {

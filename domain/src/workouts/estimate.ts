@@ -40,7 +40,7 @@ export const DEFAULT_PACE_SEC_PER_KM: Record<EnduranceSport, number> = {
 };
 
 /** The zone of a range target when the athlete has no zones for its metric. */
-const DEFAULT_ZONE_BY_STEP_TYPE: Record<StepType, number> = {
+export const DEFAULT_ZONE_BY_STEP_TYPE: Record<StepType, number> = {
   warmup: 2,
   interval: 3,
   recovery: 1,

@@ -51,18 +51,14 @@ function StepBars({ steps }: { steps: readonly StepEstimate[] }): ReactNode {
 }
 
 interface WorkoutShapeChartProps extends Partial<
-  Pick<ChartFrameProps, 'xAxis' | 'insets' | 'overlay' | 'children'>
+  Pick<ChartFrameProps, 'xAxis' | 'insets' | 'overlay'>
 > {
   estimate: WorkoutEstimate;
   height: number;
 }
 
 /** One bar for each step, as wide as its duration and as high as its zone. `x` is in minutes. */
-export function WorkoutShapeChart({
-  estimate,
-  children,
-  ...frame
-}: WorkoutShapeChartProps): ReactNode {
+export function WorkoutShapeChart({ estimate, ...frame }: WorkoutShapeChartProps): ReactNode {
   const { t } = useTranslation();
   const zones = useZoneLegend(estimate.zoneSec)
     .map(({ label }) => label)
@@ -76,7 +72,6 @@ export function WorkoutShapeChart({
       {...frame}
     >
       <StepBars steps={estimate.stepEstimates} />
-      {children}
     </ChartFrame>
   );
 }

@@ -20,7 +20,17 @@ export function formatWorkoutVolume({
   });
 }
 
-export function formatStepDistance(
+export function formatEstimateVolume({
+  durationSec,
+  load,
+}: {
+  durationSec: number;
+  load: number;
+}): string {
+  return formatWorkoutVolume({ durationMin: durationSec / 60, load });
+}
+
+function formatStepDistance(
   distanceM: number,
   sport: EnduranceSport,
   units: UnitFormatter,

@@ -1,5 +1,6 @@
 export { admin } from './admin';
 export { auth } from './auth';
+export { builder } from './builder';
 export { calendar } from './calendar';
 export { charts } from './charts';
 export { common } from './common';

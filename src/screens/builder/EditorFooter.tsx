@@ -1,0 +1,46 @@
+import type { WorkoutEstimate } from '@taperline/domain/workouts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, Figure, Row, Text, type LabelledFigure } from '@/components/common';
+import { useUnits } from '@/i18n/units';
+import type { WorkoutForm } from './useWorkoutForm';
+
+function EstimateFigure({ label, value, unit }: LabelledFigure): ReactNode {
+  return (
+    <Column accessible role="group" aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}>
+      <Figure variant="headline" value={value} unit={unit} />
+      <Text variant="micro" tone="secondary">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+export function EditorFooter({
+  estimate,
+  form,
+}: {
+  estimate: WorkoutEstimate;
+  form: WorkoutForm;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useUnits();
+  const durationMin = estimate.durationSec / 60;
+  return (
+    <Row gap="gutter">
+      <EstimateFigure
+        label={t('builder.estimatedDuration')}
+        value={formatNumber(durationMin)}
+        unit={t('builder.minuteUnit')}
+      />
+      <EstimateFigure label={t('builder.estimatedLoad')} value={formatNumber(estimate.load)} />
+      <Button
+        fill
+        isLarge
+        label={t('common.actions.save')}
+        isBusy={form.isSubmitting}
+        onPress={form.requestSubmit}
+      />
+    </Row>
+  );
+}

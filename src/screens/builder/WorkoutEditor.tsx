@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { CalendarDate } from '@taperline/domain/dates';
+import type { Workout } from '@taperline/domain/records';
+import { estimateDraft } from '@taperline/domain/workouts';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row, Screen, TitleBar } from '@/components/common';
+import { DragScreenBody } from '@/components/drag';
+import { DateField, Form, TextField, useDiscardGuard } from '@/components/forms';
+import { useZoneSettings } from '@/hooks';
+import { EditorFooter } from './EditorFooter';
+import { EditorMenuButton } from './EditorMenuButton';
+import { ShapeCard } from './ShapeCard';
+import { SportField } from './SportField';
+import { StepsField } from './steps/StepsField';
+import { StrengthDurationField } from './StrengthDurationField';
+import { TemplateSheet } from './templates/TemplateSheet';
+import { TemplateSourceRows, type TemplateSource } from './templates/templateSources';
+import { useWorkoutForm } from './useWorkoutForm';
+
+interface WorkoutEditorProps {
+  /** Null for a new workout. */
+  workout: Workout | null;
+  defaultDate: CalendarDate;
+}
+
+export function WorkoutEditor({ workout, defaultDate }: WorkoutEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useWorkoutForm(workout, defaultDate);
+  const { draft } = form;
+  const estimate = estimateDraft(draft, useZoneSettings());
+  const [templateSource, setTemplateSource] = useState<TemplateSource | null>(null);
+  useDiscardGuard(form.hasUnsavedChanges);
+
+  return (
+    <Screen>
+      <TitleBar
+        title={t(workout ? 'builder.editTitle' : 'builder.newTitle')}
+        subtitle={workout ? t(`workouts.status.${workout.status}`) : undefined}
+        onBack={navigation.goBack}
+      >
+        <EditorMenuButton workout={workout} form={form} onOpenTemplates={setTemplateSource} />
+      </TitleBar>
+      <DragScreenBody footer={<EditorFooter estimate={estimate} form={form} />}>
+        <Form form={form}>
+          <TextField
+            isLabelHidden
+            name="title"
+            label={t('builder.fields.title')}
+            placeholder={t('builder.titlePlaceholder')}
+          />
+          <Row gap="sm" align="flex-start">
+            <SportField form={form} />
+            <DateField
+              fill
+              isLabelHidden
+              name="date"
+              label={t('builder.fields.date')}
+              dateStyle="weekdayDate"
+            />
+          </Row>
+          <ShapeCard steps={draft.steps} estimate={estimate} />
+          <StepsField sport={draft.sport} />
+          {draft.sport === 'strength' && <StrengthDurationField steps={draft.steps} />}
+          {draft.steps.length === 0 && <TemplateSourceRows onSelect={setTemplateSource} />}
+          <TextField multiline name="note" label={t('builder.fields.note')} />
+        </Form>
+      </DragScreenBody>
+      {templateSource && (
+        <TemplateSheet
+          source={templateSource}
+          form={form}
+          onClose={() => setTemplateSource(null)}
+        />
+      )}
+    </Screen>
+  );
+}
