@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import { STORAGE_KEYS } from '../../dev/browser/storageKeys';
 import type { Reminder } from '../../src/device';
 import { readMailedCode } from './api';
@@ -51,4 +52,11 @@ export function readScheduledReminders(page: Page): Promise<Reminder[]> {
     (key) => JSON.parse(localStorage.getItem(key) ?? '[]'),
     STORAGE_KEYS.reminders,
   );
+}
+
+/** Saves the file from the open share sheet and returns its text. */
+export async function readSharedText(page: Page) {
+  const downloadPromise = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Save file' }).click();
+  return readFile(await (await downloadPromise).path(), 'utf8');
 }
