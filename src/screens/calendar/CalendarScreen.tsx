@@ -17,7 +17,7 @@ import {
   type CalendarView,
 } from '@/hooks/useCalendarPeriod';
 import type { ScreenProps } from '@/navigation/routes';
-import { ExportRow } from './export/ExportRow';
+import { ExportRow } from './ExportRow';
 import { MonthView } from './month/MonthView';
 import { SelectedDayPanel } from './month/SelectedDayPanel';
 import { PeriodHeader } from './PeriodHeader';
