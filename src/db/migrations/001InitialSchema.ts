@@ -58,7 +58,7 @@ CREATE TABLE planned_races (
   keeps_workouts INTEGER NOT NULL,
   PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX planned_races_by_date ON planned_races (owner_id, date, id);
+CREATE INDEX planned_races_by_date ON planned_races (owner_id, date);
 
 CREATE TABLE courses (
   ${RECORD_COLUMNS},
@@ -72,7 +72,7 @@ CREATE TABLE courses (
   credit TEXT,
   PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX courses_by_race ON courses (owner_id, planned_race_id, id);
+CREATE INDEX courses_by_race ON courses (owner_id, planned_race_id);
 
 CREATE TABLE training_plans (
   ${RECORD_COLUMNS},
@@ -86,7 +86,7 @@ CREATE TABLE training_plans (
   previous_plan_id TEXT,
   PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX training_plans_by_race ON training_plans (owner_id, planned_race_id, id);
+CREATE INDEX training_plans_by_race ON training_plans (owner_id, planned_race_id);
 
 CREATE TABLE workouts (
   ${RECORD_COLUMNS},
@@ -104,9 +104,9 @@ CREATE TABLE workouts (
   is_edited INTEGER NOT NULL,
   PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX workouts_by_date ON workouts (owner_id, date, id);
-CREATE INDEX workouts_by_plan ON workouts (owner_id, plan_id, date, id);
-CREATE INDEX workouts_by_activity ON workouts (owner_id, activity_id, id);
+CREATE INDEX workouts_by_date ON workouts (owner_id, date);
+CREATE INDEX workouts_by_plan ON workouts (owner_id, plan_id, date);
+CREATE INDEX workouts_by_activity ON workouts (owner_id, activity_id);
 
 CREATE TABLE activities (
   ${RECORD_COLUMNS},
@@ -136,9 +136,9 @@ CREATE TABLE activities (
   duplicate_of_id TEXT,
   PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX activities_by_local_date ON activities (owner_id, local_date, id);
-CREATE INDEX activities_by_start_time ON activities (owner_id, start_time, id);
-CREATE INDEX activities_by_sport ON activities (owner_id, sport, local_date, id);
+CREATE INDEX activities_by_local_date ON activities (owner_id, local_date);
+CREATE INDEX activities_by_start_time ON activities (owner_id, start_time);
+CREATE INDEX activities_by_sport ON activities (owner_id, sport, local_date);
 
 CREATE TABLE activity_samples (
   owner_id TEXT NOT NULL,
@@ -155,7 +155,7 @@ CREATE TABLE readiness_days (
   sleep_sec INTEGER,
   PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX readiness_days_by_date ON readiness_days (owner_id, date, id);
+CREATE INDEX readiness_days_by_date ON readiness_days (owner_id, date);
 
 CREATE TABLE pacing_plans (
   ${RECORD_COLUMNS},
@@ -174,7 +174,7 @@ CREATE TABLE pacing_plans (
   finish_sec REAL NOT NULL,
   PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX pacing_plans_by_race ON pacing_plans (owner_id, planned_race_id, id);
+CREATE INDEX pacing_plans_by_race ON pacing_plans (owner_id, planned_race_id);
 
 CREATE TABLE nutrition_plans (
   ${RECORD_COLUMNS},
@@ -196,7 +196,7 @@ CREATE TABLE nutrition_plans (
   removed_items TEXT NOT NULL,
   PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX nutrition_plans_by_race ON nutrition_plans (owner_id, planned_race_id, id);
+CREATE INDEX nutrition_plans_by_race ON nutrition_plans (owner_id, planned_race_id);
 
 CREATE TABLE fuel_products (
   ${RECORD_COLUMNS},
@@ -222,7 +222,7 @@ CREATE TABLE checklist_items (
   packed_count INTEGER NOT NULL,
   PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX checklist_items_by_race ON checklist_items (owner_id, planned_race_id, id);
+CREATE INDEX checklist_items_by_race ON checklist_items (owner_id, planned_race_id);
 
 CREATE TABLE saved_locations (
   ${RECORD_COLUMNS},
@@ -233,7 +233,7 @@ CREATE TABLE saved_locations (
   lon REAL NOT NULL,
   PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX saved_locations_by_race ON saved_locations (owner_id, planned_race_id, id);
+CREATE INDEX saved_locations_by_race ON saved_locations (owner_id, planned_race_id);
 
 CREATE TABLE posters (
   ${RECORD_COLUMNS},

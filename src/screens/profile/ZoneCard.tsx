@@ -9,6 +9,7 @@ import {
 } from '@taperline/domain/zones';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Badge,
   Card,
@@ -34,8 +35,10 @@ function ZoneRow({ range, quantity }: { range: ZoneRange; quantity: Quantity }):
   const { index, lower, upper } = range;
   const name = t('zones.names', { returnObjects: true })[index - 1];
   return (
-    <Row accessible gap="md">
-      <Badge label={t('common.zone', { index })} tint={getZoneColor(colors, index)} />
+    <Row accessible gap="sm">
+      <Row style={styles.badge}>
+        <Badge label={t('common.zone', { index })} tint={getZoneColor(colors, index)} />
+      </Row>
       <Column fill>
         <Text>{name}</Text>
       </Column>
@@ -118,3 +121,5 @@ export function ZoneCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ badge: { minWidth: 34 } });

@@ -29,7 +29,7 @@ function PaywallHeadline({ raceId }: { raceId: string | null }): ReactNode {
   const isNameShown = race && isUpcoming && race.name.length <= MAX_HEADLINE_NAME_LENGTH;
   return (
     <Column gap="sm">
-      <Text variant="display" role="heading">
+      <Text variant={isNameShown ? 'headline' : 'display'} role="heading">
         {isNameShown
           ? t('subscription.headlineRace', { name: race.name })
           : t('subscription.headline')}

@@ -44,6 +44,7 @@ export function ProfileCard({ onPress }: { onPress: () => void }): ReactNode {
         <Icon name="chevron-forward" size={18} tone="muted" />
       </Row>
       <FigureRow
+        variant="strong"
         figures={[
           buildFigure(t('you.threshold'), 'pace', profile.thresholdPaceSecPerKm),
           buildFigure(t('profile.fields.heartRate'), 'heartRate', profile.thresholdHr),
