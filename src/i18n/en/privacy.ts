@@ -12,7 +12,7 @@ export const privacy = {
   },
   location: {
     title: 'Location',
-    text: 'The places you save for race week, and the routes of your courses and activities. The app reads your position only when you ask it to save where you are, and never in the background. Maps come from your phone’s map provider, which sees the area you view.',
+    text: 'The places you save for race week, and the routes of your courses. An imported activity’s route is used to measure it, and is not kept. The app reads your position only when you ask it to save where you are, and never in the background. Maps come from your phone’s map provider, which sees the area you view.',
   },
   connections: {
     title: 'Connected services',
