@@ -19,7 +19,7 @@ export function DropTarget({
   );
   return (
     // Android removes a view that only lays out its children, and then cannot measure it.
-    <View ref={registerView} collapsable={false} {...props}>
+    <View ref={registerView} testID={`drop-target-${targetId}`} collapsable={false} {...props}>
       {children}
       {isHovered && <View testID="drop-highlight" style={styles.highlight} />}
     </View>
