@@ -4,6 +4,7 @@ import { AsyncContent, LargeTitleBar, Screen, ScreenBody } from '@/components/co
 import { usePullToRefresh, useToday } from '@/hooks';
 import { formatCalendarDate } from '@/i18n/dates';
 import { AddMenuButton } from './AddMenuButton';
+import { ConnectDeviceCard } from './ConnectDeviceCard';
 import { FindRaceCard } from './FindRaceCard';
 import { LoadCard } from './LoadCard';
 import { NextRaceCard } from './NextRaceCard';
@@ -39,7 +40,10 @@ export function HomeScreen(): ReactNode {
                   <LoadCard dailyLoads={dailyLoads} today={today} />
                 </>
               ) : (
-                <RaceSuggestions />
+                <>
+                  <RaceSuggestions />
+                  <ConnectDeviceCard />
+                </>
               )}
             </>
           )}

@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { renderApp } from '../../../../test/app/renderApp';
+
+const AUTHORIZATION_URL = 'http://localhost:4000/connections/strava/authorize?state=abc';
+
+const CONNECTED_STRAVA = {
+  provider: 'strava',
+  isAvailable: true,
+  status: 'connected',
+  isSyncing: false,
+  lastSyncAt: '2026-01-02T12:00:00.000Z',
+  errorCode: null,
+  backoffUntil: null,
+  activityCount: 42,
+  failedActivityCount: 0,
+};
+
+function renderConnections(overrides = {}, route = { name: 'Connections' }) {
+  const connection = { ...CONNECTED_STRAVA, ...overrides };
+  return renderApp({
+    route,
+    handlers: {
+      'GET /connections': () => ({ connections: [connection] }),
+      'POST /connections/strava/start': () => ({ authorizationUrl: AUTHORIZATION_URL }),
+      'POST /connections/strava/redeem': () => {
+        connection.status = 'connected';
+      },
+      'DELETE /connections/strava': () => {
+        connection.status = 'disconnected';
+      },
+    },
+  });
+}
+
+it('connects through the system browser and redeems the ticket', async () => {
+  openAuthSessionAsync.mockResolvedValueOnce({
+    type: 'success',
+    url: 'taperline://connections?ticket=single-use',
+  });
+  const { server, user } = await renderConnections({ status: 'disconnected' });
+  await user.press(await screen.findByText('Connect with Strava'));
+
+  await screen.findByText(/^Synced /);
+  expect(openAuthSessionAsync).toHaveBeenCalledWith(AUTHORIZATION_URL, 'taperline://connections');
+  expect(server.requests).toContainEqual(
+    expect.objectContaining({ body: { ticket: 'single-use' } }),
+  );
+});
+
+it('states the number of activities before it disconnects', async () => {
+  const { user } = await renderConnections();
+  await user.press(await screen.findByLabelText('Disconnect Strava'));
+  await screen.findByText(/This removes 42 activities/);
+  await user.press(screen.getByLabelText('Disconnect'));
+  expect(await screen.findByText('Not connected')).toBeOnTheScreen();
+});
+
+it('offers Reconnect for an expired token', async () => {
+  await renderConnections({ status: 'expired', errorCode: 'unauthorized' });
+  expect(await screen.findByText('Reconnect')).toBeOnTheScreen();
+});
+
+it('disables "Sync now" during a back-off, and says why', async () => {
+  await renderConnections({ errorCode: 'rate_limited', backoffUntil: '2099-01-01T12:00:00.000Z' });
+  await screen.findByText(/Strava asked us to slow down/);
+  expect(screen.getByLabelText('Sync now with Strava')).toBeDisabled();
+});
+
+it('offers no action for an unavailable provider', async () => {
+  await renderConnections({ status: 'disconnected', isAvailable: false });
+  await screen.findByText('Unavailable');
+  expect(screen.queryByText('Connect with Strava')).toBeNull();
+});
+
+it('shows the last known status when offline', async () => {
+  const { server, user } = await renderConnections(
+    {},
+    { name: 'Tabs', params: { screen: 'YouTab' } },
+  );
+  await screen.findByText('Strava');
+  server.isOffline = true;
+  await user.press(screen.getByText('Manage connections'));
+  await screen.findByText(/the last status that we saw/);
+  expect(screen.getByText('42 activities imported')).toBeOnTheScreen();
+});
