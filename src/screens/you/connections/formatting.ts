@@ -1,8 +1,8 @@
 import type { Connection } from '@taperline/domain/connections';
 import { getLocalDate, type CalendarDate } from '@taperline/domain/dates';
 import { lightFormat } from 'date-fns/lightFormat';
-import { t } from 'i18next';
 import type { Tone } from '@/components/common';
+import { i18n } from '@/i18n';
 import { formatInstant, formatTimeOfDay } from '@/i18n/dates';
 
 interface StatusLabel {
@@ -12,27 +12,33 @@ interface StatusLabel {
 
 function formatSyncTime(instant: string, today: CalendarDate): string {
   if (getLocalDate(new Date(instant)) !== today) return formatInstant(instant, 'dayMonth');
-  return t('connections.status.today', { time: formatTimeOfDay(lightFormat(instant, 'HH:mm')) });
+  return i18n.t('connections.status.today', {
+    time: formatTimeOfDay(lightFormat(instant, 'HH:mm')),
+  });
 }
 
 export function describeStatus(connection: Connection, today: CalendarDate): StatusLabel {
   const { status, errorCode, lastSyncAt } = connection;
   const time = lastSyncAt && formatSyncTime(lastSyncAt, today);
   const appendLastSync = (text: string): string =>
-    time ? t('connections.status.lastSync', { status: text, time }) : text;
+    time ? i18n.t('connections.status.lastSync', { status: text, time }) : text;
 
-  if (!connection.isAvailable) return { text: t('connections.status.unavailable'), tone: 'muted' };
+  if (!connection.isAvailable)
+    return { text: i18n.t('connections.status.unavailable'), tone: 'muted' };
   if (status === 'disconnected')
-    return { text: t('connections.status.disconnected'), tone: 'secondary' };
-  if (connection.isSyncing) return { text: t('connections.status.syncing'), tone: 'secondary' };
+    return { text: i18n.t('connections.status.disconnected'), tone: 'secondary' };
+  if (connection.isSyncing)
+    return { text: i18n.t('connections.status.syncing'), tone: 'secondary' };
   if (status === 'expired')
-    return { text: appendLastSync(t('connections.status.expired')), tone: 'warning' };
+    return { text: appendLastSync(i18n.t('connections.status.expired')), tone: 'warning' };
   if (status === 'error')
-    return { text: appendLastSync(t('connections.status.failed')), tone: 'error' };
+    return { text: appendLastSync(i18n.t('connections.status.failed')), tone: 'error' };
   if (errorCode === 'rate_limited')
-    return { text: appendLastSync(t('connections.status.paused')), tone: 'warning' };
+    return { text: appendLastSync(i18n.t('connections.status.paused')), tone: 'warning' };
   return {
-    text: time ? t('connections.status.synced', { time }) : t('connections.status.connected'),
+    text: time
+      ? i18n.t('connections.status.synced', { time })
+      : i18n.t('connections.status.connected'),
     tone: 'success',
   };
 }
@@ -42,9 +48,9 @@ export function describeError(
   today: CalendarDate,
 ): string | null {
   if (!errorCode) return null;
-  const message = t(`connections.errors.${errorCode}`, {
-    provider: t(`connections.providers.${provider}`),
+  const message = i18n.t(`connections.errors.${errorCode}`, {
+    provider: i18n.t(`connections.providers.${provider}`),
   });
   if (!backoffUntil) return message;
-  return `${message} ${t('connections.nextTry', { time: formatSyncTime(backoffUntil, today) })}`;
+  return `${message} ${i18n.t('connections.nextTry', { time: formatSyncTime(backoffUntil, today) })}`;
 }
