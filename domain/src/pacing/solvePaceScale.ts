@@ -19,9 +19,10 @@ export function solvePaceScale(
     error: Math.log(computeMovingSec(Math.exp(logScale)) / targetSec),
   });
 
-  let bound = evaluate(Math.log(MIN_SCALE));
-  let latest = evaluate(Math.log(MAX_SCALE));
-  const isBracketed = bound.error <= 0 && latest.error >= 0;
+  let latest = evaluate(0);
+  if (Math.abs(latest.error) <= TOLERANCE) return 1;
+  let bound = evaluate(Math.log(latest.error > 0 ? MIN_SCALE : MAX_SCALE));
+  const isBracketed = bound.error * latest.error <= 0;
   if (!isBracketed) return null;
 
   for (let count = 0; count < MAX_ITERATION_COUNT && Math.abs(latest.error) > TOLERANCE; count++) {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row, SegmentedControl, Text, TextButton } from '@/components/common';
 import { useUnits } from '@/i18n/units';
-import { CONTROL_HEIGHT } from '@/theme';
+import { CONTROL_HEIGHT, SPACE } from '@/theme';
 import { FieldFrame } from './FieldFrame';
 import type { Draft } from './Form';
 import { QuantityField } from './numberFields';
@@ -55,7 +55,7 @@ function LegRow({ name, number, note, action }: LegRowProps): ReactNode {
   const { t } = useTranslation();
   const { value: leg, setValue: setLeg } = useFormField<LegDraft>(name);
   return (
-    <Row gap="sm" align="flex-start">
+    <Row gap="xs" align="flex-start" style={styles.row}>
       <Text variant="label" tone="muted" isTabular style={styles.number}>
         {number}
       </Text>
@@ -67,17 +67,15 @@ function LegRow({ name, number, note, action }: LegRowProps): ReactNode {
         value={getLegKind(leg)}
         onChange={(kind) => setLeg({ ...leg, terrain: undefined, ...LEG_KINDS[kind] })}
       />
-      <Row fill align="flex-start">
-        <QuantityField
-          fill
-          isLabelHidden
-          name={`${name}.km`}
-          quantity="distance"
-          label={t('races.form.legDistance', { number })}
-          hint={note}
-        />
-        {action}
-      </Row>
+      <QuantityField
+        fill
+        isLabelHidden
+        name={`${name}.km`}
+        quantity="distance"
+        label={t('races.form.legDistance', { number })}
+        hint={note}
+      />
+      {action}
     </Row>
   );
 }
@@ -132,5 +130,7 @@ export function RaceLegsField({
 }
 
 const styles = StyleSheet.create({
+  // The action's touch target reaches into the gutter, which leaves the inputs room at 320 dp.
+  row: { marginRight: -SPACE.md },
   number: { minWidth: 18, lineHeight: CONTROL_HEIGHT },
 });

@@ -114,7 +114,7 @@ export const pacing = {
       aidHint: 'Food or drink is available here.',
       cutoff: 'Cutoff (optional)',
       cutoffHint: 'Time since the start of the race.',
-      cutoffClockHint: 'Time since the start of the race, which is {{time}}.',
+      cutoffClockHint: 'Time since the start. It closes at {{time}} on the clock.',
       stop: 'Stop (optional)',
     },
   },

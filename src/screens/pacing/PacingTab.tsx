@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasLegTotals } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AsyncContent, Button, ProNotice, ReadOnlyNotice, ScreenBody } from '@/components/common';
 import { useRacePacing, type RacePacing } from '@/hooks/useRacePrediction';
@@ -13,12 +13,23 @@ import { LegSummary } from './legs/LegSummary';
 import { SwimCountPrompt } from './legs/SwimCountPrompt';
 import { PacingNotices } from './PacingNotices';
 import { LegSegments } from './segments/LegSegments';
-import { usePacingEditor } from './usePacingEditor';
+import { usePacingEditor, type PacingEditor } from './usePacingEditor';
+
+const CourseDetails = memo(function CourseDetails({ editor }: { editor: PacingEditor }): ReactNode {
+  return (
+    <>
+      <LegSegments editor={editor} />
+      <Checkpoints editor={editor} />
+    </>
+  );
+});
 
 function PacingContent({ pacing }: { pacing: RacePacing }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const editor = usePacingEditor(pacing);
+  // The effort and the finish update first; the chart and tables follow without delaying a press.
+  const deferredEditor = useDeferredValue(editor);
   const openPaywall = (): void => navigation.navigate('Paywall', { raceId: pacing.race.id });
 
   if (editor.isReadOnly && !pacing.savedPlan) {
@@ -39,8 +50,7 @@ function PacingContent({ pacing }: { pacing: RacePacing }): ReactNode {
       <Allowances editor={editor} />
       <PacingNotices editor={editor} />
       {pacing.legs.length > 1 && <LegSummary editor={editor} />}
-      <LegSegments editor={editor} />
-      <Checkpoints editor={editor} />
+      <CourseDetails editor={deferredEditor} />
       {pacing.legs.length === 1 && !editor.isReadOnly && (
         <Button
           variant="surface"
