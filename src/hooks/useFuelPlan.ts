@@ -8,8 +8,8 @@ import {
   type Product,
   type RaceTimeline,
 } from '@taperline/domain/nutrition';
-import { getGoalSec, predictRace } from '@taperline/domain/pacing';
-import { hasLegTotals } from '@taperline/domain/races';
+import { predictRace } from '@taperline/domain/pacing';
+import { getGoalTimeSec, hasLegTotals } from '@taperline/domain/races';
 import {
   deriveRecordId,
   nutritionPlanFields,
@@ -52,7 +52,7 @@ function resolveRaceFuel(
   const baseTimeline = getPredictedTimeline(prediction, hasLegTotals(pacing.race));
   const durations = {
     pacing: pacing.savedPlan && convertToPlanDuration(prediction.finishSec),
-    goal: convertToPlanDuration(getGoalSec(pacing.race)),
+    goal: convertToPlanDuration(getGoalTimeSec(pacing.race)),
     typed: storedPlan && storedPlan.durationMin,
   };
   if (!storedPlan) return { plan: null, pendingTimeline: null, baseTimeline, durations, products };

@@ -1,9 +1,10 @@
+export * from './ascent';
 export * from './buildCourse';
 export * from './courseError';
+export * from './courseFromGpx';
 export * from './downsample';
+export * from './drawing';
 export * from './geometry';
+export { assertGpxSize, MAX_GPX_BYTES } from './gpxDocument';
 export * from './interpolation';
 export * from './transform';
-export * from './courseFromGpx';
-export { assertGpxSize, MAX_GPX_BYTES } from './gpxDocument';
-export * from './drawing';

@@ -1,11 +1,11 @@
 import { getPosition as getSunPosition } from 'suncalc';
 import { getPointAtKm } from '../courses';
-import { getRaceStart } from '../races';
+import { getGoalTimeSec, getRaceStart } from '../races';
 import type { Checkpoint, Position } from '../records';
 import { convertToStored } from '../units';
 import { listUnsustainableEfforts, type UnsustainableEffort } from './endurance';
 import { planRace, type PacingSettings } from './planRace';
-import { getGoalSec, type PacingContext } from './settings';
+import type { PacingContext } from './settings';
 import { getArrivalSec, getElapsedSecAtKm, listLegSegments } from './timeline';
 import type { PacedLeg, PacingResult, PacingSegment } from './types';
 
@@ -101,7 +101,7 @@ export function predictRace(context: PacingContext, settings: PacingSettings): R
   const { legs, finishSec } = result;
   const totalKm = result.segments.at(-1)?.km ?? 0;
   const unitKm = convertToStored('distance', 1, athlete.units ?? 'metric');
-  const goalSec = getGoalSec(race);
+  const goalSec = getGoalTimeSec(race);
   const start = getRaceStart(race);
   return {
     ...result,

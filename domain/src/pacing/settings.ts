@@ -1,10 +1,10 @@
 import { greatest, mode } from 'd3-array';
+import { getGoalTimeSec } from '../races';
 import {
   DEFAULT_TOP_SPEED_MPS,
   MAX_DURATION_SEC,
   type FieldsOf,
   type LegSport,
-  type PlannedRace,
   type RaceSport,
   type SportEffort,
 } from '../records';
@@ -52,16 +52,12 @@ function findMainSport(legs: readonly CourseLeg[]): LegSport | undefined {
 /** The goal is the best evidence of an athlete's level when there is no threshold. */
 function getFallbackGoalSec({ race, legs, athlete }: PacingContext): number | null {
   const hasThreshold = legs.some((leg) => getSportThreshold(athlete, leg.sport) !== null);
-  return hasThreshold ? null : getGoalSec(race);
+  return hasThreshold ? null : getGoalTimeSec(race);
 }
 
 /** Returns the most frequent of `transitionSec`, or the sport's typical time when there is none. */
 export function getUsualTransitionSec(sport: RaceSport, transitionSec: readonly number[]): number {
   return transitionSec.length > 0 ? mode(transitionSec) : DEFAULT_TRANSITION_SEC[sport];
-}
-
-export function getGoalSec(race: Pick<PlannedRace, 'goalType' | 'goalTimeSec'>): number | null {
-  return race.goalType === 'time' ? race.goalTimeSec : null;
 }
 
 /** Returns a starting effort for each sport, from the athlete's thresholds and the race's length. */

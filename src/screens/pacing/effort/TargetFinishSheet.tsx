@@ -1,4 +1,5 @@
-import { getGoalSec, getTimeRange } from '@taperline/domain/pacing';
+import { getTimeRange } from '@taperline/domain/pacing';
+import { getGoalTimeSec } from '@taperline/domain/races';
 import { defineNumber } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,9 @@ export function TargetFinishSheet({
   const { min, max } = getTimeRange(editor.prediction.legs);
   const form = useForm({
     schema: yup.object({ targetFinishSec: defineNumber(min, max).nullable() }),
-    initialValues: { targetFinishSec: editor.settings.targetFinishSec ?? getGoalSec(editor.race) },
+    initialValues: {
+      targetFinishSec: editor.settings.targetFinishSec ?? getGoalTimeSec(editor.race),
+    },
     onSubmit: (values) => editor.saveSettings(values).then(onClose),
   });
   return (
