@@ -64,7 +64,7 @@ export function RaceCard({
         <SportsThumbnail race={race} />
       )}
       <Column fill>
-        <Row gap="sm" align="flex-start">
+        <Row wrap gap="xs" justify="space-between">
           <Text variant="strong" numberOfLines={2} style={styles.name}>
             {race.name}
           </Text>
@@ -96,6 +96,6 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.input,
   },
   selected: { borderColor: colors.brandStroke },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
   footer: { minHeight: 22, marginTop: SPACE.xs, columnGap: SPACE.sm },
 }));

@@ -20,7 +20,7 @@ import { formatTimeOfDay } from '@/i18n/dates';
 import { useUnits } from '@/i18n/units';
 import { defineStyles } from '@/theme';
 
-const MAX_FIGURE_COUNT = 4;
+const MAX_FIGURE_COUNT = 3;
 
 function useStartMessage(race: PlannedRace): string {
   const { t } = useTranslation();
@@ -78,7 +78,7 @@ export function RaceDayCard({ race }: { race: PlannedRace }): ReactNode {
           {startMessage}
         </Text>
       </Column>
-      <FigureRow figures={figures} />
+      <FigureRow variant="section" figures={figures} />
       <Row gap="sm">
         <Button
           fill

@@ -55,7 +55,7 @@ function RaceHeading({ race }: { race: CatalogueRace }): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap="xs">
-      <Row gap="sm">
+      <Row wrap gap="xs" justify="space-between">
         <Text variant="headline" role="heading" style={styles.name}>
           {race.name}
         </Text>
@@ -140,4 +140,4 @@ export function RaceDetailScreen({ route, navigation }: ScreenProps<'RaceDetail'
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1 } });
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

@@ -71,8 +71,8 @@ export function RaceFilters({ filter, onFilterChange }: RaceFiltersProps): React
         onChangeText={(q) => onFilterChange({ ...filter, q })}
       />
       <SportChips filter={filter} onFilterChange={onFilterChange} />
-      <Row gap="sm">
-        <Column fill>
+      <Row wrap gap="sm">
+        <Column style={styles.picker}>
           <PickerButton
             icon="calendar-outline"
             label={t('races.finder.dates')}
@@ -81,16 +81,17 @@ export function RaceFilters({ filter, onFilterChange }: RaceFiltersProps): React
             onPress={() => setIsDateSheetOpen(true)}
           />
         </Column>
-        <Select
-          fill
-          isLabelHidden
-          isSearchable
-          icon="earth-outline"
-          label={t('races.finder.country')}
-          options={countryOptions}
-          value={filter.country ?? ANY_COUNTRY}
-          onChange={(country) => onFilterChange({ ...filter, country: country || undefined })}
-        />
+        <Column style={styles.picker}>
+          <Select
+            isLabelHidden
+            isSearchable
+            icon="earth-outline"
+            label={t('races.finder.country')}
+            options={countryOptions}
+            value={filter.country ?? ANY_COUNTRY}
+            onChange={(country) => onFilterChange({ ...filter, country: country || undefined })}
+          />
+        </Column>
       </Row>
       {isDateSheetOpen && (
         <DateRangeSheet
@@ -104,6 +105,8 @@ export function RaceFilters({ filter, onFilterChange }: RaceFiltersProps): React
 }
 
 const styles = StyleSheet.create({
+  // The two pickers stack on a narrow phone instead of truncating their values.
+  picker: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   chipScroller: { marginHorizontal: -SPACE.gutter },
   chips: {
     flexGrow: 1,
