@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, Touchable } from '@/components/common';
 import { DropTarget } from '@/components/drag';
-import { useToday } from '@/hooks';
 import { formatCalendarDate } from '@/i18n/dates';
 import { defineStyles, RADIUS, SPACE, useTheme } from '@/theme';
 import { RaceMarker, SessionMarker, WorkoutMarker } from './markers';
@@ -13,15 +12,15 @@ interface DayCellProps {
   day: CalendarDay;
   isInMonth: boolean;
   isSelected: boolean;
+  isToday: boolean;
   onPress: () => void;
 }
 
 /** One day of the month grid. Its top border has the colour of the plan's phase. */
-export function DayCell({ day, isInMonth, isSelected, onPress }: DayCellProps): ReactNode {
+export function DayCell({ day, isInMonth, isSelected, isToday, onPress }: DayCellProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const isToday = day.date === useToday();
   const numberTone = isInMonth ? 'default' : 'secondary';
   const label = [
     formatCalendarDate(day.date, 'long'),

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Legend } from '@/components/charts';
 import { Card, Column, Row, Text } from '@/components/common';
+import { useToday } from '@/hooks';
 import type { CalendarPeriod } from '@/hooks/useCalendarPeriod';
 import { formatWeekday } from '@/i18n/dates';
 import { SPACE, useTheme } from '@/theme';
@@ -53,6 +54,7 @@ interface MonthViewProps {
 }
 
 export function MonthView({ period, selectedDate, onSelectDate }: MonthViewProps): ReactNode {
+  const today = useToday();
   const weeks = groups(period.days, (day) => getWeekStart(day.date));
   return (
     <Card style={styles.grid}>
@@ -64,6 +66,7 @@ export function MonthView({ period, selectedDate, onSelectDate }: MonthViewProps
               key={day.date}
               day={day}
               isInMonth={isInDateRange(day.date, period.range)}
+              isToday={day.date === today}
               isSelected={day.date === selectedDate}
               onPress={() => onSelectDate(day.date)}
             />
