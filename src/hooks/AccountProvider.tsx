@@ -4,6 +4,7 @@ import { createAccountServices } from '@/services/accountServices';
 import type { Session } from '@/stores/session';
 import { refreshRecordQueries } from './recordInvalidation';
 import { useEntitlementCheck } from './useEntitlementCheck';
+import { useSamplePrefetch } from './useSamplePrefetch';
 import { AccountContext, useAppServices } from './useServices';
 import { useSyncTriggers } from './useSync';
 
@@ -37,6 +38,7 @@ export function AccountProvider({
   );
   useSyncTriggers(services.sync);
   useEntitlementCheck(services);
+  useSamplePrefetch(services);
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return (

@@ -22,8 +22,11 @@ interface LoaderProps {
 export function UnavailableScreen({
   title,
   source,
+  missingMessage,
 }: {
   title: string;
+  /** For a record other than a race. */
+  missingMessage?: string;
   source?: Loadable<unknown>;
 }): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +40,7 @@ export function UnavailableScreen({
         ) : (
           <StatusMessage
             icon="flag-outline"
-            message={t('pacing.raceMissing')}
+            message={missingMessage ?? t('pacing.raceMissing')}
             action={{ label: t('common.actions.back'), onPress: () => navigation.goBack() }}
           />
         )}

@@ -1,4 +1,7 @@
 import type { ReactNode } from 'react';
+import { ActivityScreen } from '@/screens/activity/ActivityScreen';
+import { ActivityFormScreen } from '@/screens/activity/form/ActivityFormScreen';
+import { ActivityLapsScreen } from '@/screens/activity/splits/ActivityLapsScreen';
 import { RaceResultScreen } from '@/screens/race/RaceResultScreen';
 import { WorkoutBuilderScreen } from '@/screens/builder/WorkoutBuilderScreen';
 import { RaceDetailScreen } from '@/screens/races/RaceDetailScreen';
@@ -23,6 +26,9 @@ export function RootStack(): ReactNode {
     <StackNavigator>
       <StackScreen name="Tabs" component={Tabs} />
       <StackScreen name="WorkoutBuilder" component={WorkoutBuilderScreen} />
+      <StackScreen name="Activity" component={ActivityScreen} />
+      <StackScreen name="ActivityLaps" component={ActivityLapsScreen} />
+      <StackScreen name="ActivityForm" component={ActivityFormScreen} />
       <StackScreen name="RaceDetail" component={RaceDetailScreen} />
       <StackScreen name="RaceForm" component={RaceFormScreen} />
       <StackScreen name="RaceResult" component={RaceResultScreen} />

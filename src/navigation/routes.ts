@@ -59,6 +59,10 @@ export type RootRoutes = {
   AdjustPlan: { raceId: string };
   PlanBlock: { raceId: string; phase: Phase };
 
+  Activity: { activityId: string };
+  ActivityLaps: { activityId: string };
+  ActivityForm: { activityId?: string } | undefined;
+
   FuelProducts: { raceId: string };
 
   WorkoutBuilder: { workoutId?: string; date?: CalendarDate };

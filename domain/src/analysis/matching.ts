@@ -1,5 +1,7 @@
 import { cross, sort } from 'd3-array';
+import { addCalendarDays, countDaysBetween, type DateRange } from '../dates';
 import type { Activity, Workout } from '../records';
+import { getActivityDate } from './activityTime';
 import { computeSimilarity } from './duplicates';
 
 type MatchableActivity = Pick<Activity, 'id' | 'localDate' | 'sport' | 'durationSec'>;
@@ -52,4 +54,24 @@ export function matchWorkouts(
     if (!isTaken) matches.push({ workoutId, activityId });
   }
   return matches;
+}
+
+/** The athlete can match a workout that was planned this many days before or after the activity. */
+export const MATCH_RANGE_DAY_COUNT = 3;
+
+export function getMatchRange(activity: Activity): DateRange {
+  const date = getActivityDate(activity);
+  return {
+    from: addCalendarDays(date, -MATCH_RANGE_DAY_COUNT),
+    to: addCalendarDays(date, MATCH_RANGE_DAY_COUNT),
+  };
+}
+
+/** Lists the workouts without an activity: those in the activity's sport first, then the nearest. */
+export function listMatchOptions(activity: Activity, workouts: readonly Workout[]): Workout[] {
+  return sort(
+    workouts.filter(({ status, activityId }) => status !== 'done' || activityId === null),
+    (workout) => (workout.sport === activity.sport ? 0 : 1),
+    (workout) => Math.abs(countDaysBetween(getActivityDate(activity), workout.date)),
+  );
 }

@@ -78,3 +78,11 @@ export function listSampleRows(samples: Samples): Partial<Record<ColumnName, num
     return row;
   });
 }
+
+export function isEncodedSamples(value: unknown): value is EncodedSamples {
+  const columns = (value ?? {}) as EncodedSamples;
+  const sampleCount = columns.t?.length ?? 0;
+  const isColumn = (column: unknown): boolean =>
+    Array.isArray(column) && column.length === sampleCount;
+  return sampleCount > 0 && Object.values(columns).every(isColumn);
+}

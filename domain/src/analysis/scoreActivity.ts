@@ -124,3 +124,17 @@ export function scoreActivity(
     zoneDistributions,
   };
 }
+
+/** Returns whether the load is provisional for want of a threshold for something that was recorded. */
+export function isAwaitingThreshold(
+  activity: ActivityMeasures & Pick<Activity, 'loadSource'>,
+  settings: ZoneSettings,
+): boolean {
+  const lacksThreshold = (metric: ZoneMetric): boolean =>
+    getOverallValue(metric, activity, null) !== null &&
+    getThreshold(settings, getZoneSport(activity.sport), metric) === null;
+  return (
+    PROVISIONAL_LOAD_SOURCES.includes(activity.loadSource) &&
+    listIntensityMetrics(activity.sport).some(lacksThreshold)
+  );
+}

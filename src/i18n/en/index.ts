@@ -1,3 +1,4 @@
+export { activities } from './activities';
 export { admin } from './admin';
 export { auth } from './auth';
 export { builder } from './builder';

@@ -10,6 +10,7 @@ import { LoadCard } from './LoadCard';
 import { NextRaceCard } from './NextRaceCard';
 import { RacePrompts } from './RacePrompts';
 import { RaceSuggestions } from './RaceSuggestions';
+import { ReadinessCard } from './ReadinessCard';
 import { TodaySection } from './TodaySection';
 import { useHomeData } from './useHomeData';
 import { WeekCard } from './WeekCard';
@@ -33,6 +34,7 @@ export function HomeScreen(): ReactNode {
               ) : (
                 <FindRaceCard isFirstRace={!hasAnyRace} isCompact={hasTraining} />
               )}
+              <ReadinessCard today={today} />
               {nextRace || hasTraining ? (
                 <>
                   <TodaySection weekDays={weekDays} nextWorkout={nextWorkout} />

@@ -1,0 +1,52 @@
+import { computeAverageSpeed, convertSpeed, getSpeedQuantity } from '@taperline/domain/analysis';
+import type { Activity, ActivitySource, Workout } from '@taperline/domain/records';
+import type { UnitFormatter } from '@taperline/domain/units';
+import { i18n } from './index';
+
+export function formatActivityTitle(activity: Activity, workout?: Workout | null): string {
+  return activity.title || workout?.title || i18n.t(`activities.defaultTitles.${activity.sport}`);
+}
+
+/** Returns text such as `from Suunto` or `logged by hand`. */
+export function formatActivitySource(source: ActivitySource): string {
+  if (source === 'file' || source === 'manual') return i18n.t(`activities.sources.${source}`);
+  return i18n.t('activities.sources.provider', {
+    provider: i18n.t(`connections.providers.${source}`),
+  });
+}
+
+type Span = Pick<Activity, 'sport' | 'distanceM' | 'durationSec'>;
+
+export interface FigureText {
+  value: string;
+  unit: string;
+}
+
+/** Returns null when `span` has no distance. */
+export function describeDistance(
+  { sport, distanceM }: Span,
+  units: UnitFormatter,
+): FigureText | null {
+  if (distanceM === 0) return null;
+  return sport === 'swim'
+    ? { value: units.formatValue('swimDistance', distanceM), unit: units.getSymbol('swimDistance') }
+    : {
+        value: units.formatValue('distance', distanceM / 1000, 2),
+        unit: units.getSymbol('distance'),
+      };
+}
+
+/** Returns the pace or speed that suits the sport; null when `span` has no distance. */
+export function describeSpeed(span: Span, units: UnitFormatter): FigureText | null {
+  const speedMps = computeAverageSpeed(span);
+  if (speedMps === null) return null;
+  const quantity = getSpeedQuantity(span.sport);
+  return {
+    value: units.formatValue(quantity, convertSpeed(span.sport, speedMps)),
+    unit: units.getSymbol(quantity),
+  };
+}
+
+export function formatFigure(figure: FigureText | null): string | null {
+  return figure && `${figure.value} ${figure.unit}`;
+}

@@ -1,0 +1,54 @@
+import { getSpeedQuantity } from '@taperline/domain/analysis';
+import type { Activity } from '@taperline/domain/records';
+import { formatClockTime } from '@taperline/domain/units';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Figure, FigureRow, Row, type LabelledFigure } from '@/components/common';
+import { describeDistance, describeSpeed } from '@/i18n/activities';
+import { useUnits } from '@/i18n/units';
+import { MatchButton } from './match/MatchButton';
+
+interface ActivityTotalsProps {
+  activity: Activity;
+  isMatched: boolean;
+  onMatchPress: () => void;
+}
+
+/** The distance leads, or the time if there is no distance. Up to four figures follow. */
+export function ActivityTotals({
+  activity,
+  isMatched,
+  onMatchPress,
+}: ActivityTotalsProps): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const { sport, durationSec, avgHr, avgPowerW, load } = activity;
+  const time = { value: formatClockTime(durationSec) };
+  const distance = describeDistance(activity, units);
+  const speed = describeSpeed(activity, units);
+
+  const describeAverage = (quantity: 'heartRate' | 'power', value: number): LabelledFigure => ({
+    label: t(`activities.figures.${quantity}`),
+    value: units.formatValue(quantity, value),
+    unit: units.getSymbol(quantity),
+  });
+  const speedName = getSpeedQuantity(sport) === 'speed' ? 'speed' : 'pace';
+  const figures: LabelledFigure[] = [];
+  if (distance) figures.push({ label: t('activities.figures.time'), ...time });
+  if (speed) figures.push({ label: t(`activities.figures.${speedName}`), ...speed });
+  else if (avgPowerW) figures.push(describeAverage('power', avgPowerW));
+  if (avgHr) figures.push(describeAverage('heartRate', avgHr));
+  figures.push({ label: t('activities.figures.load'), value: units.formatNumber(load) });
+
+  return (
+    <>
+      <Row wrap gap="xs" justify="space-between">
+        <Figure variant="hero" {...(distance ?? time)} />
+        <MatchButton isMatched={isMatched} onPress={onMatchPress} />
+      </Row>
+      <Card>
+        <FigureRow figures={figures} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import {
+  canEaseWorkout,
+  easeWorkout,
+  getZoneSport,
+  isPoorReadiness,
+} from '@taperline/domain/analysis';
+import type { CalendarDate } from '@taperline/domain/dates';
+import type { FieldsOf, Workout } from '@taperline/domain/records';
+import { formatMinutes } from '@taperline/domain/units';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  CardHeader,
+  FigureRow,
+  Notice,
+  useAsyncAction,
+  type LabelledFigure,
+} from '@/components/common';
+import { useRecords, useRecordWriter, useZoneSettings } from '@/hooks';
+import { useWorkouts } from '@/hooks/useWorkouts';
+import { presentToast } from '@/stores/toasts';
+
+function EasingSuggestion({ workout }: { workout: Workout }): ReactNode {
+  const { t } = useTranslation();
+  const writeRecords = useRecordWriter();
+  const easedFields = easeWorkout(workout, useZoneSettings());
+  const updateWorkout = (fields: Partial<FieldsOf<'workout'>>): Promise<void> =>
+    writeRecords([{ action: 'update', kind: 'workout', id: workout.id, fields }]);
+
+  const [restoreWorkout] = useAsyncAction(() => updateWorkout(workout));
+  const [acceptSuggestion] = useAsyncAction(async () => {
+    const title = t(`activities.readiness.easyTitles.${getZoneSport(workout.sport)}`);
+    await updateWorkout({ ...easedFields, title, note: '', isEdited: true });
+    const action = { label: t('common.actions.undo'), onPress: restoreWorkout };
+    presentToast({ message: t('activities.readiness.eased'), action });
+  });
+
+  return (
+    <Notice
+      tone="warning"
+      message={t('activities.readiness.suggestion', {
+        title: workout.title,
+        duration: formatMinutes(easedFields.estDurationMin),
+      })}
+      action={{ label: t('activities.readiness.ease'), onPress: acceptSuggestion }}
+    />
+  );
+}
+
+/** Oura's scores for today. It shows nothing on a day that has none. */
+export function ReadinessCard({ today }: { today: CalendarDate }): ReactNode {
+  const { t } = useTranslation();
+  const readiness = useRecords('readiness', { where: { date: today }, limit: 1 }).data?.[0];
+  const hardWorkout = useWorkouts({ from: today, to: today }).data?.find(canEaseWorkout);
+  if (!readiness) return null;
+
+  const { readinessScore, sleepScore, sleepSec } = readiness;
+  const isPoor = isPoorReadiness(readiness);
+  const figures: LabelledFigure[] = [];
+  if (readinessScore !== null) {
+    const tone = isPoor ? 'warning' : 'success';
+    figures.push({
+      label: t('activities.readiness.readiness'),
+      value: String(readinessScore),
+      tone,
+    });
+  }
+  if (sleepScore !== null) {
+    figures.push({ label: t('activities.readiness.sleepScore'), value: String(sleepScore) });
+  }
+  if (sleepSec !== null) {
+    figures.push({ label: t('activities.readiness.sleep'), value: formatMinutes(sleepSec / 60) });
+  }
+  if (figures.length === 0) return null;
+
+  return (
+    <Card>
+      <CardHeader
+        title={t('activities.readiness.title')}
+        detail={t('activities.readiness.source')}
+      />
+      <FigureRow figures={figures} />
+      {isPoor && hardWorkout && <EasingSuggestion workout={hardWorkout} />}
+    </Card>
+  );
+}
