@@ -60,6 +60,18 @@ it('downloads bytes', async () => {
   expect(await http.requestBytes({ path: '/samples' })).toEqual(Uint8Array.of(0, 255));
 });
 
+it('rejects a stream that is cut short', async () => {
+  let socket;
+  const { http } = await startServer((request, response) => {
+    socket = request.socket;
+    response.write('{"records":');
+  });
+
+  await expect(
+    http.requestChunks({ path: '/me/export' }, () => socket.destroy()),
+  ).rejects.toMatchObject({ code: 'offline' });
+});
+
 it('rejects with the code and status of an error response', async () => {
   const { http } = await startServer(
     respondWith(403, '{"code":"pro_required","message":"No Pro"}'),

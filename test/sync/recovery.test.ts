@@ -21,7 +21,8 @@ describe('an edit in flight', () => {
       phone.updateRecord('workout', workoutId, { title: 'Second' }),
     );
 
-    await syncPhones(phone, otherPhone);
+    await phone.runSync();
+    await otherPhone.runSync();
 
     expect(await otherPhone.listRecords('workout')).toMatchObject([{ title: 'Second' }]);
   });
