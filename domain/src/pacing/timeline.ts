@@ -86,7 +86,7 @@ export function listLegSegments(leg: PacedLeg, unitKm = 1): PacingSegment[] {
       km: leg.startKm + endKm,
       legKm: endKm,
       lengthKm,
-      gradePct,
+      gradePct: leg.sport === 'swim' ? 0 : gradePct,
       timeSec,
       paceSecPerKm: movingSec / lengthKm,
       elapsedSec: end.elapsedSec,
