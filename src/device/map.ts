@@ -1,3 +1,4 @@
+import { wrapLongitude } from '@taperline/domain/courses';
 import type { Position } from '@taperline/domain/records';
 import { extent } from 'd3-array';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -44,11 +45,6 @@ const WORLD_REGION: MapRegion = {
 const MARGIN_FACTOR = 1.25;
 /** About 1 km, the view around a single position. */
 const MIN_SPAN_DEGREES = 0.01;
-
-/** Wraps `degrees` into the range -180 to 180. */
-export function wrapLongitude(degrees: number): number {
-  return degrees - 360 * Math.round(degrees / 360);
-}
 
 /** Returns the region that shows every route and marker, with a margin. */
 export function computeContentRegion({

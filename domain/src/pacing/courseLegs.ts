@@ -1,4 +1,4 @@
-import { getRaceLegs, type RaceFormat } from '../races';
+import { getRaceLegs, type CatalogueRace, type LegCourse, type RaceFormat } from '../races';
 import type { Checkpoint, FieldsOf, RaceLeg } from '../records';
 
 export type SourcedCourse = Omit<FieldsOf<'course'>, 'plannedRaceId'>;
@@ -59,4 +59,13 @@ export function getCourseAscentM(
     getRaceLegs(race).length === 1 &&
     Math.abs(course.totalKm - race.distanceKm) < 0.01;
   return (isWholeRace ? race.ascentM : null) ?? course.ascentM;
+}
+
+/** Returns the catalogue's course for `leg`. It matches by sport, since the athlete may have moved the leg. */
+export function findCatalogueCourse(race: CatalogueRace, leg: CourseLeg): LegCourse | undefined {
+  const catalogueLegs = getRaceLegs(race);
+  const courses = race.courses.filter(
+    ({ legIndex }) => catalogueLegs[legIndex]?.sport === leg.sport,
+  );
+  return courses.find(({ legIndex }) => legIndex === leg.legIndex) ?? courses[0];
 }

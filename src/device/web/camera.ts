@@ -1,5 +1,6 @@
+import { wrapLongitude } from '@taperline/domain/courses';
 import type { Position } from '@taperline/domain/records';
-import { wrapLongitude, type MapRegion } from '../map';
+import type { MapRegion } from '../map';
 
 /** An offset in pixels from the centre of the map. `y` increases downwards. */
 export interface PixelOffset {

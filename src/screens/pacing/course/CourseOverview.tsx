@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { createCandidate, type CourseCandidate, type CourseLeg } from '@taperline/domain/pacing';
+import {
+  createCandidate,
+  findCatalogueCourse,
+  type CourseCandidate,
+  type CourseLeg,
+} from '@taperline/domain/pacing';
 import { deriveRecordId, type PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -67,8 +72,8 @@ function CatalogueCourseOption({
   onReview,
 }: Pick<CourseOverviewProps, 'leg' | 'onReview'> & { catalogueRaceId: string }): ReactNode {
   const { t } = useTranslation();
-  const courses = useCatalogueRace(catalogueRaceId).data?.race?.courses;
-  const course = courses?.find(({ legIndex }) => legIndex === leg.legIndex);
+  const catalogueRace = useCatalogueRace(catalogueRaceId).data?.race;
+  const course = catalogueRace && findCatalogueCourse(catalogueRace, leg);
   if (!course) return null;
   return (
     <RowGroup>
