@@ -108,7 +108,7 @@ export function recordSession(session: TrainingSession): SessionRecording {
   const laps: RecordingTotals[] = [];
   let latest: SensorSample = { offsetSec: 0, distanceM: 0, speedMps: 0, heartRate: 90 };
   for (const { durationSec, intensity } of session.blocks) {
-    const lapOffsetSec = latest.offsetSec;
+    const lapOffsetSec = sum(laps, (lap) => lap.durationSec);
     const lapStartIndex = samples.length;
     while (latest.offsetSec < lapOffsetSec + durationSec) {
       latest = computeNextSample(session, latest, intensity);

@@ -1,0 +1,107 @@
+import { getLocalDate, getLocalMidnight } from '@taperline/domain/dates';
+import type { PlannedRace, Workout } from '@taperline/domain/records';
+import { estimateStep, expandSteps } from '@taperline/domain/workouts';
+import type { ZoneSettings } from '@taperline/domain/zones';
+import { min } from 'd3-array';
+import { addMinutes } from 'date-fns/addMinutes';
+import { findStoredConnection } from '../../../backend/src/db/connections';
+import { listRecords } from '../../../backend/src/db/records';
+import { findOrCreateUser } from '../../../backend/src/db/users';
+import { linkProvider } from '../../../backend/src/services/connections/linking';
+import type { ServerContext } from '../../../backend/src/services/context';
+import { loadZoneSettings } from '../../../backend/src/services/zoneSettings';
+import { StandInAthlete } from '../providers/standInAthlete';
+import type { ProviderStandIns } from '../providers/startProviderStandIns';
+import {
+  generateTrainingLog,
+  type EffortBlock,
+  type TrainingSession,
+} from '../providers/trainingLog';
+import { DEMO_LOGINS } from './demoLogins';
+
+const START_HOURS = { swim: 6.5, bike: 8.5, run: 13, strength: 18 };
+const RACE_INTENSITY = 0.93;
+
+const CONNECTED_PROVIDERS = [
+  { provider: 'strava', scope: 'activity:read_all' },
+  { provider: 'oura', scope: 'daily workout' },
+] as const;
+
+function listEffortBlocks(
+  { sport, steps, estDurationMin }: Workout,
+  settings: ZoneSettings,
+): EffortBlock[] {
+  if (sport === 'strength') return [{ durationSec: estDurationMin * 60, intensity: 0.5 }];
+  return expandSteps(steps).map((step) => {
+    const { durationSec, intensityFactor } = estimateStep(step, sport, settings);
+    return { durationSec: Math.round(durationSec), intensity: intensityFactor };
+  });
+}
+
+function convertWorkout(workout: Workout, settings: ZoneSettings): TrainingSession {
+  const { sport, title: name } = workout;
+  const id = Number.parseInt(workout.id.slice(0, 8), 16);
+  const startTime = addMinutes(getLocalMidnight(workout.date), START_HOURS[sport] * 60 + (id % 20));
+  const blocks = listEffortBlocks(workout, settings);
+  return {
+    id,
+    name,
+    sport,
+    startTime,
+    uploadedAt: startTime,
+    blocks,
+    isManual: sport === 'strength',
+  };
+}
+
+function replaceWithRace(session: TrainingSession, races: PlannedRace[]): TrainingSession {
+  const race = races.find(({ date }) => date === getLocalDate(session.startTime));
+  if (!race?.resultTimeSec) return session;
+  return {
+    ...session,
+    name: race.name,
+    blocks: [{ durationSec: race.resultTimeSec, intensity: RACE_INTENSITY }],
+  };
+}
+
+/** Generated training up to the first workout, then each workout before today as it was planned. */
+async function listDemoSessions(
+  { database }: ServerContext,
+  userId: string,
+): Promise<TrainingSession[]> {
+  const today = getLocalDate(new Date());
+  const settings = await loadZoneSettings(database, userId);
+  const races = await listRecords(database, userId, 'plannedRace');
+  const planIds = races.flatMap((race) => race.activePlanId ?? []);
+  const workouts = await listRecords(database, userId, 'workout', { where: { planId: planIds } });
+  const firstWorkoutDate = min(workouts, (workout) => workout.date) ?? today;
+  return [
+    ...generateTrainingLog(getLocalMidnight(firstWorkoutDate)).map((session) =>
+      replaceWithRace(session, races),
+    ),
+    ...workouts
+      .filter(({ date }) => date < today)
+      .map((workout) => convertWorkout(workout, settings)),
+  ];
+}
+
+/**
+ * Connects the Pro demo login, unless it was disconnected by hand. It runs on every start, because
+ * the stand-ins keep their tokens in memory.
+ */
+export async function connectDemoProviders(
+  context: ServerContext,
+  { servers }: ProviderStandIns,
+): Promise<void> {
+  const { id: userId } = await findOrCreateUser(context.database, DEMO_LOGINS.pro.email);
+  for (const { provider, scope } of CONNECTED_PROVIDERS) {
+    const connection = await findStoredConnection(context.database, { userId, provider });
+    if (connection?.grantId === null) continue;
+
+    const athlete = new StandInAthlete(scope);
+    athlete.sessions = provider === 'strava' ? await listDemoSessions(context, userId) : [];
+    servers[provider].athletes.push(athlete);
+    const tokens = athlete.issueTokens(servers[provider].behaviour.accessTokenLifetimeSec);
+    await linkProvider(context, userId, provider, { tokens, externalUserId: String(athlete.id) });
+  }
+}
