@@ -1,0 +1,3 @@
+export * from './checklist';
+export * from './tasks';
+export { listCurrentTemplateEntries, type TemplateKey } from './template';

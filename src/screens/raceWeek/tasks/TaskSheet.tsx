@@ -1,0 +1,71 @@
+import { getLocalDate } from '@taperline/domain/dates';
+import { buildDueInstant, DEFAULT_DUE_TIME } from '@taperline/domain/raceWeek';
+import {
+  checklistItemFields,
+  defineCalendarDate,
+  defineTimeOfDay,
+  type ChecklistItem,
+} from '@taperline/domain/records';
+import { lightFormat } from 'date-fns';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as yup from 'yup';
+import { DateField, FormSheet, TextField, TimeOfDayField, useForm } from '@/components/forms';
+import { createRecordId, useRecordWriter } from '@/hooks';
+import { DeleteButton } from '../DeleteButton';
+
+const taskSchema = yup.object({
+  text: checklistItemFields.text.trim(),
+  dueDate: defineCalendarDate().nullable(),
+  dueTime: defineTimeOfDay().nullable(),
+});
+
+interface TaskSheetProps {
+  raceId: string;
+  /** With `dueAt` resolved. Omit to add a task. */
+  task?: ChecklistItem;
+  onClose: () => void;
+}
+
+export function TaskSheet({ raceId, task, onClose }: TaskSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const writeRecords = useRecordWriter();
+  const due = task?.dueAt ? new Date(task.dueAt) : null;
+
+  const form = useForm({
+    schema: taskSchema,
+    initialValues: {
+      text: task?.text ?? '',
+      dueDate: due && getLocalDate(due),
+      dueTime: due ? lightFormat(due, 'HH:mm') : DEFAULT_DUE_TIME,
+    },
+    onSubmit: async ({ text, dueDate, dueTime }) => {
+      const dueAt = dueDate && buildDueInstant(dueDate, dueTime ?? DEFAULT_DUE_TIME);
+      // A template task keeps following the race's date until its own is changed.
+      const dueFields = dueAt === task?.dueAt ? {} : { dueAt, daysBeforeRace: null };
+      const fields = { plannedRaceId: raceId, kind: 'task' as const, text, ...dueFields };
+      await writeRecords([
+        {
+          action: task ? 'update' : 'create',
+          kind: 'checklistItem',
+          id: task?.id ?? createRecordId(),
+          fields,
+        },
+      ]);
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      title={t(task ? 'raceWeek.tasks.edit' : 'raceWeek.tasks.add')}
+      form={form}
+      onClose={onClose}
+    >
+      <TextField name="text" label={t('raceWeek.tasks.text')} autoFocus={!task} />
+      <DateField name="dueDate" label={t('raceWeek.tasks.dueDate')} isClearable />
+      <TimeOfDayField name="dueTime" label={t('raceWeek.tasks.dueTime')} />
+      {task && <DeleteButton kind="checklistItem" id={task.id} onDeleted={onClose} />}
+    </FormSheet>
+  );
+}
