@@ -1,0 +1,79 @@
+import { range, sum } from 'd3-array';
+import { describe, expect, test } from 'vitest';
+import { buildTestFuelPlan, predictFlatRace } from '../../../test/support/nutrition';
+import { getPredictedTimeline, scaleTimeline } from '../nutrition';
+import { KM_PER_MILE } from '../units';
+import { buildRaceCard } from '.';
+
+const BRIDGE = { legIndex: 0, name: 'Bridge', km: 9.3, aid: true, cutoffMin: 75 };
+const TRIATHLON = { sport: 'tri', distanceKm: 113 };
+
+function buildFuelledCard(prediction, durationMin = prediction.finishSec / 60) {
+  const plan = buildTestFuelPlan(
+    scaleTimeline(getPredictedTimeline(prediction, false), durationMin),
+  );
+  return { plan, ...buildRaceCard(prediction, plan, 'metric') };
+}
+
+describe('rows', () => {
+  test('a marathon has a split every 5 km', () => {
+    const { rows } = buildRaceCard(predictFlatRace(), null, 'metric');
+    expect(rows.map(({ km, elapsedSec }) => [km, elapsedSec])).toEqual(
+      [...range(5, 41, 5), 42.195].map((km) => [km, expect.closeTo(km * 300)]),
+    );
+  });
+
+  test('imperial splits are whole miles', () => {
+    const { rows } = buildRaceCard(predictFlatRace(), null, 'imperial');
+    expect(rows[0].km).toBeCloseTo(3 * KM_PER_MILE);
+  });
+
+  test('a checkpoint replaces a nearby split', () => {
+    const { rows } = buildRaceCard(
+      predictFlatRace({}, { flatLegCheckpoints: [BRIDGE] }),
+      null,
+      'metric',
+    );
+    expect(rows.slice(0, 3)).toMatchObject([
+      { km: 5 },
+      { name: 'Bridge', cutoffSec: 4500 },
+      { km: 15 },
+    ]);
+  });
+
+  test('a swimrun of 41 legs has 11 rows', () => {
+    const disciplines = range(41).map((index) => ({
+      sport: index % 2 === 0 ? 'run' : 'swim',
+      km: 1,
+    }));
+    const prediction = predictFlatRace({ sport: 'swimrun', distanceKm: 41, disciplines });
+    expect(buildRaceCard(prediction, null, 'metric').rows).toHaveLength(11);
+  });
+});
+
+describe('fuel', () => {
+  test.each([200, 330, 500])(
+    'every serving of a %d min plan is on the card once',
+    (durationMin) => {
+      const { plan, preStartFuel, rows } = buildFuelledCard(
+        predictFlatRace(TRIATHLON),
+        durationMin,
+      );
+      const counts = [...preStartFuel, ...rows.flatMap(({ fuel }) => fuel)];
+      expect(sum(counts, ({ count }) => count)).toBe(plan.entries.length);
+    },
+  );
+
+  test('the row of a swim has none', () => {
+    expect(buildFuelledCard(predictFlatRace(TRIATHLON)).rows[0]).toMatchObject({
+      kind: 'legEnd',
+      fuel: [],
+    });
+  });
+
+  test('a stop at an aid station is in the row of that station', () => {
+    const { plan, rows } = buildFuelledCard(predictFlatRace({}, { flatLegCheckpoints: [BRIDGE] }));
+    const expectedCount = plan.entries.filter(({ minute }) => minute > 25 && minute <= 47).length;
+    expect(sum(rows[1].fuel, ({ count }) => count)).toBe(expectedCount);
+  });
+});

@@ -1,0 +1,90 @@
+import { range, sort } from 'd3-array';
+import { getElapsedSecAtKm, type PacedLeg, type RacePrediction } from '../pacing';
+
+export interface Waypoint {
+  kind: 'split' | 'checkpoint' | 'legEnd' | 'finish';
+  legIndex: number;
+  /** Distance from the start of the leg. */
+  km: number;
+  elapsedSec: number;
+  name?: string;
+  cutoffMarginSec?: number | null;
+}
+
+/** Split intervals, in kilometres or miles. */
+const SPLIT_STEPS = [1, 2, 3, 5, 10, 15, 20, 25, 30, 50, 100, 250, 1000];
+const MAX_SPLIT_COUNT = 10;
+/** A race of more legs than this lists leg ends instead of splits. */
+const MAX_SPLIT_LEG_COUNT = 4;
+/** A split this close to another waypoint, as a fraction of the interval, is left out. */
+const MIN_GAP_FRACTION = 0.4;
+
+function listSplitDistances(
+  leg: PacedLeg,
+  maxCount: number,
+  unitKm: number,
+  checkpointKms: readonly number[],
+): number[] {
+  const step = SPLIT_STEPS.find((candidate) => candidate * unitKm * maxCount >= leg.distanceKm);
+  if (step === undefined || checkpointKms.length >= maxCount - 1) return [];
+  const stepKm = step * unitKm;
+  const occupiedKms = [...checkpointKms, leg.distanceKm];
+  return range(stepKm, leg.distanceKm, stepKm).filter((km) =>
+    occupiedKms.every((occupiedKm) => Math.abs(occupiedKm - km) >= stepKm * MIN_GAP_FRACTION),
+  );
+}
+
+function listSplits({ legs, checkpoints }: RacePrediction, unitKm: number): Waypoint[] {
+  if (legs.length > MAX_SPLIT_LEG_COUNT) return [];
+  const landLegs = legs.filter(({ sport }) => sport !== 'swim');
+  const maxCount = Math.ceil(MAX_SPLIT_COUNT / landLegs.length);
+  return landLegs.flatMap((leg) => {
+    const { legIndex, startKm } = leg;
+    const checkpointKms = checkpoints
+      .filter((checkpoint) => checkpoint.legIndex === legIndex)
+      .map(({ km }) => km);
+    return listSplitDistances(leg, maxCount, unitKm, checkpointKms).map((km): Waypoint => ({
+      kind: 'split',
+      legIndex,
+      km,
+      elapsedSec: getElapsedSecAtKm(legs, startKm + km),
+    }));
+  });
+}
+
+function listLegEnds({ legs, finish }: RacePrediction): Waypoint[] {
+  const stride = Math.ceil(legs.length / MAX_SPLIT_COUNT);
+  return legs.flatMap(({ legIndex, distanceKm: km, endSec: elapsedSec }): Waypoint[] => {
+    if (legIndex === legs.length - 1) {
+      return [
+        {
+          kind: 'finish',
+          legIndex,
+          km,
+          elapsedSec: finish.elapsedSec,
+          cutoffMarginSec: finish.cutoffMarginSec,
+        },
+      ];
+    }
+    return (legIndex + 1) % stride === 0 ? [{ kind: 'legEnd', legIndex, km, elapsedSec }] : [];
+  });
+}
+
+/** Returns every checkpoint, the leg ends, and as many round splits as fit on one page. */
+export function listWaypoints(prediction: RacePrediction, unitKm: number): Waypoint[] {
+  const checkpoints = prediction.checkpoints.map(
+    ({ legIndex, km, elapsedSec, name, cutoffMarginSec }): Waypoint => ({
+      kind: 'checkpoint',
+      legIndex,
+      km,
+      elapsedSec,
+      name,
+      cutoffMarginSec,
+    }),
+  );
+  return sort(
+    [...listSplits(prediction, unitKm), ...checkpoints, ...listLegEnds(prediction)],
+    ({ legIndex }) => legIndex,
+    ({ km }) => km,
+  );
+}

@@ -1,0 +1,17 @@
+export const raceCard = {
+  title: 'Race card',
+  summary: 'Splits, cutoffs and fuel on one page',
+  needsPacing: 'Your race card takes its splits from your pacing plan.',
+  openPacing: 'Set your pacing',
+  needsFuel: 'This card has no fuel yet.',
+  addFuel: 'Plan fuel',
+  layout: 'Card layout',
+  layouts: { crew: 'Crew', topTube: 'Top tube', wrist: 'Wrist' },
+  waypoints: { checkpoint: 'Checkpoint', legEnd: 'End', finish: 'Finish' },
+  beforeStart: 'Before the start: {{fuel}}',
+  cutoff: 'Cutoff {{time}}',
+  missed: 'too late',
+  fuelKey: 'Take each line’s fuel on the way there',
+  share: 'Share as image',
+  fileName: 'race-card',
+};

@@ -1,0 +1,75 @@
+import { isDrink } from '@taperline/domain/nutrition';
+import type { PacedLeg } from '@taperline/domain/pacing';
+import type { RaceCardRow } from '@taperline/domain/raceCard';
+import { getTimeOfDayInRace } from '@taperline/domain/races';
+import type { PlannedRace } from '@taperline/domain/records';
+import { formatClockTime } from '@taperline/domain/units';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Figure, Row, Text } from '@/components/common';
+import { formatTimeOfDay } from '@/i18n/dates';
+import { formatProductCounts } from '@/i18n/fuel';
+import { formatLegName, joinFacts } from '@/i18n/races';
+import { useUnits } from '@/i18n/units';
+import type { CardLayout } from './layouts';
+
+interface WaypointRowProps {
+  race: PlannedRace;
+  legs: readonly PacedLeg[];
+  row: RaceCardRow;
+  layout: CardLayout;
+}
+
+export function WaypointRow({ race, legs, row, layout }: WaypointRowProps): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const { kind, legIndex, km, elapsedSec, cutoffSec } = row;
+
+  function formatLocalTime(raceSec: number): string | null {
+    const time = layout.showsTimeOfDay ? getTimeOfDayInRace(race, raceSec) : null;
+    return time && formatTimeOfDay(time);
+  }
+
+  const title = joinFacts(
+    legs.length > 1 && kind !== 'finish' && formatLegName(legs, legIndex),
+    row.name || (kind !== 'split' && t(`raceCard.waypoints.${kind}`)),
+  );
+  const localTime = formatLocalTime(elapsedSec);
+  const isCutoffMissed = (row.cutoffMarginSec ?? 0) < 0;
+  const fuel = row.fuel.filter(({ product }) => layout.showsDrinks || !isDrink(product));
+
+  return (
+    <Column accessible>
+      {title ? (
+        <Text variant="label" weight={800} numberOfLines={2}>
+          {title}
+        </Text>
+      ) : null}
+      <Row wrap align="baseline" justify="space-between">
+        <Figure value={units.formatValue('distance', km)} unit={units.getSymbol('distance')} />
+        <Row gap="md" align="baseline">
+          {localTime ? (
+            <Text variant="section" weight={600} tone="secondary" isTabular>
+              {localTime}
+            </Text>
+          ) : null}
+          <Figure weight={900} value={formatClockTime(elapsedSec)} />
+        </Row>
+      </Row>
+      {cutoffSec !== null && (
+        <Text variant="label" weight={700} tone={isCutoffMissed ? 'error' : 'default'}>
+          {joinFacts(
+            t('raceCard.cutoff', { time: formatClockTime(cutoffSec) }),
+            formatLocalTime(cutoffSec),
+            isCutoffMissed && t('raceCard.missed'),
+          )}
+        </Text>
+      )}
+      {fuel.length > 0 && (
+        <Text variant="strong" weight={600} tone="brand">
+          {formatProductCounts(fuel, units)}
+        </Text>
+      )}
+    </Column>
+  );
+}
