@@ -17,13 +17,20 @@ export * from './planNutrition';
 export * from './predictedTimeline';
 export {
   getProductRole,
+  isDrink,
   isGenericProduct,
   listGenericProducts,
   WATER_PRODUCT_ID,
   type Product,
   type ProductRole,
 } from './products';
-export { classifySweatLoss, computeSweatLoss, sweatTestFields } from './sweat';
+export * from './raceTiming';
+export {
+  classifySweatLoss,
+  computeSweatLoss,
+  isPlausibleSweatLoss,
+  sweatTestFields,
+} from './sweat';
 export {
   getHourOfMinute,
   getPositionAtMinute,

@@ -39,7 +39,7 @@ export function mergeHourEdit(
   return [...clearHourEdit(plan, hour), { ...existingEdit, ...amounts, hour }];
 }
 
-export function hasEdits({ hourEdits, addedItems, removedItems }: NutritionPlanFields): boolean {
+function hasEdits({ hourEdits, addedItems, removedItems }: NutritionPlanFields): boolean {
   return hourEdits.length + addedItems.length + removedItems.length > 0;
 }
 
@@ -54,7 +54,7 @@ function listTimelineEvents(timeline: RaceTimeline): { key: string; minute: numb
   ];
 }
 
-function areTimelinesEquivalent(first: RaceTimeline, second: RaceTimeline): boolean {
+export function areTimelinesEquivalent(first: RaceTimeline, second: RaceTimeline): boolean {
   const firstEvents = listTimelineEvents(first);
   const secondEvents = listTimelineEvents(second);
   return (
@@ -72,9 +72,12 @@ export interface ReconciledPlan {
   pendingTimeline: RaceTimeline | null;
 }
 
-/** A plan without edits follows `timeline`. An edited plan keeps its own until it is revised. */
+/**
+ * A plan without edits follows `timeline`. An edited plan keeps its own until it is revised.
+ * `hourly` is always computed again, as sync may have merged settings from two phones.
+ */
 export function reconcilePlan(plan: NutritionPlanFields, timeline: RaceTimeline): ReconciledPlan {
-  if (areTimelinesEquivalent(plan, timeline)) return { plan, pendingTimeline: null };
-  if (hasEdits(plan)) return { plan, pendingTimeline: timeline };
-  return { plan: revisePlan(plan, timeline), pendingTimeline: null };
+  if (!hasEdits(plan)) return { plan: revisePlan(plan, timeline), pendingTimeline: null };
+  const pendingTimeline = areTimelinesEquivalent(plan, timeline) ? null : timeline;
+  return { plan: revisePlan(plan, {}), pendingTimeline };
 }

@@ -43,10 +43,14 @@ export type ProductRole = 'caffeine' | 'sportsDrink' | 'plainDrink' | 'food' | '
 const MIN_DRINK_ML = 100;
 const MIN_ENERGY_CARB_G = 5;
 
+export function isDrink(product: Nutrients): boolean {
+  return product.fluidMl >= MIN_DRINK_ML;
+}
+
 /** Returns what the schedule uses `product` for. */
-export function getProductRole({ carbG, fluidMl, caffeineMg }: Nutrients): ProductRole {
-  if (caffeineMg > 0) return 'caffeine';
-  const hasEnergy = carbG >= MIN_ENERGY_CARB_G;
-  if (fluidMl >= MIN_DRINK_ML) return hasEnergy ? 'sportsDrink' : 'plainDrink';
+export function getProductRole(product: Nutrients): ProductRole {
+  if (product.caffeineMg > 0) return 'caffeine';
+  const hasEnergy = product.carbG >= MIN_ENERGY_CARB_G;
+  if (isDrink(product)) return hasEnergy ? 'sportsDrink' : 'plainDrink';
   return hasEnergy ? 'food' : 'salt';
 }

@@ -1,5 +1,10 @@
-import { profileFields, type InferFields, type Nutrients, type SweatLevel } from '../records';
-import { defineNumber } from '../records/fields';
+import {
+  defineNumber,
+  profileFields,
+  type InferFields,
+  type Nutrients,
+  type SweatLevel,
+} from '../records';
 
 type HydrationRates = Pick<Nutrients, 'fluidMl' | 'sodiumMg'>;
 
@@ -24,6 +29,11 @@ export type SweatTest = InferFields<typeof sweatTestFields>;
 export function computeSweatLoss(test: SweatTest): number {
   const lossMl = (test.weightBeforeKg - test.weightAfterKg) * 1000 + test.drinkMl;
   return Math.floor((Math.round(lossMl) * 60) / test.durationMin);
+}
+
+/** A loss outside this range is more likely a typing or weighing error than a measurement. */
+export function isPlausibleSweatLoss(lossMlPerHour: number): boolean {
+  return lossMlPerHour >= 100 && lossMlPerHour <= 5000;
 }
 
 export function classifySweatLoss(lossMlPerHour: number): SweatLevel {

@@ -13,7 +13,7 @@ import { i18n } from '@/i18n';
 import { useUnits } from '@/i18n/units';
 import { formatNutrientAmount } from './formatting';
 
-export function describeWarning(warning: FuelWarning, units: UnitFormatter): string {
+function describeWarning(warning: FuelWarning, units: UnitFormatter): string {
   switch (warning.code) {
     case 'caffeineOverCap':
       return i18n.t('nutrition.warnings.caffeineOverCap', {
@@ -35,20 +35,29 @@ export function describeWarning(warning: FuelWarning, units: UnitFormatter): str
   }
 }
 
+function WarningList({
+  warnings,
+  tone,
+}: {
+  warnings: FuelWarning[];
+  tone: 'error' | 'warning';
+}): ReactNode {
+  const units = useUnits();
+  return warnings
+    .map((warning) => describeWarning(warning, units))
+    .map((message) => <Notice key={message} tone={tone} message={message} />);
+}
+
+export function CaffeineWarnings({ plan }: { plan: FuelPlan }): ReactNode {
+  return <WarningList tone="error" warnings={listCaffeineWarnings(plan)} />;
+}
+
 export function FuelWarnings({ plan }: { plan: FuelPlan }): ReactNode {
   const { t } = useTranslation();
-  const units = useUnits();
-
-  function renderWarnings(warnings: FuelWarning[], tone: 'error' | 'warning'): ReactNode {
-    return warnings
-      .map((warning) => describeWarning(warning, units))
-      .map((message) => <Notice key={message} tone={tone} message={message} />);
-  }
-
   return (
     <>
-      {renderWarnings(listCaffeineWarnings(plan), 'error')}
-      {renderWarnings(listTargetWarnings(plan), 'warning')}
+      <CaffeineWarnings plan={plan} />
+      <WarningList tone="warning" warnings={listTargetWarnings(plan)} />
       {plan.carbShortfallG > 0 && (
         <Notice
           icon="swim"

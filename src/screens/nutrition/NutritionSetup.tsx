@@ -29,7 +29,7 @@ export function NutritionSetup({ race, fuel }: { race: PlannedRace; fuel: RaceFu
         <Text tone="secondary">{t('nutrition.setup.message')}</Text>
       </Column>
       <Form form={form}>
-        <SettingsFields durations={fuel.durations} />
+        <SettingsFields durations={fuel.timing.durations} />
       </Form>
     </ScreenBody>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FuelPlan } from '@taperline/domain/nutrition';
+import { hasLegTotals } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,9 @@ import { FuelWarnings } from './FuelWarnings';
 import { HourlyTable } from './HourlyTable';
 import { NutritionSetup } from './NutritionSetup';
 import { PackingCard } from './PackingCard';
+import { PendingUpdateNotice } from './PendingUpdateNotice';
+import { PlanLinks } from './PlanLinks';
+import { PreRaceCard } from './PreRaceCard';
 import { SettingsSheet } from './SettingsSheet';
 import { TargetsCard } from './TargetsCard';
 import { TimelineCard } from './TimelineCard';
@@ -28,11 +32,15 @@ function NutritionOverview({ race, fuel, plan, onUpgrade }: NutritionOverviewPro
   return (
     <ScreenBody refresh={usePullToRefresh()}>
       {!isPro && <ReadOnlyNotice onUpgrade={onUpgrade} />}
+      {fuel.pendingTimeline && <PendingUpdateNotice plan={plan} timeline={fuel.pendingTimeline} />}
       <TargetsCard plan={plan} onEdit={isPro ? () => setIsEditing(true) : undefined} />
       <FuelWarnings plan={plan} />
+      {hasLegTotals(race) && <Notice tone="warning" message={t('nutrition.warnings.legTotals')} />}
       <TimelineCard plan={plan} />
       <HourlyTable plan={plan} isEditable={isPro} />
       <PackingCard plan={plan} isEditable={isPro} />
+      <PlanLinks plan={plan} isEditable={isPro} />
+      <PreRaceCard plan={plan} />
       <Text variant="caption" tone="secondary">
         {t('nutrition.advice.practise')}
       </Text>

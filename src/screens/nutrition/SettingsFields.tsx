@@ -1,10 +1,11 @@
+import type { RaceTiming } from '@taperline/domain/nutrition';
 import {
   DURATION_SOURCES,
   RACE_INTENSITIES,
   SWEAT_LEVELS,
   type DurationSource,
 } from '@taperline/domain/records';
-import { formatClockTime } from '@taperline/domain/units';
+import { formatMinutes } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/common';
@@ -16,9 +17,8 @@ import {
   SwitchField,
   useFormField,
 } from '@/components/forms';
-import type { RaceFuel } from '@/hooks/useFuelPlan';
 
-type SettingsFieldsProps = Pick<RaceFuel, 'durations'>;
+type SettingsFieldsProps = Pick<RaceTiming, 'durations'>;
 
 function DurationFields({ durations }: SettingsFieldsProps): ReactNode {
   const { t } = useTranslation();
@@ -26,18 +26,19 @@ function DurationFields({ durations }: SettingsFieldsProps): ReactNode {
   const options = DURATION_SOURCES.filter(
     (source) => source === 'typed' || durations[source] !== null,
   ).map((source) => ({ value: source, label: t(`nutrition.settings.sources.${source}`) }));
-  const time = formatClockTime((durations[selectedSource] ?? 0) * 60);
+  const hint =
+    selectedSource === 'typed'
+      ? undefined
+      : t(`nutrition.settings.sourceHints.${selectedSource}`, {
+          time: formatMinutes(durations[selectedSource] ?? 0),
+        });
   return (
     <>
       {options.length > 1 && (
         <SegmentedField
           name="durationSource"
           label={t('nutrition.settings.source')}
-          hint={
-            selectedSource === 'typed'
-              ? undefined
-              : t(`nutrition.settings.sourceHints.${selectedSource}`, { time })
-          }
+          hint={hint}
           options={options}
         />
       )}

@@ -17,7 +17,7 @@ export function SettingsSheet({ race, fuel, onClose }: SettingsSheetProps): Reac
   const form = useSettingsForm(race, fuel, onClose);
   return (
     <FormSheet title={t('nutrition.settings.title')} form={form} onClose={onClose}>
-      <SettingsFields durations={fuel.durations} />
+      <SettingsFields durations={fuel.timing.durations} />
     </FormSheet>
   );
 }

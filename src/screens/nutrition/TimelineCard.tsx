@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   NUTRIENT_NAMES,
   type FuelPlan,
@@ -99,6 +100,7 @@ function LaneMarks({ nutrient, minutes, laneIndex }: Lane & { laneIndex: number 
 export function TimelineCard({ plan }: { plan: FuelPlan }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const navigation = useNavigation();
   const { formatNumber } = useUnits();
   const lanes = listLanes(plan);
   if (lanes.length === 0) return null;
@@ -121,7 +123,10 @@ export function TimelineCard({ plan }: { plan: FuelPlan }): ReactNode {
   const height = (lanes.length + 1) * LANE_HEIGHT;
 
   return (
-    <Card>
+    <Card
+      accessibilityHint={t('nutrition.timeline.hint')}
+      onPress={() => navigation.navigate('FuelSchedule', { raceId: plan.fields.plannedRaceId })}
+    >
       <CardHeader title={t('nutrition.timeline.title')} detail={caffeineSummary} />
       <ChartFrame
         label={t('nutrition.timeline.label', { count: plan.entries.length })}

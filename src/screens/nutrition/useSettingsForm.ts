@@ -1,4 +1,4 @@
-import { revisePlan, scaleTimeline } from '@taperline/domain/nutrition';
+import { revisePlan, selectTimeline } from '@taperline/domain/nutrition';
 import {
   applyFieldDefaults,
   deriveRecordId,
@@ -27,7 +27,7 @@ const settingsSchema = yup
 /** The form that builds a race's plan, or changes its settings while keeping the edits. */
 export function useSettingsForm(
   race: PlannedRace,
-  { plan, baseTimeline, durations }: RaceFuel,
+  { plan, timing }: RaceFuel,
   onSaved?: () => void,
 ): FormHandle<typeof settingsSchema> {
   const profile = useProfile();
@@ -38,7 +38,10 @@ export function useSettingsForm(
   return useForm({
     schema: settingsSchema,
     initialValues: {
-      durationSource: sourcesByPreference.find((source) => durations[source] !== null) ?? 'typed',
+      durationSource:
+        sourcesByPreference.find(
+          (source) => source === 'typed' || timing.durations[source] !== null,
+        ) ?? 'typed',
       durationMin: saved?.durationMin ?? null,
       intensity: saved?.intensity ?? 'moderate',
       sweat: saved?.sweat ?? 'medium',
@@ -47,12 +50,7 @@ export function useSettingsForm(
       usesCaffeine: saved?.usesCaffeine ?? true,
     },
     onSubmit: async (settings) => {
-      const { durationSource } = settings;
-      const derivedDurationMin = durationSource === 'typed' ? null : durations[durationSource];
-      const changes = {
-        ...settings,
-        ...scaleTimeline(baseTimeline, derivedDurationMin ?? settings.durationMin),
-      };
+      const changes = { ...settings, ...selectTimeline(timing, settings) };
       const base =
         saved ??
         applyFieldDefaults('nutritionPlan', { ...changes, plannedRaceId: race.id, hourly: [] });

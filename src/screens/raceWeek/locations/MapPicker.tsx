@@ -2,15 +2,8 @@ import type { Position } from '@taperline/domain/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  Notice,
-  Screen,
-  ScreenBody,
-  SheetPortal,
-  TitleBar,
-  useHardwareBack,
-} from '@/components/common';
+import { Portal } from 'react-native-paper';
+import { Button, Notice, Screen, ScreenBody, TitleBar, useHardwareBack } from '@/components/common';
 import { MapView, type MapMarker, type MapProps } from '@/device';
 
 const PICKED_MARKER_ID = 'picked';
@@ -52,7 +45,7 @@ export function MapPicker({
   }
 
   return (
-    <SheetPortal>
+    <Portal>
       <View
         role="dialog"
         aria-modal
@@ -87,7 +80,7 @@ export function MapPicker({
           </ScreenBody>
         </Screen>
       </View>
-    </SheetPortal>
+    </Portal>
   );
 }
 

@@ -1,0 +1,80 @@
+import { listFuelToCarry, type CarrySection, type LegCarry } from '@taperline/domain/nutrition';
+import type { TimedLeg } from '@taperline/domain/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow, RowGroup, ScreenBody, SportDisc, StatusMessage, Text } from '@/components/common';
+import { formatProductCounts } from '@/i18n/fuel';
+import { formatLegName } from '@/i18n/races';
+import { useUnits } from '@/i18n/units';
+import type { ScreenProps } from '@/navigation/routes';
+import { formatAidStationName } from './formatting';
+import { FuelPlanScreen, type FuelPlanBodyProps } from './FuelPlanScreen';
+
+function LegGroup({ legs, carry }: { legs: readonly TimedLeg[]; carry: LegCarry }): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const { legIndex, sport, counts, sections } = carry;
+  const legStart = t(legIndex === 0 ? 'nutrition.start' : 'nutrition.carry.transition');
+  const legEnd = t(
+    legIndex < legs.length - 1 ? 'nutrition.carry.transition' : 'nutrition.carry.finish',
+  );
+
+  function formatSection({ fromName, toName }: CarrySection): string {
+    return t('nutrition.carry.section', {
+      from: formatAidStationName(fromName) ?? legStart,
+      to: formatAidStationName(toName) ?? legEnd,
+    });
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<SportDisc sport={sport} />}
+        title={legs.length > 1 ? formatLegName(legs, legIndex) : t('nutrition.carry.wholeRace')}
+        hint={formatProductCounts(counts, units)}
+      />
+      {sections.map((section, index) => (
+        <ListRow
+          key={index}
+          title={formatSection(section)}
+          hint={formatProductCounts(section.counts, units)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+function CarryList({ plan }: FuelPlanBodyProps): ReactNode {
+  const { t } = useTranslation();
+  const { legs, aidStations } = plan.fields;
+  const legCarries = listFuelToCarry(plan);
+  return (
+    <ScreenBody>
+      {legCarries.length === 0 ? (
+        <StatusMessage icon="bag-handle-outline" message={t('nutrition.carry.empty')} />
+      ) : (
+        <Text tone="secondary">
+          {t(
+            aidStations.length > 0
+              ? 'nutrition.carry.aidSupplies'
+              : 'nutrition.carry.noAidStations',
+          )}
+        </Text>
+      )}
+      {legCarries.map((carry) => (
+        <LegGroup key={carry.legIndex} legs={legs} carry={carry} />
+      ))}
+    </ScreenBody>
+  );
+}
+
+export function FuelToCarryScreen({ route }: ScreenProps<'FuelToCarry'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FuelPlanScreen
+      title={t('nutrition.carry.title')}
+      raceId={route.params.raceId}
+      Body={CarryList}
+    />
+  );
+}
