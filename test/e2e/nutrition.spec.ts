@@ -1,6 +1,8 @@
 import { sum } from 'd3-array';
 import { buildRecord, getRelativeDate } from '../records';
-import { openRaceTab } from './actions';
+import { buildNutritionRecord } from '../support/nutrition';
+import { buildPacingPlan } from '../support/pacing';
+import { openRaceTab, openTab } from './actions';
 import { expectAccessible, saveScreenshots } from './checks';
 import { expect, test } from './fixtures';
 
@@ -32,4 +34,65 @@ test('acceptance 7: a 4 h race at 70 kg has 60 to 90 g/h and at most 210 mg of c
   const [{ hourly }] = await api.listRecords('nutritionPlan');
   expect(hourly.map(({ carbG }) => carbG)).toEqual([0, 75, 75, 75, 75]);
   expect(sum(hourly, ({ caffeineMg }) => caffeineMg)).toBeLessThanOrEqual(210);
+});
+
+test('going over the caffeine cap is flagged before the serving is saved', async ({ openApp }) => {
+  const { page } = await openApp({
+    isPro: true,
+    records: [marathon, buildNutritionRecord(marathon.id)],
+  });
+  await openRaceTab(page, 'City Marathon', 'Nutrition');
+  await page.getByRole('button', { name: 'Fuel schedule' }).click();
+  await expect(page.getByText('Planned against target')).toBeVisible();
+  await expectAccessible(page);
+  await saveScreenshots(page, 'fuel-schedule');
+
+  await page.getByRole('button', { name: 'Energy gel' }).first().click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Energy gel' }).click();
+  await page.getByRole('radio', { name: 'Caffeine gel' }).click();
+
+  await expect(page.getByRole('dialog')).toContainText(
+    '300 mg of caffeine is over your limit of 210 mg.',
+  );
+  await saveScreenshots(page, 'fuel-serving');
+});
+
+test('changing a triathlon’s bike power moves the finish, the fuel and the packing list', async ({
+  openApp,
+}) => {
+  const triathlon = buildRecord('plannedRace', {
+    name: 'Lake Triathlon',
+    date: getRelativeDate(60),
+    sport: 'tri',
+    distanceKm: 113,
+  });
+  const sportEfforts = [{ sport: 'bike', effortType: 'power', effortValue: 220 }];
+  const { page } = await openApp({
+    isPro: true,
+    profile: { weightKg: 70 },
+    records: [
+      triathlon,
+      buildPacingPlan(triathlon.id, { sportEfforts }),
+      buildNutritionRecord(triathlon.id, { durationSource: 'pacing' }),
+    ],
+  });
+
+  async function expectRacePlan({ finishTime, carbG, gelCount }) {
+    await expect(page.getByText(finishTime).first()).toBeVisible();
+    await openTab(page, 'Nutrition');
+    await expect(page.getByRole('group', { name: 'Target' })).toContainText(`Target${carbG}`);
+    await expect(page.getByRole('group', { name: 'Energy gel' })).toContainText(`${gelCount}×`);
+    await openTab(page, 'Race Week');
+    await expect(page.getByRole('checkbox', { name: `Energy gel × ${gelCount}` })).toBeVisible();
+  }
+
+  await openRaceTab(page, 'Lake Triathlon', 'Pacing');
+  await expectRacePlan({ finishTime: '5:00:00', carbG: 1, gelCount: 1 });
+
+  await openTab(page, 'Pacing');
+  await page.getByRole('button', { name: '220 W' }).first().click();
+  await page.getByRole('textbox', { name: 'Bike power' }).fill('130');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expectRacePlan({ finishTime: '5:00:00', carbG: 1, gelCount: 1 });
 });

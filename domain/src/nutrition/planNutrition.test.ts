@@ -1,6 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { buildTimedLeg, TRIATHLON_TIMELINE } from '../../../test/support/nutrition';
-import { classifySweatLoss, computeSweatLoss, needsCarbLoading, planNutrition } from '.';
+import {
+  classifySweatLoss,
+  computeSweatLoss,
+  isPlausibleSweatLoss,
+  needsCarbLoading,
+  planNutrition,
+} from '.';
 
 function buildTargets(overrides) {
   return planNutrition({ durationMin: 240, intensity: 'moderate', sweat: 'medium', ...overrides });
@@ -81,6 +87,11 @@ describe('fluid and sodium', () => {
         durationMin: 90,
       }),
     ).toBe(1000);
+  });
+
+  test('a sweat test with swapped weights is implausible', () => {
+    const swapped = { weightBeforeKg: 69, weightAfterKg: 70, drinkMl: 0, durationMin: 60 };
+    expect(isPlausibleSweatLoss(computeSweatLoss(swapped))).toBe(false);
   });
 
   test('sweat loss selects the level', () => {

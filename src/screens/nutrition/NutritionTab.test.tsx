@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/app/renderApp';
 import { buildRecord, getRelativeDate } from '../../../test/records';
-import { buildNutritionRecord } from '../../../test/support/nutrition';
+import { buildNutritionRecord, TRIATHLON_TIMELINE } from '../../../test/support/nutrition';
+import { buildPacingPlan } from '../../../test/support/pacing';
 
 const race = buildRecord('plannedRace', {
   name: 'City Marathon',
@@ -10,11 +11,15 @@ const race = buildRecord('plannedRace', {
   distanceKm: 42.195,
 });
 
-function openNutritionTab({ isPro = true, plan = buildNutritionRecord(race.id) } = {}) {
+function openNutritionTab({
+  isPro = true,
+  plan = buildNutritionRecord(race.id),
+  otherRecords = [],
+} = {}) {
   return renderApp({
     isPro,
     profile: { weightKg: 70 },
-    records: plan ? [race, plan] : [race],
+    records: plan ? [race, plan, ...otherRecords] : [race],
     route: { name: 'Race', params: { raceId: race.id, tab: 'nutrition' } },
   });
 }
@@ -76,4 +81,77 @@ test('a free athlete without a plan is offered Pro', async () => {
   await openNutritionTab({ isPro: false, plan: null });
 
   expect(await findButton('Unlock with Pro')).toBeOnTheScreen();
+});
+
+test('a sweat test sets the sweat level', async () => {
+  const { user } = await openNutritionTab();
+
+  await user.press(await findButton(/^Sweat test/));
+  await user.paste(screen.getByLabelText('Weight before'), '70');
+  await user.paste(screen.getByLabelText('Weight after'), '68,5');
+  await user.press(await findButton('Save'));
+
+  expect(await screen.findByText('4 h · Moderate · 70 kg · High sweat')).toBeOnTheScreen();
+});
+
+describe('when the pacing has changed to 3 h 31', () => {
+  function openOutdatedPlan(edits = {}) {
+    const plan = buildNutritionRecord(race.id, { durationSource: 'pacing', ...edits });
+    return openNutritionTab({ plan, otherRecords: [buildPacingPlan(race.id)] });
+  }
+
+  test('a plan without edits is stored with the new duration', async () => {
+    const { server } = await openOutdatedPlan();
+
+    await waitFor(() =>
+      expect(server.listRecords('nutritionPlan')[0].fields.durationMin).toBeCloseTo(210.975),
+    );
+  });
+
+  test('an edited plan keeps its edit through the offered update', async () => {
+    const { user } = await openOutdatedPlan({ addedItems: [{ minute: 65, productId: 'bar' }] });
+
+    await user.press(await findButton('Update'));
+
+    expect(await screen.findByText(/^3 h 31 · Moderate/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Energy bar × 1')).toBeOnTheScreen();
+  });
+});
+
+describe('the schedule', () => {
+  async function openServing(productName, options = {}) {
+    const { user } = await openNutritionTab(options);
+    await user.press(await findButton(/^Fuel schedule/));
+    const [firstServing] = await screen.findAllByRole('button', { name: productName });
+    await user.press(firstServing);
+    return user;
+  }
+
+  test('shows a moved serving at its new time', async () => {
+    const user = await openServing(/^Energy gel/);
+
+    await user.paste(screen.getByLabelText('Minutes'), '17');
+    await user.press(await findButton('Save'));
+
+    expect(await screen.findByText('0:17')).toBeOnTheScreen();
+  });
+
+  test('refuses a time in the water', async () => {
+    const hourEdits = [{ hour: 2, carbG: 80 }];
+    const plan = buildNutritionRecord(race.id, { ...TRIATHLON_TIMELINE, hourEdits });
+    const user = await openServing(/^Energy gel/, { plan });
+
+    await user.paste(screen.getByLabelText('Minutes'), '17');
+    await user.press(await findButton('Save'));
+
+    expect(await screen.findByText('You’ll be in the water then.')).toBeOnTheScreen();
+  });
+
+  test('reports the shortfall after a serving is removed', async () => {
+    const user = await openServing(/^Caffeine gel/);
+
+    await user.press(await findButton('Remove'));
+
+    expect(await screen.findByText(/^Caffeine is 100 mg under target/)).toBeOnTheScreen();
+  });
 });

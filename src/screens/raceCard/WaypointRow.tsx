@@ -1,15 +1,15 @@
 import { isDrink } from '@taperline/domain/nutrition';
 import type { PacedLeg } from '@taperline/domain/pacing';
 import type { RaceCardRow } from '@taperline/domain/raceCard';
-import { getTimeOfDayInRace } from '@taperline/domain/races';
+import { getRaceStart } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
 import { formatClockTime } from '@taperline/domain/units';
+import { addSeconds } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Figure, Row, Text } from '@/components/common';
-import { formatTimeOfDay } from '@/i18n/dates';
 import { formatProductCounts } from '@/i18n/fuel';
-import { formatLegName, joinFacts } from '@/i18n/races';
+import { formatLegName, formatRaceClock, joinFacts } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 import type { CardLayout } from './layouts';
 
@@ -24,10 +24,10 @@ export function WaypointRow({ race, legs, row, layout }: WaypointRowProps): Reac
   const { t } = useTranslation();
   const units = useUnits();
   const { kind, legIndex, km, elapsedSec, cutoffSec } = row;
+  const start = layout.showsTimeOfDay ? getRaceStart(race) : null;
 
   function formatLocalTime(raceSec: number): string | null {
-    const time = layout.showsTimeOfDay ? getTimeOfDayInRace(race, raceSec) : null;
-    return time && formatTimeOfDay(time);
+    return start && formatRaceClock(race, addSeconds(start, Math.round(raceSec)));
   }
 
   const title = joinFacts(
