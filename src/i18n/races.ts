@@ -1,6 +1,9 @@
-import { getLegKind } from '@taperline/domain/races';
-import type { RaceLeg } from '@taperline/domain/records';
+import { getTimeInZone } from '@taperline/domain/dates';
+import { getDateAtRace, getLegKind } from '@taperline/domain/races';
+import type { PlannedRace, RaceLeg } from '@taperline/domain/records';
 import type { UnitFormatter } from '@taperline/domain/units';
+import { lightFormat } from 'date-fns';
+import { formatCalendarDate, formatTimeOfDay } from './dates';
 import { i18n } from './index';
 
 /** Joins the facts that are present, as in `Berlin, DE · 42.2 km`. */
@@ -35,4 +38,13 @@ export function formatLegName(legs: readonly Pick<RaceLeg, 'sport'>[], legIndex:
 /** A waypoint in a GPX file may have no name. */
 export function formatCheckpointName(name: string): string {
   return name || i18n.t('pacing.checkpoints.unnamed');
+}
+
+/** Formats `instant` on the clock at the race, with the weekday once race day has ended. */
+export function formatRaceClock(race: PlannedRace, instant: Date): string {
+  const date = getDateAtRace(race, instant);
+  const time = formatTimeOfDay(
+    race.timeZone ? getTimeInZone(instant, race.timeZone) : lightFormat(instant, 'HH:mm'),
+  );
+  return date === race.date ? time : `${formatCalendarDate(date, 'weekday')} ${time}`;
 }

@@ -5,6 +5,7 @@ import { Column, combineLoadables, FailureMessage, Screen } from '@/components/c
 import { useRecord, useRecords } from '@/hooks';
 import { AccountProvider } from '@/hooks/AccountProvider';
 import { AppServicesProvider } from '@/hooks/AppServicesProvider';
+import { TaskReminders } from '@/hooks/TaskReminders';
 import { UnitsProvider } from '@/i18n/units';
 import { FirstSyncScreen } from '@/screens/auth/FirstSyncScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
@@ -55,6 +56,7 @@ function AccountGate(): ReactNode {
   return (
     <AfterSplash>
       <UnitsProvider system={profile.units}>
+        <TaskReminders />
         <SyncPillLayout>
           <AppNavigator />
         </SyncPillLayout>

@@ -7,6 +7,9 @@ import { WorkoutBuilderScreen } from '@/screens/builder/WorkoutBuilderScreen';
 import { RaceDetailScreen } from '@/screens/races/RaceDetailScreen';
 import { RaceFormScreen } from '@/screens/races/RaceFormScreen';
 import { FuelProductsScreen } from '@/screens/nutrition/FuelProductsScreen';
+import { FuelToCarryScreen } from '@/screens/nutrition/FuelToCarryScreen';
+import { FuelScheduleScreen } from '@/screens/nutrition/schedule/FuelScheduleScreen';
+import { RaceCardScreen } from '@/screens/raceCard/RaceCardScreen';
 import { CourseScreen } from '@/screens/pacing/course/CourseScreen';
 import { LegsScreen } from '@/screens/pacing/legs/LegsScreen';
 import { SegmentsScreen } from '@/screens/pacing/segments/SegmentsScreen';
@@ -39,6 +42,9 @@ export function RootStack(): ReactNode {
       <StackScreen name="Segments" component={SegmentsScreen} />
       <StackScreen name="Legs" component={LegsScreen} />
       <StackScreen name="FuelProducts" component={FuelProductsScreen} />
+      <StackScreen name="FuelSchedule" component={FuelScheduleScreen} />
+      <StackScreen name="FuelToCarry" component={FuelToCarryScreen} />
+      <StackScreen name="RaceCard" component={RaceCardScreen} />
       <StackScreen
         name="Paywall"
         component={PaywallScreen}

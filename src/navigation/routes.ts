@@ -64,6 +64,9 @@ export type RootRoutes = {
   ActivityForm: { activityId?: string } | undefined;
 
   FuelProducts: { raceId: string };
+  FuelSchedule: { raceId: string };
+  FuelToCarry: { raceId: string };
+  RaceCard: { raceId: string };
 
   WorkoutBuilder: { workoutId?: string; date?: CalendarDate };
 };

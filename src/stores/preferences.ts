@@ -6,6 +6,10 @@ export type ThemeMode = (typeof THEME_MODES)[number];
 /** Settings of this phone. Those of the athlete, such as units, are in the synced profile. */
 export interface Preferences {
   themeMode: ThemeMode;
+  areRemindersEnabled: boolean;
 }
 
-export const usePreferences = create<Preferences>(() => ({ themeMode: 'system' }));
+export const usePreferences = create<Preferences>(() => ({
+  themeMode: 'system',
+  areRemindersEnabled: false,
+}));

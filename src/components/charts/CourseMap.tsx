@@ -58,13 +58,14 @@ export function CourseMap({
   const { system } = useUnits();
   const styles = useStyles();
   const courseMarkers = useMemo(() => listCourseMarkers(courses, system), [courses, system]);
+  const allMarkers = [...courseMarkers, ...markers];
   return (
     <View style={[styles.frame, { height }]}>
       <MapView
         accessibilityLabel={t('charts.courseMap')}
         routes={courses}
-        markers={[...courseMarkers, ...markers]}
-        fitKey={courseMarkers.map(({ position }) => `${position.lat},${position.lon}`).join()}
+        markers={allMarkers}
+        fitKey={allMarkers.map(({ position }) => `${position.lat},${position.lon}`).join()}
         isInteractive={false}
         style={styles.map}
       />

@@ -1,5 +1,7 @@
 export * from './CatalogueRaceCard';
 export * from './RaceCard';
+export * from './RaceCardLink';
 export * from './RaceChangeRow';
 export * from './RaceListHeader';
 export * from './RaceResult';
+export * from './TaskStatus';

@@ -1,7 +1,6 @@
 export const nutrition = {
   start: 'Start',
   productCount: '{{name}} × {{count}}',
-  aidStation: 'Aid station',
   units: { grams: 'g', milligrams: 'mg', minutes: 'min', perHour: '{{unit}}/h' },
   nutrients: {
     carbG: 'Carbohydrate',

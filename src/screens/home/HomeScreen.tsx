@@ -8,6 +8,7 @@ import { ConnectDeviceCard } from './ConnectDeviceCard';
 import { FindRaceCard } from './FindRaceCard';
 import { LoadCard } from './LoadCard';
 import { NextRaceCard } from './NextRaceCard';
+import { NextTaskCard } from './NextTaskCard';
 import { RacePrompts } from './RacePrompts';
 import { RaceSuggestions } from './RaceSuggestions';
 import { ReadinessCard } from './ReadinessCard';
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactNode {
               ) : (
                 <FindRaceCard isFirstRace={!hasAnyRace} isCompact={hasTraining} />
               )}
+              {nextRace && <NextTaskCard key={nextRace.id} race={nextRace} />}
               <ReadinessCard today={today} />
               {nextRace || hasTraining ? (
                 <>

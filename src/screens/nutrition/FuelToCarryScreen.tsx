@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, ScreenBody, SportDisc, StatusMessage, Text } from '@/components/common';
 import { formatProductCounts } from '@/i18n/fuel';
-import { formatLegName } from '@/i18n/races';
+import { formatCheckpointName, formatLegName } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 import type { ScreenProps } from '@/navigation/routes';
-import { formatAidStationName } from './formatting';
 import { FuelPlanScreen, type FuelPlanBodyProps } from './FuelPlanScreen';
 
 function LegGroup({ legs, carry }: { legs: readonly TimedLeg[]; carry: LegCarry }): ReactNode {
@@ -21,8 +20,8 @@ function LegGroup({ legs, carry }: { legs: readonly TimedLeg[]; carry: LegCarry 
 
   function formatSection({ fromName, toName }: CarrySection): string {
     return t('nutrition.carry.section', {
-      from: formatAidStationName(fromName) ?? legStart,
-      to: formatAidStationName(toName) ?? legEnd,
+      from: fromName === null ? legStart : formatCheckpointName(fromName),
+      to: toName === null ? legEnd : formatCheckpointName(toName),
     });
   }
 

@@ -4,7 +4,14 @@ import { hasLegTotals } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PendingContent, ProNotice, ReadOnlyNotice, ScreenBody, Text } from '@/components/common';
+import {
+  Notice,
+  PendingContent,
+  ProNotice,
+  ReadOnlyNotice,
+  ScreenBody,
+  Text,
+} from '@/components/common';
 import { useIsPro, usePullToRefresh } from '@/hooks';
 import { useFuelPlan, type RaceFuel } from '@/hooks/useFuelPlan';
 import { FuelWarnings } from './FuelWarnings';

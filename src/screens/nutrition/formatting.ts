@@ -67,8 +67,3 @@ export function getNutrientColor(colors: Palette, nutrient: NutrientName): strin
   };
   return colorsByNutrient[nutrient];
 }
-
-/** A checkpoint from a GPX file can have an empty name. */
-export function formatAidStationName(name: string | null): string | null {
-  return name === '' ? i18n.t('nutrition.aidStation') : name;
-}

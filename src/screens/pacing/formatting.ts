@@ -1,11 +1,7 @@
-import { getTimeInZone } from '@taperline/domain/dates';
 import { convertSportPace, getPaceQuantity } from '@taperline/domain/pacing';
-import { getDateAtRace } from '@taperline/domain/races';
-import type { LegSport, PlannedRace, SportEffort } from '@taperline/domain/records';
+import type { LegSport, SportEffort } from '@taperline/domain/records';
 import { formatClockTime, type UnitFormatter } from '@taperline/domain/units';
-import { lightFormat } from 'date-fns';
 import type { Option } from '@/components/common';
-import { formatCalendarDate, formatTimeOfDay } from '@/i18n/dates';
 import { formatLegName } from '@/i18n/races';
 
 /** Returns the word that athletes of `sport` use for how fast they go. */
@@ -76,13 +72,4 @@ export function formatGrade(gradePct: number, units: UnitFormatter): string {
 
 export function listLegOptions(legs: readonly { sport: LegSport }[]): Option<number>[] {
   return legs.map((_, legIndex) => ({ value: legIndex, label: formatLegName(legs, legIndex) }));
-}
-
-/** Formats `instant` on the clock at the race, with the weekday once race day has ended. */
-export function formatRaceClock(race: PlannedRace, instant: Date): string {
-  const date = getDateAtRace(race, instant);
-  const time = formatTimeOfDay(
-    race.timeZone ? getTimeInZone(instant, race.timeZone) : lightFormat(instant, 'HH:mm'),
-  );
-  return date === race.date ? time : `${formatCalendarDate(date, 'weekday')} ${time}`;
 }

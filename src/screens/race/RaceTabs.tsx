@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SegmentedControl } from '@/components/common';
 import { useIsPro, useRecord } from '@/hooks';
+import { useNutritionPlanRefresh } from '@/hooks/useNutritionPlanRefresh';
 import { usePacingPlanRefresh } from '@/hooks/usePacingPlanRefresh';
 import type { RaceTabName } from '@/navigation/routes';
 import { SPACE } from '@/theme';
@@ -35,6 +36,7 @@ export function RaceTabs({ race, tabs, selectedName, onSelect }: RaceTabsProps):
   const lockedTabs = useLockedTabs(race.id);
   const selectedTab = tabs.find((tab) => tab.name === selectedName);
   usePacingPlanRefresh(race);
+  useNutritionPlanRefresh(race);
 
   function selectTab(name: RaceTabName): void {
     onSelect(name);

@@ -6,15 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Swatch } from '@/components/charts';
 import { Card, Column, ListRow, Row, Text } from '@/components/common';
-import { formatLegName } from '@/i18n/races';
+import { formatCheckpointName, formatLegName } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 import { SPACE, useTheme } from '@/theme';
-import {
-  describeServing,
-  formatAidStationName,
-  getMainNutrient,
-  getNutrientColor,
-} from '../formatting';
+import { describeServing, getMainNutrient, getNutrientColor } from '../formatting';
 
 interface StopCardProps {
   stop: FuelStop;
@@ -49,7 +44,7 @@ export function StopCard({
           </Text>
           {aidStationName !== null && (
             <Text variant="micro" weight={700} tone="brand" numberOfLines={2}>
-              {formatAidStationName(aidStationName)}
+              {formatCheckpointName(aidStationName)}
             </Text>
           )}
         </Column>

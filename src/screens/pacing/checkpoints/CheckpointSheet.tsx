@@ -17,7 +17,8 @@ import {
 } from '@/components/forms';
 import { i18n } from '@/i18n';
 import { presentToast } from '@/stores/toasts';
-import { formatRaceClock, listLegOptions } from '../formatting';
+import { formatRaceClock } from '@/i18n/races';
+import { listLegOptions } from '../formatting';
 import type { PacingEditor } from '../usePacingEditor';
 import { useCheckpointWriter } from './useCheckpointWriter';
 
