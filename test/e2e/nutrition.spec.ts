@@ -87,12 +87,12 @@ test('changing a triathlon’s bike power moves the finish, the fuel and the pac
   }
 
   await openRaceTab(page, 'Lake Triathlon', 'Pacing');
-  await expectRacePlan({ finishTime: '5:00:00', carbG: 1, gelCount: 1 });
+  await expectRacePlan({ finishTime: '5:19:50', carbG: 391, gelCount: 10 });
 
   await openTab(page, 'Pacing');
   await page.getByRole('button', { name: '220 W' }).first().click();
   await page.getByRole('textbox', { name: 'Bike power' }).fill('130');
   await page.getByRole('button', { name: 'Save' }).click();
 
-  await expectRacePlan({ finishTime: '5:00:00', carbG: 1, gelCount: 1 });
+  await expectRacePlan({ finishTime: '5:52:53', carbG: 440, gelCount: 12 });
 });

@@ -41,13 +41,14 @@ describe('rows', () => {
     ]);
   });
 
-  test('a swimrun of 41 legs has 11 rows', () => {
+  test('a swimrun of 41 legs lists every fifth leg and the finish', () => {
     const disciplines = range(41).map((index) => ({
       sport: index % 2 === 0 ? 'run' : 'swim',
       km: 1,
     }));
     const prediction = predictFlatRace({ sport: 'swimrun', distanceKm: 41, disciplines });
-    expect(buildRaceCard(prediction, null, 'metric').rows).toHaveLength(11);
+    const { rows } = buildRaceCard(prediction, null, 'metric');
+    expect(rows.map(({ legIndex }) => legIndex + 1)).toEqual([...range(5, 41, 5), 41]);
   });
 });
 
