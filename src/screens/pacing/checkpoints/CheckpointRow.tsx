@@ -4,6 +4,7 @@ import { formatClockTime } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Column, Figure, ListRow, Row, Text } from '@/components/common';
+import { formatRaceClock } from '@/i18n/races';
 
 const TIGHT_MARGIN_SEC = 15 * 60;
 
