@@ -91,7 +91,7 @@ test('changing a triathlon’s bike power moves the finish, the fuel and the pac
 
   await openTab(page, 'Pacing');
   await page.getByRole('button', { name: '220 W' }).first().click();
-  await page.getByRole('textbox', { name: 'Bike power' }).fill('130');
+  await page.getByRole('textbox', { name: 'Power' }).fill('130');
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expectRacePlan({ finishTime: '5:52:53', carbG: 440, gelCount: 12 });

@@ -1,5 +1,5 @@
-import { getGoalSec, predictRace, type PacingContext, type PacingSettings } from '../pacing';
-import { hasLegTotals } from '../races';
+import { predictRace, type PacingContext, type PacingSettings } from '../pacing';
+import { getGoalTimeSec, hasLegTotals } from '../races';
 import { nutritionPlanFields, type PacingPlan, type PlannedRace } from '../records';
 import type { NutritionPlanFields } from './planFields';
 import { getPredictedTimeline } from './predictedTimeline';
@@ -30,7 +30,7 @@ export function getRaceTiming(pacing: PacedRace): RaceTiming {
     baseTimeline: getPredictedTimeline(prediction, hasLegTotals(pacing.race)),
     durations: {
       pacing: pacing.savedPlan && convertToPlanDuration(prediction.finishSec),
-      goal: convertToPlanDuration(getGoalSec(pacing.race)),
+      goal: convertToPlanDuration(getGoalTimeSec(pacing.race)),
     },
   };
 }

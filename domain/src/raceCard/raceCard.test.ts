@@ -12,31 +12,27 @@ function buildFuelledCard(prediction, durationMin = prediction.finishSec / 60) {
   const plan = buildTestFuelPlan(
     scaleTimeline(getPredictedTimeline(prediction, false), durationMin),
   );
-  return { plan, ...buildRaceCard(prediction, plan, 'metric') };
+  return { plan, ...buildRaceCard(prediction, { fuelPlan: plan }) };
 }
 
 describe('rows', () => {
   test('a marathon has a split every 5 km', () => {
-    const { rows } = buildRaceCard(predictFlatRace(), null, 'metric');
+    const { rows } = buildRaceCard(predictFlatRace());
     expect(rows.map(({ km, elapsedSec }) => [km, elapsedSec])).toEqual(
       [...range(5, 41, 5), 42.195].map((km) => [km, expect.closeTo(km * 300)]),
     );
   });
 
   test('imperial splits are whole miles', () => {
-    const { rows } = buildRaceCard(predictFlatRace(), null, 'imperial');
+    const { rows } = buildRaceCard(predictFlatRace(), { system: 'imperial' });
     expect(rows[0].km).toBeCloseTo(3 * KM_PER_MILE);
   });
 
   test('a checkpoint replaces a nearby split', () => {
-    const { rows } = buildRaceCard(
-      predictFlatRace({}, { flatLegCheckpoints: [BRIDGE] }),
-      null,
-      'metric',
-    );
+    const { rows } = buildRaceCard(predictFlatRace({}, { flatLegCheckpoints: [BRIDGE] }));
     expect(rows.slice(0, 3)).toMatchObject([
       { km: 5 },
-      { name: 'Bridge', cutoffSec: 4500 },
+      { name: 'Bridge', cutoffMin: 75 },
       { km: 15 },
     ]);
   });
@@ -47,7 +43,7 @@ describe('rows', () => {
       km: 1,
     }));
     const prediction = predictFlatRace({ sport: 'swimrun', distanceKm: 41, disciplines });
-    const { rows } = buildRaceCard(prediction, null, 'metric');
+    const { rows } = buildRaceCard(prediction);
     expect(rows.map(({ legIndex }) => legIndex + 1)).toEqual([...range(5, 41, 5), 41]);
   });
 });

@@ -6,8 +6,6 @@ import { convertToStored } from '../units';
 import { listWaypoints, type Waypoint } from './waypoints';
 
 export interface RaceCardRow extends Waypoint {
-  /** The race time of the cutoff, or null when there is none. */
-  cutoffSec: number | null;
   /** What to take after the previous row, up to and including this one. */
   fuel: ProductCount[];
 }
@@ -15,6 +13,12 @@ export interface RaceCardRow extends Waypoint {
 export interface RaceCard {
   preStartFuel: ProductCount[];
   rows: RaceCardRow[];
+}
+
+interface RaceCardOptions {
+  fuelPlan?: FuelPlan | null;
+  system?: UnitSystem;
+  raceCutoffMin?: number | null;
 }
 
 /** Fuel stops are on whole minutes, so one at an aid station can be slightly after the arrival. */
@@ -51,10 +55,13 @@ function groupStops(
 
 export function buildRaceCard(
   prediction: RacePrediction,
-  fuelPlan: FuelPlan | null,
-  system: UnitSystem,
+  { fuelPlan = null, system = 'metric', raceCutoffMin = null }: RaceCardOptions = {},
 ): RaceCard {
-  const waypoints = listWaypoints(prediction, convertToStored('distance', 1, system));
+  const waypoints = listWaypoints(
+    prediction,
+    convertToStored('distance', 1, system),
+    raceCutoffMin,
+  );
   const stopsByRowIndex = fuelPlan && groupStops(fuelPlan, prediction, waypoints);
   const countFuel = (rowIndex: number): ProductCount[] =>
     countProducts(stopsByRowIndex?.get(rowIndex)?.flatMap(({ entries }) => entries) ?? []);
@@ -63,10 +70,6 @@ export function buildRaceCard(
     preStartFuel: countFuel(-1),
     rows: waypoints.map((waypoint, rowIndex) => ({
       ...waypoint,
-      cutoffSec:
-        waypoint.cutoffMarginSec == null
-          ? null
-          : Math.round(waypoint.elapsedSec + waypoint.cutoffMarginSec),
       fuel: countFuel(rowIndex),
     })),
   };

@@ -8,6 +8,8 @@ export interface Waypoint {
   km: number;
   elapsedSec: number;
   name?: string;
+  /** Minutes from the start of the race. */
+  cutoffMin?: number | null;
   cutoffMarginSec?: number | null;
 }
 
@@ -52,7 +54,7 @@ function listSplits({ legs, checkpoints }: RacePrediction, unitKm: number): Wayp
   });
 }
 
-function listLegEnds({ legs, finish }: RacePrediction): Waypoint[] {
+function listLegEnds({ legs, finish }: RacePrediction, raceCutoffMin: number | null): Waypoint[] {
   const stride = Math.ceil(legs.length / MAX_SPLIT_COUNT);
   return legs.flatMap(({ legIndex, distanceKm: km, endSec: elapsedSec }): Waypoint[] => {
     if (legIndex === legs.length - 1) {
@@ -62,6 +64,7 @@ function listLegEnds({ legs, finish }: RacePrediction): Waypoint[] {
           legIndex,
           km,
           elapsedSec: finish.elapsedSec,
+          cutoffMin: raceCutoffMin,
           cutoffMarginSec: finish.cutoffMarginSec,
         },
       ];
@@ -71,19 +74,17 @@ function listLegEnds({ legs, finish }: RacePrediction): Waypoint[] {
 }
 
 /** Returns every checkpoint, the leg ends, and as many round splits as fit on one page. */
-export function listWaypoints(prediction: RacePrediction, unitKm: number): Waypoint[] {
-  const checkpoints = prediction.checkpoints.map(
-    ({ legIndex, km, elapsedSec, name, cutoffMarginSec }): Waypoint => ({
-      kind: 'checkpoint',
-      legIndex,
-      km,
-      elapsedSec,
-      name,
-      cutoffMarginSec,
-    }),
-  );
+export function listWaypoints(
+  prediction: RacePrediction,
+  unitKm: number,
+  raceCutoffMin: number | null,
+): Waypoint[] {
+  const checkpoints = prediction.checkpoints.map((checkpoint): Waypoint => ({
+    ...checkpoint,
+    kind: 'checkpoint',
+  }));
   return sort(
-    [...listSplits(prediction, unitKm), ...checkpoints, ...listLegEnds(prediction)],
+    [...listSplits(prediction, unitKm), ...checkpoints, ...listLegEnds(prediction, raceCutoffMin)],
     ({ legIndex }) => legIndex,
     ({ km }) => km,
   );

@@ -30,7 +30,11 @@ export function RaceCardPage({
   const { t } = useTranslation();
   const units = useUnits();
   const styles = useStyles();
-  const { preStartFuel, rows } = buildRaceCard(prediction, fuelPlan, units.system);
+  const { preStartFuel, rows } = buildRaceCard(prediction, {
+    fuelPlan,
+    system: units.system,
+    raceCutoffMin: race.cutoffMin,
+  });
   return (
     <View style={styles.page}>
       <View style={styles.header}>

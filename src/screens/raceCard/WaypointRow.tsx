@@ -23,7 +23,8 @@ interface WaypointRowProps {
 export function WaypointRow({ race, legs, row, layout }: WaypointRowProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
-  const { kind, legIndex, km, elapsedSec, cutoffSec } = row;
+  const { kind, legIndex, km, elapsedSec, cutoffMin } = row;
+  const cutoffSec = cutoffMin == null ? null : cutoffMin * 60;
   const start = layout.showsTimeOfDay ? getRaceStart(race) : null;
 
   function formatLocalTime(raceSec: number): string | null {
