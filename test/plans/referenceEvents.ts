@@ -36,6 +36,10 @@ const ROWS_BY_SPORTS = {
   ],
 };
 
+function roundUpMinutes(minutes) {
+  return Math.ceil(Number(minutes.toFixed(6)));
+}
+
 function interpolateRow(rows, km) {
   const upperIndex = rows.findIndex(([rowKm]) => rowKm >= km);
   if (upperIndex <= 0) return rows.at(upperIndex);
@@ -59,11 +63,13 @@ export function getReferenceEvent({ disciplines }, experienceIndex) {
     sports,
     isRoadRace,
     topWeekMin: topHours[experienceIndex] * 60,
-    floorWeekMin: Math.round(floorHours * 60),
+    floorWeekMin: roundUpMinutes(floorHours * 60),
     floorSessionMin: {
-      bike: sports.includes('bike') ? Math.round(rideMin) : 0,
+      bike: sports.includes('bike') ? roundUpMinutes(rideMin) : 0,
       // The limit of rule 10 takes precedence over the floor of a road ultra.
-      run: sports.includes('run') ? Math.min(Math.round(runMin), isRoadRace ? 210 : Infinity) : 0,
+      run: sports.includes('run')
+        ? Math.min(roundUpMinutes(runMin), isRoadRace ? 210 : Infinity)
+        : 0,
     },
   };
 }

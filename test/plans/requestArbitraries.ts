@@ -160,3 +160,24 @@ export const seasonRequestArbitrary = fc
       { ...event, priority, date: addCalendarDays(request.today, daysToRace - daysBefore) },
     ],
   }));
+
+/** Requests that continue an earlier plan, with a break that ends from a week ago to a month ahead. */
+export const adjustmentRequestArbitrary = fc
+  .tuple(
+    requestArbitrary,
+    integerBetween(0, 100),
+    fc.constantFrom('illness', 'travel', 'missed'),
+    integerBetween(-7, 30),
+    integerBetween(0, 35),
+  )
+  .map(([request, daysSincePlanning, reason, lastDay, extraDayCount]) => ({
+    ...request,
+    firstPlannedOn: addCalendarDays(request.today, -daysSincePlanning),
+    breaks: [
+      {
+        reason,
+        from: addCalendarDays(request.today, lastDay - extraDayCount),
+        to: addCalendarDays(request.today, lastDay),
+      },
+    ],
+  }));

@@ -8,8 +8,8 @@ export function roundDownToStep(minutes: number): number {
   return Math.floor(minutes / DURATION_STEP_MIN + EPSILON) * DURATION_STEP_MIN;
 }
 
-export function roundUpToStep(minutes: number): number {
-  return Math.ceil(minutes / DURATION_STEP_MIN - EPSILON) * DURATION_STEP_MIN;
+export function roundUpToStep(minutes: number, stepMin = DURATION_STEP_MIN): number {
+  return Math.max(0, Math.ceil(minutes / stepMin - EPSILON)) * stepMin;
 }
 
 /** `upper` takes precedence when it is below `lower`. */

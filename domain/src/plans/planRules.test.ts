@@ -3,12 +3,14 @@ import { expect, it } from 'vitest';
 import { collectPlanFacts, sumMinutes } from '../../../test/plans/planFacts';
 import { listBrokenRules } from '../../../test/plans/planRules';
 import {
+  adjustmentRequestArbitrary,
   CATALOGUE_EVENTS,
   floorRequestArbitrary,
   requestArbitrary,
   seasonRequestArbitrary,
 } from '../../../test/plans/requestArbitraries';
 import { buildPlanRequest, getPlanDate } from '../../../test/plans/requests';
+import { isInDateRange } from '../dates';
 import { workoutFields } from '../records';
 import { estimateWorkout } from '../workouts';
 import { generatedPlanSchema, generatePlan } from './generatePlan';
@@ -34,6 +36,19 @@ it('holds every rule with the least that must reach the floors', () => {
 
 it('holds every rule around another race', () => {
   assertForPlans(seasonRequestArbitrary, { numRuns: 250 }, expectEveryRule);
+});
+
+it('puts no workout of an adjusted plan in the past or in a break', () => {
+  assertForPlans(adjustmentRequestArbitrary, { numRuns: 100 }, ({ request, workouts }) => {
+    const isClosed = ({ date }) => date < request.today || isInDateRange(date, request.breaks[0]);
+    expect(workouts.filter(isClosed)).toEqual([]);
+  });
+});
+
+it('holds the ceilings on hours, intensity and days in an adjusted plan', () => {
+  assertForPlans(adjustmentRequestArbitrary, { numRuns: 200 }, (facts) => {
+    expect(listBrokenRules(facts).filter((rule) => [3, 7, 10, 12, 16].includes(rule))).toEqual([]);
+  });
 });
 
 it('holds every rule for each catalogue race', () => {

@@ -1,7 +1,7 @@
 import { max, sum } from 'd3-array';
 import { interpolateValue } from '../../courses/interpolation';
 import type { EnduranceSport, Experience, PlanRace } from '../../records';
-import { clampValue } from '../arithmetic';
+import { clampValue, roundUpToStep } from '../arithmetic';
 import type { EventRow, EventTable } from './eventTables';
 import { classifyEvent, type EventType } from './eventType';
 
@@ -52,11 +52,15 @@ export function computeEventDemands(race: PlanRace, experience: Experience): Eve
   const readTable = (getValue: (row: EventRow) => number | undefined): number =>
     interpolateTable(eventType.table, eventType.distanceKm, getValue);
 
+  const floorHours = readTable((row) => row.lowHours[EXPERIENCE_INDEXES.beginner]);
   const totalShare = sum(eventType.sports, (sport) => readTable((row) => row[sport]?.share));
   const sportDemands = eventType.sports.map((sport) => {
     const isRoadRun = sport === 'run' && !eventType.hasTrailRun;
     const maxSessionMin = isRoadRun ? MAX_ROAD_RUN_MIN : MAX_DAY_MIN;
-    const floorMin = readTable((row) => row[sport]?.floorMin);
+    const floorMin = roundUpToStep(
+      readTable((row) => row[sport]?.floorMin),
+      1,
+    );
     return {
       sport,
       share: readTable((row) => row[sport]?.share) / totalShare,
@@ -70,7 +74,7 @@ export function computeEventDemands(race: PlanRace, experience: Experience): Eve
 
   return {
     ...eventType,
-    floorWeekMin: readTable((row) => row.lowHours[EXPERIENCE_INDEXES.beginner]) * 60,
+    floorWeekMin: roundUpToStep(floorHours * 60, 1),
     lowWeekMin: readTable((row) => row.lowHours[experienceIndex]) * 60,
     topWeekMin: readTable((row) => row.topHours[experienceIndex]) * 60,
     maxDayMin: Math.min(MAX_DAY_MIN, MAX_DAY_IN_FLOOR_SESSIONS * longestFloorMin),

@@ -33,11 +33,11 @@ export function listShortfalls(context: PlanContext, weeks: readonly ScheduledWe
   const { floorWeekMin, sportDemands } = context.demands;
   const { weekMin, longestMin } = getPreparationLevel(context, weeks);
   const comparisons: Shortfall[] = [
-    { code: 'week_below_floor', plannedMin: weekMin, floorMin: Math.round(floorWeekMin) },
+    { code: 'week_below_floor', plannedMin: weekMin, floorMin: floorWeekMin },
     ...sportDemands.map(({ sport, floorSessionMin }): Shortfall => ({
       code: sport === 'bike' ? 'ride_below_floor' : 'run_below_floor',
       plannedMin: longestMin[sport],
-      floorMin: Math.round(floorSessionMin),
+      floorMin: floorSessionMin,
     })),
   ];
   return comparisons.filter(({ plannedMin, floorMin }) => plannedMin < floorMin);

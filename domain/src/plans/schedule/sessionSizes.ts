@@ -62,7 +62,7 @@ export function computeLongSessionShare(
 ): number {
   const demand = demands.sportDemands.find((candidate) => candidate.sport === sport);
   const floorMin = roundUpToStep(demand?.floorSessionMin ?? 0);
-  const shareAtFloors = floorMin > 0 ? floorMin / Math.round(demands.floorWeekMin) : MAX_LONG_SHARE;
+  const shareAtFloors = floorMin > 0 ? floorMin / demands.floorWeekMin : MAX_LONG_SHARE;
   if (demands.sports.length > 1) return roundDownToStep(shareAtFloors * weekMin);
 
   const share = Math.min(SINGLE_SPORT_LONG_SHARE_FACTOR * shareAtFloors, MAX_LONG_SHARE);

@@ -33,7 +33,7 @@ export function listFloorRemedies({ request, demands }: PlanContext): VerdictRem
   const remedies: VerdictRemedy[] = [];
   let changedRequest = request;
 
-  const floorHours = roundUpToStep(Math.round(demands.floorWeekMin)) / 60;
+  const floorHours = roundUpToStep(demands.floorWeekMin) / 60;
   if (request.profile.weeklyHours < floorHours) {
     const weeklyHours = Math.ceil(floorHours);
     changedRequest = { ...changedRequest, profile: { ...request.profile, weeklyHours } };
