@@ -2,7 +2,7 @@ import { min } from 'd3-array';
 import { countDaysBetween, type CalendarDate } from '../../dates';
 import type { OtherRace, PlanRequest, TrainingBreak } from '../../records';
 import { classifyEvent } from '../event/eventType';
-import { countBreakDays, LONG_BREAK_DAY_COUNT } from './restart';
+import { countBreakDays, LONG_BREAK_DAY_COUNT } from './breaks';
 
 /** Limits the days from `fromOffset` to `toOffset` to `maxMin` of easy training each. */
 interface Restriction {

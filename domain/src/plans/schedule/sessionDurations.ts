@@ -63,7 +63,7 @@ export function allocateDurations(
     const getSportFill = ({ sport }: Session): number =>
       budget.getSportMinutes(sport) / (shares.get(sport) ?? 1);
     const getSessionFill = ({ sport, role, durationMin }: Session): number =>
-      durationMin / (sport === 'swim' ? ROLE_SIZES[role].maxMin.swim : ROLE_SIZES[role].weight);
+      durationMin / (sport === 'swim' ? 1 : ROLE_SIZES[role].weight);
     const findNext = (): Session | undefined =>
       least(
         maxDurations.keys(),

@@ -5,7 +5,7 @@ import { MIN_SESSION_MIN } from './slotDays';
 import type { SessionRole, Slot } from './weekSlots';
 
 interface RoleSize {
-  /** The role's share of a sport's minutes, relative to the other supporting sessions. */
+  /** The role's relative share of the supporting runs or rides. Swims share equally. */
   weight: number;
   maxFractionOfLong: number;
   maxMin: Record<EnduranceSport, number>;

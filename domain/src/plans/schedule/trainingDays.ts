@@ -1,7 +1,8 @@
-import { least, range } from 'd3-array';
+import { group, least, range } from 'd3-array';
 import { countDaysBetween, getIsoWeekday, type CalendarDate } from '../../dates';
 import type { KeptWorkout, PlanRequest } from '../../records';
 import type { PlanWeek } from '../planWeeks';
+import { findRestart, mergeBreaks, needsRestart, type Restart } from './breaks';
 import { findEasyLimit, listRestrictions } from './restrictions';
 
 /** One of the athlete's training days in one week. */
@@ -22,6 +23,7 @@ export interface CalendarWeek extends PlanWeek {
   /** True when any of `days` has an `easyLimitMin`. */
   isInterrupted: boolean;
   hasOtherRace: boolean;
+  restart: Restart | null;
   keptWorkouts: (KeptWorkout & { offset: number })[];
 }
 
@@ -76,6 +78,7 @@ export function buildCalendarWeeks(
     least(weekdays, (weekday) => countDaysApart(weekday, request.longSessionDay)) ??
     request.longSessionDay;
   const restrictions = listRestrictions(request, firstWeek.startDate);
+  const restartBreaks = mergeBreaks(request.breaks ?? []).filter(needsRestart);
   const raceOffsets = otherRaces.map((otherRace) => getOffset(otherRace.date));
   const datedWorkouts = keptWorkouts.map((workout) => ({
     ...workout,
@@ -85,18 +88,22 @@ export function buildCalendarWeeks(
     ({ sport, purpose }) => sport === 'run' && purpose === 'hard',
   );
 
+  const hardRunOffsets = new Set(keptHardRuns.map(({ offset }) => offset));
+  const workoutsByWeeksToRace = group(datedWorkouts, ({ offset }) => Math.floor(-offset / 7));
+
   function describeDay(offset: number): TrainingDay {
     return {
       offset,
       maxMin: LEAD_IN_MAX_MIN.get(offset) ?? maxDayMin,
       isLongDay: isOnWeekday(offset, longWeekday),
       easyLimitMin: findEasyLimit(restrictions, offset),
-      isBesideKeptHardRun: keptHardRuns.some((run) => Math.abs(run.offset - offset) === 1),
+      isBesideKeptHardRun: hardRunOffsets.has(offset - 1) || hardRunOffsets.has(offset + 1),
     };
   }
 
   function describeWeek(week: PlanWeek): CalendarWeek {
     const endOffset = getOffset(week.endDate);
+    const weeksToRace = Math.abs(endOffset / 7);
     const offsets = range(endOffset - 6, Math.min(endOffset + 1, 0));
     const days = offsets
       .filter((offset) => weekdays.some((weekday) => isOnWeekday(offset, weekday)))
@@ -104,11 +111,12 @@ export function buildCalendarWeeks(
     return {
       ...week,
       startOffset: endOffset - 6,
-      weeksToRace: Math.abs(endOffset / 7),
+      weeksToRace,
       days,
       isInterrupted: days.some((day) => day.easyLimitMin !== undefined),
+      restart: findRestart(restartBreaks, week),
       hasOtherRace: raceOffsets.some((offset) => offsets.includes(offset)),
-      keptWorkouts: datedWorkouts.filter(({ offset }) => offsets.includes(offset)),
+      keptWorkouts: workoutsByWeeksToRace.get(weeksToRace) ?? [],
     };
   }
 

@@ -97,6 +97,11 @@ function limitFinalWeeks(
   return { weekMin: level.weekMin - weekCutMin, longestMin };
 }
 
+/** Returns whether `week` lost days to a break or to the past. */
+function hasTimeOff(week: CalendarWeek): boolean {
+  return !week.hasOtherRace && week.days.some((day) => day.easyLimitMin === 0);
+}
+
 /** Returns the part of `target` that the athlete's hours and `history` allow in `week`. */
 export function limitWeekLevel(
   { request, isShortNotice }: PlanContext,
@@ -108,7 +113,7 @@ export function limitWeekLevel(
   const mustDescend =
     !isShortNotice &&
     previousWeek?.calendar.phase === 'taper' &&
-    previousWeek.calendar.startDate >= request.today;
+    !hasTimeOff(previousWeek.calendar);
   const { weekMin: targetMin, longestMin } = limitFinalWeeks(target, week);
   const weekMin = Math.min(
     targetMin,

@@ -3,7 +3,7 @@ import type { EventFamily } from '../event/eventType';
 import type { SessionRole } from '../schedule/weekSlots';
 
 /** A zone from 1 to 5, or the athlete's effort in the race. */
-export type Effort = 1 | 2 | 3 | 4 | 5 | 'race';
+type Effort = 1 | 2 | 3 | 4 | 5 | 'race';
 
 /** A part of a session, with either `sec` or `metres`. */
 export interface Segment {

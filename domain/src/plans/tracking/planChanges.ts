@@ -3,7 +3,7 @@ import { addCalendarDays, filterByDateRange, type CalendarDate } from '../../dat
 import type { TrainingLog } from '../../load';
 import type { OtherRace, PlannedRace, PlanRequest, TrainingBreak } from '../../records';
 import { getRecoveryEndDate } from '../phases';
-import { needsRestart } from '../schedule/restart';
+import { needsRestart } from '../schedule/breaks';
 import { getFirstCoveredDate, type PlanOrigin } from './adjustment';
 import { listCompletedTraining } from './recentTraining';
 import { listOtherRaces } from './season';

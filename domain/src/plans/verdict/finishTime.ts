@@ -60,7 +60,7 @@ export function estimateSports(request: RaceRequest, event: EventType): SportEst
   });
 }
 
-export function isFlatRoadRun({ legs, hasTrailRun, isHilly }: EventType): boolean {
+function isFlatRoadRun({ legs, hasTrailRun, isHilly }: EventType): boolean {
   return !hasTrailRun && !isHilly && legs.every((leg) => leg.sport === 'run');
 }
 

@@ -1,3 +1,4 @@
+import { bisector } from 'd3-array';
 import { addCalendarDays } from '../../dates';
 import type { PlanRequest, VerdictRemedy } from '../../records';
 import { roundUpToStep } from '../arithmetic';
@@ -46,7 +47,8 @@ export function listFloorRemedies({ request, demands }: PlanContext): VerdictRem
     remedies.push({ code: 'more_days', value: SUFFICIENT_DAY_COUNT });
   }
 
-  const extraWeekCount = EXTRA_WEEK_COUNTS.find((count) => reachesFloors(changedRequest, count));
+  const fitBisector = bisector((count: number) => Number(reachesFloors(changedRequest, count)));
+  const extraWeekCount = EXTRA_WEEK_COUNTS[fitBisector.left(EXTRA_WEEK_COUNTS, 1)];
   if (extraWeekCount) remedies.push({ code: 'later_race', value: extraWeekCount });
   return [...remedies, { code: 'shorter_race' }];
 }

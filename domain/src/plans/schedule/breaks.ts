@@ -1,0 +1,43 @@
+import { addCalendarDays, countDaysBetween } from '../../dates';
+import type { TrainingBreak } from '../../records';
+import type { PlanWeek } from '../planWeeks';
+
+/** A week's position in the return to training after a break of a week or more. */
+export interface Restart {
+  trainingBreak: TrainingBreak;
+  /** 0 for a week that holds any of the first seven days back. */
+  weeksSinceReturn: number;
+}
+
+const MIN_BREAK_DAY_COUNT = 7;
+export const LONG_BREAK_DAY_COUNT = 14;
+
+export function countBreakDays({ from, to }: TrainingBreak): number {
+  return countDaysBetween(from, to) + 1;
+}
+
+export function needsRestart(trainingBreak: TrainingBreak): boolean {
+  return countBreakDays(trainingBreak) >= MIN_BREAK_DAY_COUNT;
+}
+
+/** Returns `breaks` in order, with those that overlap or touch joined into one. */
+export function mergeBreaks(breaks: readonly TrainingBreak[]): TrainingBreak[] {
+  const mergedBreaks: TrainingBreak[] = [];
+  for (const next of [...breaks].sort((a, b) => a.from.localeCompare(b.from))) {
+    const previous = mergedBreaks[mergedBreaks.length - 1];
+    if (!previous || next.from > addCalendarDays(previous.to, 1)) mergedBreaks.push({ ...next });
+    else if (next.to > previous.to) previous.to = next.to;
+  }
+  return mergedBreaks;
+}
+
+/** `restartBreaks` are the merged breaks that need a restart, in order. */
+export function findRestart(
+  restartBreaks: readonly TrainingBreak[],
+  week: PlanWeek,
+): Restart | null {
+  const trainingBreak = restartBreaks.filter(({ to }) => to < week.endDate).pop();
+  if (!trainingBreak) return null;
+  const daysSinceReturn = countDaysBetween(trainingBreak.to, week.startDate) - 1;
+  return { trainingBreak, weeksSinceReturn: Math.max(0, Math.floor(daysSinceReturn / 7)) };
+}
