@@ -1,13 +1,14 @@
-import type { FieldsOf } from '../records';
+import * as yup from 'yup';
+import { pacingPlanFields } from '../records';
 import type { CourseLeg } from './courseLegs';
 import { planPacing } from './planPacing';
 import type { PacingResult } from './types';
 
 /** What the athlete chooses. The other fields of a `pacingPlan` record are derived from it. */
-export type PacingSettings = Omit<
-  FieldsOf<'pacingPlan'>,
-  'plannedRaceId' | 'effortType' | 'effortValue' | 'segments' | 'finishSec'
->;
+export const pacingSettingsSchema = yup
+  .object(pacingPlanFields)
+  .omit(['plannedRaceId', 'effortType', 'effortValue', 'segments', 'finishSec']);
+export type PacingSettings = yup.InferType<typeof pacingSettingsSchema>;
 
 /** Runs `planPacing` on a race. `settings.sportEfforts` must cover the sport of every leg. */
 export function planRace(

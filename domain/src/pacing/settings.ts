@@ -1,7 +1,6 @@
 import { greatest, mode } from 'd3-array';
 import { getGoalTimeSec } from '../races';
 import {
-  DEFAULT_TOP_SPEED_MPS,
   MAX_DURATION_SEC,
   type FieldsOf,
   type LegSport,
@@ -11,7 +10,7 @@ import {
 import type { CourseLeg } from './courseLegs';
 import { getEquivalentEffort, listEffortTypes, listSports, stepEffort } from './efforts';
 import { getExertionSec, getSportThreshold, suggestEffort, type Athlete } from './endurance';
-import { planRace, type PacingSettings } from './planRace';
+import { pacingSettingsSchema, planRace, type PacingSettings } from './planRace';
 import type { PacingResult } from './types';
 
 export type SavedPacingPlan = Omit<FieldsOf<'pacingPlan'>, 'plannedRaceId'>;
@@ -31,16 +30,7 @@ const DEFAULT_TRANSITION_SEC: Record<RaceSport, number> = {
   swimrun: 25,
 };
 
-const DEFAULT_SETTINGS: PacingSettings = {
-  sportEfforts: [],
-  targetFinishSec: null,
-  transitionSec: [],
-  steepGroundPct: 100,
-  fadePct: 0,
-  includesStops: true,
-  topSpeedMps: DEFAULT_TOP_SPEED_MPS,
-  flatLegCheckpoints: [],
-};
+const DEFAULT_SETTINGS = pacingSettingsSchema.cast({});
 
 /** An effort depends on the race's duration, and the duration on the effort. */
 const SUGGESTION_ITERATION_COUNT = 2;
@@ -86,28 +76,8 @@ export function suggestEfforts(context: PacingContext, settings: PacingSettings)
 
 /** Reads a plan that has only `effortType` and `effortValue` as the main sport's effort or the finish time. */
 function readSettings(plan: SavedPacingPlan, legs: readonly CourseLeg[]): PacingSettings {
-  const {
-    effortType,
-    effortValue,
-    sportEfforts,
-    targetFinishSec,
-    transitionSec,
-    steepGroundPct,
-    fadePct,
-    includesStops,
-    topSpeedMps,
-    flatLegCheckpoints,
-  } = plan;
-  const settings = {
-    sportEfforts,
-    targetFinishSec,
-    transitionSec,
-    steepGroundPct,
-    fadePct,
-    includesStops,
-    topSpeedMps,
-    flatLegCheckpoints,
-  };
+  const { effortType, effortValue, sportEfforts } = plan;
+  const settings = pacingSettingsSchema.cast(plan, { stripUnknown: true });
   const sport = findMainSport(legs);
   if (sportEfforts.length > 0 || !sport) return settings;
   if (effortType === 'time' && listSports(legs).length > 1)

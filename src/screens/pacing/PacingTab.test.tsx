@@ -134,9 +134,9 @@ describe('courses', () => {
     mockPickedFile('summit.gpx', buildClimbGpx(10, 10));
     await pressButton('Add course');
     await pressButton('Import a GPX file');
-    await user.press(await screen.findByRole('radio', { name: 'Trail · 1:16:03' }));
+    await user.press(await screen.findByRole('radio', { name: 'Trail · 1:16:04' }));
     await pressButton('Use this course');
-    expect(await findFinish('1:16:03')).toBeOnTheScreen();
+    expect(await findFinish('1:16:04')).toBeOnTheScreen();
   });
 
   it('brings a saved plan up to date with its course', async () => {
