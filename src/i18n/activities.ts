@@ -3,7 +3,10 @@ import type { Activity, ActivitySource, Workout } from '@taperline/domain/record
 import type { UnitFormatter } from '@taperline/domain/units';
 import { i18n } from './index';
 
-export function formatActivityTitle(activity: Activity, workout?: Workout | null): string {
+export function formatActivityTitle(
+  activity: Pick<Activity, 'title' | 'sport'>,
+  workout?: Workout | null,
+): string {
   return activity.title || workout?.title || i18n.t(`activities.defaultTitles.${activity.sport}`);
 }
 

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import {
   getWorkoutVolume,
   listCalendarDays,
+  listUnplannedActivities,
   sumCompletedTraining,
   summarizeDay,
   sumPlannedTraining,
@@ -37,7 +38,13 @@ it('takes the completed totals from the activity', () => {
 it('reports the measured volume of a matched workout', () => {
   const workout = createWorkout('done', { activityId: 'activity' });
   const day = createDay({ workouts: [workout], activities: [ACTIVITY] });
-  expect(getWorkoutVolume(workout, day)).toEqual({ durationMin: 56, load: 55 });
+  expect(getWorkoutVolume(workout, day)).toMatchObject({ durationSec: 3360, load: 55 });
+});
+
+it('lists an activity by itself after its workout moves to another day', () => {
+  const workout = createWorkout('done', { activityId: 'activity', date: '2027-01-06' });
+  const day = createDay({ workouts: [workout], activities: [ACTIVITY] });
+  expect(listUnplannedActivities(day)).toEqual([ACTIVITY]);
 });
 
 it('finds the plan week of a day', () => {

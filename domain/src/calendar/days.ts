@@ -76,13 +76,18 @@ export function sumCompletedTraining(days: readonly CalendarDay[]): TrainingTota
   };
 }
 
+export type WorkoutVolume = Pick<CompletedSession, 'durationSec' | 'load'>;
+
+export function getEstimatedVolume(
+  workout: Pick<Workout, 'estDurationMin' | 'estLoad'>,
+): WorkoutVolume {
+  return { durationSec: workout.estDurationMin * 60, load: workout.estLoad };
+}
+
 /** Returns the measured duration and load of `workout` if it has them, else its estimates. */
-export function getWorkoutVolume(
-  workout: Workout,
-  day: CalendarDay,
-): Pick<TrainingTotals, 'durationMin' | 'load'> {
-  const session = day.sessions.find((candidate) => candidate.workout?.id === workout.id);
-  return session
-    ? { durationMin: session.durationSec / 60, load: session.load }
-    : { durationMin: workout.estDurationMin, load: workout.estLoad };
+export function getWorkoutVolume(workout: Workout, day: CalendarDay): WorkoutVolume {
+  return (
+    day.sessions.find((session) => session.workout?.id === workout.id) ??
+    getEstimatedVolume(workout)
+  );
 }

@@ -9,7 +9,15 @@ export type WorkoutSummary = Pick<
 
 export type ActivitySummary = Pick<
   Activity,
-  'id' | 'startTime' | 'localDate' | 'sport' | 'durationSec' | 'load' | 'zoneSec' | 'duplicateOfId'
+  | 'id'
+  | 'title'
+  | 'startTime'
+  | 'localDate'
+  | 'sport'
+  | 'durationSec'
+  | 'load'
+  | 'zoneSec'
+  | 'duplicateOfId'
 >;
 
 /** `activities` must include each stored activity that one of `workouts` refers to. */

@@ -1,6 +1,13 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -63,6 +70,8 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
 export function Sheet(props: SheetProps): ReactNode {
   // A portal renders outside the caller's contexts, so the caller's units are provided again.
   const { system } = useUnits();
+  // Blurs a field behind the sheet. It runs before the portal mounts a field with `autoFocus`.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <UnitsProvider system={system}>

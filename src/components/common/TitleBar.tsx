@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE, SPACE } from '@/theme';
+import { MIN_TOUCH_SIZE, SPACE, type TextVariant } from '@/theme';
 import { IconButton } from './Button';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -13,12 +13,25 @@ interface TitleProps {
   children?: ReactNode;
 }
 
+/** A narrow screen gets a smaller title, so that the bar's actions stay on its line. */
+function getTitleVariant(barWidth: number): TextVariant {
+  if (barWidth < 350) return 'title';
+  return barWidth < 380 ? 'headline' : 'display';
+}
+
 /** The header of a tab's root. */
 export function LargeTitleBar({ title, subtitle, children }: TitleProps): ReactNode {
+  const [barWidth, setBarWidth] = useState(Infinity);
   return (
-    <Row wrap gap="sm" justify="space-between" style={styles.largeBar}>
+    <Row
+      wrap
+      gap="sm"
+      justify="space-between"
+      style={styles.largeBar}
+      onLayout={(event) => setBarWidth(event.nativeEvent.layout.width || Infinity)}
+    >
       <Row gap="sm" align="baseline">
-        <Text variant="display" role="heading">
+        <Text variant={getTitleVariant(barWidth)} weight={900} role="heading">
           {title}
         </Text>
         {subtitle ? (

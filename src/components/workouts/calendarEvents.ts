@@ -1,4 +1,4 @@
-import type { CalendarEvent } from '@taperline/domain/calendar';
+import { getEstimatedVolume, type CalendarEvent } from '@taperline/domain/calendar';
 import type {
   EnduranceSport,
   EnduranceStep,
@@ -43,10 +43,7 @@ export function buildWorkoutEvent(
   units: UnitFormatter,
 ): CalendarEvent {
   const { id, date, title, sport, steps, note } = workout;
-  const volume = formatWorkoutVolume({
-    durationMin: workout.estDurationMin,
-    load: workout.estLoad,
-  });
+  const volume = formatWorkoutVolume(getEstimatedVolume(workout));
   const stepLines = steps.flatMap((step) => {
     if (isStrengthSet(step)) return describeExercise(step, units);
     return sport === 'strength' ? [] : describeStep(step, sport, settings, units);

@@ -1,3 +1,4 @@
+import type { WorkoutVolume } from '@taperline/domain/calendar';
 import type { EnduranceSport, EnduranceStep, StrengthSet } from '@taperline/domain/records';
 import { formatClockTime, formatMinutes, type UnitFormatter } from '@taperline/domain/units';
 import { getTargetRange } from '@taperline/domain/workouts';
@@ -7,27 +8,11 @@ import { i18n } from '@/i18n';
 const STEP_DISTANCE_DECIMALS = 3;
 
 /** Returns text such as `60 min · Load 62`. */
-export function formatWorkoutVolume({
-  durationMin,
-  load,
-}: {
-  durationMin: number;
-  load: number;
-}): string {
+export function formatWorkoutVolume({ durationSec, load }: WorkoutVolume): string {
   return i18n.t('workouts.volume', {
-    duration: formatMinutes(durationMin),
+    duration: formatMinutes(durationSec / 60),
     load: Math.round(load),
   });
-}
-
-export function formatEstimateVolume({
-  durationSec,
-  load,
-}: {
-  durationSec: number;
-  load: number;
-}): string {
-  return formatWorkoutVolume({ durationMin: durationSec / 60, load });
 }
 
 function formatStepDistance(

@@ -9,7 +9,7 @@ export const calendar = {
   restDay: 'Rest day',
   addOnRestDay: 'Rest day. Add a workout on {{date}}',
   raceDay: 'Race day · {{distance}}',
-  unplannedActivity: '{{sport}}, recorded',
+  recorded: 'Recorded · {{volume}}',
   dragHint: 'Hold a workout to drag it',
   moveTo: 'Move to…',
   export: {

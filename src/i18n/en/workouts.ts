@@ -13,6 +13,7 @@ export const workouts = {
   setsAndReps: '{{sets}} × {{reps}}',
   bodyWeight: 'Body weight',
   add: 'Add workout',
+  viewActivity: 'See what you did',
   duplicate: 'Duplicate',
   optionsFor: 'Options for {{title}}',
   markAs: { done: 'Mark as done', skipped: 'Mark as skipped', planned: 'Mark as planned' },

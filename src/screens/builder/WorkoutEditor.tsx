@@ -10,6 +10,7 @@ import { DateField, Form, TextField, useDiscardGuard } from '@/components/forms'
 import { useZoneSettings } from '@/hooks';
 import { EditorFooter } from './EditorFooter';
 import { EditorMenuButton } from './EditorMenuButton';
+import { MatchedActivityRow } from './MatchedActivityRow';
 import { ShapeCard } from './ShapeCard';
 import { SportField } from './SportField';
 import { StepsField } from './steps/StepsField';
@@ -43,6 +44,7 @@ export function WorkoutEditor({ workout, defaultDate }: WorkoutEditorProps): Rea
         <EditorMenuButton workout={workout} form={form} onOpenTemplates={setTemplateSource} />
       </TitleBar>
       <DragScreenBody footer={<EditorFooter estimate={estimate} form={form} />}>
+        {workout?.activityId ? <MatchedActivityRow activityId={workout.activityId} /> : null}
         <Form form={form}>
           <TextField
             isLabelHidden

@@ -5,6 +5,7 @@ import { pickDate } from '../../../test/app/actions';
 import { dragItem } from '../../../test/app/dragItem';
 import { renderApp } from '../../../test/app/renderApp';
 import { getRelativeDate } from '../../../test/records';
+import { buildLoggedActivity } from '../../../test/support/activityRecords';
 import {
   buildMarathonSeason,
   buildWorkout,
@@ -68,6 +69,14 @@ test('moves a workout with the date picker', async () => {
       { fields: { date: getRelativeDate(20) } },
     ]),
   );
+});
+
+test('opens a recorded activity that no workout planned', async () => {
+  const { user } = await renderCalendar([buildLoggedActivity(0, { title: 'Lunch jog' })]);
+
+  await user.press(await findButton(/Lunch jog/));
+
+  expect(await screen.findByRole('heading', { name: 'Lunch jog' })).toBeOnTheScreen();
 });
 
 test('duplicates a done workout as a planned one', async () => {

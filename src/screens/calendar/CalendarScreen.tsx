@@ -1,4 +1,4 @@
-import { filterByDateRange, type CalendarDate } from '@taperline/domain/dates';
+import type { CalendarDate } from '@taperline/domain/dates';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -21,7 +21,6 @@ import { ExportRow } from './ExportRow';
 import { MonthView } from './month/MonthView';
 import { SelectedDayPanel } from './month/SelectedDayPanel';
 import { PeriodHeader } from './PeriodHeader';
-import { PeriodTotals } from './PeriodTotals';
 import { WeekView } from './WeekView';
 
 const SKELETON_HEIGHTS = [76, 58, 58, 58, 58, 58, 58, 58];
@@ -69,7 +68,6 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): 
         <AsyncContent source={periodQuery} skeletonHeights={SKELETON_HEIGHTS}>
           {(period) => (
             <>
-              <PeriodTotals days={filterByDateRange(period.days, period.range)} />
               {period.view === 'week' ? (
                 <WeekView days={period.days} />
               ) : (

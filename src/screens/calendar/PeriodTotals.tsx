@@ -34,9 +34,11 @@ function TotalColumn({ measure, completed, planned }: TotalColumnProps): ReactNo
       </Text>
       <Row wrap align="baseline" style={styles.figures}>
         <Text variant="title">{formatTotal(completed)}</Text>
-        <Text variant="micro" tone="secondary">
-          {plannedText}
-        </Text>
+        {planned > 0 && (
+          <Text variant="micro" tone="secondary">
+            {plannedText}
+          </Text>
+        )}
       </Row>
       <ProgressBar
         label={`${label}: ${formatTotal(completed)} ${plannedText}`}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Legend, useZoneLegend, WorkoutShapeChart } from '@/components/charts';
 import { Card, Row, Text } from '@/components/common';
-import { formatEstimateVolume } from '@/components/workouts';
+import { formatWorkoutVolume } from '@/components/workouts';
 import { useZoneSettings } from '@/hooks';
 import { SPACE } from '@/theme';
 
@@ -20,7 +20,7 @@ export function LiveResult(workout: { sport: EnduranceSport; steps: WorkoutStep[
           {t('builder.step.wholeWorkout')}
         </Text>
         <Text variant="strong" aria-live="polite">
-          {formatEstimateVolume(estimate)}
+          {formatWorkoutVolume(estimate)}
         </Text>
       </Row>
       <WorkoutShapeChart estimate={estimate} height={40} />

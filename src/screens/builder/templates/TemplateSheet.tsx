@@ -12,7 +12,7 @@ import {
   Sheet,
   StatusMessage,
 } from '@/components/common';
-import { formatEstimateVolume } from '@/components/workouts';
+import { formatWorkoutVolume } from '@/components/workouts';
 import { useZoneSettings } from '@/hooks';
 import { requestConfirmation } from '@/stores/confirmations';
 import type { WorkoutForm } from '../useWorkoutForm';
@@ -29,7 +29,7 @@ function TemplateRow({ draft, onPress }: { draft: WorkoutDraft; onPress: () => v
   return (
     <ListRow
       title={draft.title}
-      hint={formatEstimateVolume(estimate)}
+      hint={formatWorkoutVolume(estimate)}
       trailing={draft.sport === 'strength' ? undefined : shape}
       onPress={onPress}
     />

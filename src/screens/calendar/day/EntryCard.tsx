@@ -14,7 +14,7 @@ interface EntryCardProps {
   detail: string;
   isStruckThrough?: boolean;
   style?: StyleProp<ViewStyle>;
-  onPress?: () => void;
+  onPress: () => void;
   /** Controls beside the pressable area. */
   children?: ReactNode;
 }
@@ -32,33 +32,25 @@ export function EntryCard({
   const styles = useStyles();
   const [width, onLayout] = useMeasuredWidth();
   const isNarrow = width > 0 && width < MIN_WIDTH_WITH_LEADING;
-  const content = (
-    <>
-      {!isNarrow && leading}
-      <Column fill>
-        <Text
-          variant="strong"
-          tone={isStruckThrough ? 'secondary' : 'default'}
-          numberOfLines={2}
-          style={isStruckThrough && styles.struckThrough}
-        >
-          {title}
-        </Text>
-        <Text variant="caption" tone="secondary">
-          {detail}
-        </Text>
-      </Column>
-    </>
-  );
   return (
     <View style={[styles.card, style]} onLayout={onLayout}>
-      {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.content}>{content}</View>
-      )}
+      <Touchable onPress={onPress} style={styles.content}>
+        {' '}
+        {!isNarrow && leading}
+        <Column fill>
+          <Text
+            variant="strong"
+            tone={isStruckThrough ? 'secondary' : 'default'}
+            numberOfLines={2}
+            style={isStruckThrough && styles.struckThrough}
+          >
+            {title}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {detail}
+          </Text>
+        </Column>
+      </Touchable>
       {children}
     </View>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { CalendarDate } from '@taperline/domain/dates';
 import type { Workout } from '@taperline/domain/records';
 import { useState, type ReactNode } from 'react';
@@ -12,6 +13,7 @@ import { useWorkoutDragItem } from '../useWorkoutDragItem';
 /** Dragging it moves the workout to another day, and pressing it opens the workout's menu. */
 export function WorkoutHandle({ workout }: { workout: Workout }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { setStatus, moveWorkout, duplicateWorkout, deleteWorkout } = useWorkoutActions();
   const [overlay, setOverlay] = useState<'menu' | 'datePicker' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
@@ -40,6 +42,11 @@ export function WorkoutHandle({ workout }: { workout: Workout }): ReactNode {
       onPress: () => deleteWorkout(workout),
     },
   ];
+  const { activityId } = workout;
+  if (activityId) {
+    const onPress = (): void => navigation.navigate('Activity', { activityId });
+    menuItems.unshift({ title: t('workouts.viewActivity'), icon: 'analytics-outline', onPress });
+  }
 
   return (
     <>

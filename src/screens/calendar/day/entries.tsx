@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Icon, IconDisc, SportDisc, Text, Touchable } from '@/components/common';
 import { formatWorkoutVolume } from '@/components/workouts';
+import { formatActivityTitle } from '@/i18n/activities';
 import { formatCalendarDate } from '@/i18n/dates';
 import { useUnits } from '@/i18n/units';
 import { applyOpacity, defineStyles, RADIUS, SPACE } from '@/theme';
@@ -30,12 +31,13 @@ export function RaceEntry({ race }: { race: PlannedRace }): ReactNode {
 
 export function ActivityEntry({ activity }: { activity: ActivitySummary }): ReactNode {
   const { t } = useTranslation();
-  const volume = { durationMin: activity.durationSec / 60, load: activity.load };
+  const navigation = useNavigation();
   return (
     <EntryCard
       leading={<SportDisc sport={activity.sport} size={34} />}
-      title={t('calendar.unplannedActivity', { sport: t(`common.sports.${activity.sport}`) })}
-      detail={formatWorkoutVolume(volume)}
+      title={formatActivityTitle(activity)}
+      detail={t('calendar.recorded', { volume: formatWorkoutVolume(activity) })}
+      onPress={() => navigation.navigate('Activity', { activityId: activity.id })}
     />
   );
 }

@@ -1,5 +1,10 @@
 import type { CalendarDay } from '@taperline/domain/calendar';
-import { getWeekStart, isInDateRange, type CalendarDate } from '@taperline/domain/dates';
+import {
+  filterByDateRange,
+  getWeekStart,
+  isInDateRange,
+  type CalendarDate,
+} from '@taperline/domain/dates';
 import { groups, range } from 'd3-array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +15,7 @@ import { useToday } from '@/hooks';
 import type { CalendarPeriod } from '@/hooks/useCalendarPeriod';
 import { formatWeekday } from '@/i18n/dates';
 import { SPACE, useTheme } from '@/theme';
+import { PeriodTotals } from '../PeriodTotals';
 import { DayCell } from './DayCell';
 
 const ISO_WEEKDAYS = range(1, 8);
@@ -57,24 +63,27 @@ export function MonthView({ period, selectedDate, onSelectDate }: MonthViewProps
   const today = useToday();
   const weeks = groups(period.days, (day) => getWeekStart(day.date));
   return (
-    <Card style={styles.grid}>
-      <WeekdayHeader />
-      {weeks.map(([weekStart, days]) => (
-        <Row key={weekStart} align="stretch">
-          {days.map((day) => (
-            <DayCell
-              key={day.date}
-              day={day}
-              isInMonth={isInDateRange(day.date, period.range)}
-              isToday={day.date === today}
-              isSelected={day.date === selectedDate}
-              onPress={() => onSelectDate(day.date)}
-            />
-          ))}
-        </Row>
-      ))}
-      <GridFooter days={period.days} />
-    </Card>
+    <>
+      <Card style={styles.grid}>
+        <WeekdayHeader />
+        {weeks.map(([weekStart, days]) => (
+          <Row key={weekStart} align="stretch">
+            {days.map((day) => (
+              <DayCell
+                key={day.date}
+                day={day}
+                isInMonth={isInDateRange(day.date, period.range)}
+                isToday={day.date === today}
+                isSelected={day.date === selectedDate}
+                onPress={() => onSelectDate(day.date)}
+              />
+            ))}
+          </Row>
+        ))}
+        <GridFooter days={period.days} />
+      </Card>
+      <PeriodTotals days={filterByDateRange(period.days, period.range)} />
+    </>
   );
 }
 

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { DayRow } from '../day/DayRow';
 import { ENTRY_HEIGHT } from '../day/EntryCard';
 
-/** The entries of the day selected in the month grid. Beyond two and a half, they scroll. */
+/** The entries of the day selected in the month grid. More than two of them scroll. */
 export function SelectedDayPanel({
   days,
   date,
@@ -22,5 +22,5 @@ export function SelectedDayPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { minHeight: ENTRY_HEIGHT, maxHeight: 2.7 * ENTRY_HEIGHT },
+  panel: { minHeight: ENTRY_HEIGHT, maxHeight: 2.5 * ENTRY_HEIGHT },
 });

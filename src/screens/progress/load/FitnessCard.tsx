@@ -61,12 +61,12 @@ export function FitnessCard({ history, projection, raceName }: FitnessCardProps)
 
   const name = t(`load.measures.${measure}.name`);
   const currentValue = formatMeasure(currentDay, measure);
-  const change = currentDay[measure] - firstDay[measure];
+  const change = Math.round(currentDay[measure]) - Math.round(firstDay[measure]);
   const changeText = t('load.trend.change', {
     change: formatSignedInteger(change),
     date: formatCalendarDate(firstDay.date, 'dayMonth'),
   });
-  const hasGainedFitness = measure === 'fitness' && Math.round(change) > 0;
+  const hasGainedFitness = measure === 'fitness' && change > 0;
   return (
     <Card>
       <Row wrap gap="sm" justify="space-between">
@@ -76,7 +76,9 @@ export function FitnessCard({ history, projection, raceName }: FitnessCardProps)
           </Text>
           <Figure variant="figure" value={currentValue} />
         </Row>
-        <Badge label={changeText} tone={hasGainedFitness ? 'success' : 'secondary'} />
+        {change !== 0 && (
+          <Badge label={changeText} tone={hasGainedFitness ? 'success' : 'secondary'} />
+        )}
       </Row>
       <FitnessChart
         label={`${name}: ${currentValue}, ${changeText}`}
