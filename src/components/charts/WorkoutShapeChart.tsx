@@ -12,7 +12,7 @@ import { useChartScales } from './scales';
 const STEP_GAP = 2;
 const MAX_CORNER_RADIUS = 4;
 /** The top of the scale is at least this zone, so that an easy workout looks low. */
-const MIN_TOP_ZONE = 4;
+const MIN_TOP_ZONE = 3;
 
 /** Returns one item for each zone that has time in `zoneSec`. */
 export function useZoneLegend(zoneSec: readonly number[]): LegendItem[] {

@@ -49,7 +49,7 @@ interface WeekSectionProps {
 
 export function WeekSection({ week, matchedWorkouts, today }: WeekSectionProps): ReactNode {
   const { t } = useTranslation();
-  const volume = formatWorkoutVolume({ durationMin: week.durationSec / 60, load: week.load });
+  const volume = formatWorkoutVolume({ durationSec: week.durationSec, load: week.load });
   return (
     <Column gap="xs">
       <CardHeader title={formatWeekTitle(week.startDate, today, t)} detail={volume} />

@@ -16,7 +16,15 @@ import { SPACE, useTheme } from '@/theme';
 export const FITNESS_MEASURES = ['fitness', 'fatigue', 'form'] as const;
 export type FitnessMeasure = (typeof FITNESS_MEASURES)[number];
 
-const MIN_AXIS_SPAN = 10;
+const AXIS_STEP = 5;
+
+/** Returns the values that the axis must cover. For form they are centred on 0. */
+function getAxisValues(days: readonly DailyFitness[], measure: FitnessMeasure): number[] {
+  const values = days.map((day) => day[measure]);
+  if (measure !== 'form') return values;
+  const limit = Math.max(AXIS_STEP, ...values.map(Math.abs));
+  return [-limit, limit];
+}
 
 interface FitnessChartProps {
   label: string;
@@ -39,11 +47,7 @@ export function FitnessChart({
   const points = days.map((day, index) => ({ x: index, y: day[measure] }));
   const todayIndex = history.length - 1;
   const lastIndex = days.length - 1;
-  const yAxis = buildValueAxis(
-    points.map((point) => point.y),
-    formatNumber,
-    { minSpan: MIN_AXIS_SPAN },
-  );
+  const yAxis = buildValueAxis(getAxisValues(days, measure), formatNumber, { step: AXIS_STEP });
   const ticks = days.flatMap(({ date }, index) =>
     index === 0 || index === lastIndex
       ? { value: index, label: formatCalendarDate(date, 'dayMonth') }
