@@ -133,6 +133,10 @@ export async function correctFutureStamps(
   return rebuildRecords(scope, futureEntries);
 }
 
+function isResendable({ kind, fields }: StampedRecord): boolean {
+  return isAthleteWritable(kind, {}, fields);
+}
+
 function convertToChanges(record: StampedRecord): LocalChange[] {
   return splitByStamp(record).map((change) => ({
     ...change,
@@ -147,15 +151,14 @@ function convertToChanges(record: StampedRecord): LocalChange[] {
 export async function requeueAllRecords(scope: OwnerScope): Promise<void> {
   const entries = await listEntriesByStatus(scope, ['pending', 'acknowledged', 'refused']);
   const queuedKeys = new Set(entries.map(getRecordKey));
-  const serverCopies = await findServerCopies(scope, entries);
-  await deleteServerCopies(scope, entries);
+  const serverCopies = (await findServerCopies(scope, entries)).filter(isResendable);
+  await deleteServerCopies(scope, serverCopies);
   await deleteEntries(scope, entries);
 
   for (const kind of RECORD_KINDS) {
     const records = await listStampedRecords(scope, kind);
     const syncedRecords = records.filter(
-      (record) =>
-        isAthleteWritable(kind, {}, record.fields) && !queuedKeys.has(getRecordKey(record)),
+      (record) => isResendable(record) && !queuedKeys.has(getRecordKey(record)),
     );
     await appendChanges(scope, syncedRecords.flatMap(convertToChanges));
   }

@@ -111,3 +111,29 @@ describe('a push', () => {
     await expect(phone.runSync()).rejects.toThrow('after correction');
   });
 });
+
+it('resends only the rename of an imported activity after a server restore', async () => {
+  const id = randomUUID();
+  const startTime = new Date().toISOString();
+  const fields = {
+    provider: 'strava',
+    externalId: '1',
+    startTime,
+    sport: 'run',
+    durationSec: 60,
+    distanceM: 200,
+    load: 1,
+  };
+  server.writeRecord({ kind: 'activity', id, updatedAt: startTime, fields });
+  const restoreBackup = server.createBackup();
+  await phone.createRecord('workout', SAMPLE_WORKOUT);
+  await phone.runSync();
+  await phone.updateRecord('activity', id, { title: 'Renamed' });
+  const pushChanges = vi.spyOn(phone.transport, 'pushChanges');
+
+  restoreBackup();
+  await phone.runSync();
+
+  const resentChanges = pushChanges.mock.lastCall[0].filter((change) => change.id === id);
+  expect(resentChanges.map((change) => change.fields)).toEqual([{ title: 'Renamed' }]);
+});

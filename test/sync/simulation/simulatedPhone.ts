@@ -1,9 +1,11 @@
 import { deriveRecordId } from '@taperline/domain/records';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
+import { initializeDatabase } from '@/db';
 import { createHttpClient, RequestError } from '@/services/http';
 import { createSyncEngine } from '@/services/sync/engine';
 import { createSyncTransport } from '@/services/sync/transport';
 import { SAMPLE_WORKOUT } from '../../support/sampleFields';
+import { openSqlJsDriver } from '../../support/sqlJsDriver';
 import { createTestPhone } from '../../support/testPhone';
 
 /** Under this prefix, the simulation's server answers every request with a 500. */
@@ -18,7 +20,9 @@ function buildUniqueFields(editNumber: number) {
 
 /** A phone whose network can be made to fail. It reports its edits and pushes to `ledger`. */
 export async function createSimulatedPhone({ server, baseUrl, email, clockSkewMs, ledger }) {
-  const phone = await createTestPhone({ clockSkewMs });
+  const driver = await openSqlJsDriver();
+  onTestFinished(() => driver.closeAsync());
+  const phone = await createTestPhone({ clockSkewMs, database: await initializeDatabase(driver) });
   let user = await server.createUser({ email });
   let requestPlans = [];
   let abandonRun;
