@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getGoalTimeSec, getRaceStart } from '@taperline/domain/races';
-import type { PlannedRace } from '@taperline/domain/records';
+import { deriveRecordId, type PlannedRace } from '@taperline/domain/records';
 import { formatClockTime, formatMinutes } from '@taperline/domain/units';
 import { differenceInMinutes } from 'date-fns';
 import type { ReactNode } from 'react';
@@ -14,7 +14,8 @@ import {
   Text,
   type LabelledFigure,
 } from '@/components/common';
-import { useClockValue } from '@/hooks';
+import { RaceCardLink } from '@/components/races';
+import { useClockValue, useRecord } from '@/hooks';
 import { usePredictedFinishSec } from '@/hooks/useRaces';
 import { formatTimeOfDay } from '@/i18n/dates';
 import { useUnits } from '@/i18n/units';
@@ -65,6 +66,7 @@ export function RaceDayCard({ race }: { race: PlannedRace }): ReactNode {
   const startMessage = useStartMessage(race);
   const figures = useRaceFigures(race);
   const raceId = race.id;
+  const pacingPlan = useRecord('pacingPlan', deriveRecordId('pacingPlan', raceId)).data;
   return (
     <Card style={styles.card}>
       <Column gap="xs">
@@ -79,6 +81,11 @@ export function RaceDayCard({ race }: { race: PlannedRace }): ReactNode {
         </Text>
       </Column>
       <FigureRow variant="section" figures={figures} />
+      {pacingPlan && (
+        <Card isFlush>
+          <RaceCardLink raceId={raceId} />
+        </Card>
+      )}
       <Row gap="sm">
         <Button
           fill
