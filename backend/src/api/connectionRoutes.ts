@@ -16,6 +16,8 @@ export interface ProviderRoute {
 
 export const PROVIDER_PARAMS_SCHEMA = toJsonSchema(yup.object({ provider: defineEnum(PROVIDERS) }));
 
+const startSchema = yup.object({ redirectUri: defineText(500).optional() }).nullable();
+
 // The providers' quotas are shared by all athletes.
 const RATE_LIMIT = { maxRequestCount: 30, windowSec: 3600 };
 
@@ -30,18 +32,18 @@ export function registerConnectionRoutes(app: FastifyInstance, context: ServerCo
     }),
   );
 
-  app.post<ProviderRoute & { Body: { redirectUri: string } }>(
+  app.post<ProviderRoute & { Body: yup.InferType<typeof startSchema> }>(
     '/connections/:provider/start',
     {
       config: { rateLimit: RATE_LIMIT },
       schema: {
         summary: 'Start connecting a provider',
         params,
-        body: toJsonSchema(yup.object({ redirectUri: defineText(500) })),
+        body: toJsonSchema(startSchema),
       },
     },
     async ({ user, params: { provider }, body }) => ({
-      authorizationUrl: await startAuthorization(context, user.id, provider, body.redirectUri),
+      authorizationUrl: await startAuthorization(context, user.id, provider, body?.redirectUri),
     }),
   );
 

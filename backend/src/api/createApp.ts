@@ -28,6 +28,16 @@ async function registerHeaders(app: FastifyInstance, appOrigins: string[]): Prom
   });
 }
 
+/** Fastify's own parser rejects an empty body, which many HTTP clients label as JSON. */
+function registerJsonParser(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
+  );
+}
+
 async function registerOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
@@ -62,6 +72,7 @@ export async function createApp(context: ServerContext): Promise<FastifyInstance
 
   await registerHeaders(app, settings.appOrigins);
   await registerOpenApi(app);
+  registerJsonParser(app);
   registerGuards(app, context);
   for (const registerRoutes of ROUTE_GROUPS) {
     await app.register(async (scope) => registerRoutes(scope, context));

@@ -11,10 +11,7 @@ import { linkProvider } from './linking';
 
 export const ATTEMPT_LIFETIME_MIN = 20;
 
-export function getProviderClient(
-  { providerClients }: ServerContext,
-  provider: Provider,
-): ProviderClient {
+function getProviderClient({ providerClients }: ServerContext, provider: Provider): ProviderClient {
   const client = providerClients[provider];
   if (client) return client;
   throw new HttpError(409, 'provider_unavailable', `The server has no keys for ${provider}.`);
@@ -29,7 +26,7 @@ export async function startAuthorization(
   context: ServerContext,
   userId: string,
   provider: Provider,
-  redirectUri: string,
+  redirectUri = 'taperline://connections',
 ): Promise<string> {
   const { database, settings } = context;
   getProviderClient(context, provider);

@@ -90,6 +90,8 @@ export async function importConnection(
   signal: AbortSignal,
 ): Promise<void> {
   const session = await openProviderSession(context, grantId);
-  const update = session && (await attemptImport(session, signal));
+  const update = session
+    ? await attemptImport(session, signal)
+    : { nextSyncAt: addHours(new Date(), POLL_INTERVAL_HOURS) };
   await updateConnection(context.database, grantId, { ...update, syncRequestedAt: null });
 }

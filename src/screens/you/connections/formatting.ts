@@ -3,7 +3,7 @@ import { getLocalDate, type CalendarDate } from '@taperline/domain/dates';
 import { lightFormat } from 'date-fns/lightFormat';
 import type { Tone } from '@/components/common';
 import { i18n } from '@/i18n';
-import { formatInstant, formatTimeOfDay } from '@/i18n/dates';
+import { formatCalendarDate, formatTimeOfDay } from '@/i18n/dates';
 
 interface StatusLabel {
   text: string;
@@ -11,7 +11,8 @@ interface StatusLabel {
 }
 
 function formatSyncTime(instant: string, today: CalendarDate): string {
-  if (getLocalDate(new Date(instant)) !== today) return formatInstant(instant, 'dayMonth');
+  const date = getLocalDate(new Date(instant));
+  if (date !== today) return formatCalendarDate(date, 'dayMonth');
   return i18n.t('connections.status.today', {
     time: formatTimeOfDay(lightFormat(instant, 'HH:mm')),
   });
