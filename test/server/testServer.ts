@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { addYears } from 'date-fns/addYears';
 import type { InjectOptions, LightMyRequestResponse } from 'fastify';
 import { runOnce } from 'graphile-worker';
@@ -8,7 +9,7 @@ import { createServer, type Server } from '../../backend/src/createServer';
 import { createJobLogger } from '../../backend/src/db/jobs';
 import { findOrCreateUser, updateUser } from '../../backend/src/db/users';
 import type { MailMessage } from '../../backend/src/providers/mailer';
-import type { ServerDependencies } from '../../backend/src/services/context';
+import type { ServerContext, ServerDependencies } from '../../backend/src/services/context';
 import { createSession } from '../../backend/src/services/sessions';
 import { createTaskList } from '../../backend/src/tasks/worker';
 import { SOURCE_WORKER_PATH } from '../../dev/server/sourceWorkerPath';
@@ -41,6 +42,19 @@ type TestServerOptions = Partial<Omit<ServerDependencies, 'settings'>> & {
   /** By default, jobs run only in `runJobs`. */
   hasWorker?: boolean;
 };
+
+async function runDueJobs(context: ServerContext): Promise<void> {
+  const { pool, logger } = context;
+  await runOnce({
+    pgPool: pool,
+    noHandleSignals: true,
+    logger: createJobLogger(logger),
+    taskList: createTaskList(context),
+  });
+  // `runOnce` does not wait for the statements that delete or reschedule the finished jobs.
+  const lockedJobsSql = 'select from graphile_worker.jobs where locked_at is not null';
+  while ((await pool.query(lockedJobsSql)).rowCount) await sleep(5);
+}
 
 /** Starts the real server. Without `settings.databaseUrl` it has its own database until `close`. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
@@ -89,13 +103,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       };
     },
     listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
-    runJobs: () =>
-      runOnce({
-        pgPool: context.pool,
-        noHandleSignals: true,
-        logger: createJobLogger(context.logger),
-        taskList: createTaskList(context),
-      }),
+    runJobs: () => runDueJobs(context),
     async close() {
       await app.close();
       await ownDatabase?.drop();
