@@ -10,7 +10,7 @@ const UNKNOWN_DATABASE_CODE = '3D000';
 export class SetupError extends Error {}
 
 /** Adds the variables of `.env` that the environment does not already set. */
-export function loadEnvFile(): void {
+function loadEnvFile(): void {
   if (existsSync('.env')) process.loadEnvFile('.env');
 }
 

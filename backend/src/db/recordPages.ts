@@ -4,10 +4,10 @@ import type pg from 'pg';
 import type { SyncPosition } from './records';
 import { SELECT_RECORDS_SQL } from './recordSql';
 
-export const MAX_PAGE_RECORD_COUNT = 1000;
+const MAX_PAGE_RECORD_COUNT = 1000;
 
 /** A page ends with the record that reaches this size. */
-export const MAX_PAGE_BYTES = 1024 * 1024;
+const MAX_PAGE_BYTES = 1024 * 1024;
 
 /** The user's current position, and the next records, from one snapshot. */
 export interface RecordPage extends SyncPosition {

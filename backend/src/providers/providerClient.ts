@@ -14,7 +14,7 @@ export interface ProviderAuthorization {
 }
 
 /** A list entry. It is validated only in `download`, so a malformed one cannot fail its page. */
-export interface ListedActivity {
+interface ListedActivity {
   externalId: string;
   /** Returns one recording per leg, or none if there is nothing to import. */
   download: () => Promise<Recording[]>;
@@ -36,7 +36,7 @@ export interface ProviderClient {
 
 export type ProviderClients = Partial<Record<Provider, ProviderClient>>;
 
-export interface WebhookRequest {
+interface WebhookRequest {
   /** The last segment of the callback URL, for a provider that does not sign its events. */
   pathSecret?: string;
   headers: IncomingHttpHeaders;

@@ -42,12 +42,8 @@ export async function importActivities(
   session: ProviderSession,
   signal: AbortSignal,
 ): Promise<ActivityFailures> {
-  const {
-    context: { database, logger },
-    connection,
-    client,
-    runAuthorized,
-  } = session;
+  const { context, connection, client, runAuthorized } = session;
+  const { database, logger } = context;
   const { userId, provider, grantId } = connection;
   const activities = await client.listActivities(runAuthorized, connection.importFrom);
   const listedIds = activities.map((activity) => activity.externalId);

@@ -73,7 +73,11 @@ export function createAuthorizedRunner(
 
 /** Detaches a grant from its connection, and enqueues its revocation. */
 export async function releaseGrant(transaction: Database, grantId: string): Promise<void> {
-  await updateConnection(transaction, grantId, { grantId: null, nextSyncAt: null });
+  await updateConnection(transaction, grantId, {
+    grantId: null,
+    nextSyncAt: null,
+    activityFailures: {},
+  });
   await updateGrant(transaction, grantId, { releasedAt: new Date() });
   await enqueueJob(transaction, 'revokeGrant', { grantId });
 }

@@ -36,11 +36,8 @@ export async function receiveProviderEvent(
 }
 
 async function reconcileActivity(session: ProviderSession, externalId: string): Promise<void> {
-  const {
-    client,
-    runAuthorized,
-    connection: { provider },
-  } = session;
+  const { client, runAuthorized } = session;
+  const { provider } = session.connection;
   const recordings = await client.downloadActivity?.(runAuthorized, externalId);
   if (!recordings) return;
   if (recordings.length > 0) return storeRecordings(session, recordings);
