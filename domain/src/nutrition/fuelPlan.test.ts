@@ -63,6 +63,12 @@ describe('schedule', () => {
     expect(plan.stops[2]).toMatchObject({ minute: 34, aidStationName: 'Bridge' });
   });
 
+  test('a stop at an aid station has the distance of that station', () => {
+    const legs = [buildTimedLeg('bike', 0, 240, 120)];
+    const plan = buildTestFuelPlan({ legs, aidStations: [{ name: 'Bridge', minute: 34.4 }] });
+    expect(plan.stops[2].position.km).toBeCloseTo(17.2);
+  });
+
   test('the first serving of a triathlon is after the swim', () => {
     expect(buildTestFuelPlan(TRIATHLON_TIMELINE).stops[1].minute).toBe(40);
   });

@@ -38,15 +38,18 @@ export function sumEntries(entries: readonly FuelEntry[]): Nutrients {
 }
 
 function groupIntoStops(fields: NutritionPlanFields, entries: readonly FuelEntry[]): FuelStop[] {
-  const aidNamesByMinute = new Map(
-    fields.aidStations.map(({ name, minute }) => [Math.round(minute), name]),
+  const stationsByMinute = new Map(
+    fields.aidStations.map((station) => [Math.round(station.minute), station]),
   );
-  return groups(entries, ({ minute }) => minute).map(([minute, stopEntries]) => ({
-    minute,
-    position: getPositionAtMinute(fields, minute),
-    aidStationName: aidNamesByMinute.get(minute) ?? null,
-    entries: stopEntries,
-  }));
+  return groups(entries, ({ minute }) => minute).map(([minute, stopEntries]) => {
+    const station = stationsByMinute.get(minute);
+    return {
+      minute,
+      position: getPositionAtMinute(fields, station?.minute ?? minute),
+      aidStationName: station?.name ?? null,
+      entries: stopEntries,
+    };
+  });
 }
 
 /** `products` holds every known product. An item whose product was deleted is left out. */

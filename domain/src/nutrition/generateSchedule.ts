@@ -8,8 +8,8 @@ import { selectCarbServings, selectServings } from './selectServings';
 import { addServing, createSlots, sumDeficits, type Slot } from './slots';
 import type { RaceTimeline } from './timeline';
 
-/** Drinks fall due later than foods, so that the two tend to alternate. */
-const DRINK_DUE_FRACTION = 0.9;
+/** Sports drinks and salt fall due late, so that they do not all join the first food. */
+const LATE_DUE_FRACTION = 0.9;
 
 interface ScheduleRequest {
   timeline: RaceTimeline;
@@ -60,9 +60,9 @@ export function generateSchedule(request: ScheduleRequest): FuelItem[] {
   const listProducts = (role: ProductRole): Product[] => productsByRole.get(role) ?? [];
   const slots = createSlots(timeline, hourly);
 
-  function fillDeficit(role: ProductRole, nutrient: NutrientName): void {
+  function fillDeficit(role: ProductRole, nutrient: NutrientName, dueFraction?: number): void {
     const servings = selectServings(listProducts(role), nutrient, sumDeficits(slots)[nutrient]);
-    distributeServings(weighByDeficit(slots, nutrient), servings, nutrient);
+    distributeServings(weighByDeficit(slots, nutrient), servings, nutrient, dueFraction);
   }
 
   scheduleCaffeine(slots, {
@@ -82,11 +82,11 @@ export function generateSchedule(request: ScheduleRequest): FuelItem[] {
   );
   // Both use the same weights, so that foods stay evenly spaced instead of bunching between drinks.
   const carbSlots = weighByDeficit(slots, 'carbG');
-  distributeServings(carbSlots, drinks, 'carbG', DRINK_DUE_FRACTION);
+  distributeServings(carbSlots, drinks, 'carbG', LATE_DUE_FRACTION);
   distributeServings(carbSlots, foods, 'carbG');
 
   fillDeficit('plainDrink', 'fluidMl');
-  fillDeficit('salt', 'sodiumMg');
+  fillDeficit('salt', 'sodiumMg', LATE_DUE_FRACTION);
 
   return slots.flatMap(({ minute, servings }) =>
     servings.map(({ id }) => ({ minute, productId: id })),

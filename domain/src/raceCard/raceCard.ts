@@ -21,7 +21,7 @@ interface RaceCardOptions {
   raceCutoffMin?: number | null;
 }
 
-/** Fuel stops are on whole minutes, so one at an aid station can be slightly after the arrival. */
+/** A fuel stop this soon after a waypoint is listed with that waypoint. */
 const STOP_TOLERANCE_SEC = 60;
 
 /** The fuel plan can have another duration than `prediction`, so a stop is matched by distance. */
