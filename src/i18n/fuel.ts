@@ -7,7 +7,11 @@ export function formatProductCounts(counts: readonly ProductCount[], units: Unit
   return counts
     .map(({ product: { id, name, fluidMl }, count }) => {
       if (id === WATER_PRODUCT_ID)
-        return `${name} ${units.formatQuantity('fluid', fluidMl * count)}`;
+        return i18n.t('nutrition.productVolume', {
+          name,
+          value: units.formatValue('fluid', fluidMl * count),
+          unit: units.getSymbol('fluid'),
+        });
       return count === 1 ? name : i18n.t('nutrition.productCount', { name, count });
     })
     .join(', ');

@@ -15,9 +15,13 @@ export interface TableColumn {
 /** Larger text would not fit the columns of a 320 dp screen. */
 const MAX_FONT_SCALE = 1.2;
 
-function getCellStyle({ flex = 1, align }: TableColumn, columnIndex: number): ViewStyle {
-  const isLeftAligned = align ? align === 'left' : columnIndex === 0;
-  return { flex, alignItems: isLeftAligned ? 'flex-start' : 'flex-end' };
+function getAlignment({ align }: TableColumn, columnIndex: number): 'left' | 'right' {
+  return align ?? (columnIndex === 0 ? 'left' : 'right');
+}
+
+function getCellStyle(column: TableColumn, columnIndex: number): ViewStyle {
+  const isLeftAligned = getAlignment(column, columnIndex) === 'left';
+  return { flex: column.flex ?? 1, alignItems: isLeftAligned ? 'flex-start' : 'flex-end' };
 }
 
 /** The titles above `TableRow`s, in a flush `Card` or as the header of a list. */
@@ -27,7 +31,12 @@ export function TableHeader({ columns }: { columns: readonly TableColumn[] }): R
     <View style={styles.row}>
       {columns.map((column, index) => (
         <View key={column.title} style={getCellStyle(column, index)}>
-          <Text variant="micro" tone="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text
+            variant="micro"
+            tone="muted"
+            align={getAlignment(column, index)}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {column.title}
           </Text>
         </View>

@@ -1,6 +1,7 @@
 export const nutrition = {
   start: 'Start',
-  productCount: '{{name}} × {{count}}',
+  productCount: '{{name}}\u00A0×\u00A0{{count}}',
+  productVolume: '{{name}}\u00A0{{value}}\u00A0{{unit}}',
   units: { grams: 'g', milligrams: 'mg', minutes: 'min', perHour: '{{unit}}/h' },
   nutrients: {
     carbG: 'Carbohydrate',
@@ -100,6 +101,7 @@ export const nutrition = {
     until: 'To {{time}}',
     target: 'Target',
     planned: 'Planned',
+    hint: 'Tap an hour to change it. Planned is what your products add up to.',
     sheetTitle_zero: 'Before the start',
     sheetTitle_one: 'Hour 1',
     sheetTitle_other: 'Hour {{count}}',
@@ -114,6 +116,7 @@ export const nutrition = {
     title: 'Fuel schedule',
     summary: 'Every serving, by time and distance',
     totals: 'Planned against target',
+    totalLabel: '{{nutrient}}, {{unit}}',
     ofTarget: 'of {{amount}}',
     empty: 'Nothing is scheduled. Choose some products, or add a serving.',
     add: 'Add serving',

@@ -9,6 +9,7 @@ export const raceCard = {
   layouts: { crew: 'Crew', topTube: 'Top tube', wrist: 'Wrist' },
   waypoints: { checkpoint: 'Checkpoint', legEnd: 'End', finish: 'Finish' },
   beforeStart: 'Before the start: {{fuel}}',
+  timeColumns: 'Time of day · Race time',
   cutoff: 'Cutoff {{time}}',
   missed: 'too late',
   fuelKey: 'Take each line’s fuel on the way there',

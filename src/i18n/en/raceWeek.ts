@@ -4,6 +4,8 @@ export const raceWeek = {
   progress: '{{doneCount}} of {{totalCount}}',
   starts: 'Race week starts {{date}}',
   started: 'It’s race week',
+  fuelOutdated: 'Your race has changed, so the fuel to pack may have too.',
+  reviewFuel: 'Review',
   deleted: 'Deleted',
   sections: {
     essentials: 'Essentials',

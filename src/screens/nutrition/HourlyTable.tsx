@@ -3,12 +3,15 @@ import type { Nutrients, NutritionHour } from '@taperline/domain/records';
 import { formatHoursAndMinutes } from '@taperline/domain/units';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, TableHeader, TableRow, type TableColumn } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Card, TableHeader, TableRow, Text, type TableColumn } from '@/components/common';
 import { useUnits } from '@/i18n/units';
+import { SPACE } from '@/theme';
 import { formatNutrientValue, getNutrientUnit } from './formatting';
 import { HourSheet } from './HourSheet';
 
-const COLUMN_FLEX: Nutrients = { carbG: 0.85, fluidMl: 1.1, sodiumMg: 1.35, caffeineMg: 1.1 };
+const NO_BREAK_SPACE = '\u00A0';
+const COLUMN_FLEX: Nutrients = { carbG: 0.95, fluidMl: 1.15, sodiumMg: 1.3, caffeineMg: 1 };
 
 export function HourlyTable({
   plan,
@@ -24,9 +27,11 @@ export function HourlyTable({
   const editedHours = new Set(fields.hourEdits.map(({ hour }) => hour));
 
   const columns: TableColumn[] = [
-    { title: t('nutrition.hourly.hour'), flex: 1.2 },
+    { title: t('nutrition.hourly.hour'), flex: 1.35 },
     ...NUTRIENT_NAMES.map((name) => ({
-      title: t(`nutrition.hourly.columns.${name}`, { unit: getNutrientUnit(name, units) }),
+      title: t(`nutrition.hourly.columns.${name}`, {
+        unit: getNutrientUnit(name, units).replace(' ', NO_BREAK_SPACE),
+      }),
       flex: COLUMN_FLEX[name],
     })),
   ];
@@ -65,6 +70,11 @@ export function HourlyTable({
         columns={columns}
         cells={[t('nutrition.hourly.planned'), ...formatAmounts(plan.planned)]}
       />
+      {isEditable && (
+        <Text variant="micro" tone="secondary" style={styles.hint}>
+          {t('nutrition.hourly.hint')}
+        </Text>
+      )}
       {selectedRow && (
         <HourSheet
           fields={fields}
@@ -76,3 +86,7 @@ export function HourlyTable({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+});

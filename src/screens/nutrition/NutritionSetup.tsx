@@ -2,7 +2,7 @@ import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, ScreenBody, Text } from '@/components/common';
-import { Form } from '@/components/forms';
+import { Form, useDiscardGuard } from '@/components/forms';
 import type { RaceFuel } from '@/hooks/useFuelPlan';
 import { SettingsFields } from './SettingsFields';
 import { useSettingsForm } from './useSettingsForm';
@@ -11,6 +11,7 @@ import { useSettingsForm } from './useSettingsForm';
 export function NutritionSetup({ race, fuel }: { race: PlannedRace; fuel: RaceFuel }): ReactNode {
   const { t } = useTranslation();
   const form = useSettingsForm(race, fuel);
+  useDiscardGuard(form.hasUnsavedChanges);
   return (
     <ScreenBody
       footer={

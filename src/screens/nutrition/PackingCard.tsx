@@ -70,7 +70,7 @@ export function PackingCard({
 
 const styles = StyleSheet.create({
   grid: { rowGap: SPACE.md },
-  product: { width: '50%', paddingRight: SPACE.xs },
+  product: { flexGrow: 1, width: '50%', minWidth: 140, paddingRight: SPACE.xs },
   count: {
     minWidth: 40,
     minHeight: 40,

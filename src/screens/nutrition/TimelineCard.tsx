@@ -22,7 +22,10 @@ const MAX_MARK_WIDTH = 9;
 const MIN_MARK_WIDTH = 2;
 const MAX_HOUR_TICK_COUNT = 3;
 /** The time before the start is not to scale: it takes this fraction of the race's length. */
-const PRE_START_FRACTION = 0.2;
+const PRE_START_FRACTION = 0.25;
+/** Fractions of the race's length: the space before the first mark, and the last hour label. */
+const MARGIN_FRACTION = 0.05;
+const LAST_TICK_FRACTION = 0.72;
 
 interface Lane {
   nutrient: NutrientName;
@@ -49,9 +52,9 @@ function buildTimeAxis({ entries, fields: { durationMin } }: FuelPlan, startLabe
   const firstMinute = entries[0]?.minute ?? 0;
   const preStartX = firstMinute < 0 ? -durationMin * PRE_START_FRACTION : 0;
   const stepMin = Math.ceil(durationMin / 60 / (MAX_HOUR_TICK_COUNT + 1)) * 60;
-  const tickMinutes = [...range(stepMin, durationMin * 0.78, stepMin), durationMin];
+  const tickMinutes = [...range(stepMin, durationMin * LAST_TICK_FRACTION, stepMin), durationMin];
   return {
-    domain: [preStartX - durationMin * 0.05, durationMin],
+    domain: [preStartX - durationMin * MARGIN_FRACTION, durationMin],
     ticks: [
       ...(firstMinute < 0 ? [{ value: preStartX, label: formatHoursAndMinutes(firstMinute) }] : []),
       { value: 0, label: startLabel },

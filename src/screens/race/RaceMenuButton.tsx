@@ -29,6 +29,11 @@ function useMenuItems(
       hint: t('race.menu.editHint'),
       onPress: () => navigate('RaceForm', { raceId }),
     },
+    isRaceOpen(race) && {
+      icon: 'reader-outline',
+      title: t('raceCard.title'),
+      onPress: () => navigate('RaceCard', { raceId }),
+    },
     status !== 'cancelled' &&
       status !== 'dnf' && {
         icon: 'image-outline',

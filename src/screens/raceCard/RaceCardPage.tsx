@@ -56,6 +56,11 @@ export function RaceCardPage({
           {t('raceCard.beforeStart', { fuel: formatProductCounts(preStartFuel, units) })}
         </Text>
       )}
+      {layout.showsTimeOfDay && race.startTime !== null && (
+        <Text variant="micro" tone="secondary" align="right" style={styles.note}>
+          {t('raceCard.timeColumns')}
+        </Text>
+      )}
       {rows.map((row, index) => (
         <View key={index} style={[styles.note, index % 2 === 0 && styles.shaded]}>
           <WaypointRow race={race} legs={prediction.legs} row={row} layout={layout} />

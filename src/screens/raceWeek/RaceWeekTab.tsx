@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { listFuelToPack } from '@taperline/domain/nutrition';
 import { buildRaceWeek } from '@taperline/domain/raceWeek';
 import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
-import { AsyncContent, Card, combineLoadables, ScreenBody } from '@/components/common';
+import { useTranslation } from 'react-i18next';
+import { AsyncContent, Card, combineLoadables, Notice, ScreenBody } from '@/components/common';
 import { RaceCardLink } from '@/components/races';
 import { usePullToRefresh, useRecords } from '@/hooks';
 import { useChecklistItems } from '@/hooks/useChecklist';
@@ -13,6 +15,10 @@ import { ReadinessHeader } from './ReadinessHeader';
 import { TasksCard } from './tasks/TasksCard';
 
 export function RaceWeekTab({ race }: { race: PlannedRace }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openNutrition = (): void =>
+    navigation.navigate('Race', { raceId: race.id, tab: 'nutrition' });
   const where = { plannedRaceId: race.id };
   const source = combineLoadables({
     items: useChecklistItems(race),
@@ -29,6 +35,13 @@ export function RaceWeekTab({ race }: { race: PlannedRace }): ReactNode {
           return (
             <>
               <ReadinessHeader race={race} progress={raceWeek.progress.overall} />
+              {fuel.pendingTimeline && (
+                <Notice
+                  tone="warning"
+                  message={t('raceWeek.fuelOutdated')}
+                  action={{ label: t('raceWeek.reviewFuel'), onPress: openNutrition }}
+                />
+              )}
               <ChecklistCard raceId={race.id} raceWeek={raceWeek} />
               <TasksCard raceId={race.id} raceWeek={raceWeek} />
               <LocationsCard race={race} locations={locations} courses={courses} />

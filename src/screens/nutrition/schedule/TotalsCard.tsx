@@ -5,13 +5,16 @@ import { StyleSheet } from 'react-native';
 import { Card, CardHeader, Column, Figure, ProgressBar, Row, Text } from '@/components/common';
 import { useUnits } from '@/i18n/units';
 import { useTheme } from '@/theme';
-import { formatNutrientAmount, formatNutrientValue, getNutrientColor } from '../formatting';
+import { formatNutrientValue, getNutrientColor, getNutrientUnit } from '../formatting';
 
 function NutrientTotal({ plan, nutrient }: { plan: FuelPlan; nutrient: NutrientName }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const units = useUnits();
-  const label = t(`nutrition.nutrients.${nutrient}`);
+  const label = t('nutrition.schedule.totalLabel', {
+    nutrient: t(`nutrition.nutrients.${nutrient}`),
+    unit: getNutrientUnit(nutrient, units),
+  });
   const fraction = plan.planned[nutrient] / plan.target[nutrient];
   return (
     <Column style={styles.total}>
@@ -23,7 +26,7 @@ function NutrientTotal({ plan, nutrient }: { plan: FuelPlan; nutrient: NutrientN
         numberOfLines={2}
         value={formatNutrientValue(nutrient, plan.planned[nutrient], units)}
         unit={t('nutrition.schedule.ofTarget', {
-          amount: formatNutrientAmount(nutrient, plan.target[nutrient], units),
+          amount: formatNutrientValue(nutrient, plan.target[nutrient], units),
         })}
       />
       <ProgressBar label={label} fraction={fraction} color={getNutrientColor(colors, nutrient)} />

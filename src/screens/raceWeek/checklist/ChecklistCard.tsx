@@ -118,7 +118,7 @@ export function ChecklistCard({
         </ChecklistGroup>
       ))}
       {fuelLines.length > 0 && !isEditing && (
-        <ChecklistGroup title={t('raceWeek.sections.fuel')} isGrid>
+        <ChecklistGroup title={t('raceWeek.sections.fuel')} isGrid={false}>
           {fuelLines.map((line) => (
             <FuelRow key={line.id} raceId={raceId} line={line} />
           ))}
@@ -138,6 +138,7 @@ export function ChecklistCard({
 
 const styles = StyleSheet.create({
   groupTitle: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
-  halfWidth: { width: '50%' },
+  // Two columns wrap into one on a narrow phone.
+  halfWidth: { flexGrow: 1, width: '50%', minWidth: 150 },
   fullWidth: { width: '100%' },
 });
