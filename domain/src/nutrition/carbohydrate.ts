@@ -17,7 +17,7 @@ export const LOADING_GRAMS_PER_KG: Band = { min: 10, max: 12 };
 export const BREAKFAST_GRAMS_PER_KG: Band = { min: 1, max: 4 };
 
 /** Returns the range of carbohydrate rates, in g/h, for a race of `durationMin`. */
-export function getCarbBand(durationMin: number): Band {
+function getCarbBand(durationMin: number): Band {
   if (durationMin < 75) return { min: 0, max: 30 };
   return durationMin <= 150 ? { min: 30, max: 60 } : { min: 60, max: 90 };
 }

@@ -1,8 +1,9 @@
 import { buildDueInstant } from '@taperline/domain/raceWeek';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { getAllScheduledNotificationsAsync, requestPermissionsAsync } from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { pickDate, pressMap } from '../../../test/app/actions';
 import { renderApp } from '../../../test/app/renderApp';
 import { buildRecord, getRelativeDate } from '../../../test/records';
@@ -198,6 +199,18 @@ describe('saved locations', () => {
     await user.press(await findButton('Use my position'));
 
     expect(await screen.findByText(/^We couldn’t find your position/)).toBeOnTheScreen();
+  });
+
+  test('going back from the map picker keeps the typed name', async () => {
+    const { user } = await openLocationForm();
+    await user.press(await findButton('Pick on the map'));
+
+    if (Platform.OS === 'android')
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    else await user.press(screen.getAllByRole('button', { name: 'Back' }).at(-1));
+
+    expect(screen.queryByText('Use this spot')).toBeNull();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hotel Anna');
   });
 
   test('a position is required', async () => {
