@@ -1,9 +1,13 @@
 import { buildDueInstant } from '@taperline/domain/raceWeek';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
-import { getAllScheduledNotificationsAsync, requestPermissionsAsync } from 'expo-notifications';
+import {
+  cancelAllScheduledNotificationsAsync,
+  getAllScheduledNotificationsAsync,
+  requestPermissionsAsync,
+} from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform, Switch } from 'react-native';
 import { pickDate, pressMap } from '../../../test/app/actions';
 import { renderApp } from '../../../test/app/renderApp';
 import { buildRecord, getRelativeDate } from '../../../test/records';
@@ -99,18 +103,21 @@ describe('tasks', () => {
 });
 
 describe('reminders', () => {
+  beforeEach(() => cancelAllScheduledNotificationsAsync());
+
   async function listReminderTitles() {
     return (await getAllScheduledNotificationsAsync()).map(({ content }) => content.title);
   }
 
+  // Testing Library does not find Android's host switch by its role.
   async function setReminders(isEnabled) {
-    fireEvent(await screen.findByRole('switch', { name: 'Reminders' }), 'valueChange', isEnabled);
+    fireEvent(await screen.findByLabelText('Reminders'), 'valueChange', isEnabled);
   }
 
   async function openWithReminders() {
     const { user } = await openRaceWeek();
     await setReminders(true);
-    await screen.findByRole('switch', { name: 'Reminders', checked: true });
+    await waitFor(() => expect(screen.UNSAFE_getByType(Switch).props.value).toBe(true));
     await waitFor(async () => expect(await listReminderTitles()).toContain('Collect your bib'));
     return user;
   }
@@ -149,7 +156,7 @@ describe('reminders', () => {
     await setReminders(true);
 
     expect(await screen.findByText(/^Allow notifications/)).toBeOnTheScreen();
-    expect(screen.getByRole('switch', { name: 'Reminders' })).not.toBeChecked();
+    expect(screen.UNSAFE_getByType(Switch).props.value).toBe(false);
   });
 });
 
