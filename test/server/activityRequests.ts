@@ -1,5 +1,9 @@
-import type { RecordKind } from '@taperline/domain/records';
+import type { Recording } from '@taperline/domain/analysis';
+import type { Provider, RecordKind } from '@taperline/domain/records';
 import { listRecords } from '../../backend/src/db/records';
+import { prepareRecordings, saveActivities } from '../../backend/src/services/activityStorage';
+import { runRecordTransaction } from '../../backend/src/services/recordTransaction';
+import { buildRawSamples, buildRecording } from '../support/recordings';
 import type { TestServer, TestUser } from './testServer';
 
 export function importFile(user: TestUser, content: string | Uint8Array, query = '') {
@@ -14,4 +18,21 @@ export function listStoredRecords<Kind extends RecordKind>(
   kind: Kind,
 ) {
   return listRecords(server.context.database, user.id, kind);
+}
+
+/** Stores a one-hour run with samples, as a provider's import does. Returns the result. */
+export async function storeRecording(
+  server: TestServer,
+  user: TestUser,
+  provider: Provider,
+  fields: Partial<Recording> = {},
+) {
+  const { database } = server.context;
+  const samples = buildRawSamples({ durationSec: 3600, speed: 3, hr: 153 });
+  const candidates = await prepareRecordings(database, user.id, provider, [
+    buildRecording({ samples, ...fields }),
+  ]);
+  return runRecordTransaction(database, user.id, (transaction) =>
+    saveActivities(transaction, candidates),
+  );
 }

@@ -14,6 +14,7 @@ export interface ActivityFileImporter {
 }
 
 const MAX_THREAD_COUNT = 2;
+const MAX_THREAD_HEAP_MB = 1024;
 const THREAD_IDLE_TIMEOUT_MS = 10 * 60_000;
 
 /** Parses in worker threads, so that a large file does not delay other requests. */
@@ -24,14 +25,27 @@ export function createActivityFileImporter(context: ServerContext): ActivityFile
     minThreads: 0,
     maxThreads: MAX_THREAD_COUNT,
     idleTimeout: THREAD_IDLE_TIMEOUT_MS,
+    resourceLimits: { maxOldGenerationSizeMb: MAX_THREAD_HEAP_MB },
   });
+
+  async function runTask(task: ActivityFileTask): Promise<ActivityFileOutcome> {
+    try {
+      return await threadPool.run(task);
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+      return {
+        code: 'file_too_large',
+        message: `Reading the file takes over ${MAX_THREAD_HEAP_MB} MB`,
+      };
+    }
+  }
 
   async function importFile(
     userId: string,
     bytes: Uint8Array,
     timeZone?: string,
   ): Promise<ImportResult> {
-    const outcome = await threadPool.run({
+    const outcome = await runTask({
       bytes,
       timeZone,
       settings: await loadZoneSettings(database, userId),

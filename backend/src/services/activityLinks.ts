@@ -76,14 +76,13 @@ export async function markDuplicates(
 }
 
 /**
- * De-duplicates `savedActivities` against the other stored ones. Returns those that count and
- * whose session had no record before.
+ * De-duplicates `savedActivities` against the other stored ones. Returns those that count, and the
+ * ids of those among them whose session had no record before.
  */
 export async function deduplicateActivities(
   transaction: RecordTransaction,
   savedActivities: readonly IdentifiedActivity[],
-): Promise<IdentifiedActivity[]> {
-  if (savedActivities.length === 0) return [];
+): Promise<{ countedActivities: IdentifiedActivity[]; addedIds: string[] }> {
   const savedIds = new Set(savedActivities.map(({ id }) => id));
   const nearbyActivities = await listNearbyActivities(transaction, savedActivities);
   const countedIds = await markDuplicates(
@@ -94,16 +93,18 @@ export async function deduplicateActivities(
   const knownSessionIds = new Set(
     nearbyActivities.filter(({ id }) => !savedIds.has(id)).map(({ id }) => countedIds.get(id)),
   );
-  return savedActivities.filter(({ id }) => countedIds.get(id) === id && !knownSessionIds.has(id));
+  const countedActivities = savedActivities.filter(({ id }) => countedIds.get(id) === id);
+  const addedIds = countedActivities.map(({ id }) => id).filter((id) => !knownSessionIds.has(id));
+  return { countedActivities, addedIds };
 }
 
-/** Marks the workouts that `newSessions` match as done. */
+/** Marks the workouts that `newActivities` match as done. */
 export async function completeWorkouts(
   transaction: RecordTransaction,
-  newSessions: readonly IdentifiedActivity[],
+  newActivities: readonly IdentifiedActivity[],
 ): Promise<void> {
-  const dates = newSessions.map((activity) => getLocalStart(activity).date);
-  const matches = matchWorkouts(newSessions, await listVisibleWorkouts(transaction, dates));
+  const dates = newActivities.map((activity) => getLocalStart(activity).date);
+  const matches = matchWorkouts(newActivities, await listVisibleWorkouts(transaction, dates));
   await transaction.writeInferredRecords(
     matches.map(({ workoutId, activityId }) => ({
       kind: 'workout',
@@ -113,19 +114,19 @@ export async function completeWorkouts(
   );
 }
 
-/** Finishes each open race whose distance is covered with the help of `newSessions`. */
+/** Finishes each open race whose distance is covered with the help of `newActivities`. */
 export async function finishRaces(
   transaction: RecordTransaction,
-  newSessions: readonly IdentifiedActivity[],
+  newActivities: readonly IdentifiedActivity[],
 ): Promise<void> {
   const races = await transaction.listRecords('plannedRace', {
-    where: { date: listNearbyDates(newSessions) },
+    where: { date: listNearbyDates(newActivities) },
   });
   if (races.length === 0) return;
-  const activities = await listNearbyActivities(transaction, newSessions);
+  const activities = await listNearbyActivities(transaction, newActivities);
   for (const race of races) {
     const result = findRecordedResult(race, activities);
-    if (!result?.isFinish || !newSessions.some(({ id }) => result.activityIds.includes(id)))
+    if (!result?.isFinish || !newActivities.some(({ id }) => result.activityIds.includes(id)))
       continue;
     const fields = { status: 'finished', resultTimeSec: result.timeSec } as const;
     await transaction.writeInferredRecords([{ kind: 'plannedRace', id: race.id, fields }]);

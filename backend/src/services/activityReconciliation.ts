@@ -44,7 +44,7 @@ export async function reconcileActivities(
     await rescoreActivity(transaction, activity, await loadZoneSettings(database, userId));
   }
 
-  const sessions = await deduplicateActivities(transaction, activities);
+  const { countedActivities: sessions } = await deduplicateActivities(transaction, activities);
   const reclassifiedSessions = sessions.filter((session) =>
     reclassifiedActivities.some(({ id }) => id === session.id),
   );

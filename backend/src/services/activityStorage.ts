@@ -58,12 +58,12 @@ export async function saveActivities(
       compressedColumns ? { userId, activityId: activity.id, compressedColumns } : [],
     ),
   );
-  const newSessions = await deduplicateActivities(transaction, activities);
-  await completeWorkouts(transaction, newSessions);
-  await finishRaces(transaction, newSessions);
+  const { countedActivities, addedIds } = await deduplicateActivities(transaction, activities);
+  await completeWorkouts(transaction, countedActivities);
+  await finishRaces(transaction, countedActivities);
   return {
-    addedIds: newSessions.map(({ id }) => id),
-    duplicateCount: activities.length - newSessions.length,
+    addedIds,
+    duplicateCount: activities.length - addedIds.length,
     knownCount: candidates.length - activities.length,
   };
 }

@@ -42,6 +42,7 @@ export function resolveDuplicates(activities: readonly ActivityCopy[]): Map<stri
   const rankedActivities = sort(
     activities,
     (activity) => (activity.hasSamples ? 0 : 1),
+    (activity) => (activity.sport === 'other' ? 1 : 0),
     (activity) => SOURCE_PRECEDENCE.indexOf(activity.provider),
   );
   const countedCopies: ActivityCopy[] = [];

@@ -23,6 +23,8 @@ export interface ChartFrameProps {
   insets?: { left?: number; top?: number; right?: number };
   /** Called with the x value under the finger, on touch and while dragging. */
   onScrub?: (x: number) => void;
+  /** Called when the touch turns out to be a scroll of the page. */
+  onScrubCancel?: () => void;
   /** `ChartLabel`s or other native views, drawn above the marks. */
   overlay?: ReactNode;
   /** SVG marks, which get their scales from `useChartScales`. */
@@ -37,6 +39,7 @@ export function ChartFrame({
   yAxis,
   insets,
   onScrub,
+  onScrubCancel,
   overlay,
   children,
 }: ChartFrameProps): ReactNode {
@@ -65,6 +68,7 @@ export function ChartFrame({
       onStartShouldSetResponder={onScrub && (() => true)}
       onResponderGrant={handleTouch}
       onResponderMove={handleTouch}
+      onResponderTerminate={onScrubCancel}
     >
       {width > 0 && (
         <ChartScalesContext value={{ scaleX, scaleY, left, right, top, bottom }}>

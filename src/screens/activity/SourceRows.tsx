@@ -37,6 +37,7 @@ export function SourceRows({
     deviceName && t('activities.sources.device', { deviceName }),
     sources && t('activities.sources.copies', { sources }),
   );
+  if (!hint && (provider === 'file' || provider === 'manual')) return null;
   return (
     <RowGroup title={t('activities.sources.title')}>
       <ListRow title={getSourceName(provider, t)} hint={hint || undefined} />

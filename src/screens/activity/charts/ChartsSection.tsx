@@ -70,6 +70,7 @@ function ChartsCard({ samples, sport, breakdown }: ChartsCardProps): ReactNode {
           timeAxis={series === seriesList.at(-1) ? timeAxis : { domain: timeAxis.domain }}
           cursor={cursor}
           onScrub={moveCursor}
+          onScrubCancel={() => setCursor(null)}
         />
       ))}
     </Card>

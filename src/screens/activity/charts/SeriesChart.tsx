@@ -24,6 +24,7 @@ interface SeriesChartProps {
   timeAxis: Axis;
   cursor: Cursor | null;
   onScrub: (minutes: number) => void;
+  onScrubCancel: () => void;
 }
 
 function getSeriesColor(quantity: ChartQuantity, colors: Palette): string {
@@ -38,6 +39,7 @@ export function SeriesChart({
   timeAxis,
   cursor,
   onScrub,
+  onScrubCancel,
 }: SeriesChartProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -67,6 +69,7 @@ export function SeriesChart({
         yAxis={buildSeriesAxis(series, units)}
         insets={PLOT_INSETS}
         onScrub={onScrub}
+        onScrubCancel={onScrubCancel}
       >
         <ChartLine points={points} color={color} />
         {cursor && <ChartRule x={cursor.minutes} />}

@@ -17,7 +17,7 @@ const MIN_SPANS: Record<ChartQuantity, number> = {
   power: 100,
   elevation: 40,
 };
-const PACE_TICK_STEP_SEC = 10;
+const TICK_STEPS: Partial<Record<ChartQuantity, number>> = { pace: 30, swimPace: 10 };
 const MAX_MINUTE_AXIS_MIN = 180;
 
 /** Multiplies the positions on `axis` by `factor`, and keeps its labels. */
@@ -31,14 +31,13 @@ function scaleAxis({ domain, ticks }: Axis, factor: number): Axis {
 /** Returns an axis in stored units whose ticks are round numbers in the athlete's units. */
 export function buildSeriesAxis({ quantity, range }: ChartSeries, units: UnitFormatter): Axis {
   const factor = convertToStored(quantity, 1, units.system);
-  const isPace = isPaceQuantity(quantity);
   const displayAxis = buildValueAxis(
     range.map((value) => convertToDisplay(quantity, value, units.system)),
     (value) => units.formatValue(quantity, value * factor, 0),
     {
       minSpan: MIN_SPANS[quantity],
-      isInverted: isPace,
-      step: isPace ? PACE_TICK_STEP_SEC : undefined,
+      isInverted: isPaceQuantity(quantity),
+      step: TICK_STEPS[quantity],
     },
   );
   return scaleAxis(displayAxis, factor);

@@ -1,11 +1,11 @@
 import { getSpeedQuantity, type Interval } from '@taperline/domain/analysis';
 import type { ActivitySport, Lap } from '@taperline/domain/records';
-import { formatClockTime } from '@taperline/domain/units';
+import { convertToDisplay, formatClockTime, type UnitFormatter } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { TableHeader, TableRow, type TableColumn } from '@/components/common';
-import { describeDistance, describeSpeed } from '@/i18n/activities';
+import { describeSpeed } from '@/i18n/activities';
 import { joinFacts } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 
@@ -19,6 +19,18 @@ interface LapColumn extends TableColumn {
 const INITIAL_ROW_COUNT = 24;
 const EMPTY_CELL = '–';
 
+/** Keeps trailing zeros, so that the column lines up. */
+function formatLapDistance(
+  { distanceM }: Lap,
+  sport: ActivitySport,
+  units: UnitFormatter,
+): string | undefined {
+  if (distanceM === 0) return undefined;
+  if (sport === 'swim') return units.formatValue('swimDistance', distanceM);
+  const distance = convertToDisplay('distance', distanceM / 1000, units.system);
+  return distance.toFixed(2).replace('.', units.decimalSeparator);
+}
+
 /** Returns the columns for which at least one of `laps` has a value. */
 function useLapColumns(laps: readonly Lap[], sport: ActivitySport): LapColumn[] {
   const { t } = useTranslation();
@@ -29,7 +41,7 @@ function useLapColumns(laps: readonly Lap[], sport: ActivitySport): LapColumn[] 
     { title: t('activities.laps.number'), flex: 0.7, formatCell: (_, index) => String(index + 1) },
     {
       title: units.getSymbol(sport === 'swim' ? 'swimDistance' : 'distance'),
-      formatCell: (lap) => describeDistance({ ...lap, sport }, units)?.value,
+      formatCell: (lap) => formatLapDistance(lap, sport, units),
     },
     {
       title: t('activities.figures.time'),

@@ -52,12 +52,12 @@ export function useActivityImport(): [importFile: () => Promise<void>, state: Im
       });
       return;
     }
+    const canOpen = pull.status === 'fulfilled' && addedIds.length === 1 && navigation.isFocused();
+    if (canOpen) return navigation.navigate('Activity', { activityId });
     presentToast({
       tone: 'success',
       message: t('activities.import.added', { count: addedIds.length }),
     });
-    const canOpen = pull.status === 'fulfilled' && addedIds.length === 1 && navigation.isFocused();
-    if (canOpen) navigation.navigate('Activity', { activityId });
   }
 
   async function importFile(): Promise<void> {
