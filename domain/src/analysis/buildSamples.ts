@@ -1,7 +1,7 @@
-import { MAX_HEART_RATE, MAX_POWER_W } from '../records';
 import { measureSegments } from './distance';
+import { validateReading } from './readings';
 import type { RawSample, Recording } from './recording';
-import { SENSOR_CHANNELS, type Samples, type SensorChannel, type Series } from './samples';
+import { SENSOR_CHANNELS, type Samples, type Series } from './samples';
 import { computeCoveredSec, getSampleDuration, interpolateColumn } from './series';
 import { computeMinGapSec, inferPauses, splitAtPauses } from './timerTime';
 
@@ -9,19 +9,6 @@ import { computeMinGapSec, inferPauses, splitAtPauses } from './timerTime';
 export const MIN_CHANNEL_COVERAGE = 0.5;
 
 const MIN_DROPOUT_SEC = 60;
-
-/** A reading outside its range is a sensor fault. Devices write a heart rate of 0 for "none". */
-const VALID_RANGES: Record<SensorChannel, { min: number; max: number }> = {
-  hr: { min: 20, max: MAX_HEART_RATE },
-  speed: { min: 0, max: 50 },
-  power: { min: 0, max: MAX_POWER_W },
-  eleM: { min: -499, max: 9000 },
-};
-
-export function validateReading(channel: SensorChannel, value?: number | null): number | null {
-  const { min, max } = VALID_RANGES[channel];
-  return value != null && value >= min && value <= max ? value : null;
-}
 
 /** Merges the samples of each second into one, which has the last valid reading of each channel. */
 function mergeBySecond(samples: readonly RawSample[]): RawSample[] {

@@ -1,5 +1,6 @@
 import { computeDistanceKm } from '../courses';
 import type { Position } from '../records';
+import { validateReading } from './readings';
 import type { RawSample } from './recording';
 
 export function hasPosition(sample: RawSample): sample is RawSample & Position {
@@ -12,10 +13,11 @@ export function hasPosition(sample: RawSample): sample is RawSample & Position {
  * lap or drop to 0. Its first reading counts only as far as `totalM` leaves room for it.
  */
 function accumulateOdometer(samples: readonly RawSample[], totalM: number | null): RawSample[] {
-  const firstReadingM = samples.find((sample) => Number.isFinite(sample.distanceM))?.distanceM ?? 0;
+  const readings = samples.map((sample) => validateReading('distanceM', sample.distanceM));
+  const firstReadingM = readings.find((readingM) => readingM !== null) ?? 0;
   let previousReadingM = firstReadingM;
   let coveredM = 0;
-  const distances = samples.map(({ distanceM: readingM }) => {
+  const distances = readings.map((readingM) => {
     if (!readingM) return readingM === 0 && coveredM === 0 ? 0 : null;
     coveredM += Math.max(0, readingM - previousReadingM);
     previousReadingM = readingM;
@@ -45,8 +47,9 @@ function accumulateSpeeds(samples: readonly RawSample[]): RawSample[] {
   let distanceM = 0;
   let previousSec = 0;
   return samples.map((sample) => {
-    if (sample.speed == null) return { ...sample, distanceM: null };
-    distanceM += Math.max(0, sample.speed) * (sample.t - previousSec);
+    const speed = validateReading('speed', sample.speed);
+    if (speed === null) return { ...sample, distanceM: null };
+    distanceM += speed * (sample.t - previousSec);
     previousSec = sample.t;
     return { ...sample, distanceM };
   });

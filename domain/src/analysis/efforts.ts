@@ -69,13 +69,23 @@ function findRepeats(times: readonly number[], intensities: Series): Effort[] {
   return largestSets.length > 1 ? largestSets[Math.floor((largestSets.length - 1) / 2)]! : [];
 }
 
-/** Finds efforts in smoothed `intensities`: two distinct levels, or else repeats of one length. */
-export function detectEfforts(times: readonly number[], intensities: Series): Effort[] {
+/** Returns the efforts at the highest of two or three distinct levels, such as walk, jog and run. */
+function findLevelEfforts(times: readonly number[], intensities: Series): Effort[] | undefined {
   const durations = times.map((_, index) => getSampleDuration(times, index));
-  const threshold = findWorkThreshold(intensities, durations) ?? Infinity;
-  const levelEfforts = listEffortsAbove(times, intensities, threshold);
-  const efforts =
-    levelEfforts.length >= MIN_EFFORT_COUNT ? levelEfforts : findRepeats(times, intensities);
+  const lowerThreshold = findWorkThreshold(intensities, durations);
+  if (lowerThreshold === null) return undefined;
+  const upperIntensities = intensities.map((value) =>
+    (value ?? 0) > lowerThreshold ? value : null,
+  );
+  const upperThreshold = findWorkThreshold(upperIntensities, durations) ?? Infinity;
+  return [upperThreshold, lowerThreshold]
+    .map((threshold) => listEffortsAbove(times, intensities, threshold))
+    .find((efforts) => efforts.length >= MIN_EFFORT_COUNT);
+}
+
+/** Finds efforts in smoothed `intensities`: at a distinct level, or else repeats of one length. */
+export function detectEfforts(times: readonly number[], intensities: Series): Effort[] {
+  const efforts = findLevelEfforts(times, intensities) ?? findRepeats(times, intensities);
   // The smoothed series lags the samples by half its window.
   const lagSec = SMOOTHING_WINDOW_SEC / 2;
   return efforts.map(({ startSec, endSec }) => ({

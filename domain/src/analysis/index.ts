@@ -1,6 +1,5 @@
 export * from './activityFileError';
 export * from './activityTime';
-export * from './buildSamples';
 export * from './duplicates';
 export * from './files/readXmlActivities';
 export * from './importResult';

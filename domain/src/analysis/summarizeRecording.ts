@@ -7,7 +7,8 @@ import {
 } from '../records';
 import type { ZoneSettings } from '../zones';
 import { getLocalStart } from './activityTime';
-import { buildSamples, validateReading } from './buildSamples';
+import { buildSamples } from './buildSamples';
+import { validateReading } from './readings';
 import type { RawLap, Recording } from './recording';
 import type { Samples } from './samples';
 import { scoreActivity, type ActivityMeasures } from './scoreActivity';
