@@ -6,7 +6,7 @@ import { runRecordTransaction } from '../../backend/src/services/recordTransacti
 import { buildRawSamples, buildRecording } from '../support/recordings';
 import type { TestServer, TestUser } from './testServer';
 
-export function importFile(user: TestUser, content: string | Uint8Array, query = '') {
+export function importFile(user: TestUser, content: string | Uint8Array<ArrayBuffer>, query = '') {
   const form = new FormData();
   form.append('file', new Blob([content]), 'activity');
   return user.request('POST', `/activities/import${query}`, form);

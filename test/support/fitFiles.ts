@@ -8,7 +8,7 @@ const START_TIMESTAMP = FitEncoder.toFitTimestamp(new Date(START_TIME));
 const BASE_TYPES_BY_SIZE = { 1: FitBaseType.Uint8, 2: FitBaseType.Uint16, 4: FitBaseType.Uint32 };
 const SPORT_NUMBERS = { run: 1, bike: 2, transition: 3, swim: 5 };
 
-/** Builds unsigned fields, without those whose value is absent. */
+/** Builds unsigned fields, without those whose value is NaN. */
 function buildFields(...entries: [number: number, size: 1 | 2 | 4, value: number][]) {
   return entries
     .filter(([, , value]) => Number.isFinite(value))
@@ -33,10 +33,10 @@ export function buildRecordMessage({
     buildFields(
       [253, 4, START_TIMESTAMP + t],
       [2, 2, ((eleM ?? NaN) + 500) * 5],
-      [3, 1, hr],
-      [5, 4, distanceM * 100],
-      [6, 2, speed * 1000],
-      [7, 2, power],
+      [3, 1, hr ?? NaN],
+      [5, 4, (distanceM ?? NaN) * 100],
+      [6, 2, (speed ?? NaN) * 1000],
+      [7, 2, power ?? NaN],
     ),
   ];
 }
@@ -54,7 +54,7 @@ export function buildSessionMessage(
       [2, 4, START_TIMESTAMP + startSec],
       [5, 1, SPORT_NUMBERS[sport]],
       [7, 4, elapsedSec * 1000],
-      [9, 4, distanceM * 100],
+      [9, 4, (distanceM ?? NaN) * 100],
     ),
   ];
 }

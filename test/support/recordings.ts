@@ -71,13 +71,13 @@ export function addNoise(samples: RawSample[]): RawSample[] {
   let hr = 105;
   return samples.map((sample) => {
     const noise = Math.sin(sample.t * 0.21) * Math.sin(sample.t * 0.047) + Math.sin(sample.t * 1.7);
-    hr += (sample.hr - hr) / 45;
+    hr += (sample.hr! - hr) / 45;
     return {
       ...sample,
       hr: Math.round(hr + noise),
-      speed: sample.speed * (1 + 0.03 * noise),
+      speed: sample.speed! * (1 + 0.03 * noise),
       power: sample.power && Math.round(sample.power * (1 + 0.1 * noise)),
-      eleM: 100 + 6 * Math.sin(sample.distanceM / 700),
+      eleM: 100 + 6 * Math.sin(sample.distanceM! / 700),
     };
   });
 }

@@ -55,7 +55,7 @@ export function removeDeclarations(xml: string): string {
 }
 
 export function removeNamespacePrefixes(xml: string): string {
-  return xml.replace(/(<\/?)[\w.-]+:/g, '$1');
+  return xml.replace(/<[\w.-]+:/g, '<').replace(/<\/[\w.-]+:/g, '</');
 }
 
 function decodeEntity(entity: string, numericReference?: string): string {
@@ -75,11 +75,17 @@ export function parseDecimal(text = ''): number {
   return Number(text) || (text.trim() === '' ? NaN : Number(text.replace(',', '.')));
 }
 
+function findEndTag(source: string, tagName: string): number {
+  // Nearly every end tag has no whitespace, and `indexOf` needs no compiled pattern.
+  const index = source.indexOf(`</${tagName}>`);
+  return index >= 0 ? index : source.search(`</${tagName}\\s`);
+}
+
 /** Cuts `source` at the end of its element, so that no later sibling's child is read as its own. */
 export function sliceElement(source: string, tagName: string): string {
   const tagEndIndex = source.indexOf('>');
   const isSelfClosing = source[tagEndIndex - 1] === '/';
-  const endIndex = isSelfClosing ? tagEndIndex : source.search(`</${tagName}\\s*>`);
+  const endIndex = isSelfClosing ? tagEndIndex : findEndTag(source, tagName);
   return endIndex < 0 ? source : source.slice(0, endIndex);
 }
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 import { mockPickedFile, pickDate } from '../../../test/app/actions';
@@ -46,6 +47,11 @@ function buildMatchedPair() {
 }
 
 describe('the list', () => {
+  // A phone's FormData accepts a file of expo-file-system, and Node's does not.
+  beforeEach(() => {
+    jest.spyOn(FormData.prototype, 'append').mockImplementation();
+  });
+
   test('uploads a picked file and opens its activity', async () => {
     const { server, user } = await renderApp({ route: LIST_ROUTE, handlers: SAMPLE_HANDLERS });
     server.handlers['POST /activities/import'] = () => {
@@ -57,6 +63,7 @@ describe('the list', () => {
     await user.press(await findButton(/Import a file/));
 
     expect(await screen.findByText('Intervals 5:00 · 5:00 · 5:00 /km')).toBeOnTheScreen();
+    expect(FormData.prototype.append).toHaveBeenCalledWith('file', expect.any(File), 'tempo.fit');
   });
 
   test('says why a file was refused', async () => {

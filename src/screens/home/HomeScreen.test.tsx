@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/app/renderApp';
 import { buildRecord, getRelativeDate } from '../../../test/records';
 import { buildWorkout, THRESHOLD_RUN } from '../../../test/support/trainingRecords';
@@ -48,4 +48,37 @@ test('opens the Load view from the 7-day load', async () => {
   await user.press(await screen.findByRole('button', { name: /7-day load/ }));
 
   expect(await screen.findByLabelText(/^28-day load: 98/)).toBeOnTheScreen();
+});
+
+describe('with Oura’s scores', () => {
+  function buildReadiness(readinessScore: number) {
+    return buildRecord('readiness', {
+      date: getRelativeDate(0),
+      readinessScore,
+      sleepScore: 71,
+      sleepSec: 22_500,
+    });
+  }
+
+  test('suggests nothing on a good day', async () => {
+    await renderApp({ records: [buildReadiness(70), buildWorkout(THRESHOLD_RUN)] });
+
+    expect(await screen.findByText('6 h 15')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Ease it' })).toBeNull();
+  });
+
+  test('eases a hard workout on a poor day', async () => {
+    const workout = buildWorkout(THRESHOLD_RUN);
+    const { server, user } = await renderApp({ records: [buildReadiness(58), workout] });
+
+    await user.press(await screen.findByRole('button', { name: 'Ease it' }));
+
+    await waitFor(() =>
+      expect(server.getRecord('workout', workout.id).fields).toMatchObject({
+        title: 'Easy run',
+        purpose: 'easy',
+        estDurationMin: 45,
+      }),
+    );
+  });
 });
