@@ -1,4 +1,6 @@
 export const MAX_ACTIVITY_FILE_BYTES = 50 * 1024 * 1024;
+/** FIT holds about ten times as many samples per byte as XML. */
+export const MAX_FIT_FILE_BYTES = 20 * 1024 * 1024;
 
 export const ACTIVITY_FILE_ERROR_CODES = [
   'file_too_large',

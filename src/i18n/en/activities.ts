@@ -27,7 +27,7 @@ export const activities = {
     known: 'You’ve already imported this file.',
     errors: {
       file_too_large:
-        'This file is too large. Export one activity at a time, up to {{megabytes}} MB.',
+        'This file is too large. The limit is {{fitMegabytes}} MB for FIT, and {{megabytes}} MB for TCX or GPX.',
       empty_file: 'This file is empty. Export the activity again.',
       compressed_file:
         'This is a compressed archive. Unzip it, then choose the FIT, TCX or GPX file inside.',

@@ -1,3 +1,4 @@
+import { MAX_FIT_FILE_BYTES } from '@taperline/domain/analysis';
 import { expect, it } from 'vitest';
 import {
   buildActivityMessage,
@@ -53,6 +54,7 @@ it('recovers a recording that has no session', async () => {
 });
 
 it.each([
+  ['an oversize file', 'file_too_large', Buffer.alloc(MAX_FIT_FILE_BYTES + 1)],
   ['a truncated file', 'damaged_file', encodeFit([RUN_SESSION]).subarray(0, -5)],
   ['a wrong checksum', 'damaged_file', encodeFit([RUN_SESSION]).fill(7, 40, 41)],
   ['a file without a session or records', 'no_activity', encodeFit([buildActivityMessage(0)])],

@@ -1,6 +1,7 @@
 import {
   ActivityFileError,
   identifyRecordings,
+  MAX_FIT_FILE_BYTES,
   sumPauses,
   type FileRecording,
   type RawLap,
@@ -25,6 +26,12 @@ const SPORTS_BY_FIT_NAME: Record<string, ActivitySport> = {
 };
 
 async function parseParts(bytes: Uint8Array): Promise<ParsedFit[]> {
+  if (bytes.byteLength > MAX_FIT_FILE_BYTES) {
+    throw new ActivityFileError(
+      'file_too_large',
+      `The FIT file exceeds ${MAX_FIT_FILE_BYTES} bytes`,
+    );
+  }
   try {
     return await new FitParser({ force: false }).parseFilesAsync(Buffer.from(bytes));
   } catch (error) {

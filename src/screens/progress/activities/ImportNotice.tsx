@@ -1,4 +1,4 @@
-import { MAX_ACTIVITY_FILE_BYTES } from '@taperline/domain/analysis';
+import { MAX_ACTIVITY_FILE_BYTES, MAX_FIT_FILE_BYTES } from '@taperline/domain/analysis';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +6,10 @@ import { Notice } from '@/components/common';
 import { SPACE } from '@/theme';
 import type { ImportState } from './useActivityImport';
 
-const MAX_FILE_MEGABYTES = MAX_ACTIVITY_FILE_BYTES / 1024 ** 2;
+const SIZE_LIMITS = {
+  megabytes: MAX_ACTIVITY_FILE_BYTES / 1024 ** 2,
+  fitMegabytes: MAX_FIT_FILE_BYTES / 1024 ** 2,
+};
 
 export function ImportNotice({ state }: { state: ImportState }): ReactNode {
   const { t } = useTranslation();
@@ -19,10 +22,7 @@ export function ImportNotice({ state }: { state: ImportState }): ReactNode {
           message={t('activities.import.uploading', { fileName: state.fileName })}
         />
       ) : (
-        <Notice
-          tone="error"
-          message={t(`activities.import.errors.${state.code}`, { megabytes: MAX_FILE_MEGABYTES })}
-        />
+        <Notice tone="error" message={t(`activities.import.errors.${state.code}`, SIZE_LIMITS)} />
       )}
     </View>
   );
