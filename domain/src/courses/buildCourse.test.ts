@@ -14,6 +14,15 @@ describe('distance', () => {
     );
   });
 
+  it('measures a 36 m step as half of a 72 m one with the same midpoint', () => {
+    const measureDiagonalKm = (offset) =>
+      computeDistanceKm(
+        { lat: 60 - offset, lon: 7 - offset },
+        { lat: 60 + offset, lon: 7 + offset },
+      );
+    expect(measureDiagonalKm(0.000145) * 2).toBeCloseTo(measureDiagonalKm(0.00029), 9);
+  });
+
   it('drops a 0,0 position', () => {
     const points = [
       { lat: 46, lon: 7 },
