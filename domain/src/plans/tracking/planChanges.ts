@@ -1,6 +1,7 @@
 import { max } from 'd3-array';
 import { addCalendarDays, filterByDateRange, type CalendarDate } from '../../dates';
 import type { TrainingLog } from '../../load';
+import { getGoalTimeSec } from '../../races';
 import type { OtherRace, PlannedRace, PlanRequest, TrainingBreak } from '../../records';
 import { getRecoveryEndDate } from '../phases';
 import { needsRestart } from '../schedule/breaks';
@@ -24,8 +25,7 @@ export function findPlanChange(
   const { date, sport, distanceKm = race.distanceKm } = request.race;
   if (date !== race.date || sport !== race.sport || distanceKm !== race.distanceKm)
     return 'race_changed';
-  const goalTimeSec = race.goalType === 'time' ? race.goalTimeSec : null;
-  if (goalTimeSec !== (request.goal.timeSec ?? null)) return 'goal_changed';
+  if (getGoalTimeSec(race) !== (request.goal.timeSec ?? null)) return 'goal_changed';
 
   const plannedSeason = (request.otherRaces ?? []).filter(
     (other) => getRecoveryEndDate(other) >= today,
