@@ -70,6 +70,18 @@ export function buildTimerMessage(eventType: 'start' | 'stop', offsetSec: number
   ];
 }
 
+/** A length without `speedMps` is a rest. */
+export function buildLengthMessage(startSec: number, speedMps = NaN): FitMessage {
+  return [
+    101,
+    buildFields(
+      [2, 4, START_TIMESTAMP + startSec],
+      [6, 2, speedMps * 1000],
+      [12, 1, speedMps ? 1 : 0],
+    ),
+  ];
+}
+
 export function buildActivityMessage(utcOffsetMin: number): FitMessage {
   return [34, buildFields([253, 4, START_TIMESTAMP], [5, 4, START_TIMESTAMP + utcOffsetMin * 60])];
 }

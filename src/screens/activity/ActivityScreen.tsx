@@ -5,14 +5,7 @@ import type { Activity } from '@taperline/domain/records';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import {
-  Column,
-  IconButton,
-  Screen,
-  ScreenBody,
-  TitleBar,
-  useAsyncAction,
-} from '@/components/common';
+import { IconButton, Screen, ScreenBody, TitleBar, useAsyncAction } from '@/components/common';
 import { CaptureView, useImageSharer } from '@/components/sharing';
 import type { ActivityDetail } from '@/db/activityQueries';
 import { useToday } from '@/hooks';
@@ -21,7 +14,7 @@ import { formatActivitySource, formatActivityTitle } from '@/i18n/activities';
 import { formatCalendarDate, formatInstant, formatTimeOfDay } from '@/i18n/dates';
 import { joinFacts } from '@/i18n/races';
 import type { ScreenProps } from '@/navigation/routes';
-import { useTheme } from '@/theme';
+import { defineStyles, SPACE } from '@/theme';
 import { ActivityActions } from './ActivityActions';
 import { ActivityLoader } from './ActivityLoader';
 import { ActivityTotals } from './ActivityTotals';
@@ -43,7 +36,7 @@ function formatStart(activity: Activity, today: CalendarDate): string {
 
 function ActivityAnalysis({ detail }: { detail: ActivityDetail }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
   const { activity, workout } = detail;
@@ -73,15 +66,13 @@ function ActivityAnalysis({ detail }: { detail: ActivityDetail }): ReactNode {
         />
       </TitleBar>
       <ScreenBody>
-        <CaptureView ref={summaryRef}>
-          <Column gap="md" style={{ backgroundColor: colors.page }}>
-            <ActivityTotals
-              activity={activity}
-              isMatched={workout !== null}
-              onMatchPress={openMatchSheet}
-            />
-            <ChartsSection activity={activity} source={sampleSource} breakdown={breakdown} />
-          </Column>
+        <CaptureView ref={summaryRef} style={styles.summary}>
+          <ActivityTotals
+            activity={activity}
+            isMatched={workout !== null}
+            onMatchPress={openMatchSheet}
+          />
+          <ChartsSection activity={activity} source={sampleSource} breakdown={breakdown} />
         </CaptureView>
         <ZoneCards activity={activity} samples={samples} />
         <SplitsCard activity={activity} samples={samples} breakdown={breakdown} />
@@ -108,3 +99,8 @@ export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactNode {
     </ActivityLoader>
   );
 }
+
+const useStyles = defineStyles((colors) => ({
+  // The padding frames the shared image, and the margin cancels it on screen.
+  summary: { gap: SPACE.md, padding: SPACE.md, margin: -SPACE.md, backgroundColor: colors.page },
+}));

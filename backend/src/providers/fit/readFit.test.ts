@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import {
   buildActivityMessage,
   buildHeartBeatMessage,
+  buildLengthMessage,
   buildRecordMessage,
   buildSessionMessage,
   buildTimerMessage,
@@ -45,6 +46,14 @@ it('reads heart rate from a later part of a chained file', async () => {
   const [recording] = await readFit(Buffer.concat([swim, beats]), 'id');
 
   expect(recording.samples.map(({ hr }) => hr)).toEqual([120, 125, 130]);
+});
+
+it('takes a pool swim’s speed from its lengths', async () => {
+  const lengths = [buildLengthMessage(0, 0.8), buildLengthMessage(2)];
+
+  const [recording] = await readFit(encodeFit([...RECORDS, ...lengths]), 'id');
+
+  expect(recording.samples.map(({ speed }) => speed)).toEqual([0.8, 0.8, 0]);
 });
 
 it('recovers a recording that has no session', async () => {

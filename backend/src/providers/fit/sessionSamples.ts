@@ -9,8 +9,11 @@ export interface SessionWindow {
   endMs: number;
 }
 
+type PoolLength = NonNullable<ParsedFit['lengths']>[number];
+
 const MAX_BEAT_DISTANCE_MS = 5000;
 const beatBisector = bisector((beat: HeartBeat) => beat.epochMs);
+const lengthBisector = bisector((length: PoolLength) => length.start_time);
 
 export function isInWindow(time: Date | undefined, window: SessionWindow): time is Date {
   return time !== undefined && time.getTime() >= window.startMs && time.getTime() < window.endMs;
@@ -21,18 +24,25 @@ function findHeartRate(beats: readonly HeartBeat[], epochMs: number): number | u
   return beat && beat.epochMs - epochMs <= MAX_BEAT_DISTANCE_MS ? beat.hr : undefined;
 }
 
+/** Pool records lag their lengths by a varying time, so only a length has the true speed. */
+function findPoolSpeed(lengths: readonly PoolLength[], time: Date): number | undefined {
+  const length = lengths[lengthBisector.right(lengths, time) - 1];
+  return length?.length_type === 'idle' ? 0 : length?.avg_speed;
+}
+
 export function readSamples(
   part: ParsedFit,
   beats: readonly HeartBeat[],
   window: SessionWindow,
 ): RawSample[] {
+  const lengths = (part.lengths ?? []).filter((length) => isInWindow(length.start_time, window));
   return (part.records ?? []).flatMap((record) => {
     if (!isInWindow(record.timestamp, window)) return [];
     const epochMs = record.timestamp.getTime();
     return {
       t: (epochMs - window.startMs) / 1000,
       hr: findHeartRate(beats, epochMs) ?? record.heart_rate,
-      speed: record.enhanced_speed ?? record.speed,
+      speed: findPoolSpeed(lengths, record.timestamp) ?? record.enhanced_speed ?? record.speed,
       power: record.power,
       eleM: record.enhanced_altitude ?? record.altitude,
       distanceM: record.distance,
