@@ -63,7 +63,7 @@ async function runDevEnvironment(): Promise<void> {
     appOrigins: listAppOrigins(networkAddress),
     networkAddress,
     adminDirectory,
-    hasDemoActivities: true,
+    hasDemoAccounts: true,
     onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`),
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.close());

@@ -4,8 +4,7 @@ import type { Settings } from '../../backend/src/core/settings';
 import { createServer, type Server } from '../../backend/src/createServer';
 import { createProviderClients } from '../../backend/src/providers/clients';
 import { createSmtpMailer } from '../../backend/src/providers/mailer';
-import { connectDemoProviders } from './demo/demoConnections';
-import { seedDemoData } from './demo/seedDemoData';
+import { seedCatalogue, seedDemoAccounts } from './demo/seedDemoData';
 import { registerDevRoutes } from './devRoutes';
 import { createEntitlementTable, readLocalEntitlement } from './localEntitlements';
 import { startMailInbox, type InboxMessage } from './mailInbox';
@@ -20,8 +19,8 @@ export interface DevServerOptions {
   /** This computer's address on the local network. Without it the server listens on loopback. */
   networkAddress?: string;
   adminDirectory?: string;
-  /** Imports the Pro demo login's activities in the background. */
-  hasDemoActivities?: boolean;
+  /** Seeds the accounts of `DEMO_LOGINS`. */
+  hasDemoAccounts?: boolean;
   onMail?: (message: InboxMessage) => void;
 }
 
@@ -58,8 +57,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   });
   registerDevRoutes(app, context, inbox);
   await createEntitlementTable(context.pool);
-  await seedDemoData(context);
-  if (options.hasDemoActivities) await connectDemoProviders(context, standIns);
+  await seedCatalogue(context);
+  if (options.hasDemoAccounts) await seedDemoAccounts(context, standIns);
 
   const address = await app.listen({ host: networkAddress ? '0.0.0.0' : 'localhost', port });
   // An ephemeral port is known only now.

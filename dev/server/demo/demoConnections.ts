@@ -1,9 +1,6 @@
 import { getLocalDate, getLocalMidnight } from '@taperline/domain/dates';
-import type { PlannedRace, Workout } from '@taperline/domain/records';
-import { estimateStep, expandSteps } from '@taperline/domain/workouts';
-import type { ZoneSettings } from '@taperline/domain/zones';
+import type { PlannedRace } from '@taperline/domain/records';
 import { min } from 'd3-array';
-import { addMinutes } from 'date-fns/addMinutes';
 import { findStoredConnection } from '../../../backend/src/db/connections';
 import { listRecords } from '../../../backend/src/db/records';
 import { findOrCreateUser } from '../../../backend/src/db/users';
@@ -12,47 +9,16 @@ import type { ServerContext } from '../../../backend/src/services/context';
 import { loadZoneSettings } from '../../../backend/src/services/zoneSettings';
 import { StandInAthlete } from '../providers/standInAthlete';
 import type { ProviderStandIns } from '../providers/startProviderStandIns';
-import {
-  generateTrainingLog,
-  type EffortBlock,
-  type TrainingSession,
-} from '../providers/trainingLog';
+import { generateTrainingLog, type TrainingSession } from '../providers/trainingLog';
 import { DEMO_LOGINS } from './demoLogins';
+import { simulateWorkout } from './workoutSessions';
 
-const START_HOURS = { swim: 6.5, bike: 8.5, run: 13, strength: 18 };
 const RACE_INTENSITY = 0.93;
 
 const CONNECTED_PROVIDERS = [
   { provider: 'strava', scope: 'activity:read_all' },
   { provider: 'oura', scope: 'daily workout' },
 ] as const;
-
-function listEffortBlocks(
-  { sport, steps, estDurationMin }: Workout,
-  settings: ZoneSettings,
-): EffortBlock[] {
-  if (sport === 'strength') return [{ durationSec: estDurationMin * 60, intensity: 0.5 }];
-  return expandSteps(steps).map((step) => {
-    const { durationSec, intensityFactor } = estimateStep(step, sport, settings);
-    return { durationSec: Math.round(durationSec), intensity: intensityFactor };
-  });
-}
-
-function convertWorkout(workout: Workout, settings: ZoneSettings): TrainingSession {
-  const { sport, title: name } = workout;
-  const id = Number.parseInt(workout.id.slice(0, 8), 16);
-  const startTime = addMinutes(getLocalMidnight(workout.date), START_HOURS[sport] * 60 + (id % 20));
-  const blocks = listEffortBlocks(workout, settings);
-  return {
-    id,
-    name,
-    sport,
-    startTime,
-    uploadedAt: startTime,
-    blocks,
-    isManual: sport === 'strength',
-  };
-}
 
 function replaceWithRace(session: TrainingSession, races: PlannedRace[]): TrainingSession {
   const race = races.find(({ date }) => date === getLocalDate(session.startTime));
@@ -64,7 +30,7 @@ function replaceWithRace(session: TrainingSession, races: PlannedRace[]): Traini
   };
 }
 
-/** Generated training up to the first workout, then each workout before today as it was planned. */
+/** Generated training up to the first workout, then each past workout that was not skipped. */
 async function listDemoSessions(
   { database }: ServerContext,
   userId: string,
@@ -80,8 +46,8 @@ async function listDemoSessions(
       replaceWithRace(session, races),
     ),
     ...workouts
-      .filter(({ date }) => date < today)
-      .map((workout) => convertWorkout(workout, settings)),
+      .filter(({ date, status }) => date < today && status !== 'skipped')
+      .map((workout) => simulateWorkout(workout, settings)),
   ];
 }
 

@@ -1,51 +1,55 @@
-import { getLocalDate } from '@taperline/domain/dates';
-import { PROFILE_ID, type NewFieldsOf } from '@taperline/domain/records';
+import { getLocalDate, type CalendarDate } from '@taperline/domain/dates';
+import { PROFILE_ID } from '@taperline/domain/records';
 import { findOrCreateUser } from '../../../backend/src/db/users';
 import { importRaces } from '../../../backend/src/services/catalogueImport';
 import type { ServerContext } from '../../../backend/src/services/context';
 import {
   runRecordTransaction,
-  type RecordWrite,
+  type RecordTransaction,
 } from '../../../backend/src/services/recordTransaction';
 import { loadStarterCatalogue } from '../../../backend/src/services/starterCatalogue';
 import { prepareDevUser, type DevLogin } from '../devUsers';
+import type { ProviderStandIns } from '../providers/startProviderStandIns';
+import { connectDemoProviders } from './demoConnections';
 import { DEMO_LOGINS } from './demoLogins';
 import { listDemoRaces } from './demoRaces';
-import { listDemoSeasonWrites, TRIATHLETE_PROFILE } from './demoSeason';
+import { seedRunner } from './runnerSeason';
+import { seedTriathlete } from './triathleteSeason';
 
-function buildProfileWrite(fields: NewFieldsOf<'profile'>): RecordWrite {
-  return { kind: 'profile', id: PROFILE_ID, fields };
+// These functions run on every start of the dev server, so each is idempotent.
+
+export async function seedCatalogue({ database }: ServerContext): Promise<void> {
+  await loadStarterCatalogue(database);
+  await importRaces(database, listDemoRaces(getLocalDate(new Date())));
+}
+
+async function seedEditor(transaction: RecordTransaction): Promise<void> {
+  await transaction.writeRecords([
+    { kind: 'profile', id: PROFILE_ID, fields: { sports: ['run'] } },
+  ]);
 }
 
 /** Leaves an account that already has records unchanged. */
 async function seedAccount(
   context: ServerContext,
   login: DevLogin,
-  writes: RecordWrite[],
+  seedRecords: (transaction: RecordTransaction, today: CalendarDate) => Promise<void>,
 ): Promise<void> {
   const user = await findOrCreateUser(context.database, login.email);
   if (user.syncVersion > 0) return;
   await prepareDevUser(context, login);
   await runRecordTransaction(context.database, user.id, (transaction) =>
-    transaction.writeRecords(writes),
+    seedRecords(transaction, getLocalDate(new Date())),
   );
 }
 
-/** Runs on every start of the dev server, so each step is idempotent. */
-export async function seedDemoData(context: ServerContext): Promise<void> {
-  const today = getLocalDate(new Date());
-  await loadStarterCatalogue(context.database);
-  await importRaces(context.database, listDemoRaces(today));
-
-  const beginnerProfile = buildProfileWrite({
-    sports: ['run'],
-    experience: 'beginner',
-    weeklyHours: 4,
-  });
-  await seedAccount(context, DEMO_LOGINS.free, [beginnerProfile]);
-  await seedAccount(context, DEMO_LOGINS.editor, [beginnerProfile]);
-  await seedAccount(context, DEMO_LOGINS.pro, [
-    buildProfileWrite({ ...TRIATHLETE_PROFILE, sports: ['tri', 'run', 'bike'] }),
-    ...listDemoSeasonWrites(today),
-  ]);
+/** The Pro login's activities are imported by background jobs after this resolves. */
+export async function seedDemoAccounts(
+  context: ServerContext,
+  standIns: ProviderStandIns,
+): Promise<void> {
+  await seedAccount(context, DEMO_LOGINS.pro, seedTriathlete);
+  await seedAccount(context, DEMO_LOGINS.free, seedRunner);
+  await seedAccount(context, DEMO_LOGINS.editor, seedEditor);
+  await connectDemoProviders(context, standIns);
 }

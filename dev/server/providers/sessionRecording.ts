@@ -39,7 +39,7 @@ function computeSpeedMps(sport: WorkoutSport, intensity: number, grade: number):
     case 'bike':
       return 9.6 * Math.cbrt(intensity) * Math.exp(-11 * grade);
     case 'swim':
-      return 0.95 * Math.sqrt(intensity);
+      return 0.95 * intensity;
     case 'strength':
       return 0;
   }
