@@ -141,3 +141,15 @@ test('leaving with unsaved changes asks first', async ({ openApp }) => {
 
   await expect(getField(page, 'Title')).toHaveValue('Hills');
 });
+
+test('declining a change of sport keeps the steps', async ({ openApp }) => {
+  const { page } = await openApp({ records: [buildWorkout(THRESHOLD_RUN)] });
+  await getButton(page, /^Threshold/).click();
+  await getButton(page, 'Sport, Run').click();
+  await page.getByRole('radio', { name: 'Strength' }).click();
+
+  await getButton(page, 'Cancel').click();
+
+  await expect(getButton(page, 'Sport, Run')).toBeVisible();
+  await expect(getButton(page, /^Warm-up/)).toBeVisible();
+});
