@@ -16,6 +16,7 @@ export interface OutboxEntry extends LocalChange {
   sequence: number;
   status: OutboxStatus;
   refusalCode: string | null;
+  acknowledgementCount: number;
 }
 
 export interface OutboxCounts {
@@ -30,7 +31,8 @@ async function selectEntries(
 ): Promise<OutboxEntry[]> {
   const rows = await connection.getAllAsync<Omit<OutboxEntry, 'fields'> & { fields: string }>(
     `SELECT sequence, kind, record_id AS id, updated_at AS updatedAt, fields, status,
-       device_time_ms AS deviceTimeMs, previous_stamp AS previousStamp, refusal_code AS refusalCode
+       device_time_ms AS deviceTimeMs, previous_stamp AS previousStamp, refusal_code AS refusalCode,
+       acknowledgement_count AS acknowledgementCount
      FROM outbox WHERE owner_id = ? AND ${condition} ORDER BY sequence`,
     [ownerId, ...params],
   );
@@ -118,10 +120,21 @@ function serializeSequences(entries: readonly OutboxEntry[]): string {
   return JSON.stringify(entries.map((entry) => entry.sequence));
 }
 
+export async function acknowledgeEntries(
+  { connection }: OwnerScope,
+  entries: readonly OutboxEntry[],
+): Promise<void> {
+  await connection.runAsync(
+    `UPDATE outbox SET status = 'acknowledged', acknowledgement_count = acknowledgement_count + 1
+     WHERE sequence ${IN_JSON_LIST}`,
+    [serializeSequences(entries)],
+  );
+}
+
 export async function setEntryStatus(
   { connection }: OwnerScope,
   entries: readonly OutboxEntry[],
-  status: OutboxStatus,
+  status: 'pending' | 'refused',
   refusalCode: string | null = null,
 ): Promise<void> {
   await connection.runAsync(

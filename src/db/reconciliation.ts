@@ -5,6 +5,7 @@ import {
   isAthleteWritable,
   mergeChange,
   OLDEST_STAMP,
+  selectWinningFields,
   splitByStamp,
   type StampedFields,
   type SyncChange,
@@ -73,10 +74,10 @@ export async function storePulledRecords(
   return records;
 }
 
-/** True when `record` holds `change`, or a later write, in every field of `change`. */
-function includesChange(record: StampedFields | undefined, change: SyncChange): boolean {
+/** True when `record` has the stamp of `change`, or a later one, on every field of `change`. */
+function includesChange(record: StampedFields, change: SyncChange): boolean {
   return Object.keys(change.fields).every((name) => {
-    const stamp = record?.stamps[name];
+    const stamp = record.stamps[name];
     return stamp !== undefined && stamp >= change.updatedAt;
   });
 }
@@ -86,8 +87,13 @@ function chooseSettlement(
   serverCopy: StampedFields | undefined,
 ): 'remove' | 'resend' | 'keep' {
   if (entry.refusalCode === 'incomplete_record') return serverCopy ? 'resend' : 'keep';
-  if (includesChange(serverCopy, entry)) return 'remove';
-  return entry.status === 'acknowledged' ? 'resend' : 'keep';
+  const isIncluded = serverCopy !== undefined && includesChange(serverCopy, entry);
+  if (entry.status === 'refused') return isIncluded ? 'remove' : 'keep';
+  if (!isIncluded) return 'resend';
+  // With the same stamp and a lesser value, the server either lost a tie's winner in a restore or
+  // normalized the value. One resend repairs the former, and more would never end for the latter.
+  const winsTie = Object.keys(selectWinningFields(serverCopy, entry)).length > 0;
+  return winsTie && entry.acknowledgementCount === 1 ? 'resend' : 'remove';
 }
 
 /**

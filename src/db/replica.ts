@@ -4,6 +4,7 @@ import { group } from 'd3-array';
 import type { Database } from './database';
 import { SCHEMA_VERSION } from './migrations';
 import {
+  acknowledgeEntries,
   countEntries,
   listEntriesByStatus,
   listPendingBatch,
@@ -68,7 +69,7 @@ async function recordPushResults(
     const result = results[index];
     return result?.status === 'applied' ? 'applied' : (result?.code ?? 'invalid_change');
   });
-  await setEntryStatus(scope, entriesByOutcome.get('applied') ?? [], 'acknowledged');
+  await acknowledgeEntries(scope, entriesByOutcome.get('applied') ?? []);
   entriesByOutcome.delete('applied');
 
   // Other refusals may follow from a refused stamp, so they too stay pending.

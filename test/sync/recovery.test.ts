@@ -1,4 +1,5 @@
 import { describe, expect, vi } from 'vitest';
+import { MINIMAL_FIELDS } from '../server/syncRequests';
 import { SAMPLE_WORKOUT } from '../support/sampleFields';
 import { advanceTime, it, syncPhones } from './twoPhones';
 
@@ -17,11 +18,12 @@ function interceptResponse(phone, method, action) {
 describe('an edit in flight', () => {
   it('is sent after the push that it overlapped', async ({ phone, otherPhone, workoutId }) => {
     await phone.updateRecord('workout', workoutId, { title: 'First' });
+    vi.spyOn(phone.transport, 'pullRecords').mockRejectedValue(new Error('Offline'));
     interceptResponse(phone, 'pushChanges', () =>
       phone.updateRecord('workout', workoutId, { title: 'Second' }),
     );
 
-    await phone.runSync();
+    await expect(phone.runSync()).rejects.toThrow('Offline');
     await otherPhone.runSync();
 
     expect(await otherPhone.listRecords('workout')).toMatchObject([{ title: 'Second' }]);
@@ -34,7 +36,9 @@ describe('an edit in flight', () => {
       phone.updateRecord('workout', workoutId, { title: 'Local' }),
     );
 
-    await phone.runSync();
+    vi.spyOn(phone.transport, 'pushChanges').mockRejectedValue(new Error('Offline'));
+
+    await expect(phone.runSync()).rejects.toThrow('Offline');
 
     expect(await phone.listRecords('workout')).toMatchObject([{ title: 'Local', note: 'Remote' }]);
   });
@@ -55,6 +59,20 @@ describe('an edit in flight', () => {
 
     expect(await phone.listRecords('workout')).toMatchObject([{ title: 'Newer' }]);
   });
+});
+
+it('a value that the server normalizes leaves the outbox within one sync', async ({ phone }) => {
+  await phone.createRecord('checklistItem', {
+    ...MINIMAL_FIELDS.checklistItem,
+    dueAt: '2030-01-07T12:00:00+02:00',
+  });
+
+  await phone.runSync();
+
+  expect(await phone.listRecords('checklistItem')).toMatchObject([
+    { dueAt: '2030-01-07T10:00:00.000Z' },
+  ]);
+  expect(await phone.replica.listChanges(['pending', 'acknowledged'])).toEqual([]);
 });
 
 describe('a refused change', () => {
@@ -161,6 +179,24 @@ describe('after the server is restored from a backup', () => {
     await syncPhones(phone, otherPhone);
 
     expect(await otherPhone.listRecords('workout')).toMatchObject([{ title: 'Tempo' }]);
+  });
+
+  it('the acknowledged winner of a tie is sent again', async ({
+    account,
+    phone,
+    otherPhone,
+    workoutId,
+  }) => {
+    phone.settings.clockSkewMs = -3_600_000;
+    otherPhone.settings.clockSkewMs = -3_600_000;
+    await phone.updateRecord('workout', workoutId, { title: 'B' });
+    await otherPhone.updateRecord('workout', workoutId, { title: 'A' });
+    await otherPhone.runSync();
+    interceptResponse(phone, 'pushChanges', await account.createBackup());
+
+    await syncPhones(phone, otherPhone);
+
+    expect(await otherPhone.listRecords('workout')).toMatchObject([{ title: 'B' }]);
   });
 
   it('a change acknowledged just before it is sent again', async ({

@@ -258,6 +258,7 @@ CREATE TABLE outbox (
   previous_stamp TEXT NOT NULL,
   status TEXT NOT NULL DEFAULT 'pending',
   refusal_code TEXT,
+  acknowledgement_count INTEGER NOT NULL DEFAULT 0,
   fields TEXT NOT NULL
 );
 CREATE INDEX outbox_by_status ON outbox (owner_id, status);

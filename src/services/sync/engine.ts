@@ -65,7 +65,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     await pullPages();
   }
 
-  async function runSync(): Promise<void> {
+  async function exchangeChanges(): Promise<void> {
     try {
       await pushAndPull();
     } catch (error) {
@@ -73,6 +73,12 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       await replica.prepareFullResync();
       await pushAndPull();
     }
+  }
+
+  async function runSync(): Promise<void> {
+    await exchangeChanges();
+    // A pull can put changes back in the queue.
+    if ((await replica.countChanges()).pendingCount > 0) await exchangeChanges();
     // A migration may have added columns that earlier pulls dropped. The old cursor is used first,
     // because only it can reveal a server restore.
     if ((await replica.readState()).schemaVersion !== SCHEMA_VERSION) {
