@@ -10,7 +10,15 @@ export interface Restart {
 }
 
 const MIN_BREAK_DAY_COUNT = 7;
-export const LONG_BREAK_DAY_COUNT = 14;
+const LONG_BREAK_DAY_COUNT = 14;
+
+/** In descending order of `minDayCount`. */
+const RESTART_FRACTIONS = [
+  { minDayCount: 56, fraction: 0.35 },
+  { minDayCount: 28, fraction: 0.5 },
+  { minDayCount: LONG_BREAK_DAY_COUNT, fraction: 0.6 },
+  { minDayCount: MIN_BREAK_DAY_COUNT, fraction: 0.7 },
+];
 
 export function countBreakDays({ from, to }: TrainingBreak): number {
   return countDaysBetween(from, to) + 1;
@@ -18,6 +26,16 @@ export function countBreakDays({ from, to }: TrainingBreak): number {
 
 export function needsRestart(trainingBreak: TrainingBreak): boolean {
   return countBreakDays(trainingBreak) >= MIN_BREAK_DAY_COUNT;
+}
+
+export function isLongBreak(trainingBreak: TrainingBreak): boolean {
+  return countBreakDays(trainingBreak) >= LONG_BREAK_DAY_COUNT;
+}
+
+/** Returns the fraction of the earlier level at which training restarts after `trainingBreak`. */
+export function getRestartFraction(trainingBreak: TrainingBreak): number {
+  const dayCount = countBreakDays(trainingBreak);
+  return RESTART_FRACTIONS.find(({ minDayCount }) => dayCount >= minDayCount)?.fraction ?? 1;
 }
 
 /** Returns `breaks` in order, with those that overlap or touch joined into one. */

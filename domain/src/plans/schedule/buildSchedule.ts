@@ -3,7 +3,7 @@ import type { PlanContext, WeekOutline } from '../planContext';
 import type { TrainingHistory } from './growthLimits';
 import { limitHardSessions } from './hardSessions';
 import { applyInterruptions } from './interruptions';
-import { limitAfterBreak } from './restart';
+import { limitAfterBreak, resetBaselineAfterLongBreak } from './restart';
 import type { ScheduledWeek } from './scheduledWeek';
 import { allocateDurations } from './sessionDurations';
 import type { WeekTarget } from './volumeCurve';
@@ -43,16 +43,30 @@ function scheduleWeek(
   return { ...week, sessions: limitHardSessions(context, week, previousWeek) };
 }
 
+function appendWeek(
+  context: PlanContext,
+  history: TrainingHistory,
+  outline: WeekOutline,
+  target: WeekTarget,
+): void {
+  resetBaselineAfterLongBreak(history, outline);
+  history.weeks.push(scheduleWeek(context, history, outline, target));
+}
+
 /** Schedules the weeks before the taper. Each week's limits come from the weeks before it. */
 export function scheduleTraining(
   context: PlanContext,
   curve: readonly WeekTarget[],
 ): TrainingHistory {
-  const baselineOffset = (context.weeks[0]?.startOffset ?? 0) - 1;
-  const history: TrainingHistory = { baseline: context.startingLevel, baselineOffset, weeks: [] };
+  const history: TrainingHistory = {
+    baseline: context.startingLevel,
+    baselineOffset: (context.weeks[0]?.startOffset ?? 0) - 1,
+    firstWeekIndex: 0,
+    weeks: [],
+  };
   for (const [index, outline] of context.weeks.entries()) {
     const target = curve[index];
-    if (target) history.weeks.push(scheduleWeek(context, history, outline, target));
+    if (target) appendWeek(context, history, outline, target);
   }
   return history;
 }
@@ -67,7 +81,7 @@ export function scheduleTaper(
   const history = { ...training, weeks: [...training.weeks] };
   for (const outline of context.weeks.slice(training.weeks.length)) {
     const level = computeTaperLevel(preTaperLevel, shape, outline);
-    history.weeks.push(scheduleWeek(context, history, outline, { level, emphasis: 'taper' }));
+    appendWeek(context, history, outline, { level, emphasis: 'taper' });
   }
   return history.weeks;
 }

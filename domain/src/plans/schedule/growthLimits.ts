@@ -5,10 +5,12 @@ import type { ScheduledWeek, Session } from './scheduledWeek';
 
 /** The training that the next week may build on. */
 export interface TrainingHistory {
-  /** Counts as the week before `weeks[0]`. */
+  /** Counts as the week before `weeks[firstWeekIndex]`. */
   baseline: TrainingLevel;
   /** The day on which the longest sessions of `baseline` count as done. */
   baselineOffset: number;
+  /** Weeks before this index precede a long break, and the growth limits ignore them. */
+  firstWeekIndex: number;
   weeks: ScheduledWeek[];
 }
 
@@ -54,12 +56,17 @@ export function measureLevel(weeks: readonly ScheduledWeek[]): TrainingLevel {
   };
 }
 
+function listRecentWeeks({ weeks, firstWeekIndex }: TrainingHistory): ScheduledWeek[] {
+  return weeks.slice(Math.max(firstWeekIndex, weeks.length - LOOKBACK_WEEK_COUNT));
+}
+
 function findRecentMaximum(
-  { weeks }: TrainingHistory,
+  history: TrainingHistory,
   baselineMin: number,
   getMinutes: (week: ScheduledWeek) => number,
 ): number {
-  const plannedMin = max(weeks.slice(-LOOKBACK_WEEK_COUNT), getMinutes) ?? 0;
+  const weeks = listRecentWeeks(history);
+  const plannedMin = max(weeks, getMinutes) ?? 0;
   return Math.max(plannedMin, weeks.length < LOOKBACK_WEEK_COUNT ? baselineMin : 0);
 }
 
@@ -91,14 +98,14 @@ export function computeWeeklyRunLimit(history: TrainingHistory, runShare: number
 
 /** Returns the longest session of `sport` that `history` allows on the day at `offset`. */
 export function computeSessionLimit(
-  { baseline, baselineOffset, weeks }: TrainingHistory,
+  history: TrainingHistory,
   sport: WorkoutSport,
   offset: number,
 ): number {
   if (sport !== 'run' && sport !== 'bike') return Infinity;
   const firstOffset = offset - LOOKBACK_DAY_COUNT;
-  let longestMin = baselineOffset >= firstOffset ? baseline.longestMin[sport] : 0;
-  for (const week of weeks.slice(-LOOKBACK_WEEK_COUNT)) {
+  let longestMin = history.baselineOffset >= firstOffset ? history.baseline.longestMin[sport] : 0;
+  for (const week of listRecentWeeks(history)) {
     for (const session of week.sessions) {
       const isRecent = session.sport === sport && session.day.offset >= firstOffset;
       if (isRecent) longestMin = Math.max(longestMin, session.durationMin);

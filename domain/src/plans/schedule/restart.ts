@@ -1,31 +1,42 @@
 import type { TrainingBreak } from '../../records';
 import { scaleLevel, takeLowerLevel, type TrainingLevel } from '../athlete';
-import { countBreakDays, LONG_BREAK_DAY_COUNT, type Restart } from './breaks';
+import { getRestartFraction, isLongBreak, type Restart } from './breaks';
 import { getRecentLevel, type TrainingHistory } from './growthLimits';
+import type { CalendarWeek } from './trainingDays';
 
-const SHORT_BREAK_FRACTION = 0.7;
-const RECENT_DAY_COUNT = 28;
-/** The fraction of the earlier level that may return each week. The growth limits also apply. */
+/** The fraction of the earlier level that may return each week after a short break. */
 const WEEKLY_RETURN_FRACTION = 0.15;
 
-/**
- * Returns the fraction of the earlier volume at which training restarts after `trainingBreak`.
- * After a long break that is the mean of the last four weeks, the days off included.
- */
-function getRestartFraction(trainingBreak: TrainingBreak): number {
-  const dayCount = countBreakDays(trainingBreak);
-  if (dayCount < LONG_BREAK_DAY_COUNT) return SHORT_BREAK_FRACTION;
-  return Math.max(0, 1 - dayCount / RECENT_DAY_COUNT);
+function getLevelBeforeBreak({ from }: TrainingBreak, history: TrainingHistory): TrainingLevel {
+  const weeks = history.weeks.filter((week) => week.calendar.endDate < from);
+  return getRecentLevel({ ...history, weeks });
 }
 
-/** Returns `target`, held below the level from before the break until that has been regained. */
+/**
+ * If `week` is the first after a long break, replaces the baseline of `history` with the restart
+ * level. The growth limits would otherwise build on the empty weeks of the break.
+ */
+export function resetBaselineAfterLongBreak(history: TrainingHistory, week: CalendarWeek): void {
+  const trainingBreak = week.restart?.trainingBreak;
+  const previousBreak = history.weeks[history.weeks.length - 1]?.calendar.restart?.trainingBreak;
+  if (!trainingBreak || trainingBreak === previousBreak || !isLongBreak(trainingBreak)) return;
+
+  const earlierLevel = getLevelBeforeBreak(trainingBreak, history);
+  history.baseline = scaleLevel(earlierLevel, getRestartFraction(trainingBreak));
+  history.baselineOffset = week.startOffset - 1;
+  history.firstWeekIndex = history.weeks.length;
+}
+
+/** Returns `target`, limited to the level that the return from a break allows. */
 export function limitAfterBreak(
   target: TrainingLevel,
   { trainingBreak, weeksSinceReturn }: Restart,
   history: TrainingHistory,
 ): TrainingLevel {
+  if (isLongBreak(trainingBreak)) {
+    return weeksSinceReturn === 0 ? takeLowerLevel(target, history.baseline) : target;
+  }
   const fraction = getRestartFraction(trainingBreak) + WEEKLY_RETURN_FRACTION * weeksSinceReturn;
   if (fraction > 1) return target;
-  const weeks = history.weeks.filter((week) => week.calendar.endDate < trainingBreak.from);
-  return takeLowerLevel(target, scaleLevel(getRecentLevel({ ...history, weeks }), fraction));
+  return takeLowerLevel(target, scaleLevel(getLevelBeforeBreak(trainingBreak, history), fraction));
 }

@@ -2,7 +2,7 @@ import { min } from 'd3-array';
 import { countDaysBetween, type CalendarDate } from '../../dates';
 import type { OtherRace, PlanRequest, TrainingBreak } from '../../records';
 import { classifyEvent } from '../event/eventType';
-import { countBreakDays, LONG_BREAK_DAY_COUNT } from './breaks';
+import { countBreakDays, isLongBreak } from './breaks';
 
 /** Limits the days from `fromOffset` to `toOffset` to `maxMin` of easy training each. */
 interface Restriction {
@@ -35,7 +35,7 @@ function listRaceRestrictions(race: OtherRace, offset: number): Restriction[] {
 function listBreakRestrictions(trainingBreak: TrainingBreak, fromOffset: number): Restriction[] {
   const dayCount = countBreakDays(trainingBreak);
   const daysOff = { fromOffset, toOffset: fromOffset + dayCount - 1, maxMin: 0 };
-  if (trainingBreak.reason !== 'illness' && dayCount < LONG_BREAK_DAY_COUNT) return [daysOff];
+  if (trainingBreak.reason !== 'illness' && !isLongBreak(trainingBreak)) return [daysOff];
   const toOffset = daysOff.toOffset + Math.min(dayCount, MAX_EASY_DAYS_AFTER_BREAK);
   return [daysOff, { fromOffset, toOffset, maxMin: LIGHT_DAY_MAX_MIN }];
 }
