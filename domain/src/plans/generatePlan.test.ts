@@ -120,3 +120,11 @@ it('lists each library session under its own id', () => {
   const ids = listLibrarySessions({}).map(({ id }) => id);
   expect(new Set(ids).size).toBe(ids.length);
 });
+
+it('sets and titles swims in yards for imperial units', () => {
+  const workouts = listWorkouts({ race: buildTriathlon(0.5, 20), profile: { units: 'imperial' } });
+  const swim = workouts.find(({ title }) => title.endsWith('× 100 yd'));
+  expect(expandSteps(swim.steps)).toContainEqual(
+    expect.objectContaining({ distanceM: expect.closeTo(91.44) }),
+  );
+});

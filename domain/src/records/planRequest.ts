@@ -7,7 +7,7 @@ import {
   defineNumber,
   MAX_DURATION_SEC,
 } from './fields';
-import { EXPERIENCE_LEVELS, profileFields, zoneFields } from './profile';
+import { EXPERIENCE_LEVELS, profileFields, UNIT_SYSTEMS, zoneFields } from './profile';
 import { GOAL_TYPES, RACE_PRIORITIES, raceEventFields } from './race';
 import { workoutFields } from './workout';
 
@@ -86,6 +86,7 @@ export const planRequestSchema = yup.object({
       swimThresholdPaceSecPerKm: defineThreshold(profileFields.swimThresholdPaceSecPerKm),
       ftpW: defineThreshold(profileFields.ftpW),
       thresholdHr: defineThreshold(profileFields.thresholdHr),
+      units: defineEnum(UNIT_SYSTEMS).optional(),
       customZones: defineList(yup.object(zoneFields), 45).optional(),
     })
     .defined(),

@@ -1,4 +1,4 @@
-import type { FieldsOf, WorkoutPurpose, WorkoutStep } from '../../records';
+import type { FieldsOf, UnitSystem, WorkoutPurpose, WorkoutStep } from '../../records';
 import { estimateWorkout } from '../../workouts';
 import type { ZoneSettings } from '../../zones';
 import { buildEnduranceSteps, type SessionSize } from './enduranceSteps';
@@ -60,11 +60,14 @@ export function buildSession(
 }
 
 /** Returns every session of the library at a typical size, with the athlete's own targets. */
-export function listLibrarySessions(zoneSettings: ZoneSettings): LibrarySession[] {
+export function listLibrarySessions(
+  zoneSettings: ZoneSettings,
+  units: UnitSystem = 'metric',
+): LibrarySession[] {
   return [...ENDURANCE_SESSIONS, ...STRENGTH_SESSIONS].map((template) => {
     const maxMin = template.sport === 'swim' ? MAX_LIBRARY_SWIM_MIN : Infinity;
     const durationMin = Math.min(LIBRARY_DURATIONS_MIN[getTemplatePurpose(template)], maxMin);
     const size = { durationMin, progress: LIBRARY_PROGRESS };
-    return { id: template.id, ...buildSession(template, size, { zoneSettings }).content };
+    return { id: template.id, ...buildSession(template, size, { zoneSettings, units }).content };
   });
 }

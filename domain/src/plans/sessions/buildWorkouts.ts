@@ -33,6 +33,7 @@ export function buildWorkouts(
   const selectTemplate = createTemplateSelector(context);
   const settings = {
     zoneSettings: request.profile,
+    units: request.profile.units ?? 'metric',
     raceTargets: computeRaceTargets(context),
     runsOnTrails: demands.hasTrailRun,
   };

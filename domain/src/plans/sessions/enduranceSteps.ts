@@ -1,5 +1,12 @@
 import { interpolateValue } from '../../courses/interpolation';
-import type { EnduranceSport, EnduranceStep, StepType, WorkoutStep } from '../../records';
+import type {
+  EnduranceSport,
+  EnduranceStep,
+  StepType,
+  UnitSystem,
+  WorkoutStep,
+} from '../../records';
+import { convertToDisplay, convertToStored, getUnit } from '../../units';
 import { estimateStep } from '../../workouts';
 import { clampValue, roundDownToStep } from '../arithmetic';
 import type { EnduranceTemplate, MainSet, Segment } from './sessionTemplate';
@@ -30,7 +37,7 @@ interface FittedSet {
 }
 
 const MIN_WORK_SEC = 60;
-const MIN_WORK_METRES = 50;
+const MIN_WORK_DISTANCE = 50;
 /** A shorter remainder joins the cool-down. */
 const MIN_EASY_STEP_SEC = 300;
 const FUELLING_FROM_MIN = 90;
@@ -51,8 +58,12 @@ function createStep(
   settings: TargetSettings,
 ): EnduranceStep {
   const target = resolveTarget(segment, sport, settings);
-  const step: EnduranceStep = segment.metres
-    ? { type, distanceM: segment.metres, target }
+  const step: EnduranceStep = segment.poolDistance
+    ? {
+        type,
+        distanceM: convertToStored('swimDistance', segment.poolDistance, settings.units),
+        target,
+      }
     : { type, durationSec: segment.sec, target };
   if (segment.note) step.note = segment.note;
   return step;
@@ -60,9 +71,10 @@ function createStep(
 
 /** Returns `segment` at about half its length, or null when it is as short as it gets. */
 function halveSegment(segment: Segment): Segment | null {
-  const { sec = 0, metres = 0 } = segment;
+  const { sec = 0, poolDistance = 0 } = segment;
   const halveLength = (length: number, unit: number): number => Math.ceil(length / 2 / unit) * unit;
-  if (metres > MIN_WORK_METRES) return { ...segment, metres: halveLength(metres, MIN_WORK_METRES) };
+  if (poolDistance > MIN_WORK_DISTANCE)
+    return { ...segment, poolDistance: halveLength(poolDistance, MIN_WORK_DISTANCE) };
   return sec > MIN_WORK_SEC ? { ...segment, sec: halveLength(sec, MIN_WORK_SEC) } : null;
 }
 
@@ -101,9 +113,12 @@ function createSetStep({ work, rest, repeats, totalSec }: FittedSet): WorkoutSte
   return rest ? { repeats, steps: [work, rest] } : { ...work, durationSec: totalSec };
 }
 
-function formatSetLabel({ work, repeats }: FittedSet): string {
+function formatSetLabel({ work, repeats }: FittedSet, units: UnitSystem): string {
   const { distanceM, durationSec = 0 } = work;
-  if (distanceM) return `${repeats} × ${distanceM} m`;
+  if (distanceM) {
+    const poolDistance = Math.round(convertToDisplay('swimDistance', distanceM, units));
+    return `${repeats} × ${poolDistance} ${getUnit('swimDistance', units).symbol}`;
+  }
   return durationSec < 60
     ? `${repeats} × ${durationSec} s`
     : `${repeats} × ${durationSec / 60} min`;
@@ -147,7 +162,7 @@ export function buildEnduranceSteps(
       ...(mainSet?.isLate ? middleSteps.reverse() : middleSteps),
       createStep('cooldown', { ...lightSegment, sec: remainingSec - easySec }, sport, settings),
     ],
-    setLabel: fittedSet && formatSetLabel(fittedSet),
+    setLabel: fittedSet && formatSetLabel(fittedSet, settings.units),
     intenseSec: fittedSet?.intenseSec ?? 0,
   };
 }

@@ -5,10 +5,11 @@ import type { SessionRole } from '../schedule/weekSlots';
 /** A zone from 1 to 5, or the athlete's effort in the race. */
 type Effort = 1 | 2 | 3 | 4 | 5 | 'race';
 
-/** A part of a session, with either `sec` or `metres`. */
+/** A part of a session, with either `sec` or `poolDistance`. */
 export interface Segment {
   sec?: number;
-  metres?: number;
+  /** In metres, or in yards for imperial units, so that it is whole lengths of either pool. */
+  poolDistance?: number;
   effort: Effort;
   /** True where pace and heart rate mislead, as on hills and in short efforts. */
   isByFeel?: boolean;

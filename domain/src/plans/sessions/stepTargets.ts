@@ -1,4 +1,4 @@
-import type { EnduranceSport, StepTarget } from '../../records';
+import type { EnduranceSport, StepTarget, UnitSystem } from '../../records';
 import { getPrimaryMetric, getZoneRanges, type ZoneSettings } from '../../zones';
 import type { Segment } from './sessionTemplate';
 
@@ -6,6 +6,7 @@ export type RaceTargets = Partial<Record<EnduranceSport, StepTarget>>;
 
 export interface TargetSettings {
   zoneSettings: ZoneSettings;
+  units: UnitSystem;
   raceTargets?: RaceTargets;
   /** True when the athlete runs on trails, where pace says little about effort. */
   runsOnTrails?: boolean;

@@ -4,7 +4,7 @@ import type { Workout } from '@taperline/domain/records';
 import type { WorkoutTemplate } from '@taperline/domain/workouts';
 import { groups, reverse } from 'd3-array';
 import type { Loadable } from '@/components/common';
-import { useToday, useZoneSettings } from '@/hooks';
+import { useProfile, useToday, useZoneSettings } from '@/hooks';
 import { useWorkouts } from '@/hooks/useWorkouts';
 import type { TemplateSource } from './templateSources';
 
@@ -20,6 +20,7 @@ function listDistinctWorkouts(workouts: readonly Workout[]): Workout[] {
 
 export function useTemplates(source: TemplateSource): Loadable<WorkoutTemplate[]> {
   const settings = useZoneSettings();
+  const { units } = useProfile();
   const {
     data: workouts,
     isError,
@@ -27,7 +28,7 @@ export function useTemplates(source: TemplateSource): Loadable<WorkoutTemplate[]
   } = useWorkouts(getTrailingRange(useToday(), HISTORY_DAY_COUNT));
   const data =
     source === 'library'
-      ? listLibrarySessions(settings)
+      ? listLibrarySessions(settings, units)
       : workouts && listDistinctWorkouts(workouts);
   return { data, isError, refetch };
 }

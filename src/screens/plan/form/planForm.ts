@@ -90,7 +90,7 @@ export function getInitialValues(
 export function toPlanInputs(
   values: PlanValues,
   race: PlannedRace,
-  athlete: ZoneSettings & Pick<FieldsOf<'profile'>, 'weightKg'>,
+  athlete: ZoneSettings & Pick<FieldsOf<'profile'>, 'weightKg' | 'units'>,
   today: CalendarDate,
 ): PlanInputs {
   const { goalType, goalTimeSec, availableDays, longSessionDay, experience, weeklyHours } = values;

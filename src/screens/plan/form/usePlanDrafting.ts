@@ -26,7 +26,8 @@ export function usePlanDrafting(race: PlannedRace): PlanDrafting {
   const account = useAccount();
 
   const today = useToday();
-  const athlete = { ...useZoneSettings(), weightKg: useProfile().weightKg };
+  const { weightKg, units } = useProfile();
+  const athlete = { ...useZoneSettings(), weightKg, units };
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
 
   async function requestDrafts(values: PlanValues): Promise<PlanDrafts | null> {

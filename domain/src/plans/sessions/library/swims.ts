@@ -21,7 +21,7 @@ export const SWIMS: readonly EnduranceTemplate[] = [
     rationale: 'In the water, a better stroke gains more than more effort does.',
     mainSet: {
       work: {
-        metres: 50,
+        poolDistance: 50,
         effort: 2,
         isByFeel: true,
         note: 'Half drill, half swim: catch-up, side kick, fists',
@@ -54,7 +54,7 @@ export const SWIMS: readonly EnduranceTemplate[] = [
     roles: ['skills'],
     title: 'Endurance swim',
     rationale: 'Repeats with short rests build distance while your stroke stays tidy.',
-    mainSet: { work: { metres: 200, effort: 2 }, rest: defineRest(20), repeats: [8, 12] },
+    mainSet: { work: { poolDistance: 200, effort: 2 }, rest: defineRest(20), repeats: [8, 12] },
   },
   {
     id: 'swim-long',
@@ -69,7 +69,7 @@ export const SWIMS: readonly EnduranceTemplate[] = [
     roles: ['long'],
     title: 'Long swim in repeats',
     rationale: 'Brief rests let you cover a long distance without losing your stroke.',
-    mainSet: { work: { metres: 500, effort: 2 }, rest: defineRest(30), repeats: [4, 8] },
+    mainSet: { work: { poolDistance: 500, effort: 2 }, rest: defineRest(30), repeats: [4, 8] },
   },
   {
     id: 'swim-steady',
@@ -78,7 +78,7 @@ export const SWIMS: readonly EnduranceTemplate[] = [
     phases: ['build', 'peak', 'taper'],
     title: 'Steady swim',
     rationale: 'Steady lengths prepare you for the faster water of a race start.',
-    mainSet: { work: { metres: 100, effort: 3 }, rest: defineRest(20), repeats: [4, 14] },
+    mainSet: { work: { poolDistance: 100, effort: 3 }, rest: defineRest(20), repeats: [4, 14] },
   },
   {
     id: 'swim-tempo',
@@ -87,7 +87,7 @@ export const SWIMS: readonly EnduranceTemplate[] = [
     phases: ['base'],
     title: 'Tempo swim',
     rationale: 'Brisk repeats teach you to hold your technique as the speed rises.',
-    mainSet: { work: { metres: 100, effort: 3 }, rest: defineRest(15), repeats: [8, 14] },
+    mainSet: { work: { poolDistance: 100, effort: 3 }, rest: defineRest(15), repeats: [8, 14] },
   },
   {
     id: 'swim-threshold',
@@ -96,7 +96,7 @@ export const SWIMS: readonly EnduranceTemplate[] = [
     phases: ['build'],
     title: 'Threshold swim',
     rationale: 'Threshold repeats raise the pace that you can hold to the swim exit.',
-    mainSet: { work: { metres: 200, effort: 4 }, rest: defineRest(20), repeats: [4, 8] },
+    mainSet: { work: { poolDistance: 200, effort: 4 }, rest: defineRest(20), repeats: [4, 8] },
   },
   {
     id: 'swim-pull',
@@ -108,7 +108,7 @@ export const SWIMS: readonly EnduranceTemplate[] = [
     rationale: 'You race with paddles and a buoy, so your shoulders have to be used to them.',
     mainSet: {
       work: {
-        metres: 300,
+        poolDistance: 300,
         effort: 3,
         note: 'Buoy and paddles; drop the paddles if a shoulder aches',
       },
@@ -123,7 +123,7 @@ export const SWIMS: readonly EnduranceTemplate[] = [
     phases: ['peak'],
     title: 'Race-pace swim',
     rationale: 'Long repeats at race pace set the rhythm for the day.',
-    mainSet: { work: { metres: 400, effort: 'race' }, rest: defineRest(30), repeats: [4, 6] },
+    mainSet: { work: { poolDistance: 400, effort: 'race' }, rest: defineRest(30), repeats: [4, 6] },
   },
   {
     id: 'swim-sharpener',
@@ -132,7 +132,7 @@ export const SWIMS: readonly EnduranceTemplate[] = [
     phases: ['taper'],
     title: 'Swim sharpener',
     rationale: 'A few fast lengths keep your feel for the water.',
-    mainSet: { work: { metres: 50, effort: 4 }, rest: defineRest(30), repeats: [6, 12] },
+    mainSet: { work: { poolDistance: 50, effort: 4 }, rest: defineRest(30), repeats: [6, 12] },
   },
   {
     id: 'swim-changes',
