@@ -49,6 +49,10 @@ function listCalendar(phone, fromDay = 0, toDay = 200) {
   return listVisibleWorkouts(phone, { from: getPlanDate(fromDay), to: getPlanDate(toDay) });
 }
 
+async function listCalendarIds(phone, fromDay, toDay) {
+  return (await listCalendar(phone, fromDay, toDay)).map(({ id }) => id);
+}
+
 async function listCalendarPlanIds(phone, fromDay, toDay) {
   return [...new Set((await listCalendar(phone, fromDay, toDay)).map(({ planId }) => planId))];
 }
@@ -95,8 +99,27 @@ it('deletes hidden workouts that undo can no longer reach', async () => {
 it('restores the calendar on undo', async () => {
   const { phone, raceId } = await createPlannedPhone();
   const workouts = await listCalendar(phone);
-  await undoPlan(phone, await savePlan(phone, raceId, 10, { profile: { weeklyHours: 3 } }));
+  const plan = await savePlan(phone, raceId, 10, { profile: { weeklyHours: 3 } });
+  await undoPlan(phone, plan, getPlanDate(10));
   expect(await listCalendar(phone)).toEqual(workouts);
+});
+
+it('restores only the days from today on when undone days later', async () => {
+  const { phone, raceId } = await createPlannedPhone();
+  const originalIds = await listCalendarIds(phone, 15);
+  const plan = await savePlan(phone, raceId, 10, { availableDays: [1, 5, 7] });
+  const pastIds = await listCalendarIds(phone, 0, 14);
+  await undoPlan(phone, plan, getPlanDate(15));
+  expect(await listCalendarIds(phone)).toEqual([...pastIds, ...originalIds]);
+});
+
+it('does not double a workout that was done before the undo', async () => {
+  const { phone, raceId } = await createPlannedPhone();
+  const plan = await savePlan(phone, raceId, 14);
+  const [doneId] = await listCalendarIds(phone, 14, 14);
+  await phone.updateRecord('workout', doneId, { status: 'done' });
+  await undoPlan(phone, plan, getPlanDate(14));
+  expect(await listCalendarIds(phone, 14, 14)).toEqual([doneId]);
 });
 
 it('shows one plan after two phones each generate one', async () => {

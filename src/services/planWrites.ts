@@ -1,4 +1,5 @@
 import { isWorkoutVisible } from '@taperline/domain/calendar';
+import type { CalendarDate } from '@taperline/domain/dates';
 import { isWorkoutKept } from '@taperline/domain/plans';
 import {
   PROFILE_ID,
@@ -63,8 +64,8 @@ function toDeletion({ id }: Workout): RecordEdit {
   return { action: 'delete', kind: 'workout', id };
 }
 
-/** Lists the workouts that are hidden already, and that no undo can bring back any more. */
-async function listObsoleteWorkouts(store: RecordStore, race: PlannedRace): Promise<Workout[]> {
+/** Lists the workouts of the race's replaced plans that the calendar does not show. */
+async function listHiddenWorkouts(store: RecordStore, race: PlannedRace): Promise<Workout[]> {
   const plans = await store.listRecords('trainingPlan', { where: { plannedRaceId: race.id } });
   const workouts = await store.listRecords('workout', {
     where: { planId: plans.map(({ id }) => id) },
@@ -80,7 +81,8 @@ export async function savePlanDrafts(store: RecordStore, drafts: PlanDrafts): Pr
   for (const draft of drafts) {
     // Another phone may have replaced the plan since the draft was requested.
     const race = (await store.getRecord('plannedRace', draft.race.id)) ?? draft.race;
-    const obsoleteWorkouts = await listObsoleteWorkouts(store, race);
+    // Only the latest change can be undone, so workouts that are hidden already never return.
+    const obsoleteWorkouts = await listHiddenWorkouts(store, race);
     edits.push(
       ...listDraftEdits({ ...draft, race }, createdAt),
       ...obsoleteWorkouts.map(toDeletion),
@@ -89,14 +91,46 @@ export async function savePlanDrafts(store: RecordStore, drafts: PlanDrafts): Pr
   await store.writeRecords(edits);
 }
 
+/**
+ * Returns the edits that restore the previous plan's workouts from `today` on. Past and kept
+ * workouts of `plan` move to the previous plan, and replace its workouts on those days.
+ */
+async function listWorkoutUndoEdits(
+  store: RecordStore,
+  race: PlannedRace,
+  { id, previousPlanId }: TrainingPlan,
+  today: CalendarDate,
+): Promise<RecordEdit[]> {
+  const workouts = await store.listRecords('workout', { where: { planId: id } });
+  const isRetained = (workout: Workout): boolean => workout.date < today || isWorkoutKept(workout);
+  const retainedWorkouts = workouts.filter(isRetained);
+  const isReplaced = ({ date, sport }: Workout): boolean =>
+    date < today || retainedWorkouts.some((other) => other.date === date && other.sport === sport);
+  const hiddenWorkouts = await listHiddenWorkouts(store, race);
+  return [
+    ...retainedWorkouts.map((workout): RecordEdit => ({
+      action: 'update',
+      kind: 'workout',
+      id: workout.id,
+      fields: { planId: previousPlanId },
+    })),
+    ...workouts.filter((workout) => !isRetained(workout)).map(toDeletion),
+    ...hiddenWorkouts.filter(isReplaced).map(toDeletion),
+  ];
+}
+
 /** Removes `plan` and the plans saved with it, and makes those that they replaced active again. */
-export async function undoPlan(store: RecordStore, plan: TrainingPlan): Promise<void> {
+export async function undoPlan(
+  store: RecordStore,
+  plan: TrainingPlan,
+  today: CalendarDate,
+): Promise<void> {
   const plans = await store.listRecords('trainingPlan', { where: { createdAt: plan.createdAt } });
   const edits: RecordEdit[] = [];
-  for (const { id, plannedRaceId, previousPlanId } of plans) {
+  for (const undonePlan of plans) {
+    const { id, plannedRaceId, previousPlanId } = undonePlan;
     const race = await store.getRecord('plannedRace', plannedRaceId);
     if (race?.activePlanId !== id) continue;
-    const workouts = await store.listRecords('workout', { where: { planId: id } });
     const previousRequest = previousPlanId
       ? (await store.getRecord('trainingPlan', previousPlanId))?.request
       : null;
@@ -111,7 +145,7 @@ export async function undoPlan(store: RecordStore, plan: TrainingPlan): Promise<
           ...(previousRequest && toGoalFields(previousRequest)),
         },
       },
-      ...workouts.filter((workout) => !isWorkoutKept(workout)).map(toDeletion),
+      ...(await listWorkoutUndoEdits(store, race, undonePlan, today)),
       { action: 'delete', kind: 'trainingPlan', id },
     );
   }

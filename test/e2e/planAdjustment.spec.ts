@@ -69,7 +69,7 @@ test('fewer hours are previewed, applied and undone', async ({ openApp }) => {
   await saveScreenshots(page, 'plan-preview');
 
   await page.getByRole('button', { name: 'Apply changes' }).click();
-  await expect(page.getByText('You changed this plan today.')).toBeVisible();
+  await expect(page.getByText('You adjusted this plan.')).toBeVisible();
   await expect(page.getByText('3:15:00 is out of reach')).toBeVisible();
   await saveScreenshots(page, 'plan-adjusted');
   await page.getByRole('button', { name: 'Undo' }).click();
@@ -89,7 +89,7 @@ test('ten missed days prompt a lighter restart on a small phone', async ({ openA
   await page.getByRole('button', { name: 'Preview changes' }).click();
   await page.getByRole('button', { name: 'Apply changes' }).click();
 
-  await expect(page.getByText('You changed this plan today.')).toBeVisible();
+  await expect(page.getByText('You adjusted this plan.')).toBeVisible();
   await saveScreenshots(page, 'plan-restarted');
 });
 
@@ -100,6 +100,6 @@ test('a moved race gets a plan that ends on its new date', async ({ openApp }) =
   await page.getByRole('button', { name: 'Preview changes' }).click();
   await page.getByRole('button', { name: 'Apply changes' }).click();
 
-  await expect(page.getByText('You changed this plan today.')).toBeVisible();
+  await expect(page.getByText('You adjusted this plan.')).toBeVisible();
   await expect(page.getByText(/^22 weeks/)).toBeVisible();
 });

@@ -125,7 +125,7 @@ export const plan = {
     training_missed:
       'No training is logged for a week or more. Ease back in instead of catching up.',
     adjust: 'Adjust',
-    adjustedToday: 'You changed this plan today.',
+    adjusted: 'You adjusted this plan.',
     undone: 'Your earlier plan is back.',
   },
   adjust: {

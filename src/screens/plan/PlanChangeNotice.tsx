@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { findMissedTraining, findPlanChange } from '@taperline/domain/plans';
+import { findMissedTraining, findPlanChange, isPlanUndoable } from '@taperline/domain/plans';
 import type { PlannedRace, TrainingPlan } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { usePlanFormSource } from '@/hooks/usePlans';
 import { undoPlan } from '@/services/planWrites';
 import { presentToast } from '@/stores/toasts';
 
-/** Offers to adjust a plan that no longer fits, or else to undo a change made today. */
+/** Offers to adjust a plan that no longer fits, or else to undo a recent change. */
 export function PlanChangeNotice({
   race,
   plan,
@@ -24,7 +24,7 @@ export function PlanChangeNotice({
   const races = useRecords('plannedRace').data;
   const log = usePlanFormSource(race.id).data?.log;
   const [undoChange] = useAsyncAction(async () => {
-    await undoPlan(store, plan);
+    await undoPlan(store, plan, today);
     presentToast({ message: t('plan.changes.undone') });
   });
 
@@ -39,11 +39,10 @@ export function PlanChangeNotice({
       />
     );
   }
-  // Undoing on a later day would rewrite the days in between.
-  if (!plan.previousPlanId || plan.request?.today !== today) return null;
+  if (!isPlanUndoable(plan, today)) return null;
   return (
     <Notice
-      message={t('plan.changes.adjustedToday')}
+      message={t('plan.changes.adjusted')}
       action={{ label: t('common.actions.undo'), onPress: undoChange }}
     />
   );

@@ -7,9 +7,10 @@ import {
   type CalendarDate,
 } from '../../dates';
 import type { TrainingLog } from '../../load';
-import type { KeptWorkout, TrainingBreak, TrainingPlan, Workout } from '../../records';
-import { getStartingLevel } from '../athlete';
+import type { KeptWorkout, PlanRequest, TrainingBreak, TrainingPlan, Workout } from '../../records';
+import { getStartingLevel, scaleLevel, type TrainingLevel } from '../athlete';
 import { getPlanningDate } from '../phases';
+import { getRestartFraction, mergeBreaks } from '../schedule/breaks';
 import {
   getRecentRange,
   listCompletedTraining,
@@ -20,6 +21,8 @@ import {
 export type PlanOrigin = Pick<TrainingPlan, 'startDate' | 'request'>;
 
 const RESTART_DAY_COUNT = 7;
+/** After more days than this, the replaced plan assumes training that was not done. */
+const UNDO_DAY_COUNT = 7;
 
 /** Returns the first day for which `plan` itself has workouts. */
 export function getFirstCoveredDate({ startDate, request }: PlanOrigin): CalendarDate {
@@ -33,6 +36,14 @@ export function getFirstPlanningDate(
 ): CalendarDate | undefined {
   if (!plan || plan.startDate > today) return undefined;
   return plan.request ? getPlanningDate(plan.request) : addCalendarDays(plan.startDate, -1);
+}
+
+export function isPlanUndoable(
+  { previousPlanId, request }: Pick<TrainingPlan, 'previousPlanId' | 'request'>,
+  today: CalendarDate,
+): boolean {
+  if (!previousPlanId || !request) return false;
+  return countDaysBetween(request.today, today) <= UNDO_DAY_COUNT;
 }
 
 /** Returns whether replanning must leave `workout` alone. */
@@ -56,6 +67,17 @@ export function listCurrentBreaks(
   today: CalendarDate,
 ): TrainingBreak[] {
   return breaks.filter(({ to }) => addCalendarDays(to, RESTART_DAY_COUNT) >= today);
+}
+
+/**
+ * Returns the level that `request` states, as of `date`. If it was made during or after a break,
+ * it states the level before that break, which is reduced once the break is over.
+ */
+function getStatedLevel(request: PlanRequest, date: CalendarDate): TrainingLevel {
+  const pastBreaks = mergeBreaks(request.breaks ?? []).filter(
+    ({ from, to }) => from <= request.today && to < date,
+  );
+  return scaleLevel(getStartingLevel(request), min(pastBreaks, getRestartFraction) ?? 1);
 }
 
 /**
@@ -87,7 +109,7 @@ export function estimateRecentTraining(
   const firstDate = getFirstCoveredDate(plan);
   if (!plan.request || firstDate <= range.from) return summarizeSessions(sessions);
 
-  const stated = getStartingLevel(plan.request);
+  const stated = getStatedLevel(plan.request, endDate);
   const measured = summarizeSessions(sessions.filter(({ date }) => date >= firstDate));
   const statedFraction = Math.min(
     countDaysBetween(range.from, firstDate) / countDaysBetween(range.from, endDate),

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildPlanRequest, getPlanDate } from '../../../../test/plans/requests';
 import { applyFieldDefaults } from '../../records';
-import { estimateRecentTraining } from './adjustment';
+import { estimateRecentTraining, isPlanUndoable } from './adjustment';
 import { computeFitnessGain } from './fitnessGain';
 import { findMissedTraining, findPlanChange } from './planChanges';
 import { summarizePlanProgress } from './planProgress';
@@ -50,6 +50,13 @@ describe('estimateRecentTraining', () => {
     expect(estimateHours(buildLog({ 7: 'done', 14: 'done' }), 15)).toBe(6 / 2 + 1);
   });
 
+  it('reduces the stated volume by a break that preceded the plan', () => {
+    const breaks = [{ reason: 'missed', from: getPlanDate(-30), to: getPlanDate(-1) }];
+    const plan = { ...PLAN, request: { ...REQUEST, breaks } };
+    const log = buildLog({ 7: 'done', 14: 'done' });
+    expect(estimateRecentTraining(plan, log, [], getPlanDate(15)).weeklyHours).toBe(3 / 2 + 1);
+  });
+
   it('measures before a break that has begun', () => {
     const breaks = [{ reason: 'illness', from: getPlanDate(30), to: getPlanDate(40) }];
     expect(estimateHours(buildLog({ 3: 'done', 27: 'done' }), 40, breaks)).toBe(1);
@@ -86,6 +93,13 @@ describe('findPlanChange', () => {
   ])('returns %s (case %#)', (expected, race, otherRaces) => {
     expect(findPlanChange(REQUEST, race, [race, ...otherRaces], getPlanDate(5))).toBe(expected);
   });
+});
+
+it.each([
+  [7, true],
+  [8, false],
+])('isPlanUndoable returns, %i days after an adjustment, %s', (day, expected) => {
+  expect(isPlanUndoable({ ...PLAN, previousPlanId: 'previous' }, getPlanDate(day))).toBe(expected);
 });
 
 it('counts as due the past workouts and any done early', () => {
