@@ -18,7 +18,7 @@ const DEFAULT_RACE_ZONE = 3;
 export function resolveTarget(
   { effort, isByFeel }: Pick<Segment, 'effort' | 'isByFeel'>,
   sport: EnduranceSport,
-  { zoneSettings, raceTargets, runsOnTrails }: TargetSettings,
+  { zoneSettings, raceTargets, runsOnTrails }: Omit<TargetSettings, 'units'>,
 ): StepTarget {
   const raceTarget = effort === 'race' && raceTargets?.[sport];
   if (raceTarget) return raceTarget;
