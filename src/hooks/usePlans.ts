@@ -42,13 +42,16 @@ export function usePlanFormSource(raceId: string): UseQueryResult<PlanFormSource
   });
 }
 
-/** Returns the first later race whose plan runs through `race`, unless `race` has passed. */
-export function useOverlappingPlanRace(race: PlannedRace): PlannedRace | undefined {
+/**
+ * Returns the first later race whose plan runs through `race`, or null if there is none. It is
+ * undefined while loading and once `race` has passed.
+ */
+export function useOverlappingPlanRace(race: PlannedRace): PlannedRace | null | undefined {
   const { data } = useRecordQuery({
     queryKey: ['overlappingPlans', race.id, race.updatedAt],
     kinds: ['plannedRace', 'trainingPlan'],
     read: (store) => listOverlappingPlans(store, race),
     enabled: race.date >= useToday(),
   });
-  return data?.[0]?.race;
+  return data && (data[0]?.race ?? null);
 }

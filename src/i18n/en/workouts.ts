@@ -10,7 +10,7 @@ export const workouts = {
   zoneTime: 'Z{{index}} · {{duration}}',
   shape: 'Workout shape: {{zones}}',
   repeatCount: '{{repeats}} ×',
-  setsAndReps: '{{sets}} × {{reps}}',
+  setsAndReps: '{{sets}}\u00a0×\u00a0{{reps}}',
   bodyWeight: 'Body weight',
   add: 'Add workout',
   viewActivity: 'See what you did',

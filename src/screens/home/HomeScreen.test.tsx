@@ -1,7 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/app/renderApp';
 import { buildRecord, getRelativeDate } from '../../../test/records';
-import { buildWorkout, THRESHOLD_RUN } from '../../../test/support/trainingRecords';
+import {
+  buildMarathonSeason,
+  buildWorkout,
+  THRESHOLD_RUN,
+} from '../../../test/support/trainingRecords';
 
 const RACE_FIELDS = { name: 'Harbour 10K', sport: 'run', distanceKm: 10 };
 
@@ -28,6 +32,24 @@ test('counts down to the next race', async () => {
   });
 
   expect(await screen.findByRole('button', { name: /Harbour 10K/ })).toHaveTextContent(/30 days/);
+});
+
+describe('with a race inside a later race’s plan', () => {
+  const tuneUpRace = buildRecord('plannedRace', { ...RACE_FIELDS, date: getRelativeDate(10) });
+  const records = [...buildMarathonSeason().records, tuneUpRace];
+
+  test('shows the week of that plan', async () => {
+    await renderApp({ records });
+
+    expect(await screen.findByText('Week 6 of 12')).toBeOnTheScreen();
+  });
+
+  test('does not ask for a second plan', async () => {
+    await renderApp({ records });
+    await screen.findByText('Lakeside Marathon');
+
+    expect(screen.queryByText('Build your training plan')).toBeNull();
+  });
 });
 
 test('shows the target of today’s workout in the athlete’s units', async () => {

@@ -36,15 +36,16 @@ export function HomeScreen(): ReactNode {
                 <FindRaceCard isFirstRace={!hasAnyRace} isCompact={hasTraining} />
               )}
               {nextRace && <NextTaskCard key={nextRace.id} race={nextRace} />}
-              <ReadinessCard today={today} />
               {nextRace || hasTraining ? (
                 <>
                   <TodaySection weekDays={weekDays} nextWorkout={nextWorkout} />
+                  <ReadinessCard today={today} />
                   <WeekCard days={weekDays} />
                   <LoadCard dailyLoads={dailyLoads} today={today} />
                 </>
               ) : (
                 <>
+                  <ReadinessCard today={today} />
                   <RaceSuggestions />
                   <ConnectDeviceCard />
                 </>

@@ -3,12 +3,13 @@ import { addCalendarDays } from '@taperline/domain/dates';
 import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, CardHeader, Notice } from '@/components/common';
+import { Notice } from '@/components/common';
 import { RaceResult } from '@/components/races';
 import { useRecords, useToday } from '@/hooks';
 import { useCatalogueUpdate } from '@/hooks/useCatalogue';
 import { useOpenRaces, usePredictedFinishSec } from '@/hooks/useRaces';
 import { formatCalendarDate } from '@/i18n/dates';
+import { RaceLinkCard } from './RaceLinkCard';
 import { ResultPrompt } from './ResultPrompt';
 
 const RECENT_RESULT_DAY_COUNT = 7;
@@ -27,12 +28,10 @@ function UpdateNotice({ race }: { race: PlannedRace }): ReactNode {
 }
 
 function RecentResultCard({ race }: { race: PlannedRace }): ReactNode {
-  const { navigate } = useNavigation();
   return (
-    <Card onPress={() => navigate('Race', { raceId: race.id })}>
-      <CardHeader title={race.name} detail={formatCalendarDate(race.date)} />
+    <RaceLinkCard race={race} detail={formatCalendarDate(race.date)}>
       <RaceResult race={race} predictedSec={usePredictedFinishSec(race)} />
-    </Card>
+    </RaceLinkCard>
   );
 }
 

@@ -9,17 +9,21 @@ import type { FieldsOf, Workout } from '@taperline/domain/records';
 import { formatMinutes } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Card,
-  CardHeader,
+  Column,
   FigureRow,
   Notice,
+  Row,
+  Text,
   useAsyncAction,
   type LabelledFigure,
 } from '@/components/common';
 import { useRecords, useRecordWriter, useZoneSettings } from '@/hooks';
 import { useWorkouts } from '@/hooks/useWorkouts';
 import { presentToast } from '@/stores/toasts';
+import { SPACE } from '@/theme';
 
 function EasingSuggestion({ workout }: { workout: Workout }): ReactNode {
   const { t } = useTranslation();
@@ -75,13 +79,26 @@ export function ReadinessCard({ today }: { today: CalendarDate }): ReactNode {
   if (figures.length === 0) return null;
 
   return (
-    <Card>
-      <CardHeader
-        title={t('activities.readiness.title')}
-        detail={t('activities.readiness.source')}
-      />
-      <FigureRow figures={figures} />
+    <Card style={styles.card}>
+      <Row wrap gap="sm">
+        <Column>
+          <Text variant="section" weight={700} role="heading">
+            {t('activities.readiness.title')}
+          </Text>
+          <Text variant="micro" tone="secondary">
+            {t('activities.readiness.source')}
+          </Text>
+        </Column>
+        <Column style={styles.figures}>
+          <FigureRow variant="section" figures={figures} />
+        </Column>
+      </Row>
       {isPoor && hardWorkout && <EasingSuggestion workout={hardWorkout} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.md },
+  figures: { flexGrow: 1, flexBasis: 200, paddingLeft: SPACE.lg },
+});

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PlannedRace } from '@taperline/domain/records';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Icon, Row, Text } from '@/components/common';
+import { SPACE } from '@/theme';
+
+interface RaceLinkCardProps {
+  race: PlannedRace;
+  /** Muted text after the race's name. */
+  detail: string;
+  children: ReactNode;
+}
+
+/** A card that is titled with `race` and opens its page. */
+export function RaceLinkCard({ race, detail, children }: RaceLinkCardProps): ReactNode {
+  const { navigate } = useNavigation();
+  return (
+    <Card onPress={() => navigate('Race', { raceId: race.id })} style={styles.card}>
+      <Row gap="xs">
+        <Column fill>
+          <Text variant="section" weight={700} numberOfLines={2}>
+            {race.name}
+          </Text>
+        </Column>
+        <Text variant="caption" tone="secondary">
+          {detail}
+        </Text>
+        <Icon name="chevron-forward" size={16} tone="muted" />
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACE.sm, paddingTop: SPACE.md } });
