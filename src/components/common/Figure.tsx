@@ -9,10 +9,23 @@ interface FigureProps extends Omit<TextProps, 'children'> {
 }
 
 /** A heavy number with a muted unit on its baseline. */
-export function Figure({ value, unit, variant = 'title', ...props }: FigureProps): ReactNode {
+export function Figure({
+  value,
+  unit,
+  variant = 'title',
+  style,
+  ...props
+}: FigureProps): ReactNode {
   const isLarge = variant === 'hero' || variant === 'display';
   return (
-    <Text variant={variant} isTabular numberOfLines={1} adjustsFontSizeToFit {...props}>
+    <Text
+      variant={variant}
+      isTabular
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={[isLarge && LARGE_STYLE, style]}
+      {...props}
+    >
       {value}
       {unit ? (
         <Text
@@ -25,6 +38,9 @@ export function Figure({ value, unit, variant = 'title', ...props }: FigureProps
     </Text>
   );
 }
+
+// Negative letter spacing also follows the last digit, which would be clipped by that much.
+const LARGE_STYLE = { paddingRight: 2 };
 
 // On Android, a nested line height replaces that of the whole line and clips the figure.
 const UNIT_STYLE = { lineHeight: undefined };

@@ -1,4 +1,5 @@
 import {
+  isCarbShortfallSignificant,
   listCaffeineWarnings,
   listTargetWarnings,
   MAX_CAFFEINE_DOSE_MG,
@@ -58,7 +59,7 @@ export function FuelWarnings({ plan }: { plan: FuelPlan }): ReactNode {
     <>
       <CaffeineWarnings plan={plan} />
       <WarningList tone="warning" warnings={listTargetWarnings(plan)} />
-      {plan.carbShortfallG > 0 && (
+      {isCarbShortfallSignificant(plan.carbShortfallG) && (
         <Notice
           icon="swim"
           message={t('nutrition.warnings.swimShortfall', { grams: plan.carbShortfallG })}

@@ -2,7 +2,6 @@ import type { RacePrediction } from '@taperline/domain/pacing';
 import { formatClockTime } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Badge, Column, Figure, Row, Text } from '@/components/common';
 
 function GoalBadge({ marginSec }: { marginSec: number }): ReactNode {
@@ -28,20 +27,15 @@ export function FinishSummary({ prediction }: { prediction: RacePrediction }): R
         <Column accessible role="status" aria-live="polite" aria-label={`${title}, ${finishTime}`}>
           <Figure variant="hero" value={finishTime} />
         </Column>
-        <Row wrap gap="sm" justify="flex-end" style={styles.facts}>
+        <Column gap="xs" align="flex-start">
           {goalMarginSec !== null && <GoalBadge marginSec={goalMarginSec} />}
           {legs.length === 1 && (
             <Text variant="caption" tone="secondary">
               {t('pacing.finish.halfway', { time: formatClockTime(halfwaySec) })}
             </Text>
           )}
-        </Row>
+        </Column>
       </Row>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  // Stacked beside a short finish time, and on one line below a long one.
-  facts: { flexGrow: 1, flexBasis: 124 },
-});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { listSports } from '@taperline/domain/pacing';
 import { hasLegTotals } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
 import { memo, useDeferredValue, type ReactNode } from 'react';
@@ -30,6 +31,8 @@ function PacingContent({ pacing }: { pacing: RacePacing }): ReactNode {
   const editor = usePacingEditor(pacing);
   // The effort and the finish update first; the chart and tables follow without delaying a press.
   const deferredEditor = useDeferredValue(editor);
+  // Several rows of efforts would push the finish time down, so they follow it.
+  const isMultisport = listSports(pacing.legs).length > 1;
   const openPaywall = (): void => navigation.navigate('Paywall', { raceId: pacing.race.id });
 
   if (editor.isReadOnly && !pacing.savedPlan) {
@@ -45,8 +48,9 @@ function PacingContent({ pacing }: { pacing: RacePacing }): ReactNode {
     <>
       {editor.isReadOnly && <ReadOnlyNotice onUpgrade={openPaywall} />}
       {hasLegTotals(pacing.race) && !editor.isReadOnly && <SwimCountPrompt race={pacing.race} />}
-      <EffortControls editor={editor} />
+      {!isMultisport && <EffortControls editor={editor} />}
       <FinishSummary prediction={editor.prediction} />
+      {isMultisport && <EffortControls editor={editor} />}
       <Allowances editor={editor} />
       <PacingNotices editor={editor} />
       {pacing.legs.length > 1 && <LegSummary editor={editor} />}

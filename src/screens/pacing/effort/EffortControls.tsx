@@ -72,18 +72,22 @@ function EffortRow({
         value={effort.effortType}
         disabled={isReadOnly}
         onChange={selectEffortType}
-        style={styles.control}
+        style={styles.effortTypes}
       />
       <Stepper
         label={name}
         onDecrease={createStepHandler(-1)}
         onIncrease={createStepHandler(1)}
-        style={styles.control}
+        style={styles.stepper}
       >
         {isReadOnly ? (
           <Figure value={value} unit={unit} />
         ) : (
-          <Touchable aria-label={`${name}, ${text}`} onPress={() => setIsTyping(true)}>
+          <Touchable
+            aria-label={`${name}, ${text}`}
+            onPress={() => setIsTyping(true)}
+            style={styles.value}
+          >
             <Figure value={value} unit={unit} />
           </Touchable>
         )}
@@ -130,5 +134,8 @@ export function EffortControls({ editor }: { editor: PacingEditor }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  control: { flexGrow: 1, minWidth: 150 },
+  // The bases ignore the content, so that the rows of a triathlon line up.
+  effortTypes: { flexGrow: 1, flexBasis: 144 },
+  stepper: { flexGrow: 3, flexBasis: 168 },
+  value: { flexShrink: 1 },
 });
