@@ -1,6 +1,7 @@
 export const poster = {
   title: 'Poster',
   entry: 'Posters and milestones',
+  shareResult: 'Your finisher’s poster',
   create: 'Make a poster',
   subjectType: 'Poster of',
   subjectTypes: { race: 'Race', milestone: 'Milestone' },

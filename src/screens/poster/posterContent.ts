@@ -1,4 +1,4 @@
-import { getRaceLegs } from '@taperline/domain/races';
+import { getGoalTimeSec, getRaceLegs, sumLegsBySport } from '@taperline/domain/races';
 import type { Course, LegSport, Milestone, PlannedRace } from '@taperline/domain/records';
 import { formatClockTime, formatMinutes, type UnitFormatter } from '@taperline/domain/units';
 import type { PosterSubject } from '@/hooks/usePosterLibrary';
@@ -42,6 +42,15 @@ function formatAverage(
   return sport === 'bike' ? units.formatQuantity('speed', (distanceKm * 1000) / timeSec) : '';
 }
 
+/** Returns one line for each sport of a multisport race, else the race's distance. */
+function formatDistances(race: PlannedRace, units: UnitFormatter): string[] {
+  const totals = sumLegsBySport(getRaceLegs(race));
+  if (totals.length < 2) return [formatLegDistance(race.distanceKm, units)];
+  return totals.map(
+    ({ sport, km }) => `${i18n.t(`common.sports.${sport}`)} ${formatLegDistance(km, units)}`,
+  );
+}
+
 function describeRace(race: PlannedRace, units: UnitFormatter): PosterText {
   const isFinished = race.status === 'finished';
   const heading = {
@@ -56,7 +65,7 @@ function describeRace(race: PlannedRace, units: UnitFormatter): PosterText {
     : '';
   if (isFinished && race.resultTimeSec) {
     const facts = [
-      formatLegDistance(race.distanceKm, units),
+      ...formatDistances(race, units),
       formatAverage(race, race.resultTimeSec, units),
       ascent,
     ];
@@ -66,7 +75,7 @@ function describeRace(race: PlannedRace, units: UnitFormatter): PosterText {
       facts: facts.filter(Boolean),
     };
   }
-  const goalTimeSec = !isFinished && race.goalType === 'time' ? race.goalTimeSec : null;
+  const goalTimeSec = isFinished ? null : getGoalTimeSec(race);
   const goal = goalTimeSec ? i18n.t('poster.goal', { time: formatClockTime(goalTimeSec) }) : '';
   const facts = [formatRaceLocation(race.city, race.country), goal, ascent];
   return {

@@ -3,7 +3,7 @@ import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Notice, useAsyncAction } from '@/components/common';
+import { Column, ListRow, Notice, RowGroup, useAsyncAction } from '@/components/common';
 import { RaceResult } from '@/components/races';
 import { useRecordWriter } from '@/hooks';
 import { useCatalogueUpdate } from '@/hooks/useCatalogue';
@@ -12,10 +12,19 @@ import { SPACE } from '@/theme';
 import { CatalogueUpdateNotice } from './CatalogueUpdateNotice';
 
 function FinishedCard({ race }: { race: PlannedRace }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <Card style={styles.result}>
-      <RaceResult race={race} predictedSec={usePredictedFinishSec(race)} />
-    </Card>
+    <RowGroup>
+      <Column style={styles.result}>
+        <RaceResult race={race} predictedSec={usePredictedFinishSec(race)} />
+      </Column>
+      <ListRow
+        icon="image-outline"
+        title={t('poster.shareResult')}
+        onPress={() => navigation.navigate('Poster', { raceId: race.id })}
+      />
+    </RowGroup>
   );
 }
 
@@ -64,5 +73,5 @@ export function RaceStatusBanner({ race }: { race: PlannedRace }): ReactNode {
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: SPACE.gutter, marginBottom: SPACE.sm },
-  result: { paddingVertical: SPACE.sm },
+  result: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
 });

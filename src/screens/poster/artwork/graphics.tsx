@@ -6,7 +6,7 @@ import { area } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { RouteDrawing } from '@/components/charts';
+import { fitProjection, RouteDrawing } from '@/components/charts';
 import { Row, SportIcon } from '@/components/common';
 import type { PosterContent } from '../posterContent';
 import { DESIGN_MARGIN, DESIGN_WIDTH, useCanvas } from './canvas';
@@ -57,6 +57,13 @@ function SportIcons({ sports, width, height }: Size & Pick<PosterContent, 'sport
       ))}
     </Row>
   );
+}
+
+export function isTallRoute({ points }: Course): boolean {
+  const projectedPoints = points.map(fitProjection(points, { width: 1, height: 1, padding: 0 }));
+  const [left = 0, right = 0] = extent(projectedPoints, ([x]) => x);
+  const [top = 0, bottom = 0] = extent(projectedPoints, ([, y]) => y);
+  return bottom - top > right - left;
 }
 
 /** The route, else the recent training weeks, else the sports. The size is in design units. */

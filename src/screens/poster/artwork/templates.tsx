@@ -3,7 +3,7 @@ import { Column, Row } from '@/components/common';
 import { joinFacts } from '@/i18n/races';
 import type { PosterContent } from '../posterContent';
 import { CONTENT_WIDTH, DESIGN_MARGIN, useCanvas } from './canvas';
-import { PosterGraphic, TerrainPanel } from './graphics';
+import { isTallRoute, PosterGraphic, TerrainPanel } from './graphics';
 import { PosterEyebrow, PosterFigure, PosterFooter, PosterText, PosterTitle } from './lettering';
 
 interface TemplateProps {
@@ -27,35 +27,62 @@ function MainPanel({ align, children }: { align?: 'center'; children: ReactNode 
   );
 }
 
-/** The title beside the route, and the figure in the terrain. */
+const SIDE_ROUTE_WIDTH = 130;
+
+function EmberHeading({
+  content,
+  ...bounds
+}: {
+  content: PosterContent;
+  width: number;
+  height: number;
+}): ReactNode {
+  const { scale } = useCanvas();
+  return (
+    <Column style={{ width: bounds.width * scale, gap: 10 * scale }}>
+      <PosterTitle text={content.title} maxSize={44} {...bounds} />
+      <PosterText size={15} numberOfLines={2}>
+        {content.athleteName}
+      </PosterText>
+    </Column>
+  );
+}
+
+/** The title beside a tall route or above any other graphic, and the figure in the terrain. */
 function EmberTemplate({ content, contentHeight }: TemplateProps): ReactNode {
   const { scale, palette } = useCanvas();
-  const routeWidth = content.course ? 130 : 0;
+  const nameHeight = content.athleteName ? 30 : 0;
   return (
     <>
       <MainPanel>
-        <Column style={{ gap: 6 * scale }}>
+        <Column fill style={{ gap: 6 * scale }}>
           <PosterEyebrow text={content.eyebrow} />
-          <Row align="flex-start">
-            <Column fill style={{ gap: 10 * scale }}>
-              <PosterTitle
-                text={content.title}
-                width={CONTENT_WIDTH - routeWidth}
-                height={content.course ? 170 : 96}
-                maxSize={44}
+          {content.course && isTallRoute(content.course) ? (
+            <Row align="flex-start">
+              <EmberHeading
+                content={content}
+                width={CONTENT_WIDTH - SIDE_ROUTE_WIDTH}
+                height={170}
               />
-              <PosterText size={15} numberOfLines={2}>
-                {content.athleteName}
-              </PosterText>
-            </Column>
-            {content.course && (
-              <PosterGraphic content={content} width={routeWidth} height={contentHeight - 175} />
-            )}
-          </Row>
+              <PosterGraphic
+                content={content}
+                width={SIDE_ROUTE_WIDTH}
+                height={contentHeight - 175}
+              />
+            </Row>
+          ) : (
+            <>
+              <EmberHeading content={content} width={CONTENT_WIDTH} height={76} />
+              <Column fill justify="center">
+                <PosterGraphic
+                  content={content}
+                  width={CONTENT_WIDTH}
+                  height={contentHeight - 256 - nameHeight}
+                />
+              </Column>
+            </>
+          )}
         </Column>
-        {!content.course && (
-          <PosterGraphic content={content} width={CONTENT_WIDTH} height={contentHeight - 270} />
-        )}
       </MainPanel>
       <TerrainPanel course={content.course}>
         <Row style={{ gap: 8 * scale }}>
