@@ -35,7 +35,11 @@ function computeLoopPosition(
 /** Returns a height from 0 to about 1 that is 0 at both ends. */
 function computeRelativeHeight(fraction: number, seed: number): number {
   const angle = 2 * Math.PI * fraction;
-  return Math.sin(angle / 2) * (0.6 + 0.3 * Math.sin(3 * angle + seed) + 0.1 * Math.sin(7 * angle));
+  const hills =
+    0.3 * Math.sin(3 * angle + seed) +
+    0.1 * Math.sin(7 * angle) +
+    0.025 * Math.sin(23 * angle + seed);
+  return Math.sin(angle / 2) * (0.6 + hills);
 }
 
 /** Generates a loop of `leg.km` from `start`, with hills and aid stations. */

@@ -1,6 +1,7 @@
 import { addCalendarDays, getWeekStart, type CalendarDate } from '@taperline/domain/dates';
 import { sumLegDistances, type CatalogueRaceFields } from '@taperline/domain/races';
 import { deriveCatalogueRaceId, type CoursePoint } from '@taperline/domain/records';
+import { sum } from 'd3-array';
 import type { ImportedRace } from '../../../backend/src/services/catalogueImport';
 import { generateDemoCourse, type DemoLeg } from './demoCourse';
 
@@ -26,14 +27,14 @@ const DEMO_RACES = {
   halfMarathon: {
     name: 'Old Town Half',
     sport: 'run',
-    city: 'Ghent',
+    city: 'Namur',
     country: 'BE',
     timeZone: 'Europe/Brussels',
     startTime: '10:00',
     cutoffMin: 180,
     weeksAhead: 5,
-    start: { lat: 51.05, lon: 3.72, eleM: 8 },
-    legs: [defineRun(21.0975, 22)],
+    start: { lat: 50.46, lon: 4.87, eleM: 85 },
+    legs: [defineRun(21.0975, 70)],
   },
   duathlon: {
     name: 'Moorland Duathlon',
@@ -131,6 +132,7 @@ export type DemoRaceName = keyof typeof DEMO_RACES;
 
 export function buildDemoRace(name: DemoRaceName, today: CalendarDate): ImportedRace {
   const { weeksAhead, start, legs, ...facts }: DemoRace = DEMO_RACES[name];
+  const courses = legs.map((leg, legIndex) => generateDemoCourse(start, leg, legIndex));
   return {
     id: deriveCatalogueRaceId(`demo-${name}`),
     fields: {
@@ -140,12 +142,12 @@ export function buildDemoRace(name: DemoRaceName, today: CalendarDate): Imported
       distanceKm: sumLegDistances(legs),
       disciplines: legs.map(({ reliefM, ...leg }) => leg),
       legsAreTotals: false,
-      ascentM: null,
+      ascentM: Math.round(sum(courses, (course) => course.ascentM)),
       lat: start.lat,
       lon: start.lon,
       website: null,
       info: 'A made-up race for trying Taperline. Its course is generated and follows no real road.',
-      courses: legs.map((leg, legIndex) => generateDemoCourse(start, leg, legIndex)),
+      courses,
     },
   };
 }

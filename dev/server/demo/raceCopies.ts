@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@taperline/domain/dates';
-import { pickEventFields } from '@taperline/domain/races';
+import { fitCoursesToLegs, pickEventFields } from '@taperline/domain/races';
 import {
   applyFieldDefaults,
   deriveRecordId,
@@ -29,7 +29,7 @@ export async function addDemoRace(
   });
   await transaction.writeRecords([
     { kind: 'plannedRace', id, fields },
-    ...event.courses.map((course): RecordWrite => ({
+    ...fitCoursesToLegs(event).courses.map((course): RecordWrite => ({
       kind: 'course',
       id: deriveRecordId('course', id, course.legIndex),
       fields: { ...course, plannedRaceId: id, source: 'catalogue' },

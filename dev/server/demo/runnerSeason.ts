@@ -17,9 +17,14 @@ import { getUtcOffsetMin } from '../providers/trainingLog';
 import { addDemoRace } from './raceCopies';
 import { simulateWorkout } from './workoutSessions';
 
-const PROFILE = { experience: 'beginner', weeklyHours: 4, weightKg: 62, thresholdHr: 170 } as const;
+const PROFILE = {
+  experience: 'intermediate',
+  weeklyHours: 4,
+  weightKg: 62,
+  thresholdHr: 170,
+} as const;
 
-const GOAL_SEC = 2 * 3600;
+const GOAL_SEC = 105 * 60;
 const PAST_WEEK_COUNT = 3;
 const TOTAL_WEEK_COUNT = 6;
 

@@ -29,6 +29,8 @@ const SAMPLE_INTERVAL_SEC = 3;
 const FTP_W = 245;
 const RESTING_HEART_RATE = 55;
 const THRESHOLD_HEART_RATE = 170;
+/** An easy effort is a larger fraction of threshold speed than of threshold power. */
+const HEART_RATE_EXPONENTS = { swim: 2.8, bike: 1.2, run: 2.1, strength: 1.3 };
 const HEART_RATE_LAG_SEC = 35;
 const HEART_RATE_DRIFT_PER_HOUR = 3;
 
@@ -45,18 +47,26 @@ function computeSpeedMps(sport: WorkoutSport, intensity: number, grade: number):
   }
 }
 
-/** A smooth, repeatable value from -1 to 1. */
+/** Hashes `index` and `seed` to a value from -1 to 1. */
+function hashToUnitRange(index: number, seed: number): number {
+  return (Math.sin(index * 12.9898 + seed) * 43_758.5453) % 1;
+}
+
+/** Value noise: a smooth, repeatable value from -1 to 1 that changes about once per unit of `position`. */
 function computeNoise(position: number, seed: number): number {
-  return (
-    0.6 * Math.sin(position + seed) +
-    0.3 * Math.sin(2.7 * position + 2 * seed) +
-    0.1 * Math.sin(7.3 * position)
-  );
+  const index = Math.floor(position);
+  const weight = (1 - Math.cos(Math.PI * (position - index))) / 2;
+  return (1 - weight) * hashToUnitRange(index, seed) + weight * hashToUnitRange(index + 1, seed);
 }
 
 function computeAltitudeM({ id, sport }: TrainingSession, distanceM: number): number {
   const scale = sport === 'bike' ? 4 : 1;
-  return 120 + 18 * scale * computeNoise(distanceM / (1100 * scale), id);
+  return (
+    120 +
+    scale *
+      (12 * computeNoise(distanceM / (1800 * scale), id) +
+        computeNoise(distanceM / (400 * scale), id))
+  );
 }
 
 function computeNextSample(
@@ -66,14 +76,15 @@ function computeNextSample(
 ): SensorSample {
   const { id, sport } = session;
   const offsetSec = previous.offsetSec + SAMPLE_INTERVAL_SEC;
-  const variation = (sport === 'bike' ? 0.09 : 0.025) * computeNoise(offsetSec / 41, id);
+  const noise = computeNoise(offsetSec / 25, id) + computeNoise(offsetSec / 420, id);
+  const variation = (sport === 'bike' ? 0.09 : 0.012) * noise;
   const intensity = targetIntensity * (1 + variation);
   const altitudeM = computeAltitudeM(session, previous.distanceM);
   const grade = computeAltitudeM(session, previous.distanceM + 1) - altitudeM;
   const speedMps = computeSpeedMps(sport, intensity, grade);
   const steadyHeartRate =
     RESTING_HEART_RATE +
-    (THRESHOLD_HEART_RATE - RESTING_HEART_RATE) * intensity ** 1.3 +
+    (THRESHOLD_HEART_RATE - RESTING_HEART_RATE) * intensity ** HEART_RATE_EXPONENTS[sport] +
     (HEART_RATE_DRIFT_PER_HOUR * offsetSec) / 3600;
   return {
     offsetSec,
