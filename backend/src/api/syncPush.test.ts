@@ -74,6 +74,18 @@ describe('merging', () => {
     });
   });
 
+  it('merges changes whose ids differ only in letter case', async () => {
+    const workout = createChange('workout');
+    const upperCaseUpdate = {
+      ...createUpdate(workout, { title: 'Tempo' }),
+      id: workout.id.toUpperCase(),
+    };
+    await pushChanges(user, workout, upperCaseUpdate);
+    expect((await pullPage(user)).records).toMatchObject([
+      { id: workout.id, fields: { title: 'Tempo' } },
+    ]);
+  });
+
   it('does not let a late template untick an item', async () => {
     const template = createChange('checklistItem', { done: false }, OLDEST_STAMP);
     await pushChanges(user, template, createUpdate(template, { done: true }));

@@ -12,7 +12,7 @@ export interface RecordColumn {
   fieldName: string;
   columnName: string;
   schema: yup.AnySchema;
-  isInstant: boolean;
+  format: FieldMeta['format'];
 }
 
 /** Computes a value once for every record kind. */
@@ -36,6 +36,6 @@ export const RECORD_COLUMNS = mapKinds<RecordColumn[]>((kind) =>
     fieldName,
     columnName: toColumnName(fieldName),
     schema,
-    isInstant: (schema.meta() as FieldMeta | undefined)?.format === 'date-time',
+    format: (schema.meta() as FieldMeta | undefined)?.format,
   })),
 );

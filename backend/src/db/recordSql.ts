@@ -10,8 +10,8 @@ function buildInstantSql(columnName: string): string {
 
 function buildSelectSql(kind: RecordKind): string {
   const fields = RECORD_COLUMNS[kind].map(
-    ({ fieldName, columnName, isInstant }) =>
-      `${isInstant ? buildInstantSql(columnName) : `"${columnName}"`} as "${fieldName}"`,
+    ({ fieldName, columnName, format }) =>
+      `${format === 'date-time' ? buildInstantSql(columnName) : `"${columnName}"`} as "${fieldName}"`,
   );
   return `
     select '${kind}' as kind, id, ${buildInstantSql('updated_at')} as "updatedAt",

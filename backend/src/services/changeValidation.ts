@@ -34,10 +34,23 @@ export function isRefusal(value: SyncChange | Refusal): value is Refusal {
   return 'code' in value;
 }
 
-/**
- * Validates one change. Instants are returned in the stored format, because stamps and tied values
- * are compared as text.
- */
+/** Ids, stamps and tied values are compared as text, so they take the form that PostgreSQL returns. */
+function normalizeChange({ kind, id, updatedAt, fields }: SyncChange): SyncChange {
+  const normalizedFields = { ...fields };
+  for (const { fieldName, format } of RECORD_COLUMNS[kind]) {
+    const value = fields[fieldName];
+    if (typeof value !== 'string') continue;
+    if (format === 'uuid') normalizedFields[fieldName] = value.toLowerCase();
+    if (format === 'date-time') normalizedFields[fieldName] = new Date(value).toISOString();
+  }
+  return {
+    kind,
+    id: id.toLowerCase(),
+    updatedAt: new Date(updatedAt).toISOString(),
+    fields: normalizedFields,
+  };
+}
+
 export function parseChange(input: unknown): SyncChange | Refusal {
   if (!validateEnvelope(input)) {
     const { message } = describeValidationErrors(validateEnvelope.errors, 'change');
@@ -58,9 +71,5 @@ export function parseChange(input: unknown): SyncChange | Refusal {
     return { code: 'invalid_change', message };
   }
 
-  for (const { fieldName, isInstant } of RECORD_COLUMNS[kind]) {
-    const value = fields[fieldName];
-    if (isInstant && typeof value === 'string') fields[fieldName] = new Date(value).toISOString();
-  }
-  return { kind, id, updatedAt: new Date(updatedAt).toISOString(), fields };
+  return normalizeChange({ kind, id, updatedAt, fields });
 }

@@ -22,7 +22,7 @@ export const MAX_DISTANCE_KM = 10_000;
 export const MAX_DURATION_SEC = 60 * 86_400;
 export const MAX_DURATION_MIN = MAX_DURATION_SEC / 60;
 
-const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const UUID_PATTERN = /^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$/;
 
 /** Whitespace, control characters and unpaired surrogates. The server stores neither of the last two. */
 const UNPRINTABLE_PATTERN = /[\s\0-\x1f\ud800-\udfff]+/gu;
