@@ -1,4 +1,3 @@
-import multipart from '@fastify/multipart';
 import { ActivityFileError, MAX_ACTIVITY_FILE_BYTES } from '@taperline/domain/analysis';
 import { defineId, defineTimeZone } from '@taperline/domain/records';
 import type { FastifyInstance } from 'fastify';
@@ -9,7 +8,7 @@ import { findCompressedSamples } from '../db/activitySamples';
 import { createActivityFileImporter } from '../services/activityFileImport';
 import { decompressColumns } from '../services/activitySamples';
 import type { ServerContext } from '../services/context';
-import { readUploadedFile } from './uploads';
+import { readUploadedFile, registerUploadParser } from './uploads';
 
 const IMPORT_RATE_LIMIT = { maxRequestCount: 600, windowSec: 600 };
 
@@ -19,12 +18,9 @@ export async function registerActivityRoutes(
 ): Promise<void> {
   const importer = createActivityFileImporter(context);
   app.addHook('onClose', importer.close);
-  await app.register(multipart, { limits: { fileSize: MAX_ACTIVITY_FILE_BYTES, files: 1 } });
+  await registerUploadParser(app);
   // The thrown error goes on to the root handler.
   app.setErrorHandler((error) => {
-    if (error instanceof app.multipartErrors.RequestFileTooLargeError) {
-      throw new HttpError(413, 'file_too_large', `file exceeds ${MAX_ACTIVITY_FILE_BYTES} bytes`);
-    }
     throw error instanceof ActivityFileError
       ? new HttpError(400, error.code, error.message)
       : error;
@@ -40,8 +36,10 @@ export async function registerActivityRoutes(
         querystring: toJsonSchema(yup.object({ timeZone: defineTimeZone().optional() })),
       },
     },
-    async (request) =>
-      importer.importFile(request.user.id, await readUploadedFile(request), request.query.timeZone),
+    async (request) => {
+      const bytes = await readUploadedFile(request, MAX_ACTIVITY_FILE_BYTES);
+      return importer.importFile(request.user.id, bytes, request.query.timeZone);
+    },
   );
 
   app.get<{ Params: { id: string } }>(

@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { HttpError } from '../core/errors';
+import { HttpError, InvalidFieldError } from '../core/errors';
 import { describeValidationErrors } from '../core/validation';
 import { isConnectionError } from '../db/database';
 
@@ -14,7 +14,7 @@ function toHttpError(error: FastifyError): HttpError {
   if (error.validation) {
     const rootName = error.validationContext ?? 'request';
     const { field, message } = describeValidationErrors(error.validation, rootName);
-    return new HttpError(400, 'invalid_request', message, { field });
+    return new InvalidFieldError(field, message);
   }
   const { statusCode = 500 } = error;
   if (statusCode >= 400 && statusCode < 500) {

@@ -1,15 +1,15 @@
-import multipart from '@fastify/multipart';
 import { CourseError, courseFromGpx, MAX_GPX_BYTES } from '@taperline/domain/courses';
 import { catalogueRaceFields, catalogueVersionField } from '@taperline/domain/races';
-import { coursePointSchema, defineList } from '@taperline/domain/records';
+import { coursePointSchema, defineList, defineName } from '@taperline/domain/records';
 import type { FastifyInstance } from 'fastify';
 import * as yup from 'yup';
 import { HttpError } from '../core/errors';
 import { toJsonSchema } from '../core/jsonSchema';
-import { createRace, deleteRace, updateRace, type RaceInput } from '../services/catalogueEditing';
+import { createRace, deleteRace, updateRace } from '../services/catalogueEditing';
+import type { RaceInput } from '../services/catalogueInput';
 import type { ServerContext } from '../services/context';
 import { RACE_PARAMS_SCHEMA, toRaceResponse } from './raceRoutes';
-import { readUploadedFile } from './uploads';
+import { readUploadedFile, registerUploadParser } from './uploads';
 
 const MAX_RACE_BYTES = 32 * 1024 * 1024;
 const MAX_RAW_POINT_COUNT = 200_000;
@@ -17,14 +17,16 @@ const EDITOR_CONFIG = { access: 'editor' } as const;
 
 const raceInputSchema = yup.object({
   ...catalogueRaceFields,
+  country: defineName(),
   coursePoints: defineList(coursePointSchema, MAX_RAW_POINT_COUNT).optional(),
 });
+const versionFields = { version: catalogueVersionField.optional() };
 
 export async function registerRaceEditorRoutes(
   app: FastifyInstance,
   { database }: ServerContext,
 ): Promise<void> {
-  await app.register(multipart, { limits: { fileSize: MAX_GPX_BYTES, files: 1 } });
+  await registerUploadParser(app);
   // The thrown error goes on to the root handler.
   app.setErrorHandler((error) => {
     throw error instanceof CourseError ? new HttpError(400, error.code, error.message) : error;
@@ -43,15 +45,15 @@ export async function registerRaceEditorRoutes(
     },
   );
 
-  app.put<{ Params: { id: string }; Body: RaceInput & { version: number } }>(
+  app.put<{ Params: { id: string }; Body: RaceInput & { version?: number } }>(
     '/races/:id',
     {
       config: EDITOR_CONFIG,
       bodyLimit: MAX_RACE_BYTES,
       schema: {
-        summary: 'Replace a race, if it is still at `version`',
+        summary: 'Replace a race. With `version`, only if it is still at that version',
         params: RACE_PARAMS_SCHEMA,
-        body: toJsonSchema(raceInputSchema.shape({ version: catalogueVersionField })),
+        body: toJsonSchema(raceInputSchema.shape(versionFields)),
       },
     },
     async (request) => toRaceResponse(await updateRace(database, request.params.id, request.body)),
@@ -64,7 +66,7 @@ export async function registerRaceEditorRoutes(
       schema: {
         summary: 'Delete a race. With `version`, only if it is still at that version',
         params: RACE_PARAMS_SCHEMA,
-        querystring: toJsonSchema(yup.object({ version: catalogueVersionField.optional() })),
+        querystring: toJsonSchema(yup.object(versionFields)),
       },
     },
     async (request, reply) => {
@@ -82,6 +84,6 @@ export async function registerRaceEditorRoutes(
         consumes: ['multipart/form-data'],
       },
     },
-    async (request) => courseFromGpx(await readUploadedFile(request)),
+    async (request) => courseFromGpx(await readUploadedFile(request, MAX_GPX_BYTES)),
   );
 }

@@ -28,3 +28,9 @@ export class AccountDeletedError extends HttpError {
     super(401, ACCOUNT_DELETED_CODE, 'The account was deleted.');
   }
 }
+
+export class InvalidFieldError extends HttpError {
+  constructor(field: string, message: string) {
+    super(400, 'invalid_request', message, { field });
+  }
+}

@@ -9,7 +9,7 @@ import {
   type RaceVersion,
 } from '@taperline/domain/races';
 import { millisecondsInHour } from 'date-fns/constants';
-import { HttpError } from '../core/errors';
+import { HttpError, InvalidFieldError } from '../core/errors';
 import { findStoredRace, listRaceVersions } from '../db/catalogueRaces';
 import { selectRacePageJson } from '../db/catalogueSearch';
 import type { Database } from '../db/database';
@@ -21,9 +21,7 @@ const LAST_ZONE_OFFSET_MS = -12 * millisecondsInHour;
 /** Returns a `RacePage` as JSON text. */
 export async function searchRaces({ pool }: ServerContext, search: RaceSearch): Promise<string> {
   if (search.cursor && !isCalendarDate(parseRaceCursor(search.cursor).date)) {
-    throw new HttpError(400, 'invalid_request', 'cursor must be the nextCursor of a page', {
-      field: 'cursor',
-    });
+    throw new InvalidFieldError('cursor', 'cursor must be the nextCursor of a page');
   }
   // An unknown country is kept as it is, and matches no race.
   const country = search.country && (findCountryCode(search.country) ?? search.country);

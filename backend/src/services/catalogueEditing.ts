@@ -1,62 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { buildCourse, measurePoints, type RawPoint } from '@taperline/domain/courses';
 import {
-  areLengthsSimilar,
   createFirstVersion,
-  fitCoursesToLegs,
-  getRaceLegs,
   reviseRace,
-  sumLegDistances,
-  toLegCourse,
   VERSION_CONFLICT_CODE,
   type CatalogueRace,
-  type CatalogueRaceFields,
 } from '@taperline/domain/races';
 import { HttpError } from '../core/errors';
 import { insertStoredRaces, updateStoredRace } from '../db/catalogueRaces';
 import type { Database } from '../db/database';
 import { getLiveRace } from './catalogue';
-
-export interface RaceInput extends CatalogueRaceFields {
-  /** Unmeasured points of the first leg. Used only when `courses` is empty. */
-  coursePoints?: RawPoint[];
-}
-
-function createFieldError(field: string, problem: string): HttpError {
-  return new HttpError(400, 'invalid_request', `${field} ${problem}`, { field });
-}
-
-/** Checks the rules that span several fields, which JSON Schema cannot express. */
-function assertConsistentFields(fields: CatalogueRaceFields): void {
-  const legs = getRaceLegs(fields);
-  const legTotalKm = sumLegDistances(legs);
-  if (!areLengthsSimilar(legTotalKm, fields.distanceKm)) {
-    throw createFieldError('distanceKm', `must match the sum of disciplines, ${legTotalKm} km`);
-  }
-  const freeLegIndexes = new Set(legs.keys());
-  for (const [index, course] of fields.courses.entries()) {
-    if (!freeLegIndexes.delete(course.legIndex)) {
-      throw createFieldError(
-        `courses.${index}.legIndex`,
-        `must be unique and below ${legs.length}`,
-      );
-    }
-    if (
-      course.totalKm === 0 ||
-      !areLengthsSimilar(measurePoints(course.points).at(-1)!.km, course.totalKm)
-    ) {
-      throw createFieldError(`courses.${index}.totalKm`, 'must match the length of points');
-    }
-  }
-}
-
-function convertInput({ coursePoints = [], ...input }: RaceInput): CatalogueRaceFields {
-  const usesPoints = input.courses.length === 0 && coursePoints.length > 0;
-  const courses = usesPoints ? [toLegCourse(buildCourse([coursePoints]), 0)] : input.courses;
-  const fields = { ...input, name: input.name.trim(), courses };
-  assertConsistentFields(fields);
-  return fitCoursesToLegs(fields);
-}
+import { parseRaceInput, type RaceInput } from './catalogueInput';
 
 /** Locks the race until `transaction` ends. Throws a 409 if `expectedVersion` is given and outdated. */
 async function lockRace(
@@ -76,7 +29,7 @@ async function lockRace(
 }
 
 export async function createRace(database: Database, input: RaceInput): Promise<CatalogueRace> {
-  const race = createFirstVersion(randomUUID(), convertInput(input));
+  const race = createFirstVersion(randomUUID(), parseRaceInput(input));
   await insertStoredRaces(database, [{ race, isEdited: true, deletedAt: null }]);
   return race;
 }
@@ -84,9 +37,9 @@ export async function createRace(database: Database, input: RaceInput): Promise<
 export async function updateRace(
   database: Database,
   id: string,
-  { version, ...input }: RaceInput & { version: number },
+  { version, ...input }: RaceInput & { version?: number },
 ): Promise<CatalogueRace> {
-  const fields = convertInput(input);
+  const fields = parseRaceInput(input);
   return database.transaction().execute(async (transaction) => {
     const current = await lockRace(transaction, id, version);
     const race = reviseRace(current, fields);

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { SessionResponse } from '@taperline/domain/accounts';
 import { addMinutes } from 'date-fns/addMinutes';
 import * as yup from 'yup';
-import { HttpError } from '../core/errors';
+import { HttpError, InvalidFieldError } from '../core/errors';
 import { generateToken, hashToken, hashWithKey } from '../core/secrets';
 import { listAppRedirectUris, type Settings } from '../core/settings';
 import { consumeGrant, insertSignInAttempt, recordCodeTry } from '../db/signInAttempts';
@@ -39,8 +39,7 @@ export interface GrantExchange {
 /** Returns the trimmed, lower-case address, or throws a 400. */
 export function parseEmail(text: string): string {
   if (emailSchema.isValidSync(text)) return emailSchema.cast(text);
-  const message = 'Enter one email address, like name@example.com.';
-  throw new HttpError(400, 'invalid_request', message, { field: 'email' });
+  throw new InvalidFieldError('email', 'Enter one email address, like name@example.com.');
 }
 
 export function assertSignInRedirect(settings: Settings, redirectUri: string): void {

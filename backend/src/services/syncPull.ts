@@ -1,5 +1,5 @@
 import { CURSOR_INVALID_CODE, type PullResponse } from '@taperline/domain/sync';
-import { AccountDeletedError, HttpError } from '../core/errors';
+import { AccountDeletedError, HttpError, InvalidFieldError } from '../core/errors';
 import { readRecordPage } from '../db/recordPages';
 import type { SyncPosition } from '../db/records';
 import type { User } from '../db/users';
@@ -17,9 +17,7 @@ function formatCursor({ syncVersion, syncCommitId }: SyncPosition): string {
 
 function parseCursor(cursor: string): SyncPosition {
   const [, version, syncCommitId] = CURSOR_PATTERN.exec(cursor) ?? [];
-  if (!syncCommitId) {
-    throw new HttpError(400, 'invalid_request', 'since is not a cursor', { field: 'since' });
-  }
+  if (!syncCommitId) throw new InvalidFieldError('since', 'since is not a cursor');
   return { syncVersion: Number(version), syncCommitId };
 }
 
