@@ -35,7 +35,6 @@ export function EntryCard({
   return (
     <View style={[styles.card, style]} onLayout={onLayout}>
       <Touchable onPress={onPress} style={styles.content}>
-        {' '}
         {!isNarrow && leading}
         <Column fill>
           <Text
