@@ -27,6 +27,14 @@ const IMPORT_ZONES = [
     from: [...APP_DATA_LAYERS, 'src/navigation'],
   },
   { target: 'src/navigation/routes.ts', from: APP_DATA_LAYERS },
+  {
+    target: ['src/services', 'src/db', 'src/stores', 'src/theme', 'src/i18n'],
+    from: 'src/components',
+  },
+  {
+    target: ['index.ts', 'App.tsx', 'src/!(device)/**', 'src/device/native'],
+    from: 'src/device/web',
+  },
   { target: 'domain', from: ['src', 'backend', 'admin'] },
   { target: 'backend', from: ['src', 'admin'] },
   { target: ['src', 'App.tsx'], from: ['backend', 'admin'] },
@@ -36,6 +44,14 @@ const IMPORT_ZONES = [
     from: 'src/device/native',
   },
   { target: SHIPPED_PATHS, from: ['dev', 'test', 'bench'] },
+];
+
+const PRIVATE_IMPORT_PATTERNS = [
+  {
+    group: ['@taperline/*', '!@taperline/domain'],
+    message: 'Workspaces share only the domain package.',
+  },
+  { group: ['**/domain/src/**'], message: 'Import from @taperline/domain/<area>.' },
 ];
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
@@ -62,8 +78,38 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+      'no-restricted-imports': ['error', { patterns: PRIVATE_IMPORT_PATTERNS }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['domain/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['node:*', 'react*', 'expo*', '@taperline/*'],
+              message: 'The domain has no React and no I/O.',
+            },
+          ],
+        },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now' },
+        { object: 'Math', property: 'random' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+          message: 'The domain has no clock: take the time as a parameter.',
+        },
+      ],
     },
   },
   {
@@ -75,6 +121,11 @@ module.exports = defineConfig([
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Colours come from src/theme.',
+        },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal[value=type(string)]',
+          message: 'React Native renders a string only inside <Text>.',
         },
       ],
     },
