@@ -3,5 +3,4 @@ export const STORAGE_KEYS = {
   apiUrl: 'taperline.apiUrl',
   token: 'taperline.token',
   purchaseOutcome: 'taperline.purchaseOutcome',
-  reminders: 'taperline.reminders',
 } as const;

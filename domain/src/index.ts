@@ -1,5 +1,8 @@
-export type { RecordKind, RecordOf } from './records';
+/** @public */
 export { courseFromGpx } from './courses';
+/** @public */
 export { planNutrition } from './nutrition';
+/** @public */
 export { planPacing } from './pacing';
+/** @public */
 export { generatePlan } from './plans';

@@ -3,9 +3,9 @@ export { createKeyValueCache, DEVICE_OWNER_ID, type KeyValueCache } from './keyV
 export { SCHEMA_VERSION } from './migrations';
 export type { OutboxEntry } from './outbox';
 export { deleteOwnerData } from './ownerData';
-export { RecordWriteError, type RecordEdit, type RecordEditOf } from './recordEdits';
-export { belongsToRace, decodeRecord, type RecordQuery } from './recordQueries';
+export { type RecordEdit, type RecordEditOf } from './recordEdits';
+export { belongsToRace, type RecordQuery } from './recordQueries';
 export { createRecordStore, type RecordStore } from './recordStore';
 export { createReplica, type Replica } from './replica';
-export { IN_JSON_LIST, upsertRows, type SqlDriver, type SqlRow, type SqlValue } from './sql';
+export { type SqlDriver, type SqlValue } from './sql';
 export { getRecordKey, type RecordRef } from './stampedRecords';

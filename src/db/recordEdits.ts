@@ -19,7 +19,7 @@ export type RecordEditOf<Kind extends RecordKind> =
 
 export type RecordEdit = { [Kind in RecordKind]: RecordEditOf<Kind> }[RecordKind];
 
-export class RecordWriteError extends Error {
+class RecordWriteError extends Error {
   override readonly name = 'RecordWriteError';
 
   constructor(

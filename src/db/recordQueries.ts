@@ -87,7 +87,7 @@ export async function listLiveRecords<Kind extends RecordKind>(
 }
 
 /** Converts a row that has `id`, `updated_at` and every field column of `kind`. */
-export function decodeRecord<Kind extends RecordKind>(kind: Kind, row: SqlRow): RecordOf<Kind> {
+function decodeRecord<Kind extends RecordKind>(kind: Kind, row: SqlRow): RecordOf<Kind> {
   const record = decodeFields(kind, row);
   record.id = row.id;
   record.updatedAt = row.updated_at;

@@ -1,4 +1,4 @@
-export { RecordWriteError, type RecordEdit, type RecordEditOf, type RecordStore } from '@/db';
+export { type RecordEdit } from '@/db';
 export { useClockValue, useIsPro, useToday } from './useClock';
 export { useProfile, useZoneSettings } from './useProfile';
 export {

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { removesDataOnDisconnect, type ConnectionAction } from '@taperline/domain/connections';
 import type { Provider } from '@taperline/domain/records';
-import { makeRedirectUri } from 'expo-auth-session';
+import { createURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '@/components/common';
@@ -46,7 +46,7 @@ export function useProviderAction(
   const textValues = { provider: t(`connections.providers.${provider}`) };
 
   async function connectProvider(): Promise<void> {
-    const redirectUri = makeRedirectUri({ scheme: 'taperline', path: 'connections' });
+    const redirectUri = createURL('connections', { scheme: 'taperline' });
     const authorizationUrl = await startConnection(http, provider, redirectUri);
     const result = await openAuthSessionAsync(authorizationUrl, redirectUri);
     if (result.type !== 'success') return;

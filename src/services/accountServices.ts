@@ -37,7 +37,7 @@ export interface AccountServicesOptions {
   onRecordsChange: (kinds: ReadonlySet<RecordKind>) => Promise<void>;
 }
 
-export function isProActive(): boolean {
+function isProActive(): boolean {
   const { session } = useSession.getState();
   return session !== null && hasActivePro(session.account, new Date());
 }

@@ -1,7 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { STORAGE_KEYS } from '../../dev/browser/storageKeys';
-import type { Reminder } from '../../src/device';
 import { readMailedCode } from './api';
 
 /** Presses "Sign in" and completes the popup with the code that the server mails to `email`. */
@@ -45,13 +43,6 @@ export async function pickFile(trigger: Locator, name: string, content: string |
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(content),
   });
-}
-
-export function readScheduledReminders(page: Page): Promise<Reminder[]> {
-  return page.evaluate(
-    (key) => JSON.parse(localStorage.getItem(key) ?? '[]'),
-    STORAGE_KEYS.reminders,
-  );
 }
 
 /** Saves the file from the open share sheet and returns its text. */

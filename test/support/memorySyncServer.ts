@@ -138,5 +138,3 @@ export function createMemorySyncServer({
     },
   };
 }
-
-export type MemorySyncServer = ReturnType<typeof createMemorySyncServer>;

@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 import type { Reminder, Reminders } from '@/device';
 import { presentToast } from '@/stores/toasts';
-import { STORAGE_KEYS } from '../storageKeys';
 
 const POLL_INTERVAL_MS = 1000;
 
@@ -16,7 +15,6 @@ function isDue({ dueAt }: Reminder): boolean {
 function storeFutureReminders(allReminders: readonly Reminder[]): void {
   const futureReminders = allReminders.filter((reminder) => !isDue(reminder));
   useScheduledReminders.setState({ reminders: futureReminders });
-  localStorage.setItem(STORAGE_KEYS.reminders, JSON.stringify(futureReminders));
 }
 
 function deliverDueReminders(): void {

@@ -18,7 +18,7 @@ export interface WorkoutMatch {
 /** An activity matches a workout that is from half to twice as long. */
 const MIN_LENGTH_SIMILARITY = 0.5;
 
-export function isMatchedTo(workout: MatchableWorkout, activityId: string): boolean {
+function isMatchedTo(workout: MatchableWorkout, activityId: string): boolean {
   return workout.status === 'done' && workout.activityId === activityId;
 }
 

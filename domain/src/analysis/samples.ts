@@ -27,7 +27,7 @@ const COLUMN_SCALES: Record<ColumnName, number> = {
   distanceM: 10,
 };
 
-export const COLUMN_NAMES = Object.keys(COLUMN_SCALES) as ColumnName[];
+const COLUMN_NAMES = Object.keys(COLUMN_SCALES) as ColumnName[];
 
 function encodeColumn(values: Series, scale: number): Series {
   let previous = 0;

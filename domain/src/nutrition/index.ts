@@ -9,7 +9,7 @@ export {
 } from './carbohydrate';
 export * from './fuelPlan';
 export * from './fuelWarnings';
-export { addFuelItem, removeFuelItem, replaceFuelItem, type ItemEdits } from './itemEdits';
+export { addFuelItem, removeFuelItem, replaceFuelItem } from './itemEdits';
 export { buildNutrients, NUTRIENT_NAMES, type NutrientName } from './nutrients';
 export * from './packing';
 export * from './planFields';
@@ -22,7 +22,6 @@ export {
   listGenericProducts,
   WATER_PRODUCT_ID,
   type Product,
-  type ProductRole,
 } from './products';
 export * from './raceTiming';
 export {
@@ -31,11 +30,4 @@ export {
   isPlausibleSweatLoss,
   sweatTestFields,
 } from './sweat';
-export {
-  getHourOfMinute,
-  getPositionAtMinute,
-  isInWater,
-  scaleTimeline,
-  type RacePosition,
-  type RaceTimeline,
-} from './timeline';
+export { getPositionAtMinute, isInWater, scaleTimeline, type RaceTimeline } from './timeline';

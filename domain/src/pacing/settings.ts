@@ -51,7 +51,7 @@ export function getUsualTransitionSec(sport: RaceSport, transitionSec: readonly 
 }
 
 /** Returns a starting effort for each sport, from the athlete's thresholds and the race's length. */
-export function suggestEfforts(context: PacingContext, settings: PacingSettings): SportEffort[] {
+function suggestEfforts(context: PacingContext, settings: PacingSettings): SportEffort[] {
   const { legs, athlete } = context;
   const planEfforts = (sportEfforts: SportEffort[], targetFinishSec: number | null): PacingResult =>
     planRace(legs, { ...settings, sportEfforts, targetFinishSec }, athlete.weightKg);

@@ -5,7 +5,7 @@ export * from './performance';
 export { getRecoveryEndDate } from './phases';
 export * from './planWeeks';
 export * from './requestProblems';
-export { listLibrarySessions, type LibrarySession } from './sessions/buildSession';
+export { listLibrarySessions } from './sessions/buildSession';
 export * from './tracking/adjustment';
 export * from './tracking/fitnessGain';
 export * from './tracking/planChanges';

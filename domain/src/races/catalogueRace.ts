@@ -55,7 +55,6 @@ const revisionSchema = yup.object({
   aspect: defineEnum(RACE_ASPECTS),
   version: catalogueVersionField,
 });
-export type RaceRevision = yup.InferType<typeof revisionSchema>;
 
 export const catalogueRaceSchema = yup.object({
   id: defineId(),

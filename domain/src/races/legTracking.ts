@@ -25,7 +25,7 @@ export function isSameGround(first: RaceLeg | undefined, second: RaceLeg | undef
  * Returns the index in `editedLegs` of each of `originalLegs`, or -1 when it is gone. A leg that
  * was retyped or came from a preset matches an original of its sport and length.
  */
-export function matchLegIndexes(
+function matchLegIndexes(
   originalLegs: readonly RaceLeg[],
   editedLegs: readonly TrackedLeg[],
 ): number[] {

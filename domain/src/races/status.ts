@@ -31,7 +31,7 @@ export function getDateAtRace(race: Pick<RaceSchedule, 'timeZone'>, now: Date): 
 }
 
 /** Returns the interval from the start of race day to the later of its end and the cutoff. */
-export function getRacingInterval(race: RaceSchedule): { startMs: number; endMs: number } {
+function getRacingInterval(race: RaceSchedule): { startMs: number; endMs: number } {
   const dayStart = getInstant(race.date, MIDNIGHT, race.timeZone);
   const dayEnd = getInstant(addCalendarDays(race.date, 1), MIDNIGHT, race.timeZone);
   const cutoffMs = (getRaceStart(race) ?? dayStart).getTime() + (race.cutoffMin ?? 0) * 60_000;

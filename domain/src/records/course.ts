@@ -13,10 +13,10 @@ import {
 } from './fields';
 
 export const MAX_LEG_COUNT = 120;
-export const MAX_COURSE_POINT_COUNT = 6000;
+const MAX_COURSE_POINT_COUNT = 6000;
 export const MAX_CHECKPOINT_COUNT = 200;
 
-export const COURSE_SOURCES = ['catalogue', 'gpx', 'drawn'] as const;
+const COURSE_SOURCES = ['catalogue', 'gpx', 'drawn'] as const;
 
 export const positionFields = { lat: defineNumber(-90, 90), lon: defineNumber(-180, 180) };
 export interface Position {

@@ -148,8 +148,6 @@ export interface RecordMetadata {
 
 export type RecordOf<Kind extends RecordKind> = FieldsOf<Kind> & RecordMetadata;
 
-export type Profile = RecordOf<'profile'>;
-export type Zone = RecordOf<'zone'>;
 export type PlannedRace = RecordOf<'plannedRace'>;
 export type Course = RecordOf<'course'>;
 export type TrainingPlan = RecordOf<'trainingPlan'>;
@@ -157,8 +155,6 @@ export type Workout = RecordOf<'workout'>;
 export type Activity = RecordOf<'activity'>;
 export type Readiness = RecordOf<'readiness'>;
 export type PacingPlan = RecordOf<'pacingPlan'>;
-export type NutritionPlan = RecordOf<'nutritionPlan'>;
-export type FuelProduct = RecordOf<'fuelProduct'>;
 export type ChecklistItem = RecordOf<'checklistItem'>;
 export type SavedLocation = RecordOf<'savedLocation'>;
 export type Poster = RecordOf<'poster'>;

@@ -26,7 +26,7 @@ export type DurationSource = (typeof DURATION_SOURCES)[number];
 
 const MAX_HOUR_COUNT = 200;
 const MAX_ENTRY_COUNT = 2000;
-export const MAX_FUELLED_DURATION_MIN = MAX_HOUR_COUNT * 60;
+const MAX_FUELLED_DURATION_MIN = MAX_HOUR_COUNT * 60;
 export const MAX_MINUTES_BEFORE_START = 240;
 
 export const nutrientFields = {
@@ -65,7 +65,6 @@ const timedLegSchema = yup.object({
 export type TimedLeg = yup.InferType<typeof timedLegSchema>;
 
 const aidStationSchema = yup.object({ name: defineText(MAX_NAME_LENGTH), minute: minuteField });
-export type AidStation = yup.InferType<typeof aidStationSchema>;
 
 export const nutritionPlanFields = {
   plannedRaceId: defineId(),

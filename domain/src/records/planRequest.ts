@@ -14,9 +14,9 @@ import { workoutFields } from './workout';
 export const BREAK_REASONS = ['illness', 'travel', 'missed'] as const;
 export type BreakReason = (typeof BREAK_REASONS)[number];
 
-export const MAX_OTHER_RACE_COUNT = 200;
+const MAX_OTHER_RACE_COUNT = 200;
 export const MAX_BREAK_COUNT = 50;
-export const MAX_KEPT_WORKOUT_COUNT = 3000;
+const MAX_KEPT_WORKOUT_COUNT = 3000;
 
 /** The inputs that the athlete types, shared by the forms and the request. */
 export const planInputFields = {

@@ -29,10 +29,8 @@ export const RACE_STATUSES = ['planned', 'racing', 'finished', 'dnf', 'cancelled
 export type RaceStatus = (typeof RACE_STATUSES)[number];
 
 export const GOAL_TYPES = ['finish', 'time'] as const;
-export type GoalType = (typeof GOAL_TYPES)[number];
 
 export const RACE_PRIORITIES = ['A', 'B', 'C'] as const;
-export type RacePriority = (typeof RACE_PRIORITIES)[number];
 
 export const raceLegSchema = yup.object({
   sport: defineEnum(LEG_SPORTS),

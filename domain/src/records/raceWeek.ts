@@ -9,8 +9,7 @@ import {
 } from './fields';
 import { productIdField } from './nutritionPlan';
 
-export const CHECKLIST_KINDS = ['check', 'task'] as const;
-export type ChecklistKind = (typeof CHECKLIST_KINDS)[number];
+const CHECKLIST_KINDS = ['check', 'task'] as const;
 
 export const CHECKLIST_SECTIONS = [
   'essentials',
@@ -22,7 +21,6 @@ export const CHECKLIST_SECTIONS = [
 export type ChecklistSection = (typeof CHECKLIST_SECTIONS)[number];
 
 export const LOCATION_CATEGORIES = ['start', 'transition', 'parking', 'hotel', 'other'] as const;
-export type LocationCategory = (typeof LOCATION_CATEGORIES)[number];
 
 export const checklistItemFields = {
   plannedRaceId: defineId(),

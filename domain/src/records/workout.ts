@@ -35,7 +35,7 @@ export const MAX_STEP_DISTANCE_M = 1_000_000;
 const zoneTargetSchema = yup.object({ zone: defineInteger(1, 5) });
 
 /** In s/km, W or bpm. */
-export const rangeTargetSchema = yup.object({
+const rangeTargetSchema = yup.object({
   metric: defineEnum(ZONE_METRICS),
   lower: defineNumber(1, 10_000),
   upper: defineNumber(1, 10_000),

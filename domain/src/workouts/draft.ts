@@ -24,7 +24,7 @@ const HARD_THRESHOLDS = [
 
 const LONG_DURATION_MIN: Record<EnduranceSport, number> = { swim: 75, bike: 120, run: 90 };
 
-export function classifyPurpose(sport: WorkoutSport, estimate: WorkoutEstimate): WorkoutPurpose {
+function classifyPurpose(sport: WorkoutSport, estimate: WorkoutEstimate): WorkoutPurpose {
   if (sport === 'strength') return 'strength';
   const isHard = HARD_THRESHOLDS.some(
     ({ zoneIndex, durationSec }) => sum(estimate.zoneSec.slice(zoneIndex - 1)) >= durationSec,

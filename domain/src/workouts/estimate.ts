@@ -33,7 +33,7 @@ export interface WorkoutEstimate {
 type StepIntensity = Pick<StepEstimate, 'zoneIndex' | 'intensityFactor'>;
 
 /** The pace of a distance step whose target gives no speed: 2:15/100 m, 25 km/h and 6:00/km. */
-export const DEFAULT_PACE_SEC_PER_KM: Record<EnduranceSport, number> = {
+const DEFAULT_PACE_SEC_PER_KM: Record<EnduranceSport, number> = {
   swim: 1350,
   bike: 144,
   run: 360,

@@ -13,7 +13,6 @@ export * from './SeasonIllustration';
 export * from './ShareBar';
 export * from './useMeasuredWidth';
 export * from './WorkoutShapeChart';
-export type { ChartPoint } from './downsample';
 export { ChartLabel } from './ChartLabel';
 export { fitProjection } from './projection';
 export { useChartScales } from './scales';
