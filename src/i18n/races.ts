@@ -3,12 +3,21 @@ import { getDateAtRace, getLegKind } from '@taperline/domain/races';
 import type { PlannedRace, RaceLeg } from '@taperline/domain/records';
 import type { UnitFormatter } from '@taperline/domain/units';
 import { lightFormat } from 'date-fns';
-import { formatCalendarDate, formatTimeOfDay } from './dates';
+import { formatCalendarDate, formatTimeOfDay, type DateStyle } from './dates';
 import { i18n } from './index';
 
 /** Joins the facts that are present, as in `Berlin, DE · 42.2 km`. */
 export function joinFacts(...facts: (string | null | undefined | false)[]): string {
   return facts.filter(Boolean).join(' · ');
+}
+
+/** Formats the date of `race`, and marks it when it is an estimate. */
+export function formatRaceDate(
+  race: Pick<PlannedRace, 'date' | 'isDateConfirmed'>,
+  style?: DateStyle,
+): string {
+  const date = formatCalendarDate(race.date, style);
+  return race.isDateConfirmed ? date : i18n.t('races.estimatedDate', { date });
 }
 
 export function formatRaceLocation(city: string | null, country: string | null): string {

@@ -6,7 +6,7 @@ import { RaceChangeRow } from '@/components/races';
 import type { EditConflict } from './useRaceEditor';
 
 /** The fields that belong to no aspect, because athletes' copies do not hold them. */
-const LISTING_FIELDS = ['isDateConfirmed', 'website', 'info'] as const;
+const LISTING_FIELDS = ['website', 'info'] as const;
 
 interface ConflictSheetProps {
   conflict: EditConflict;

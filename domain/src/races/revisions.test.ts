@@ -41,6 +41,11 @@ describe('listPendingAspects', () => {
     expect(listPendingAspects(copy, rescheduled)).toEqual(['date']);
   });
 
+  it('lists the confirmation of an estimated date', () => {
+    const confirmed = reviseRace(original, { ...fields, isDateConfirmed: true });
+    expect(listPendingAspects(copy, confirmed)).toEqual(['date']);
+  });
+
   it('omits an aspect that only the athlete changed', () => {
     expect(listPendingAspects({ ...copy, startTime: '09:40' }, rescheduled)).toEqual(['date']);
   });

@@ -13,7 +13,7 @@ import { getRaceLegs } from './legs';
 /** Every field of `RaceEvent` belongs to one aspect. Courses are separate records. */
 const EVENT_FIELDS_BY_ASPECT: Record<RaceAspect, (keyof RaceEvent)[]> = {
   name: ['name'],
-  date: ['date'],
+  date: ['date', 'isDateConfirmed'],
   start: ['startTime', 'timeZone'],
   format: ['sport', 'distanceKm', 'disciplines', 'legsAreTotals'],
   cutoff: ['cutoffMin'],

@@ -44,6 +44,8 @@ export type RaceLeg = yup.InferType<typeof raceLegSchema>;
 export const raceEventFields = {
   name: defineName(),
   date: defineCalendarDate(),
+  /** False when `date` is an estimate. */
+  isDateConfirmed: defineFlag().default(true),
   sport: defineEnum(RACE_SPORTS),
   distanceKm: defineNumber(MIN_RACE_DISTANCE_KM, MAX_DISTANCE_KM),
   /** Ordered legs. Empty for a race that has only a sport and a distance. */

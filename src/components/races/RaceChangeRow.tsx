@@ -9,8 +9,8 @@ import { formatMinutes, type UnitFormatter } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Text } from '@/components/common';
-import { formatCalendarDate, formatTimeOfDay } from '@/i18n/dates';
-import { formatLeg, formatRaceLocation, joinFacts } from '@/i18n/races';
+import { formatTimeOfDay } from '@/i18n/dates';
+import { formatLeg, formatRaceDate, formatRaceLocation, joinFacts } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 
 /** Returns an empty string when `race` has no value for `aspect`. */
@@ -23,7 +23,7 @@ function formatAspect(
     case 'name':
       return race.name;
     case 'date':
-      return formatCalendarDate(race.date, 'weekdayDateYear');
+      return formatRaceDate(race, 'weekdayDateYear');
     case 'start':
       return joinFacts(race.startTime && formatTimeOfDay(race.startTime), race.timeZone);
     case 'format':

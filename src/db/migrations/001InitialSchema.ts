@@ -56,6 +56,7 @@ CREATE TABLE planned_races (
   priority TEXT NOT NULL,
   active_plan_id TEXT,
   keeps_workouts INTEGER NOT NULL,
+  is_date_confirmed INTEGER NOT NULL,
   PRIMARY KEY (owner_id, id)
 );
 CREATE INDEX planned_races_by_date ON planned_races (owner_id, date);

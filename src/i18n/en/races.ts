@@ -2,6 +2,7 @@ export const races = {
   views: { label: 'Race lists', find: 'Find', mine: 'My races' },
   openRace: 'Open',
   dateUnconfirmed: 'Date to be confirmed',
+  estimatedDate: '{{date}} (TBC)',
   ascent: '{{ascent}} ascent',
   statuses: {
     planned: 'Planned',
@@ -94,6 +95,8 @@ export const races = {
     add: 'Add race',
     name: 'Race name',
     date: 'Race date',
+    dateConfirmed: 'I’ve checked this date',
+    dateConfirmedHint: 'The catalogue’s date is an estimate. Ask the organiser before you book.',
     datePast: 'Choose today or a later date.',
     sport: 'Sport',
     presets: 'Usual distances',

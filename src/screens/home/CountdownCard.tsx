@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Figure, Text } from '@/components/common';
 import { useRecord, useToday } from '@/hooks';
-import { formatCalendarDate } from '@/i18n/dates';
+import { formatRaceDate } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 import { CountdownLayout } from './CountdownLayout';
 import { PhaseStrip } from './PhaseStrip';
@@ -55,7 +55,7 @@ export function CountdownCard({
   const { data: plan } = useRecord('trainingPlan', race.activePlanId);
   const dayCount = Math.max(countDaysBetween(today, race.date), 0);
   return (
-    <RaceLinkCard race={race} detail={formatCalendarDate(race.date)}>
+    <RaceLinkCard race={race} detail={formatRaceDate(race)}>
       <CountdownLayout
         race={race}
         countdown={<DayCount dayCount={dayCount} />}

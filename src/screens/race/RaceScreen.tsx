@@ -7,6 +7,7 @@ import { Screen, TitleBar } from '@/components/common';
 import { useRecord, useToday } from '@/hooks';
 import { UnavailableScreen } from '@/hooks/RacePacingLoader';
 import { formatCalendarDate } from '@/i18n/dates';
+import { formatRaceDate, joinFacts } from '@/i18n/races';
 import type { ScreenProps } from '@/navigation/routes';
 import { RaceMenuButton } from './RaceMenuButton';
 import { RaceStatusBanner } from './RaceStatusBanner';
@@ -18,7 +19,7 @@ function RaceTitleBar({ race, onBack }: { race: PlannedRace; onBack: () => void 
   const subtitle =
     dayCount < 0 || !isRaceOpen(race)
       ? formatCalendarDate(race.date, 'weekdayDateYear')
-      : `${formatCalendarDate(race.date)} · ${t('common.daysToGo', { count: dayCount })}`;
+      : joinFacts(formatRaceDate(race), t('common.daysToGo', { count: dayCount }));
   return (
     <TitleBar title={race.name} subtitle={subtitle} onBack={onBack}>
       <RaceMenuButton race={race} />

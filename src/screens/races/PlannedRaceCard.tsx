@@ -44,6 +44,9 @@ export function PlannedRaceCard({ race }: { race: PlannedRace }): ReactNode {
           )}
         </Text>
       )}
+      {status === 'planned' && !race.isDateConfirmed && (
+        <Badge tone="warning" label={t('races.dateUnconfirmed')} />
+      )}
       {status === 'finished' && race.resultTimeSec !== null && (
         <Text variant="strong" isTabular>
           {formatClockTime(race.resultTimeSec)}

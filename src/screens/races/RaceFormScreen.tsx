@@ -8,6 +8,7 @@ import {
   FormScreen,
   RaceFormatFields,
   SegmentedField,
+  SwitchField,
   TextField,
   TimeOfDayField,
 } from '@/components/forms';
@@ -29,6 +30,13 @@ function RaceForm({ race }: { race: PlannedRace | null }): ReactNode {
     >
       <TextField name="name" label={t('races.form.name')} autoCapitalize="words" />
       <DateField name="date" label={t('races.form.date')} minDate={race ? undefined : today} />
+      {race?.isDateConfirmed === false && (
+        <SwitchField
+          name="isDateConfirmed"
+          label={t('races.form.dateConfirmed')}
+          hint={t('races.form.dateConfirmedHint')}
+        />
+      )}
       <RaceFormatFields />
       <Row gap="md" align="flex-start">
         <TimeOfDayField fill name="startTime" label={t('races.form.startTime')} />

@@ -29,6 +29,7 @@ const baseSchema = yup
   .pick([
     'name',
     'date',
+    'isDateConfirmed',
     'sport',
     'disciplines',
     'legsAreTotals',
@@ -64,10 +65,11 @@ function useRaceFormSchema(isNewRace: boolean): RaceFormSchema {
 }
 
 function getInitialValues(race: FieldsOf<'plannedRace'>): RaceFormValues {
-  const { name, date, sport, startTime, cutoffMin, priority } = race;
+  const { name, date, isDateConfirmed, sport, startTime, cutoffMin, priority } = race;
   return {
     name,
     date,
+    isDateConfirmed,
     sport,
     startTime,
     cutoffMin,

@@ -84,6 +84,7 @@ export const RECORDS_SQL = [
      result_time_sec integer,
      priority text not null,
      keeps_workouts boolean not null,
+     is_date_confirmed boolean not null,
      active_plan_id uuid`,
   ),
   defineRecordTable(
