@@ -34,6 +34,13 @@ function computeSustainableFraction(sport: EnduranceSport, durationSec: number):
   return hours ** -0.057 * Math.max(1, hours / 4) ** -0.12;
 }
 
+/** Returns the share of the limit to start from. Past 12 hours, most runners walk more and more. */
+function computeSuggestedShare(sport: EnduranceSport, durationSec: number): number {
+  const hours = durationSec / 3600;
+  const walkingFactor = sport === 'run' ? Math.max(1, hours / 12) ** -0.2 : 1;
+  return SUGGESTED_SHARE_OF_LIMIT[sport] * walkingFactor;
+}
+
 function createEffort(sport: EnduranceSport, threshold: number, fraction: number): SportEffort {
   return sport === 'bike'
     ? { sport, effortType: 'power', effortValue: threshold * fraction }
@@ -57,7 +64,7 @@ export function getExertionSec({ legs }: PacingResult, sport: LegSport): number 
   return sportLegs.at(-1)?.endSec ?? 0;
 }
 
-/** Returns an effort a little under the hardest that `athlete` can hold for `durationSec`. */
+/** Returns an effort under the hardest that `athlete` can hold for `durationSec`. */
 export function suggestEffort(athlete: Athlete, sport: LegSport, durationSec: number): SportEffort {
   if (sport === 'other')
     return { sport, effortType: 'pace', effortValue: OTHER_SPORT_PACE_SEC_PER_KM };
@@ -65,7 +72,7 @@ export function suggestEffort(athlete: Athlete, sport: LegSport, durationSec: nu
   return createEffort(
     sport,
     threshold,
-    computeSustainableFraction(sport, durationSec) * SUGGESTED_SHARE_OF_LIMIT[sport],
+    computeSustainableFraction(sport, durationSec) * computeSuggestedShare(sport, durationSec),
   );
 }
 

@@ -7,7 +7,14 @@ import type { PacingResult } from './types';
 /** What the athlete chooses. The other fields of a `pacingPlan` record are derived from it. */
 export const pacingSettingsSchema = yup
   .object(pacingPlanFields)
-  .omit(['plannedRaceId', 'effortType', 'effortValue', 'segments', 'finishSec']);
+  .omit([
+    'plannedRaceId',
+    'effortType',
+    'effortValue',
+    'usesSuggestedEfforts',
+    'segments',
+    'finishSec',
+  ]);
 export type PacingSettings = yup.InferType<typeof pacingSettingsSchema>;
 
 /** Runs `planPacing` on a race. `settings.sportEfforts` must cover the sport of every leg. */

@@ -1,5 +1,5 @@
 import { greatest, mode } from 'd3-array';
-import { getGoalTimeSec } from '../races';
+import { getGoalTimeSec, isRaceOpen } from '../races';
 import {
   MAX_DURATION_SEC,
   type FieldsOf,
@@ -33,7 +33,7 @@ const DEFAULT_TRANSITION_SEC: Record<RaceSport, number> = {
 const DEFAULT_SETTINGS = pacingSettingsSchema.cast({});
 
 /** An effort depends on the race's duration, and the duration on the effort. */
-const SUGGESTION_ITERATION_COUNT = 2;
+const SUGGESTION_ITERATION_COUNT = 3;
 
 function findMainSport(legs: readonly CourseLeg[]): LegSport | undefined {
   return greatest(legs, (leg) => leg.totalKm)?.sport;
@@ -103,6 +103,9 @@ export function resolveSettings(
           saved.transitionSec[index] ?? getUsualTransitionSec(race.sport, saved.transitionSec),
       ),
   };
+  if (plan?.usesSuggestedEfforts && isRaceOpen(race))
+    return { ...settings, sportEfforts: suggestEfforts(context, settings) };
+
   const savedEfforts = sports.map((sport) =>
     saved.sportEfforts.find(
       (effort) => effort.sport === sport && listEffortTypes(sport).includes(effort.effortType),
@@ -128,9 +131,15 @@ export function createSavedPlan(
     ...settings,
     effortType: mainEffort.effortType,
     effortValue: mainEffort.effortValue,
+    usesSuggestedEfforts: false,
     segments: result.segments.map(({ km, gradePct, timeSec }) => ({ km, gradePct, timeSec })),
     finishSec: Math.min(result.finishSec, MAX_DURATION_SEC),
   };
+}
+
+/** Stores no `sportEfforts`, so that a refresh cannot overwrite ones chosen on another phone. */
+export function markAsSuggested(plan: SavedPacingPlan): SavedPacingPlan {
+  return { ...plan, sportEfforts: [], usesSuggestedEfforts: true };
 }
 
 /** Engines differ in the last digits of `Math` functions, which must not make phones rewrite a plan. */

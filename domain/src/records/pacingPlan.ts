@@ -2,6 +2,7 @@ import * as yup from 'yup';
 import { checkpointSchema, legCourseFields, MAX_CHECKPOINT_COUNT, MAX_LEG_COUNT } from './course';
 import {
   defineEnum,
+  defineFlag,
   defineId,
   defineList,
   defineNumber,
@@ -42,6 +43,8 @@ export const pacingPlanFields = {
   ...effortFields,
   /** The effort of each sport. A time is that sport's total over all its legs. */
   sportEfforts: defineList(sportEffortSchema, LEG_SPORTS.length).default([]),
+  /** While true, the efforts follow the course and the thresholds. Any saved setting clears it. */
+  usesSuggestedEfforts: defineFlag(),
   /** When set, every effort is scaled by one factor so that the race takes this long. */
   targetFinishSec: effortFields.effortValue.nullable().default(null),
   transitionSec: defineList(transitionSecSchema, MAX_LEG_COUNT).default([]),

@@ -169,6 +169,7 @@ CREATE TABLE pacing_plans (
   steep_ground_pct REAL NOT NULL,
   fade_pct REAL NOT NULL,
   includes_stops INTEGER NOT NULL,
+  uses_suggested_efforts INTEGER NOT NULL,
   top_speed_mps REAL NOT NULL,
   flat_leg_checkpoints TEXT NOT NULL,
   segments TEXT NOT NULL,

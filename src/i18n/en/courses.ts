@@ -31,7 +31,7 @@ export const courses = {
     scale: 'Scale to {{distance}}',
     scaleHint: 'One lap measures {{distance}}. Traced lines are often a little off.',
     terrain: 'This course is mountainous. Is it a trail?',
-    terrainHint: 'A trail allows extra time for steep climbs and descents.',
+    terrainHint: 'Both times are at your present pace. A trail allows extra for steep ground.',
     useForAll: 'Use for every leg',
     wholeRace: 'This is the whole race',
     wholeRaceHint: 'It is cut by the legs’ distances, and replaces the course of every leg.',

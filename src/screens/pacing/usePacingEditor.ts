@@ -1,5 +1,6 @@
 import {
   createSavedPlan,
+  markAsSuggested,
   planRace,
   predictRace,
   type PacingSettings,
@@ -35,9 +36,10 @@ export function usePacingEditor(pacing: RacePacing): PacingEditor {
       planSettings,
       planRace(legs, planSettings, athlete.weightKg),
     );
+    const fields = action === 'createDefault' ? markAsSuggested(plan) : plan;
     const id = deriveRecordId('pacingPlan', race.id);
     await writeRecords([
-      { action, kind: 'pacingPlan', id, fields: { ...plan, plannedRaceId: race.id } },
+      { action, kind: 'pacingPlan', id, fields: { ...fields, plannedRaceId: race.id } },
     ]);
   }
 

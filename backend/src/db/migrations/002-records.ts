@@ -169,6 +169,7 @@ export const RECORDS_SQL = [
      steep_ground_pct double precision not null,
      fade_pct double precision not null,
      includes_stops boolean not null,
+     uses_suggested_efforts boolean not null,
      top_speed_mps double precision not null,
      flat_leg_checkpoints jsonb not null,
      segments jsonb not null,
