@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { SPACE } from '@/theme';
 import { Icon, IconDisc, type IconName } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,7 +15,7 @@ interface ListRowProps {
   value?: string;
   icon?: IconName;
   leading?: ReactNode;
-  /** Replaces the chevron of a pressable row. */
+  /** Replaces the chevron of a pressable row. `false` only removes it. */
   trailing?: ReactNode;
   isDestructive?: boolean;
   onPress?: () => void;
@@ -35,23 +35,26 @@ export function ListRow({
     <>
       {icon && <IconDisc name={icon} tone={isDestructive ? 'error' : 'brand'} />}
       {leading}
-      <Column fill>
-        <Text variant="strong" tone={isDestructive ? 'error' : 'default'}>
-          {title}
-        </Text>
-        {typeof hint === 'string' ? (
-          <Text variant="caption" tone="secondary">
-            {hint}
+      {/* Without a hint, a value that does not fit beside the title wraps below it. */}
+      <Row fill wrap={!hint} justify="space-between" style={styles.text}>
+        <Column fill={Boolean(hint)} style={styles.title}>
+          <Text variant="strong" tone={isDestructive ? 'error' : 'default'}>
+            {title}
           </Text>
-        ) : (
-          hint
-        )}
-      </Column>
-      {value ? (
-        <Text variant="caption" tone="secondary" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+          {typeof hint === 'string' ? (
+            <Text variant="caption" tone="secondary">
+              {hint}
+            </Text>
+          ) : (
+            hint
+          )}
+        </Column>
+        {value ? (
+          <Text variant="caption" tone="secondary" style={Boolean(hint) && styles.value}>
+            {value}
+          </Text>
+        ) : null}
+      </Row>
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} tone="muted" />)}
     </>
   );
@@ -95,5 +98,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
   },
+  text: { columnGap: SPACE.md },
+  title: { flexShrink: 1 },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -30,7 +30,7 @@ export function MenuSheet({
     <Sheet title={title} onClose={onClose}>
       <RowGroup>
         {items.map((item) => (
-          <ListRow key={item.title} {...item} onPress={() => selectItem(item)} />
+          <ListRow key={item.title} {...item} trailing={false} onPress={() => selectItem(item)} />
         ))}
       </RowGroup>
     </Sheet>

@@ -1,6 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Icon, Text, Touchable, type IconName } from '../common';
 import { useInputStyles } from './FieldFrame';
+
+/** A narrower button with an icon omits its chevron, and then the icon, to leave room for its value. */
+const MIN_WIDTH_WITH_CHEVRON = 170;
+const MIN_WIDTH_WITH_ICON = 150;
 
 interface PickerButtonProps {
   label: string;
@@ -21,18 +25,22 @@ export function PickerButton({
   onPress,
 }: PickerButtonProps): ReactNode {
   const styles = useInputStyles();
+  const [width, setWidth] = useState(Infinity);
+  const hasIcon = icon && width >= MIN_WIDTH_WITH_ICON;
+  const hasChevron = !icon || width >= MIN_WIDTH_WITH_CHEVRON;
   const text = valueText ?? placeholder;
   return (
     <Touchable
       aria-label={`${label}, ${text}`}
       onPress={onPress}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width || Infinity)}
       style={[styles.box, isInvalid && styles.invalid]}
     >
-      {icon && <Icon name={icon} size={18} tone="secondary" />}
+      {hasIcon && <Icon name={icon} size={18} tone="secondary" />}
       <Text numberOfLines={1} style={[styles.text, valueText === undefined && styles.placeholder]}>
         {text}
       </Text>
-      <Icon name="chevron-down" size={16} tone="secondary" />
+      {hasChevron && <Icon name="chevron-down" size={16} tone="secondary" />}
     </Touchable>
   );
 }
