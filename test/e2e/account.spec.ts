@@ -54,6 +54,19 @@ test('Onboarding stores imperial answers in metric and shows them again as typed
     .toMatchObject([{ weightKg: expect.closeTo(72.57) }]);
 });
 
+test('a failed submission scrolls to the first invalid field', async ({ openApp }) => {
+  const { page } = await openApp({
+    profile: null,
+    contextOptions: { viewport: { width: 320, height: 568 } },
+  });
+  await page.getByRole('textbox', { name: 'Threshold HR' }).fill('17');
+  await page.getByRole('radio', { name: /Metric/ }).click();
+
+  await page.getByRole('button', { name: 'Continue' }).click();
+
+  await expect(page.getByRole('alert')).toBeInViewport();
+});
+
 test('signing in offline shows the retry message', async ({ openPhone }) => {
   const page = await openPhone();
   const signInButton = page.getByRole('button', { name: 'Sign in' });

@@ -3,13 +3,14 @@ import { useContext, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
-  ScrollView,
   View,
+  type ScrollView,
   type ScrollViewProps,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, SPACE, useTheme } from '@/theme';
+import { ContentScrollView } from './ContentScrollView';
 
 /** A screen's root. It keeps its header and `ScreenBody` clear of the status bar and keyboard. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {
@@ -66,14 +67,13 @@ export function ScreenBody({
   return (
     <View style={[styles.body, !hasTabBar && { paddingBottom: insets.bottom }]}>
       {isScrollable ? (
-        <ScrollView
+        <ContentScrollView
           ref={scrollRef}
           onScroll={onScroll}
           scrollEventThrottle={16}
           // Lets a hardware keyboard scroll a page that has no control.
           tabIndex={0}
           contentContainerStyle={PAGE_CONTENT_STYLE}
-          keyboardShouldPersistTaps="handled"
           refreshControl={
             refresh && (
               <RefreshControl {...refresh} tintColor={colors.brand} colors={[colors.brand]} />
@@ -81,7 +81,7 @@ export function ScreenBody({
           }
         >
           {children}
-        </ScrollView>
+        </ContentScrollView>
       ) : (
         <View style={styles.body}>{children}</View>
       )}

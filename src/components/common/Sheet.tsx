@@ -1,19 +1,13 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UnitsProvider, useUnits } from '@/i18n/units';
 import { defineStyles, RADIUS, SPACE } from '@/theme';
 import { IconButton } from './Button';
+import { ContentScrollView } from './ContentScrollView';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { useHardwareBack } from './useHardwareBack';
@@ -56,9 +50,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
               onPress={onClose}
             />
           </Row>
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            {children}
-          </ScrollView>
+          <ContentScrollView contentContainerStyle={styles.content}>{children}</ContentScrollView>
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>

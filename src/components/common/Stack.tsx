@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { SPACE } from '@/theme';
 
 interface StackProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof SPACE;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { CONTROL_HEIGHT, defineStyles, FONT_FAMILIES, RADIUS, SPACE } from '@/theme';
 import { Column, Text } from '../common';
+import { useInvalidFieldRef } from './errorScrolling';
 import type { FieldProps } from './useFormField';
 
 export interface FieldFrameProps extends Omit<FieldProps, 'name'> {
@@ -16,8 +17,9 @@ export function FieldFrame({
   fill,
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactNode {
+  const viewRef = useInvalidFieldRef(Boolean(error));
   return (
-    <Column gap="xs" fill={fill}>
+    <Column ref={viewRef} collapsable={false} gap="xs" fill={fill}>
       {!isLabelHidden && (
         <Text variant="label" tone="secondary">
           {label}

@@ -4,6 +4,7 @@ import { createContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 import { presentToast } from '@/stores/toasts';
+import { ErrorScroller } from './errorScrolling';
 
 /** `Value` while it is being edited: any number can be null (empty) or NaN (unparsable text). */
 export type Draft<Value> = Value extends number
@@ -122,7 +123,9 @@ export function Form<Schema extends AnyObjectSchema>({
 }): ReactNode {
   return (
     <FormSchemaContext value={form.schema}>
-      <FormikProvider value={form}>{children}</FormikProvider>
+      <FormikProvider value={form}>
+        <ErrorScroller>{children}</ErrorScroller>
+      </FormikProvider>
     </FormSchemaContext>
   );
 }
