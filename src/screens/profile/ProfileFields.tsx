@@ -29,6 +29,7 @@ export function TrainingFields(): ReactNode {
           fill
           name="weeklyHours"
           label={t('profile.fields.weeklyHours')}
+          hint={t('profile.weeklyHoursHint')}
           unit={t('profile.hoursUnit')}
         />
         <QuantityField fill name="weightKg" quantity="weight" label={t('profile.fields.weight')} />

@@ -3,8 +3,8 @@ import {
   computeThresholdPace,
   computeVdot,
 } from '@taperline/domain/plans';
-import { defineNumber, profileFields } from '@taperline/domain/records';
-import type { PaceQuantity } from '@taperline/domain/units';
+import { defineNumber, profileFields, type UnitSystem } from '@taperline/domain/records';
+import { getUnit, type PaceQuantity } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
@@ -38,11 +38,23 @@ const raceResultSchema = yup.object({
     ),
 });
 
-/** A 400 m at a faster pace than the 200 m means that the 200 m was not all-out. */
-function areSwimTimesConsistent(time400mSec: number, time200mSec: number): boolean {
-  const pace = computeSwimThresholdPace(time400mSec, time200mSec);
+/** Times over 400 and 200 metres, or yards for imperial units. */
+interface SwimTimes {
+  time400Sec: number;
+  time200Sec: number;
+}
+
+function computeSwimPace({ time400Sec, time200Sec }: SwimTimes, system: UnitSystem): number {
+  const metresPerUnit = getUnit('swimDistance', system).factor;
+  return computeSwimThresholdPace(time400Sec, time200Sec) / metresPerUnit;
+}
+
+/** A 400 at a faster pace than the 200 means that the 200 was not all-out. */
+function areSwimTimesConsistent(times: SwimTimes, system: UnitSystem): boolean {
+  const pace = computeSwimPace(times, system);
   return (
-    time400mSec >= 2 * time200mSec && profileFields.swimThresholdPaceSecPerKm.isValidSync(pace)
+    times.time400Sec >= 2 * times.time200Sec &&
+    profileFields.swimThresholdPaceSecPerKm.isValidSync(pace)
   );
 }
 
@@ -101,23 +113,23 @@ export function RunThresholdCalculator({ onResult, onClose }: CalculatorProps): 
 
 export function SwimThresholdCalculator({ onResult, onClose }: CalculatorProps): ReactNode {
   const { t } = useTranslation();
+  const { system, getSymbol } = useUnits();
+  const unit = getSymbol('swimDistance');
   const schema = yup.object({
-    time400mSec: defineNumber(200, 1200).test(
+    time400Sec: defineNumber(200, 1200).test(
       'consistent',
-      t('profile.calculator.inconsistentTimes'),
-      (time400mSec, { parent }) =>
-        !parent.time200mSec || areSwimTimesConsistent(time400mSec, parent.time200mSec),
+      t('profile.calculator.inconsistentTimes', { unit }),
+      (time400Sec, { parent }) =>
+        !parent.time200Sec || areSwimTimesConsistent({ ...parent, time400Sec }, system),
     ),
-    time200mSec: defineNumber(90, 600),
+    time200Sec: defineNumber(90, 600),
   });
   const form = useForm({
     schema,
-    initialValues: { time400mSec: null, time200mSec: null },
-    onSubmit: (times) => onResult(computeSwimThresholdPace(times.time400mSec, times.time200mSec)),
+    initialValues: { time400Sec: null, time200Sec: null },
+    onSubmit: (times) => onResult(computeSwimPace(times, system)),
   });
-  const pace = schema.isValidSync(form.values)
-    ? computeSwimThresholdPace(form.values.time400mSec, form.values.time200mSec)
-    : null;
+  const pace = schema.isValidSync(form.values) ? computeSwimPace(form.values, system) : null;
 
   return (
     <FormSheet
@@ -127,20 +139,20 @@ export function SwimThresholdCalculator({ onResult, onClose }: CalculatorProps):
       onClose={onClose}
     >
       <Text variant="caption" tone="secondary">
-        {t('profile.calculator.swimHint')}
+        {t('profile.calculator.swimHint', { unit })}
       </Text>
       <Row gap="md" align="flex-start">
         <DurationField
           fill
-          name="time400mSec"
+          name="time400Sec"
           scale="minutes"
-          label={t('profile.calculator.time400m')}
+          label={t('profile.calculator.time400', { unit })}
         />
         <DurationField
           fill
-          name="time200mSec"
+          name="time200Sec"
           scale="minutes"
-          label={t('profile.calculator.time200m')}
+          label={t('profile.calculator.time200', { unit })}
         />
       </Row>
       <CalculatedPace quantity="swimPace" pace={pace} />
