@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { KM_PER_MILE } from '../units';
 import { computeStrengthLoad } from '../zones';
-import { estimateWorkout } from '.';
+import { estimateDistance, estimateWorkout } from '.';
 
 const createZoneStep = (durationSec, zone) => ({ type: 'interval', durationSec, target: { zone } });
 const createPaceTarget = (pace) => ({ metric: 'pace', lower: pace, upper: pace });
@@ -48,4 +48,24 @@ it('times a distance step at its target pace', () => {
 it('times a distance step at the default pace without a threshold', () => {
   const steps = [{ type: 'interval', distanceM: 10_000, target: { zone: 2 } }];
   expect(estimateWorkout({ sport: 'run', steps }, {}).durationSec).toBe(3600);
+});
+
+it('adds distance steps to the distance that timed steps cover at their pace', () => {
+  const steps = [
+    { type: 'warmup', distanceM: 1000, target: { zone: 1 } },
+    { type: 'interval', durationSec: 600, repeats: 2, target: createPaceTarget(300) },
+  ];
+  expect(estimateDistance({ sport: 'run', steps }, {})).toBe(5000);
+});
+
+it('estimates no distance for a timed step without a pace', () => {
+  expect(estimateDistance({ sport: 'run', steps: [createZoneStep(3600, 2)] }, {})).toBeNull();
+});
+
+it('counts no distance for the rests of a swim', () => {
+  const steps = [
+    { type: 'interval', distanceM: 100, target: { zone: 4 } },
+    { type: 'recovery', durationSec: 20, target: { zone: 1 } },
+  ];
+  expect(estimateDistance({ sport: 'swim', steps: [{ repeats: 6, steps }] }, {})).toBe(600);
 });

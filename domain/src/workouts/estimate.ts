@@ -1,5 +1,12 @@
 import { sum } from 'd3-array';
-import type { EnduranceSport, EnduranceStep, FieldsOf, StepType, WorkoutStep } from '../records';
+import type {
+  EnduranceSport,
+  EnduranceStep,
+  FieldsOf,
+  StepTarget,
+  StepType,
+  WorkoutStep,
+} from '../records';
 import {
   computeEnduranceLoad,
   computeIntensityFactor,
@@ -66,6 +73,17 @@ function estimateZoneFactor(
   return computeIntensityFactor(metric, getMidpoint(range), threshold);
 }
 
+/** Returns null for a range in a metric for which the athlete has no zones. */
+export function findTargetZone(
+  target: StepTarget,
+  sport: EnduranceSport,
+  settings: ZoneSettings,
+): number | null {
+  if ('zone' in target) return target.zone;
+  const ranges = getZoneRanges(settings, sport, target.metric);
+  return ranges && findZoneIndex(ranges, target.metric, getMidpoint(target));
+}
+
 function estimateIntensity(
   { type, target }: EnduranceStep,
   sport: EnduranceSport,
@@ -78,27 +96,33 @@ function estimateIntensity(
     };
   }
   const midpoint = getMidpoint(target);
-  const ranges = getZoneRanges(settings, sport, target.metric);
   const threshold = getThreshold(settings, sport, target.metric);
-  const zoneIndex = ranges
-    ? findZoneIndex(ranges, target.metric, midpoint)
-    : DEFAULT_ZONE_BY_STEP_TYPE[type];
+  const zoneIndex = findTargetZone(target, sport, settings) ?? DEFAULT_ZONE_BY_STEP_TYPE[type];
   const intensityFactor = threshold
     ? computeIntensityFactor(target.metric, midpoint, threshold)
     : getZoneIntensityFactor(zoneIndex);
   return { zoneIndex, intensityFactor };
 }
 
-function estimatePace(
-  { target }: EnduranceStep,
+function findTargetPace(
+  target: StepTarget,
+  sport: EnduranceSport,
+  settings: ZoneSettings,
+): number | null {
+  if ('zone' in target) {
+    const range = getZoneRanges(settings, sport, 'pace')?.[target.zone - 1];
+    return range ? getMidpoint(range) : null;
+  }
+  return target.metric === 'pace' ? getMidpoint(target) : null;
+}
+
+function estimateDistanceStepDuration(
+  { distanceM = 0, target }: EnduranceStep,
   sport: EnduranceSport,
   settings: ZoneSettings,
 ): number {
-  if ('zone' in target) {
-    const range = getZoneRanges(settings, sport, 'pace')?.[target.zone - 1];
-    return range ? getMidpoint(range) : DEFAULT_PACE_SEC_PER_KM[sport];
-  }
-  return target.metric === 'pace' ? getMidpoint(target) : DEFAULT_PACE_SEC_PER_KM[sport];
+  const pace = findTargetPace(target, sport, settings) ?? DEFAULT_PACE_SEC_PER_KM[sport];
+  return (distanceM / 1000) * pace;
 }
 
 export function estimateStep(
@@ -106,8 +130,7 @@ export function estimateStep(
   sport: EnduranceSport,
   settings: ZoneSettings,
 ): StepEstimate {
-  const durationSec =
-    step.durationSec ?? ((step.distanceM ?? 0) / 1000) * estimatePace(step, sport, settings);
+  const durationSec = step.durationSec ?? estimateDistanceStepDuration(step, sport, settings);
   return { step, durationSec, ...estimateIntensity(step, sport, settings) };
 }
 
@@ -143,4 +166,20 @@ export function estimateWorkout(
     ),
     stepEstimates,
   };
+}
+
+/** Returns the workout's distance in metres, or null when a timed step has no known pace. */
+export function estimateDistance(
+  { sport, steps }: Pick<FieldsOf<'workout'>, 'sport' | 'steps'>,
+  settings: ZoneSettings,
+): number | null {
+  if (sport === 'strength') return null;
+  const distances = expandSteps(steps).map(({ type, target, distanceM, durationSec = 0 }) => {
+    if (distanceM) return distanceM;
+    // A swimmer's timed recovery is a rest at the wall.
+    if (sport === 'swim' && type === 'recovery') return 0;
+    const pace = findTargetPace(target, sport, settings);
+    return pace && (durationSec / pace) * 1000;
+  });
+  return distances.includes(null) ? null : sum(distances);
 }

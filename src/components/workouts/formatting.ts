@@ -1,7 +1,12 @@
 import type { WorkoutVolume } from '@taperline/domain/calendar';
-import type { EnduranceSport, EnduranceStep, StrengthSet } from '@taperline/domain/records';
+import type {
+  EnduranceSport,
+  EnduranceStep,
+  StrengthSet,
+  Workout,
+} from '@taperline/domain/records';
 import { formatClockTime, formatMinutes, type UnitFormatter } from '@taperline/domain/units';
-import { getTargetRange } from '@taperline/domain/workouts';
+import { estimateDistance, findTargetZone, getTargetRange } from '@taperline/domain/workouts';
 import { getMetricQuantity, type ZoneSettings } from '@taperline/domain/zones';
 import { i18n } from '@/i18n';
 
@@ -13,6 +18,21 @@ export function formatWorkoutVolume({ durationSec, load }: WorkoutVolume): strin
     duration: formatMinutes(durationSec / 60),
     load: Math.round(load),
   });
+}
+
+/** Returns text such as `~6.2 mi`, or null when the workout's distance cannot be estimated. */
+export function formatWorkoutDistance(
+  workout: Pick<Workout, 'sport' | 'steps'>,
+  settings: ZoneSettings,
+  units: UnitFormatter,
+): string | null {
+  const distanceM = estimateDistance(workout, settings);
+  if (!distanceM) return null;
+  const distance =
+    workout.sport === 'swim'
+      ? units.formatQuantity('swimDistance', distanceM)
+      : units.formatQuantity('distance', distanceM / 1000);
+  return i18n.t('workouts.estimatedDistance', { distance });
 }
 
 function formatStepDistance(
@@ -39,19 +59,22 @@ export function formatStepLength(
   return repeats > 1 ? `${i18n.t('workouts.repeatCount', { repeats })} ${length}` : length;
 }
 
-/** Returns text such as `Z4 · 4:15–4:31 /km`, `Z4` or `200–220 W`. */
+/** Returns text such as `Z4 · 4:15–4:31 /km`, `Z4 · Threshold` or `200–220 W`. */
 export function formatStepTarget(
   { target }: Pick<EnduranceStep, 'target'>,
   sport: EnduranceSport,
   settings: ZoneSettings,
   units: UnitFormatter,
 ): string {
-  const parts: string[] = 'zone' in target ? [i18n.t('common.zone', { index: target.zone })] : [];
+  const zoneIndex = findTargetZone(target, sport, settings);
+  const parts: string[] = zoneIndex ? [i18n.t('common.zone', { index: zoneIndex })] : [];
   const range = getTargetRange(target, sport, settings);
   if (range) {
     const quantity = getMetricQuantity(sport, range.metric);
     const ends = new Set([range.lower, range.upper].map((end) => units.formatValue(quantity, end)));
     parts.push(`${[...ends].join('–')} ${units.getSymbol(quantity)}`);
+  } else if (zoneIndex) {
+    parts.push(i18n.t('zones.names', { returnObjects: true })[zoneIndex - 1] ?? '');
   }
   return parts.join(' · ');
 }

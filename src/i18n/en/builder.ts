@@ -7,6 +7,7 @@ export const builder = {
   titlePlaceholder: 'Name this workout',
   estimatedDuration: 'Est. duration',
   estimatedLoad: 'Est. load',
+  estimatedDistance: 'Distance',
   minuteUnit: 'min',
   addStep: 'Add step',
   addRepeat: 'Add repeat',

@@ -7,6 +7,7 @@ export const workouts = {
     cooldown: 'Cool-down',
   },
   volume: '{{duration}} · Load {{load}}',
+  estimatedDistance: '~{{distance}}',
   zoneTime: 'Z{{index}} · {{duration}}',
   shape: 'Workout shape: {{zones}}',
   repeatCount: '{{repeats}} ×',

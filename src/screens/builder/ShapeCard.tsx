@@ -1,4 +1,4 @@
-import type { WorkoutStep } from '@taperline/domain/records';
+import type { Workout } from '@taperline/domain/records';
 import { listRepeatSpans, type RepeatSpan, type WorkoutEstimate } from '@taperline/domain/workouts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,8 @@ import {
   WorkoutShapeChart,
 } from '@/components/charts';
 import { Card, Row, Text } from '@/components/common';
+import { formatWorkoutDistance } from '@/components/workouts';
+import { useZoneSettings } from '@/hooks';
 import { useUnits } from '@/i18n/units';
 import { defineStyles } from '@/theme';
 
@@ -37,20 +39,22 @@ function RepeatBracket({ repeats, startMin, endMin }: RepeatSpan): ReactNode {
 
 /** The workout's shape and its time in zones. A strength session has neither. */
 export function ShapeCard({
-  steps,
+  workout,
   estimate,
 }: {
-  steps: WorkoutStep[];
+  workout: Pick<Workout, 'sport' | 'steps'>;
   estimate: WorkoutEstimate;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useUnits();
+  const units = useUnits();
+  const { formatNumber } = units;
+  const distance = formatWorkoutDistance(workout, useZoneSettings(), units);
   const legendItems = useZoneLegend(estimate.zoneSec);
   if (estimate.stepEstimates.length === 0) return null;
 
   const durationMin = estimate.durationSec / 60;
   const endLabel = `${formatNumber(durationMin)} ${t('builder.minuteUnit')}`;
-  const spans = listRepeatSpans(steps, estimate);
+  const spans = listRepeatSpans(workout.steps, estimate);
   return (
     <Card>
       <WorkoutShapeChart
@@ -63,6 +67,16 @@ export function ShapeCard({
         ))}
       />
       <Legend items={legendItems} />
+      {distance !== null && (
+        <Row justify="space-between">
+          <Text variant="caption" tone="secondary">
+            {t('builder.estimatedDistance')}
+          </Text>
+          <Text variant="strong" isTabular>
+            {distance}
+          </Text>
+        </Row>
+      )}
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import type { Workout } from '@taperline/domain/records';
 import { estimateDraft } from '@taperline/domain/workouts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, Screen, TitleBar } from '@/components/common';
+import { Row, Screen, Text, TitleBar } from '@/components/common';
 import { DragScreenBody } from '@/components/drag';
 import { DateField, Form, TextField, useDiscardGuard } from '@/components/forms';
 import { useZoneSettings } from '@/hooks';
@@ -32,6 +32,8 @@ export function WorkoutEditor({ workout, defaultDate }: WorkoutEditorProps): Rea
   const { draft } = form;
   const estimate = estimateDraft(draft, useZoneSettings());
   const [templateSource, setTemplateSource] = useState<TemplateSource | null>(null);
+  // The note of a generated workout says why it is in the plan.
+  const hasRationale = Boolean(workout?.planId && draft.note);
   useDiscardGuard(form.hasUnsavedChanges);
 
   return (
@@ -62,7 +64,12 @@ export function WorkoutEditor({ workout, defaultDate }: WorkoutEditorProps): Rea
               dateStyle="weekdayDate"
             />
           </Row>
-          <ShapeCard steps={draft.steps} estimate={estimate} />
+          {hasRationale && (
+            <Text variant="caption" tone="secondary" numberOfLines={3}>
+              {draft.note}
+            </Text>
+          )}
+          <ShapeCard workout={draft} estimate={estimate} />
           <StepsField sport={draft.sport} />
           {draft.sport === 'strength' && <StrengthDurationField steps={draft.steps} />}
           {draft.steps.length === 0 && <TemplateSourceRows onSelect={setTemplateSource} />}

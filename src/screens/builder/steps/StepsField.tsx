@@ -1,25 +1,34 @@
-import type { RepeatGroup, WorkoutSport, WorkoutStep } from '@taperline/domain/records';
+import type { RepeatGroup, UnitSystem, WorkoutSport, WorkoutStep } from '@taperline/domain/records';
+import { convertToStored } from '@taperline/domain/units';
 import { isRepeatGroup, type StepPath } from '@taperline/domain/workouts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Row } from '@/components/common';
 import { FieldFrame, useFormField } from '@/components/forms';
+import { useUnits } from '@/i18n/units';
 import { ExerciseSheet } from '../stepSheet/ExerciseSheet';
 import { StepSheet } from '../stepSheet/StepSheet';
 import { RepeatGroupCard } from './RepeatGroupCard';
 import type { StepEditor } from './stepEditor';
 import { StepRow } from './StepRow';
 
-const NEW_REPEAT_GROUP: RepeatGroup = {
-  repeats: 6,
-  steps: [
-    { type: 'interval', durationSec: 180, target: { zone: 4 } },
-    { type: 'recovery', durationSec: 120, target: { zone: 1 } },
-  ],
-};
+function buildRepeatGroup(sport: WorkoutSport, system: UnitSystem): RepeatGroup {
+  const isSwim = sport === 'swim';
+  const length = isSwim
+    ? { distanceM: convertToStored('swimDistance', 100, system) }
+    : { durationSec: 180 };
+  return {
+    repeats: 6,
+    steps: [
+      { type: 'interval', ...length, target: { zone: 4 } },
+      { type: 'recovery', durationSec: isSwim ? 20 : 120, target: { zone: 1 } },
+    ],
+  };
+}
 
 function AddButtons({ editor }: { editor: StepEditor }): ReactNode {
   const { t } = useTranslation();
+  const { system } = useUnits();
   const { sport, steps, setSteps, openSheet } = editor;
   return (
     <Row gap="sm">
@@ -36,7 +45,7 @@ function AddButtons({ editor }: { editor: StepEditor }): ReactNode {
           variant="surface"
           icon="repeat"
           label={t('builder.addRepeat')}
-          onPress={() => setSteps([...steps, NEW_REPEAT_GROUP])}
+          onPress={() => setSteps([...steps, buildRepeatGroup(sport, system)])}
         />
       )}
     </Row>
