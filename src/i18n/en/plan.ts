@@ -6,7 +6,9 @@ export const plan = {
     action: 'Create plan',
     covered:
       'Your plan for {{name}} runs through this race and can make room for it, so this one needs no plan of its own.',
-    openCovering: 'Open',
+    coveredTitle: 'Already in your plan',
+    openCovering: 'Open that plan',
+    createSeparate: 'Give it its own plan',
     pastRace: 'This race has passed, so there is nothing left to plan.',
     distantRace: 'Plans cover up to three years. Come back when this race is closer.',
     cancelledRace: 'This race is cancelled, so its workouts are off your calendar.',
@@ -30,6 +32,7 @@ export const plan = {
       weeklyHours: 'Hours a week',
       longestRun: 'Longest run',
       longestRide: 'Longest ride',
+      longestHint: 'Time, not distance',
     },
     errors: {
       offline: 'Making a plan needs a connection. Nothing was saved.',
@@ -68,7 +71,7 @@ export const plan = {
         'Your target time isn’t rated: that takes a road course and, in your profile, a threshold for each sport.',
       cutoff_at_risk: 'Your predicted finish may be slower than the cutoff.',
     },
-    range: 'Likely range: {{fast}}–{{slow}}',
+    range: 'Likely range: {{fast}} to {{slow}}',
     whatWouldChangeIt: 'What would change it',
     remedies: {
       more_hours: 'Make room for {{value}} hours in your biggest weeks.',
@@ -81,7 +84,7 @@ export const plan = {
     workoutsDone: 'Workouts done',
     doneOf: 'of {{count}}',
     fitnessGained: 'Fitness gained',
-    predictedFinish: 'Predicted finish',
+    likelyFinish: 'Likely finish',
     workoutsLeft: 'Workouts to go',
   },
   warnings: {
@@ -115,6 +118,8 @@ export const plan = {
     recovery: 'Recovery',
     done: '{{done}} of {{count}} done',
     statuses: { done: 'Done', skipped: 'Skipped' },
+    showEarlier_one: 'Show 1 earlier week',
+    showEarlier_other: 'Show {{count}} earlier weeks',
     noWorkouts: 'No workouts',
     missing: 'This block is no longer part of the plan.',
   },

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Column, Figure, Icon, Row, RowGroup, Text, Touchable } from '@/components/common';
 import { formatDateRange } from '@/i18n/dates';
-import { joinFacts } from '@/i18n/races';
 import { RADIUS, SPACE, useTheme } from '@/theme';
 
 interface BlockRowProps {
@@ -33,12 +32,14 @@ function BlockRow({ block, currentWeek, onPress }: BlockRowProps): ReactNode {
           <Text variant="strong">{t(`common.phases.${block.phase}`)}</Text>
           {position && <Badge label={position} tint={color} />}
         </Row>
-        <Text variant="caption" tone="secondary">
-          {joinFacts(
-            formatDateRange(block.startDate, getBlockEndDate(block)),
-            t(`plan.blocks.focus.${block.phase}`),
-          )}
-        </Text>
+        <Row wrap style={styles.details}>
+          <Text variant="caption" tone="secondary">
+            {formatDateRange(block.startDate, getBlockEndDate(block))}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {t(`plan.blocks.focus.${block.phase}`)}
+          </Text>
+        </Row>
       </Column>
       <Figure variant="section" value={String(weekCount)} unit={t('plan.blocks.weekUnit')} />
       <Icon name="chevron-forward" size={16} tone="muted" />
@@ -78,5 +79,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
   },
+  details: { columnGap: SPACE.sm },
   marker: { width: 4, height: 32, marginRight: SPACE.xs, borderRadius: RADIUS.round },
 });

@@ -1,8 +1,15 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PendingContent, Screen, ScreenBody, StatusMessage, TitleBar } from '@/components/common';
+import {
+  Button,
+  PendingContent,
+  Screen,
+  ScreenBody,
+  StatusMessage,
+  TitleBar,
+} from '@/components/common';
 import { useActivePlan } from '@/hooks/usePlans';
 import type { ScreenProps } from '@/navigation/routes';
 import { SPACE } from '@/theme';
@@ -13,7 +20,10 @@ export function PlanBlockScreen({ navigation, route }: ScreenProps<'PlanBlock'>)
   const { raceId, phase } = route.params;
   const source = useActivePlan(raceId);
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.gutter;
-  const weeks = source.data?.progress.weeks.filter((week) => week.phase === phase);
+  const weeks = source.data?.progress.weeks.filter((week) => week.phase === phase) ?? [];
+  const [arePastWeeksShown, setArePastWeeksShown] = useState(false);
+  const currentWeek = weeks.find((week) => week.isCurrent);
+  const hiddenWeekCount = currentWeek && !arePastWeeksShown ? currentWeek.indexInPhase : 0;
 
   return (
     <Screen>
@@ -24,11 +34,20 @@ export function PlanBlockScreen({ navigation, route }: ScreenProps<'PlanBlock'>)
       />
       <ScreenBody isScrollable={false}>
         <FlatList
-          data={weeks}
+          data={weeks.slice(hiddenWeekCount)}
           keyExtractor={(week) => week.startDate}
           renderItem={({ item }) => <PlanWeekCard week={item} />}
           initialNumToRender={3}
           contentContainerStyle={[styles.list, { paddingBottom }]}
+          ListHeaderComponent={
+            hiddenWeekCount > 0 ? (
+              <Button
+                variant="surface"
+                label={t('plan.blocks.showEarlier', { count: hiddenWeekCount })}
+                onPress={() => setArePastWeeksShown(true)}
+              />
+            ) : null
+          }
           ListEmptyComponent={
             source.data === undefined ? (
               <PendingContent source={source} skeletonHeights={[280, 280]} />

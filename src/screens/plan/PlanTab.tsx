@@ -5,31 +5,16 @@ import { MAX_PLAN_DAY_COUNT } from '@taperline/domain/plans';
 import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, PendingContent, ProNotice, ScreenBody, StatusMessage } from '@/components/common';
+import { Button, PendingContent, ProNotice, ScreenBody, StatusMessage } from '@/components/common';
 import { useIsPro, useToday } from '@/hooks';
 import { useActivePlan, useOverlappingPlanRace } from '@/hooks/usePlans';
 import { PlanOverview } from './PlanOverview';
-
-/** Points to the plan for a later race, when that plan already runs through this one. */
-function CoveringPlanNotice({ race }: { race: PlannedRace }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const laterRace = useOverlappingPlanRace(race);
-  if (!laterRace) return null;
-  const openLaterPlan = (): void =>
-    navigation.navigate('Race', { raceId: laterRace.id, tab: 'plan' });
-  return (
-    <Notice
-      message={t('plan.empty.covered', { name: laterRace.name })}
-      action={{ label: t('plan.empty.openCovering'), onPress: openLaterPlan }}
-    />
-  );
-}
 
 function PlanInvitation({ race }: { race: PlannedRace }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPro = useIsPro();
+  const laterRace = useOverlappingPlanRace(race);
   const dayCount = countDaysBetween(useToday(), race.date);
   const text = { title: t('plan.empty.title'), message: t('plan.empty.message') };
 
@@ -37,12 +22,29 @@ function PlanInvitation({ race }: { race: PlannedRace }): ReactNode {
   if (dayCount > MAX_PLAN_DAY_COUNT) {
     return <StatusMessage icon="hourglass-outline" message={t('plan.empty.distantRace')} />;
   }
+  const openGenerator = (): void => navigation.navigate('PlanGenerator', { raceId: race.id });
+  if (laterRace) {
+    const openLaterPlan = (): void =>
+      navigation.navigate('Race', { raceId: laterRace.id, tab: 'plan' });
+    return (
+      <>
+        <StatusMessage
+          icon="calendar-outline"
+          title={t('plan.empty.coveredTitle')}
+          message={t('plan.empty.covered', { name: laterRace.name })}
+          action={{ label: t('plan.empty.openCovering'), onPress: openLaterPlan }}
+        />
+        {isPro && (
+          <Button variant="ghost" label={t('plan.empty.createSeparate')} onPress={openGenerator} />
+        )}
+      </>
+    );
+  }
   if (!isPro) {
     return (
       <ProNotice {...text} onUpgrade={() => navigation.navigate('Paywall', { raceId: race.id })} />
     );
   }
-  const openGenerator = (): void => navigation.navigate('PlanGenerator', { raceId: race.id });
   return (
     <StatusMessage
       {...text}
@@ -66,7 +68,6 @@ export function PlanTab({ race }: { race: PlannedRace }): ReactNode {
   if (source.data) return <PlanOverview race={race} {...source.data} />;
   return (
     <ScreenBody>
-      {source.data === null && <CoveringPlanNotice race={race} />}
       {source.data === null ? (
         <PlanInvitation race={race} />
       ) : (

@@ -5,8 +5,11 @@ import { formatMinutes } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Column, Icon, ListRow, Row, RowGroup, SportDisc, Text } from '@/components/common';
+import { formatWorkoutDistance } from '@/components/workouts';
+import { useZoneSettings } from '@/hooks';
 import { formatCalendarDate, formatDateRange } from '@/i18n/dates';
 import { joinFacts } from '@/i18n/races';
+import { useUnits } from '@/i18n/units';
 
 /** A stored workout, or one of a draft, which has no id or status yet. */
 export type ListedWorkout = GeneratedPlan['workouts'][number] &
@@ -21,6 +24,7 @@ function WorkoutRow({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const distance = formatWorkoutDistance(workout, useZoneSettings(), useUnits());
   const { id, status = 'planned' } = workout;
   const statusLabel = status === 'planned' ? null : t(`plan.blocks.statuses.${status}`);
   return (
@@ -29,6 +33,7 @@ function WorkoutRow({
       hint={joinFacts(
         formatCalendarDate(workout.date),
         formatMinutes(workout.estDurationMin),
+        distance,
         statusLabel,
       )}
       leading={<SportDisc sport={workout.sport} />}

@@ -1,9 +1,9 @@
-import { formatClockTime } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureRow, type LabelledFigure } from '@/components/common';
 import { useFitnessGain, type ActivePlan } from '@/hooks/usePlans';
 import { useUnits } from '@/i18n/units';
+import { formatPrediction } from './verdictText';
 
 export function ProgressFigures({ plan, progress }: ActivePlan): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function ProgressFigures({ plan, progress }: ActivePlan): ReactNode {
       value: fitnessGain === undefined ? '–' : formatGain(fitnessGain),
     },
     prediction
-      ? { label: t('plan.verdict.predictedFinish'), value: formatClockTime(prediction.likelySec) }
+      ? { label: t('plan.verdict.likelyFinish'), value: formatPrediction(prediction.likelySec) }
       : { label: t('plan.verdict.workoutsLeft'), value: formatNumber(workoutCount - dueCount) },
   ];
   return <FigureRow figures={figures} />;

@@ -1,11 +1,16 @@
 import type { PlanVerdict, VerdictReason, VerdictRemedy } from '@taperline/domain/records';
-import { formatClockTime, formatMinutes } from '@taperline/domain/units';
+import { formatClockTime, formatHoursAndMinutes, formatMinutes } from '@taperline/domain/units';
 import type { TFunction } from 'i18next';
 
 interface VerdictText {
   headline: string;
   reasons: string[];
   remedies: string[];
+}
+
+/** From an hour on, a prediction is shown to the minute: its seconds would be false precision. */
+export function formatPrediction(timeSec: number): string {
+  return timeSec < 3600 ? formatClockTime(timeSec) : formatHoursAndMinutes(timeSec / 60);
 }
 
 function describeReason(
@@ -28,8 +33,8 @@ function describeRemedy({ code, value }: VerdictRemedy, t: TFunction): string {
 function describeReasons({ reasons, predictedFinish }: PlanVerdict, t: TFunction): string[] {
   if (!predictedFinish) return reasons.map((reason) => describeReason(reason, t));
   const range = t('plan.verdict.range', {
-    fast: formatClockTime(predictedFinish.fastSec),
-    slow: formatClockTime(predictedFinish.slowSec),
+    fast: formatPrediction(predictedFinish.fastSec),
+    slow: formatPrediction(predictedFinish.slowSec),
   });
   // The range already shows that the time is within reach.
   const otherReasons = reasons.filter(({ code }) => code !== 'time_within_reach');

@@ -17,6 +17,7 @@ export interface LibrarySession extends SessionContent {
 
 const HARD_ROLES: EnduranceTemplate['roles'] = ['key', 'secondKey', 'steady'];
 const LABELLED_ROLES: EnduranceTemplate['roles'] = [...HARD_ROLES, 'runWalk'];
+const NO_BREAK_SPACE = '\u00a0';
 const STRENGTH_ROUND_MIN = 10;
 const LIBRARY_DURATIONS_MIN = { easy: 45, hard: 60, long: 120, strength: 30 };
 const MAX_LIBRARY_SWIM_MIN = 60;
@@ -49,7 +50,10 @@ export function buildSession(
       : buildEnduranceSteps(template, size, settings);
   const content = {
     sport,
-    title: setLabel && hasAnyRole(template, LABELLED_ROLES) ? `${title} ${setLabel}` : title,
+    title:
+      setLabel && hasAnyRole(template, LABELLED_ROLES)
+        ? `${title} ${setLabel.replaceAll(' ', NO_BREAK_SPACE)}`
+        : title,
     steps,
     estDurationMin: size.durationMin,
     estLoad: estimateWorkout({ sport, steps }, settings.zoneSettings).load,

@@ -41,6 +41,7 @@ const MIN_WORK_DISTANCE = 50;
 /** A shorter remainder joins the cool-down. */
 const MIN_EASY_STEP_SEC = 300;
 const FUELLING_FROM_MIN = 90;
+const EASY_NOTE = 'Easy enough to talk in full sentences';
 const FUELLING_NOTE = 'Practise race fuelling: eat and drink every 20–30 minutes';
 
 function getWarmupSec(durationMin: number): number {
@@ -129,7 +130,8 @@ function createEasySegment(template: EnduranceTemplate, durationMin: number, sec
     return { sec, effort: 1, isByFeel: true, note: template.easyNote };
   }
   const needsFuel = template.sport !== 'swim' && durationMin >= FUELLING_FROM_MIN;
-  const note = [template.easyNote, needsFuel && FUELLING_NOTE].filter(Boolean).join('. ');
+  const easyNote = template.easyNote ?? (template.sport !== 'swim' && EASY_NOTE);
+  const note = [easyNote, needsFuel && FUELLING_NOTE].filter(Boolean).join('. ');
   return { sec, effort: 2, note };
 }
 

@@ -102,6 +102,7 @@ export function RecentTrainingFields({
             name="longestRunMin"
             placeholder={formatEstimate(estimate?.longestRunMin)}
             label={t('plan.form.recent.longestRun')}
+            hint={t('plan.form.recent.longestHint')}
             unit={unit}
           />
         )}
@@ -111,6 +112,7 @@ export function RecentTrainingFields({
             name="longestRideMin"
             placeholder={formatEstimate(estimate?.longestRideMin)}
             label={t('plan.form.recent.longestRide')}
+            hint={t('plan.form.recent.longestHint')}
             unit={unit}
           />
         )}
