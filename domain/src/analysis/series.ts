@@ -1,4 +1,5 @@
 import { bisectLeft } from 'd3-array';
+import { interpolateValue } from '../math';
 import type { Series } from './samples';
 
 /** Returns the seconds that sample `index` stands for: the time since the one before it. */
@@ -78,5 +79,5 @@ export function interpolateColumn(
   if (index === 0) return outputs[0]!;
   if (index === inputs.length) return outputs[index - 1]!;
   const fraction = (input - inputs[index - 1]!) / (inputs[index]! - inputs[index - 1]!);
-  return outputs[index - 1]! + fraction * (outputs[index]! - outputs[index - 1]!);
+  return interpolateValue(outputs[index - 1]!, outputs[index]!, fraction);
 }

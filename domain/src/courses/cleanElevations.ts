@@ -1,5 +1,5 @@
+import { interpolateValue } from '../math';
 import type { MeasuredPoint } from './geometry';
-import { interpolateValue } from './interpolation';
 
 /** A smaller change between two points is noise, which smoothing handles, at any slope. */
 const MIN_JUMP_M = 15;

@@ -1,11 +1,8 @@
 import { bisector } from 'd3-array';
+import { interpolateValue } from '../math';
 import type { MeasuredPoint } from './geometry';
 
 const kmBisector = bisector((point: MeasuredPoint) => point.km);
-
-export function interpolateValue(from: number, to: number, fraction: number): number {
-  return from + (to - from) * fraction;
-}
 
 /** Returns `degrees` in [-180, 180], so that a step across the antimeridian stays short. */
 export function wrapLongitude(degrees: number): number {

@@ -1,4 +1,5 @@
 import { least, pairs, range } from 'd3-array';
+import { clampValue, interpolateValue } from '../math';
 import { MAX_CHECKPOINT_COUNT, type Checkpoint, type Position } from '../records';
 import {
   computeDistanceKm,
@@ -7,7 +8,7 @@ import {
   type MeasuredPoint,
 } from './geometry';
 import type { Waypoint } from './gpxPoints';
-import { interpolateValue, wrapLongitude } from './interpolation';
+import { wrapLongitude } from './interpolation';
 
 const MAX_OFFSET_KM = 0.15;
 /** A later pass counts when it comes this close to being the nearest one. */
@@ -47,7 +48,7 @@ function projectOntoEdge(target: Position, from: MeasuredPoint, to: MeasuredPoin
   const edgeY = to.lat - from.lat;
   const isGap = from.km === to.km;
   const unclamped = isGap ? 0 : (targetX * edgeX + targetY * edgeY) / (edgeX ** 2 + edgeY ** 2);
-  const fraction = Math.min(1, Math.max(0, unclamped));
+  const fraction = clampValue(unclamped, 0, 1);
   return {
     km: interpolateValue(from.km, to.km, fraction),
     offsetKm: Math.hypot(targetX - edgeX * fraction, targetY - edgeY * fraction) * KM_PER_DEGREE,

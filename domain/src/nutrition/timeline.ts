@@ -1,4 +1,5 @@
 import { bisector } from 'd3-array';
+import { interpolateValue } from '../math';
 import type { FieldsOf, LegSport, TimedLeg } from '../records';
 
 /** When the athlete is where. With no `legs`, the race is one stretch on land of unknown length. */
@@ -72,7 +73,7 @@ export function getPositionAtMinute(
   const next = leg.splits[splitIndex];
   if (!next) return null;
   const fraction = Math.max(minute - previous.minute, 0) / (next.minute - previous.minute);
-  return { legIndex, sport: leg.sport, km: previous.km + fraction * (next.km - previous.km) };
+  return { legIndex, sport: leg.sport, km: interpolateValue(previous.km, next.km, fraction) };
 }
 
 /** Returns `timeline` with every minute multiplied so that it ends at `durationMin`. */

@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import { interpolateValue } from '../courses';
+import { interpolateValue } from '../math';
 import { computeRunGradeFactor, computeTrailGradeFactor, MIN_ROAD_FACTOR } from './gradeFactors';
 import { computeBikeSpeed, convertPaceToPower } from './power';
 import { getSegmentLengthKm, splitProfile, type ElevationProfile } from './profile';

@@ -1,4 +1,5 @@
 import { measurePoints, type MeasuredPoint } from '../courses';
+import { clampValue, interpolateValue } from '../math';
 import type { CoursePoint } from '../records';
 
 const SHORT_COURSE_KM = 5;
@@ -71,7 +72,7 @@ function createElevationReader(points: MeasuredPoint[]): (km: number) => number 
     while (after && after.km <= km) after = points[++index];
     const before = points[index - 1];
     if (!before || !after) return before?.eleM ?? 0;
-    return before.eleM + ((after.eleM - before.eleM) * (km - before.km)) / (after.km - before.km);
+    return interpolateValue(before.eleM, after.eleM, (km - before.km) / (after.km - before.km));
   };
 }
 
@@ -92,7 +93,7 @@ export function splitProfile(
     intervals.push({
       endKm,
       lengthKm,
-      gradePct: Math.max(-MAX_GRADE_PCT, Math.min(gradePct, MAX_GRADE_PCT)),
+      gradePct: clampValue(gradePct, -MAX_GRADE_PCT, MAX_GRADE_PCT),
     });
     startEleM = endEleM;
   }

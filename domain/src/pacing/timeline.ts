@@ -1,5 +1,5 @@
 import { bisector } from 'd3-array';
-import { interpolateValue } from '../courses';
+import { interpolateValue } from '../math';
 import type { TimedStep } from './legModel';
 import { getSegmentLengthKm, splitProfile } from './profile';
 import type { PacedLeg, PacingSegment, Stop, TimelineEntry } from './types';

@@ -11,8 +11,3 @@ export function roundDownToStep(minutes: number): number {
 export function roundUpToStep(minutes: number, stepMin = DURATION_STEP_MIN): number {
   return Math.max(0, Math.ceil(minutes / stepMin - EPSILON)) * stepMin;
 }
-
-/** `upper` takes precedence when it is below `lower`. */
-export function clampValue(value: number, lower: number, upper: number): number {
-  return Math.min(Math.max(value, lower), upper);
-}

@@ -1,5 +1,5 @@
+import { clampValue } from '../math';
 import type { EnduranceSport, Experience, PlanRace, PlanRequest } from '../records';
-import { clampValue } from './arithmetic';
 import {
   computeEventDemands,
   EXPERIENCE_INDEXES,

@@ -1,3 +1,4 @@
+import { wrapLongitude } from '@taperline/domain/courses';
 import type { Position } from '@taperline/domain/records';
 import { extent } from 'd3-array';
 
@@ -16,9 +17,8 @@ export function fitProjection(
 ): Projection {
   const origin = positions[0] ?? { lat: 0, lon: 0 };
   const longitudeScale = Math.cos((origin.lat * Math.PI) / 180);
-  // The modulo keeps a route that crosses the antimeridian continuous.
   const getEasting = ({ lon }: Position): number =>
-    (((lon - origin.lon + 540) % 360) - 180) * longitudeScale;
+    wrapLongitude(lon - origin.lon) * longitudeScale;
 
   const [west = 0, east = 0] = extent(positions, getEasting);
   const [south = 0, north = 0] = extent(positions, ({ lat }) => lat);

@@ -1,3 +1,4 @@
+import { clampValue } from '@taperline/domain/math';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { defineStyles, RADIUS, useTheme } from '@/theme';
@@ -12,7 +13,7 @@ interface ProgressBarProps {
 export function ProgressBar({ label, fraction, color }: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
-  const percent = Math.round(Math.min(Math.max(fraction || 0, 0), 1) * 100);
+  const percent = Math.round(clampValue(fraction || 0, 0, 1) * 100);
   return (
     <View
       accessible

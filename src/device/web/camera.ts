@@ -1,4 +1,5 @@
-import { wrapLongitude } from '@taperline/domain/courses';
+import { RADIANS_PER_DEGREE, wrapLongitude } from '@taperline/domain/courses';
+import { clampValue } from '@taperline/domain/math';
 import type { Position } from '@taperline/domain/records';
 import type { MapRegion } from '../map';
 
@@ -14,14 +15,9 @@ export interface Camera {
   pixelsPerDegree: number;
 }
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const MAX_LATITUDE = 85;
 const MIN_PIXELS_PER_DEGREE = 1;
 const MAX_PIXELS_PER_DEGREE = 500_000;
-
-function clampNumber(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 function projectLatitude(lat: number): number {
   return Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
@@ -29,7 +25,7 @@ function projectLatitude(lat: number): number {
 
 function unprojectLatitude(northing: number): number {
   const lat = Math.atan(Math.sinh(northing * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
-  return clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE);
+  return clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE);
 }
 
 export function projectPosition(
@@ -81,7 +77,7 @@ export function zoomCamera(
   factor: number,
   anchor: PixelOffset = { x: 0, y: 0 },
 ): Camera {
-  const pixelsPerDegree = clampNumber(
+  const pixelsPerDegree = clampValue(
     camera.pixelsPerDegree * factor,
     MIN_PIXELS_PER_DEGREE,
     MAX_PIXELS_PER_DEGREE,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clampValue } from '@taperline/domain/math';
 import {
   NUTRIENT_NAMES,
   type FuelPlan,
@@ -68,7 +69,7 @@ function LaneMarks({ nutrient, minutes, laneIndex }: Lane & { laneIndex: number 
   const { scaleX, scaleY, left, right } = useChartScales();
   const fill = getNutrientColor(colors, nutrient);
   const spacing = (right - left) / minutes.length;
-  const width = Math.max(Math.min(spacing / 2, MAX_MARK_WIDTH), MIN_MARK_WIDTH);
+  const width = clampValue(spacing / 2, MIN_MARK_WIDTH, MAX_MARK_WIDTH);
   const y = scaleY(laneIndex);
 
   return minutes.map((minute) => {

@@ -1,7 +1,7 @@
 import { max, sum } from 'd3-array';
-import { interpolateValue } from '../../courses/interpolation';
+import { clampValue, interpolateValue } from '../../math';
 import type { EnduranceSport, Experience, PlanRace } from '../../records';
-import { clampValue, roundUpToStep } from '../arithmetic';
+import { roundUpToStep } from '../arithmetic';
 import type { EventRow, EventTable } from './eventTables';
 import { classifyEvent, type EventType } from './eventType';
 

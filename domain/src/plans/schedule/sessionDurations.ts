@@ -1,6 +1,7 @@
 import { least, sum } from 'd3-array';
+import { clampValue } from '../../math';
 import type { WorkoutSport } from '../../records';
-import { clampValue, DURATION_STEP_MIN, roundUpToStep } from '../arithmetic';
+import { DURATION_STEP_MIN, roundUpToStep } from '../arithmetic';
 import type { TrainingLevel } from '../athlete';
 import type { EventDemands } from '../event/eventDemands';
 import { computeSessionLimit, computeWeeklyRunLimit, type TrainingHistory } from './growthLimits';

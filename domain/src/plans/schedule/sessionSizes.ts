@@ -1,5 +1,6 @@
+import { clampValue } from '../../math';
 import type { EnduranceSport, WorkoutSport } from '../../records';
-import { clampValue, roundDownToStep, roundUpToStep } from '../arithmetic';
+import { roundDownToStep, roundUpToStep } from '../arithmetic';
 import type { EventDemands } from '../event/eventDemands';
 import { MIN_SESSION_MIN } from './slotDays';
 import type { SessionRole, Slot } from './weekSlots';

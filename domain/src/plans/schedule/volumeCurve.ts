@@ -1,5 +1,5 @@
-import { interpolateValue } from '../../courses/interpolation';
-import { clampValue, roundUpToStep } from '../arithmetic';
+import { clampValue, interpolateValue } from '../../math';
+import { roundUpToStep } from '../arithmetic';
 import { computeSessionAim, scaleLevel, takeLowerLevel, type TrainingLevel } from '../athlete';
 import type { PlanContext, WeekOutline } from '../planContext';
 import { estimateRaceDuration } from '../verdict/finishTime';

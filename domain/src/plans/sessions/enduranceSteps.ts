@@ -1,4 +1,4 @@
-import { interpolateValue } from '../../courses/interpolation';
+import { clampValue, interpolateValue } from '../../math';
 import type {
   EnduranceSport,
   EnduranceStep,
@@ -8,7 +8,7 @@ import type {
 } from '../../records';
 import { convertToDisplay, convertToStored, getUnit } from '../../units';
 import { estimateStep } from '../../workouts';
-import { clampValue, roundDownToStep } from '../arithmetic';
+import { roundDownToStep } from '../arithmetic';
 import type { EnduranceTemplate, MainSet, Segment } from './sessionTemplate';
 import { resolveTarget, type TargetSettings } from './stepTargets';
 

@@ -1,6 +1,6 @@
+import { clampValue } from '../../math';
 import { getSportThreshold } from '../../pacing/endurance';
 import type { EnduranceSport, StepTarget } from '../../records';
-import { clampValue } from '../arithmetic';
 import type { PlanContext } from '../planContext';
 import { estimateRaceDuration, estimateSports, predictFinishRange } from '../verdict/finishTime';
 import { assessGoalTime } from '../verdict/goalTime';

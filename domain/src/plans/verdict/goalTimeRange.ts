@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
+import { clampValue } from '../../math';
 import { getRaceLegs, type RaceFormat } from '../../races';
 import { MAX_DURATION_SEC, type LegSport } from '../../records';
-import { clampValue } from '../arithmetic';
 
 /** Faster than any record. */
 const FASTEST_SEC_PER_KM: Record<LegSport, number> = { swim: 500, bike: 60, run: 130, other: 60 };
