@@ -3,7 +3,12 @@ import {
   groupActivitiesByWeek,
   type ActivityWeek,
 } from '@taperline/domain/analysis';
-import { addCalendarDays, getWeekStart, type CalendarDate } from '@taperline/domain/dates';
+import {
+  addCalendarDays,
+  getSurroundingRange,
+  getWeekStart,
+  type CalendarDate,
+} from '@taperline/domain/dates';
 import type { Activity, ActivitySport, Workout } from '@taperline/domain/records';
 import type { RecordStore } from './recordStore';
 
@@ -61,7 +66,7 @@ export async function readActivityPage(
 
 /** Includes the adjacent days, since two sources can disagree on a session's time zone. */
 export function listActivitiesAround(store: RecordStore, date: CalendarDate): Promise<Activity[]> {
-  const localDate = { from: addCalendarDays(date, -1), to: addCalendarDays(date, 1) };
+  const localDate = getSurroundingRange(date, 1);
   return store.listRecords('activity', { where: { localDate } });
 }
 

@@ -6,6 +6,7 @@ import {
   type PlanContext,
 } from '@taperline/domain/calendar';
 import { addCalendarDays, type DateRange } from '@taperline/domain/dates';
+import { MAX_PLAN_DAY_COUNT } from '@taperline/domain/plans';
 import {
   WORKOUT_SPORTS,
   type Activity,
@@ -14,9 +15,6 @@ import {
 } from '@taperline/domain/records';
 import { sort } from 'd3-array';
 import type { RecordStore } from './recordStore';
-
-/** How far past a date the race of its plan is searched for. */
-export const MAX_PLAN_DAY_COUNT = 3 * 365;
 
 export interface StoredTrainingLog {
   workouts: Workout[];

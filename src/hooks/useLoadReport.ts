@@ -1,8 +1,9 @@
 import { addCalendarDays } from '@taperline/domain/dates';
 import { buildLoadReport, getLoadReportRange, type LoadReport } from '@taperline/domain/load';
+import { MAX_PLAN_DAY_COUNT } from '@taperline/domain/plans';
 import type { PlannedRace } from '@taperline/domain/records';
 import type { Loadable } from '@/components/common';
-import { MAX_PLAN_DAY_COUNT, readTrainingLog } from '@/db/trainingQueries';
+import { readTrainingLog } from '@/db/trainingQueries';
 import { useToday } from './useClock';
 import { useZoneSettings } from './useProfile';
 import { useRecordQuery } from './useRecords';

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { getTrailingRange } from '@taperline/domain/load';
+import { getTrailingRange } from '@taperline/domain/dates';
 import {
   getMilestoneId,
   listMilestones,

@@ -3,7 +3,7 @@ import {
   buildMoveFields,
   findAdjacentHardWorkout,
 } from '@taperline/domain/calendar';
-import { addCalendarDays, type CalendarDate } from '@taperline/domain/dates';
+import { getSurroundingRange, type CalendarDate } from '@taperline/domain/dates';
 import type { FieldsOf, Workout, WorkoutStatus } from '@taperline/domain/records';
 import { useTranslation } from 'react-i18next';
 import { playOutcomeHaptic, useAsyncAction } from '@/components/common';
@@ -46,7 +46,7 @@ export function useWorkoutActions(): WorkoutActions {
 
   const [moveWorkout] = useAsyncAction(async (workout: Workout, date: CalendarDate) => {
     if (date === workout.date) return;
-    const adjacentDays = { from: addCalendarDays(date, -1), to: addCalendarDays(date, 1) };
+    const adjacentDays = getSurroundingRange(date, 1);
     const hardWorkout = findAdjacentHardWorkout(
       workout,
       date,

@@ -1,5 +1,9 @@
-import { addCalendarDays, getLocalDate, type CalendarDate } from '@taperline/domain/dates';
-import { lightFormat } from 'date-fns';
+import {
+  addCalendarDays,
+  getLocalDate,
+  getLocalTime,
+  type CalendarDate,
+} from '@taperline/domain/dates';
 import { DEVICE_LOCALE } from './locale';
 
 /** Each comment is an example in en-GB. */
@@ -67,5 +71,5 @@ export function formatTimeOfDay(time: string): string {
 /** Formats an ISO instant as its date and time in the phone's time zone. */
 export function formatInstant(instant: string, style: DateStyle = 'weekdayDate'): string {
   const date = new Date(instant);
-  return `${formatUtc(getLocalDate(date), style)}, ${formatTimeOfDay(lightFormat(date, 'HH:mm'))}`;
+  return `${formatUtc(getLocalDate(date), style)}, ${formatTimeOfDay(getLocalTime(date))}`;
 }

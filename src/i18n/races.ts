@@ -1,8 +1,7 @@
-import { getTimeInZone } from '@taperline/domain/dates';
+import { getLocalTime, getTimeInZone } from '@taperline/domain/dates';
 import { getDateAtRace, getLegKind } from '@taperline/domain/races';
 import type { PlannedRace, RaceLeg } from '@taperline/domain/records';
 import type { UnitFormatter } from '@taperline/domain/units';
-import { lightFormat } from 'date-fns';
 import { formatCalendarDate, formatTimeOfDay, type DateStyle } from './dates';
 import { i18n } from './index';
 
@@ -53,7 +52,7 @@ export function formatCheckpointName(name: string): string {
 export function formatRaceClock(race: PlannedRace, instant: Date): string {
   const date = getDateAtRace(race, instant);
   const time = formatTimeOfDay(
-    race.timeZone ? getTimeInZone(instant, race.timeZone) : lightFormat(instant, 'HH:mm'),
+    race.timeZone ? getTimeInZone(instant, race.timeZone) : getLocalTime(instant),
   );
   return date === race.date ? time : `${formatCalendarDate(date, 'weekday')} ${time}`;
 }

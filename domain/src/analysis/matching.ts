@@ -1,5 +1,5 @@
 import { cross, sort } from 'd3-array';
-import { addCalendarDays, countDaysBetween, type DateRange } from '../dates';
+import { countDaysBetween, getSurroundingRange, type DateRange } from '../dates';
 import type { Activity, Workout } from '../records';
 import { getActivityDate } from './activityTime';
 import { computeSimilarity } from './duplicates';
@@ -60,11 +60,7 @@ export function matchWorkouts(
 export const MATCH_RANGE_DAY_COUNT = 3;
 
 export function getMatchRange(activity: Activity): DateRange {
-  const date = getActivityDate(activity);
-  return {
-    from: addCalendarDays(date, -MATCH_RANGE_DAY_COUNT),
-    to: addCalendarDays(date, MATCH_RANGE_DAY_COUNT),
-  };
+  return getSurroundingRange(getActivityDate(activity), MATCH_RANGE_DAY_COUNT);
 }
 
 /** Lists the workouts without an activity: those in the activity's sport first, then the nearest. */

@@ -1,9 +1,10 @@
-import { lightFormat, parseISO } from 'date-fns';
-
 /** A day with no time or zone, as `YYYY-MM-DD`. String order is chronological order. */
 export type CalendarDate = string;
 
 export const MS_PER_DAY = 86_400_000;
+
+/** Monday to Sunday. */
+export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Returns the UTC day of `epochMs`. Day arithmetic runs in UTC, which has no clock changes. */
 export function getUtcDate(epochMs: number): CalendarDate {
@@ -36,14 +37,4 @@ export function getIsoWeekday(date: CalendarDate): number {
 /** Returns the Monday on or before `date`. */
 export function getWeekStart(date: CalendarDate): CalendarDate {
   return addCalendarDays(date, 1 - getIsoWeekday(date));
-}
-
-/** Returns the day of `instant` in the process's time zone. */
-export function getLocalDate(instant: Date): CalendarDate {
-  return lightFormat(instant, 'yyyy-MM-dd');
-}
-
-/** Returns the start of `date` in the process's time zone, for pickers and date formatters. */
-export function getLocalMidnight(date: CalendarDate): Date {
-  return parseISO(date);
 }

@@ -28,6 +28,16 @@ export function listRangeDates({ from, to }: DateRange): CalendarDate[] {
   return listCalendarDates(from, countDaysBetween(from, to) + 1);
 }
 
+/** Returns the range of `dayCount` days whose last day is `endDate`. */
+export function getTrailingRange(endDate: CalendarDate, dayCount: number): DateRange {
+  return { from: addCalendarDays(endDate, 1 - dayCount), to: endDate };
+}
+
+/** Returns the range from `dayCount` days before `date` to `dayCount` days after it. */
+export function getSurroundingRange(date: CalendarDate, dayCount: number): DateRange {
+  return { from: addCalendarDays(date, -dayCount), to: addCalendarDays(date, dayCount) };
+}
+
 /** Returns Monday to Sunday of the week that contains `date`. */
 export function getWeekRange(date: CalendarDate): DateRange {
   const from = getWeekStart(date);

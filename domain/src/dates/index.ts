@@ -1,3 +1,4 @@
 export * from './calendarDate';
 export * from './dateRange';
+export * from './localTime';
 export * from './timeZone';

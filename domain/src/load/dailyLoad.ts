@@ -1,11 +1,5 @@
 import { rollup, sum } from 'd3-array';
-import {
-  addCalendarDays,
-  filterByDateRange,
-  listRangeDates,
-  type CalendarDate,
-  type DateRange,
-} from '../dates';
+import { filterByDateRange, listRangeDates, type CalendarDate, type DateRange } from '../dates';
 import { listCompletedSessions, type TrainingLog } from './sessions';
 
 export interface DailyLoad {
@@ -36,11 +30,6 @@ export function computeDailyLoads(
     completedLoad: completedByDate.get(date) ?? 0,
     plannedLoad: plannedByDate.get(date) ?? 0,
   }));
-}
-
-/** Returns the range of `dayCount` days whose last day is `endDate`. */
-export function getTrailingRange(endDate: CalendarDate, dayCount: number): DateRange {
-  return { from: addCalendarDays(endDate, 1 - dayCount), to: endDate };
 }
 
 export function sumCompletedLoad(dailyLoads: readonly DailyLoad[], range: DateRange): number {

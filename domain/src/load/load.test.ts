@@ -1,11 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { listCalendarDates } from '../dates';
+import { getTrailingRange, listCalendarDates } from '../dates';
 import {
   computeDailyFitness,
   computeDailyLoads,
   computeIntensitySplit,
   computePercentages,
-  getTrailingRange,
   listCompletedSessions,
   sumCompletedLoad,
   summarizeLoad,

@@ -1,13 +1,14 @@
 import {
   addCalendarDays,
   filterByDateRange,
+  getTrailingRange,
   getWeekRange,
   type CalendarDate,
   type DateRange,
 } from '../dates';
 import type { Workout } from '../records';
 import type { ZoneSettings } from '../zones';
-import { computeDailyLoads, getTrailingRange, type DailyLoad } from './dailyLoad';
+import { computeDailyLoads, type DailyLoad } from './dailyLoad';
 import { FITNESS_HISTORY_DAYS, type DailyFitness } from './fitness';
 import { computeIntensitySplit, type IntensityShare } from './intensity';
 import { listCompletedSessions, type TrainingLog } from './sessions';

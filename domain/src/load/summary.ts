@@ -1,5 +1,5 @@
-import { addCalendarDays, type CalendarDate } from '../dates';
-import { getTrailingRange, sumCompletedLoad, type DailyLoad } from './dailyLoad';
+import { addCalendarDays, getTrailingRange, type CalendarDate } from '../dates';
+import { sumCompletedLoad, type DailyLoad } from './dailyLoad';
 
 export interface LoadSummary {
   sevenDayLoad: number;

@@ -1,6 +1,5 @@
 import { sort } from 'd3-array';
-import { parseISO } from 'date-fns';
-import { addCalendarDays, type CalendarDate } from '../dates';
+import { addCalendarDays, getLocalInstant, type CalendarDate } from '../dates';
 import type { ChecklistItem, PlannedRace } from '../records';
 
 export const DEFAULT_DUE_TIME = '18:00';
@@ -12,7 +11,7 @@ export function getRaceWeekStart(race: Pick<PlannedRace, 'date'>): CalendarDate 
 
 /** Returns the ISO instant of `date` and `time` (`HH:mm`) in the process's time zone. */
 export function buildDueInstant(date: CalendarDate, time = DEFAULT_DUE_TIME): string {
-  return parseISO(`${date}T${time}`).toISOString();
+  return getLocalInstant(date, time).toISOString();
 }
 
 function resolveDueAt(

@@ -1,9 +1,9 @@
-import { parseISO } from 'date-fns';
 import {
   addCalendarDays,
   getDateInZone,
   getInstantInZone,
   getLocalDate,
+  getLocalInstant,
   type CalendarDate,
 } from '../dates';
 import type { PlannedRace, RaceStatus } from '../records';
@@ -17,7 +17,7 @@ const MIDNIGHT = '00:00';
 
 /** A null `timeZone` means the process's time zone. */
 function getInstant(date: CalendarDate, time: string, timeZone: string | null): Date {
-  return timeZone ? getInstantInZone(date, time, timeZone) : parseISO(`${date}T${time}`);
+  return timeZone ? getInstantInZone(date, time, timeZone) : getLocalInstant(date, time);
 }
 
 /** Returns the instant of the start, or null when the race has no `startTime`. */

@@ -1,5 +1,5 @@
-import { isInDateRange, type CalendarDate } from '@taperline/domain/dates';
-import { getTrailingRange, type DailyLoad } from '@taperline/domain/load';
+import { getTrailingRange, isInDateRange, type CalendarDate } from '@taperline/domain/dates';
+import type { DailyLoad } from '@taperline/domain/load';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDateRange } from '@/i18n/dates';

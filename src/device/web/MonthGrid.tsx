@@ -1,11 +1,10 @@
 import {
-  getLocalDate,
+  addCalendarMonths,
   getLocalMidnight,
   getWeekStart,
   listCalendarDates,
   type CalendarDate,
 } from '@taperline/domain/dates';
-import { addMonths } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, IconButton, Row, Text, Touchable } from '@/components/common';
@@ -29,7 +28,7 @@ export function MonthGrid({ selectedDate, limits, onSelect }: MonthGridProps): R
   const dates = listCalendarDates(getWeekStart(`${yearMonth}-01`), GRID_DAY_COUNT);
 
   function shiftMonth(monthCount: number): void {
-    onSelect(getLocalDate(addMonths(getLocalMidnight(selectedDate), monthCount)));
+    onSelect(addCalendarMonths(selectedDate, monthCount));
   }
 
   return (

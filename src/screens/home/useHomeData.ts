@@ -1,6 +1,11 @@
 import type { CalendarDay } from '@taperline/domain/calendar';
-import { addCalendarDays, getWeekRange, type CalendarDate } from '@taperline/domain/dates';
-import { computeDailyLoads, getTrailingRange, type DailyLoad } from '@taperline/domain/load';
+import {
+  addCalendarDays,
+  getTrailingRange,
+  getWeekRange,
+  type CalendarDate,
+} from '@taperline/domain/dates';
+import { computeDailyLoads, type DailyLoad } from '@taperline/domain/load';
 import type { PlannedRace, Workout } from '@taperline/domain/records';
 import { combineLoadables, type Loadable } from '@/components/common';
 import { useRecords } from '@/hooks';

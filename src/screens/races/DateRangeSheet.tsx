@@ -1,7 +1,6 @@
-import { getLocalDate, getLocalMidnight } from '@taperline/domain/dates';
+import { addCalendarMonths } from '@taperline/domain/dates';
 import type { RaceFilter } from '@taperline/domain/races';
 import { defineCalendarDate } from '@taperline/domain/records';
-import { addMonths } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
@@ -44,7 +43,7 @@ export function DateRangeSheet({ range, onChange, onClose }: DateRangeSheetProps
   }
 
   function applyNextMonths(monthCount: number): void {
-    applyRange({ from: today, to: getLocalDate(addMonths(getLocalMidnight(today), monthCount)) });
+    applyRange({ from: today, to: addCalendarMonths(today, monthCount) });
   }
 
   return (

@@ -1,5 +1,11 @@
 import { max, sum } from 'd3-array';
-import { addCalendarDays, filterByDateRange, type CalendarDate, type DateRange } from '../../dates';
+import {
+  addCalendarDays,
+  filterByDateRange,
+  getTrailingRange,
+  type CalendarDate,
+  type DateRange,
+} from '../../dates';
 import { listCompletedSessions, type TrainingLog } from '../../load';
 import type { ActivitySport, PlanRequest } from '../../records';
 
@@ -15,7 +21,7 @@ const RECENT_WEEK_COUNT = 4;
 
 /** Returns the four weeks that end on the day before `date`. */
 export function getRecentRange(date: CalendarDate): DateRange {
-  return { from: addCalendarDays(date, -7 * RECENT_WEEK_COUNT), to: addCalendarDays(date, -1) };
+  return getTrailingRange(addCalendarDays(date, -1), 7 * RECENT_WEEK_COUNT);
 }
 
 /** Averages `sessions` over four weeks. */

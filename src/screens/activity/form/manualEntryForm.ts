@@ -1,5 +1,5 @@
 import { getLocalStart, type ManualEntry } from '@taperline/domain/analysis';
-import { getLocalDate } from '@taperline/domain/dates';
+import { getLocalDate, getLocalInstant, getLocalTime } from '@taperline/domain/dates';
 import {
   ACTIVITY_EFFORTS,
   activityFields,
@@ -11,7 +11,7 @@ import {
   MAX_DISTANCE_KM,
   type Activity,
 } from '@taperline/domain/records';
-import { lightFormat, parseISO, startOfHour, subHours } from 'date-fns';
+import { startOfHour, subHours } from 'date-fns';
 import * as yup from 'yup';
 import { i18n } from '@/i18n';
 
@@ -54,7 +54,7 @@ export function buildBlankValues(now: Date): ManualEntryValues {
     sport: 'run',
     title: '',
     date: getLocalDate(start),
-    time: lightFormat(start, 'HH:mm'),
+    time: getLocalTime(start),
     hours: null,
     minutes: null,
     seconds: null,
@@ -87,7 +87,7 @@ export function convertToEntry(values: ManualEntryValues, activity: Activity | n
   const { sport, date, time, avgHr, effort } = values;
   const storedStart = activity && getLocalStart(activity);
   const isStartUnchanged = storedStart?.date === date && storedStart.time === time;
-  const phoneOffsetMin = 0 - parseISO(`${date}T${time}`).getTimezoneOffset();
+  const phoneOffsetMin = 0 - getLocalInstant(date, time).getTimezoneOffset();
   const distanceM =
     sport === 'swim' ? (values.swimDistanceM ?? 0) : (values.distanceKm ?? 0) * 1000;
   return {

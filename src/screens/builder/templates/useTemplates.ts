@@ -1,4 +1,4 @@
-import { getTrailingRange } from '@taperline/domain/load';
+import { getTrailingRange } from '@taperline/domain/dates';
 import { listLibrarySessions } from '@taperline/domain/plans';
 import type { Workout } from '@taperline/domain/records';
 import type { WorkoutTemplate } from '@taperline/domain/workouts';

@@ -3,9 +3,10 @@ import {
   filterByDateRange,
   getWeekStart,
   isInDateRange,
+  ISO_WEEKDAYS,
   type CalendarDate,
 } from '@taperline/domain/dates';
-import { groups, range } from 'd3-array';
+import { groups } from 'd3-array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,8 +18,6 @@ import { formatWeekday } from '@/i18n/dates';
 import { SPACE, useTheme } from '@/theme';
 import { PeriodTotals } from '../PeriodTotals';
 import { DayCell } from './DayCell';
-
-const ISO_WEEKDAYS = range(1, 8);
 
 function WeekdayHeader(): ReactNode {
   return (

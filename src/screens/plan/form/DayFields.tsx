@@ -1,3 +1,4 @@
+import { ISO_WEEKDAYS } from '@taperline/domain/dates';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { formatWeekday } from '@/i18n/dates';
 import { MIN_TOUCH_SIZE, RADIUS, useTheme } from '@/theme';
 import type { PlanValues } from './planForm';
 
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 /** Seven labels share one row, so they cannot grow as far as other text. */
 const MAX_LABEL_SCALE = 1.2;
 

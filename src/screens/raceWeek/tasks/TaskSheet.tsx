@@ -1,4 +1,4 @@
-import { getLocalDate } from '@taperline/domain/dates';
+import { getLocalDate, getLocalTime } from '@taperline/domain/dates';
 import { buildDueInstant, DEFAULT_DUE_TIME } from '@taperline/domain/raceWeek';
 import {
   checklistItemFields,
@@ -6,7 +6,6 @@ import {
   defineTimeOfDay,
   type ChecklistItem,
 } from '@taperline/domain/records';
-import { lightFormat } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
@@ -37,7 +36,7 @@ export function TaskSheet({ raceId, task, onClose }: TaskSheetProps): ReactNode 
     initialValues: {
       text: task?.text ?? '',
       dueDate: due && getLocalDate(due),
-      dueTime: due ? lightFormat(due, 'HH:mm') : DEFAULT_DUE_TIME,
+      dueTime: due ? getLocalTime(due) : DEFAULT_DUE_TIME,
     },
     onSubmit: async ({ text, dueDate, dueTime }) => {
       const dueAt = dueDate && buildDueInstant(dueDate, dueTime ?? DEFAULT_DUE_TIME);

@@ -1,6 +1,5 @@
 import type { Connection } from '@taperline/domain/connections';
-import { getLocalDate, type CalendarDate } from '@taperline/domain/dates';
-import { lightFormat } from 'date-fns/lightFormat';
+import { getLocalDate, getLocalTime, type CalendarDate } from '@taperline/domain/dates';
 import type { Tone } from '@/components/common';
 import { i18n } from '@/i18n';
 import { formatCalendarDate, formatTimeOfDay } from '@/i18n/dates';
@@ -14,7 +13,7 @@ function formatSyncTime(instant: string, today: CalendarDate): string {
   const date = getLocalDate(new Date(instant));
   if (date !== today) return formatCalendarDate(date, 'dayMonth');
   return i18n.t('connections.status.today', {
-    time: formatTimeOfDay(lightFormat(instant, 'HH:mm')),
+    time: formatTimeOfDay(getLocalTime(new Date(instant))),
   });
 }
 
