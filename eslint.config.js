@@ -8,6 +8,7 @@ function restrictLayers(layers) {
 }
 
 const APP_DATA_LAYERS = ['src/screens', 'src/hooks', 'src/services', 'src/db'];
+const ROUTE_FILES = ['routes.ts', 'tabParams.ts'];
 const SHIPPED_PATHS = ['index.ts', 'App.tsx', 'src', 'domain', 'backend', 'admin'];
 
 const IMPORT_ZONES = [
@@ -21,12 +22,12 @@ const IMPORT_ZONES = [
     from: 'src/screens',
     except: [area],
   })),
-  { target: APP_DATA_LAYERS, from: 'src/navigation', except: ['routes.ts'] },
+  { target: APP_DATA_LAYERS, from: 'src/navigation', except: ROUTE_FILES },
   {
     target: ['src/components', 'src/stores', 'src/device', 'src/theme', 'src/i18n'],
     from: [...APP_DATA_LAYERS, 'src/navigation'],
   },
-  { target: 'src/navigation/routes.ts', from: APP_DATA_LAYERS },
+  { target: ROUTE_FILES.map((name) => `src/navigation/${name}`), from: APP_DATA_LAYERS },
   {
     target: ['src/services', 'src/db', 'src/stores', 'src/theme', 'src/i18n'],
     from: 'src/components',

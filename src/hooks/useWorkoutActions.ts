@@ -6,11 +6,10 @@ import {
 import { getSurroundingRange, type CalendarDate } from '@taperline/domain/dates';
 import type { FieldsOf, Workout, WorkoutStatus } from '@taperline/domain/records';
 import { useTranslation } from 'react-i18next';
-import { playOutcomeHaptic, useAsyncAction } from '@/components/common';
+import { playOutcomeHaptic, presentUndoToast, useAsyncAction } from '@/components/common';
 import type { RecordEdit } from '@/db';
 import { listVisibleWorkouts } from '@/db/trainingQueries';
 import { formatCalendarDate } from '@/i18n/dates';
-import { presentToast } from '@/stores/toasts';
 import { createRecordId } from './useRecords';
 import { useAccount } from './useServices';
 
@@ -29,11 +28,9 @@ function buildUpdate({ id }: Workout, fields: Partial<FieldsOf<'workout'>>): Rec
 export function useWorkoutActions(): WorkoutActions {
   const { t } = useTranslation();
   const { store } = useAccount();
-  const [undoEdits] = useAsyncAction(store.writeRecords);
 
   function offerUndo(message: string, inverseEdit: RecordEdit): void {
-    const action = { label: t('common.actions.undo'), onPress: () => undoEdits([inverseEdit]) };
-    presentToast({ tone: 'success', message, action });
+    presentUndoToast({ tone: 'success', message }, () => store.writeRecords([inverseEdit]));
   }
 
   const [setStatus] = useAsyncAction(async (workout: Workout, status: WorkoutStatus) => {

@@ -5,11 +5,6 @@ import type { UnitFormatter } from '@taperline/domain/units';
 import { formatCalendarDate, formatTimeOfDay, type DateStyle } from './dates';
 import { i18n } from './index';
 
-/** Joins the facts that are present, as in `Berlin, DE · 42.2 km`. */
-export function joinFacts(...facts: (string | null | undefined | false)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
-
 /** Formats the date of `race`, and marks it when it is an estimate. */
 export function formatRaceDate(
   race: Pick<PlannedRace, 'date' | 'isDateConfirmed'>,

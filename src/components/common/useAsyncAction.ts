@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { presentToast } from '@/stores/toasts';
+import { reportActionFailure } from './actionToasts';
 
 /**
  * Wraps `action` for a press handler. Returns the handler and whether it is running. A rejection
@@ -10,7 +9,6 @@ export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
   failureMessage?: string,
 ): [runAction: (...args: Args) => Promise<void>, isRunning: boolean] {
-  const { t } = useTranslation();
   const [runningCount, setRunningCount] = useState(0);
 
   async function runAction(...args: Args): Promise<void> {
@@ -18,8 +16,7 @@ export function useAsyncAction<Args extends unknown[]>(
     try {
       await action(...args);
     } catch (error) {
-      console.warn('Action failed', error);
-      presentToast({ tone: 'error', message: failureMessage ?? t('common.errors.action') });
+      reportActionFailure(error, failureMessage);
     } finally {
       setRunningCount((count) => count - 1);
     }

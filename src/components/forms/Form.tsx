@@ -4,6 +4,7 @@ import { createContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 import { presentToast } from '@/stores/toasts';
+import { reportActionFailure } from '../common';
 import { ErrorScroller } from './errorScrolling';
 
 /** `Value` while it is being edited: any number can be null (empty) or NaN (unparsable text). */
@@ -100,8 +101,7 @@ export function useForm<Schema extends AnyObjectSchema>({
     try {
       await formik.submitForm();
     } catch (error) {
-      console.warn('Form submission failed', error);
-      presentToast({ tone: 'error', message: t('common.errors.save') });
+      reportActionFailure(error, t('common.errors.save'));
     }
   }
 

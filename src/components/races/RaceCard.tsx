@@ -11,7 +11,8 @@ import type { ReactNode } from 'react';
 import { RouteThumbnail } from '@/components/charts';
 import { Card, Column, Row, SportIcon, Text } from '@/components/common';
 import { formatCalendarDate } from '@/i18n/dates';
-import { formatRaceLocation, joinFacts } from '@/i18n/races';
+import { formatRaceLocation } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 import { defineStyles, RADIUS, SPACE } from '@/theme';
 

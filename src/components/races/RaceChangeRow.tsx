@@ -10,7 +10,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Text } from '@/components/common';
 import { formatTimeOfDay } from '@/i18n/dates';
-import { formatLeg, formatRaceDate, formatRaceLocation, joinFacts } from '@/i18n/races';
+import { formatLeg, formatRaceDate, formatRaceLocation } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 
 /** Returns an empty string when `race` has no value for `aspect`. */

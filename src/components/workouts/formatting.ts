@@ -9,6 +9,7 @@ import { formatClockTime, formatMinutes, type UnitFormatter } from '@taperline/d
 import { estimateDistance, findTargetZone, getTargetRange } from '@taperline/domain/workouts';
 import { getMetricQuantity, type ZoneSettings } from '@taperline/domain/zones';
 import { i18n } from '@/i18n';
+import { joinFacts } from '@/i18n/text';
 
 const STEP_DISTANCE_DECIMALS = 3;
 
@@ -76,7 +77,7 @@ export function formatStepTarget(
   } else if (zoneIndex) {
     parts.push(i18n.t('zones.names', { returnObjects: true })[zoneIndex - 1] ?? '');
   }
-  return parts.join(' · ');
+  return joinFacts(...parts);
 }
 
 export function formatExerciseLoad({ loadKg }: StrengthSet, units: UnitFormatter): string {

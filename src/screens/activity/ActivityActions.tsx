@@ -1,25 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup, useAsyncAction } from '@/components/common';
+import { ListRow, presentUndoToast, RowGroup, useAsyncAction } from '@/components/common';
 import type { ActivityDetail } from '@/db/activityQueries';
 import { useRecordWriter } from '@/hooks';
 import { buildSessionEdits } from '@/services/activityEdits';
-import { presentToast } from '@/stores/toasts';
 
 export function ActivityActions({ detail }: { detail: ActivityDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const writeRecords = useRecordWriter();
-  const [restoreActivity] = useAsyncAction(() =>
-    writeRecords(buildSessionEdits('restore', detail)),
-  );
   const [deleteActivity] = useAsyncAction(async () => {
     // Leaving first keeps this screen from showing the activity as removed.
     navigation.goBack();
     await writeRecords(buildSessionEdits('delete', detail));
-    const action = { label: t('common.actions.undo'), onPress: restoreActivity };
-    presentToast({ message: t('activities.deleted'), action });
+    presentUndoToast({ message: t('activities.deleted') }, () =>
+      writeRecords(buildSessionEdits('restore', detail)),
+    );
   });
   return (
     <RowGroup>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnavailableScreen } from '@/components/common';
 import type { ActivityDetail } from '@/db/activityQueries';
-import { UnavailableScreen } from '@/hooks/RacePacingLoader';
 import { useActivityDetail } from '@/hooks/useActivities';
 
 interface ActivityLoaderProps {

@@ -12,7 +12,7 @@ import { useToday } from '@/hooks';
 import { useSamples } from '@/hooks/useActivities';
 import { formatActivitySource, formatActivityTitle } from '@/i18n/activities';
 import { formatCalendarDate, formatInstant, formatTimeOfDay } from '@/i18n/dates';
-import { joinFacts } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import type { ScreenProps } from '@/navigation/routes';
 import { defineStyles, SPACE } from '@/theme';
 import { ActivityActions } from './ActivityActions';

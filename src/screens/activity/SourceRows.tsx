@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, ListRow, RowGroup, useAsyncAction } from '@/components/common';
 import { formatActivitySource } from '@/i18n/activities';
-import { joinFacts } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 
 const STRAVA_ACTIVITIES_URL = 'https://www.strava.com/activities/';
 

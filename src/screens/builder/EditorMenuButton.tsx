@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Workout } from '@taperline/domain/records';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, MenuSheet, type MenuItem } from '@/components/common';
+import { MenuButton, type MenuItem } from '@/components/common';
 import { buildStatusMenuItems } from '@/components/workouts';
 import { useWorkoutActions } from '@/hooks/useWorkoutActions';
 import { buildTemplateMenuItems, type TemplateSource } from './templates/templateSources';
@@ -22,7 +22,6 @@ export function EditorMenuButton({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { setStatus, deleteWorkout } = useWorkoutActions();
-  const [isOpen, setIsOpen] = useState(false);
 
   async function deleteAndClose(savedWorkout: Workout): Promise<void> {
     form.resetForm();
@@ -42,19 +41,11 @@ export function EditorMenuButton({
   }
 
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.actions.more')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <MenuSheet
-          title={workout?.title ?? t('builder.templates.startFrom')}
-          items={items}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <MenuButton
+      icon="ellipsis-horizontal"
+      label={t('common.actions.more')}
+      title={workout?.title ?? t('builder.templates.startFrom')}
+      items={items}
+    />
   );
 }

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, MenuSheet, type MenuItem } from '@/components/common';
-import { RACE_FINDER_PARAMS } from './tabParams';
+import { MenuButton, type MenuItem } from '@/components/common';
+import { RACE_FINDER_PARAMS } from '@/navigation/tabParams';
 
 export function AddMenuButton(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
   const items: MenuItem[] = [
     {
       title: t('workouts.add'),
@@ -21,17 +20,5 @@ export function AddMenuButton(): ReactNode {
     },
     { title: t('home.addCustomRace'), icon: 'flag-outline', onPress: () => navigate('RaceForm') },
   ];
-  return (
-    <>
-      <IconButton
-        icon="add"
-        variant="surface"
-        label={t('common.actions.add')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <MenuSheet title={t('common.actions.add')} items={items} onClose={() => setIsOpen(false)} />
-      )}
-    </>
-  );
+  return <MenuButton icon="add" variant="surface" label={t('common.actions.add')} items={items} />;
 }

@@ -9,7 +9,7 @@ import { Card, Column, Figure, Row, Text } from '@/components/common';
 import { formatCalendarDate } from '@/i18n/dates';
 import { useUnits } from '@/i18n/units';
 import { SPACE } from '@/theme';
-import { LOAD_VIEW_PARAMS } from './tabParams';
+import { LOAD_VIEW_PARAMS } from '@/navigation/tabParams';
 
 interface LoadCardProps {
   /** The 7 days that end on `today`. */

@@ -3,11 +3,10 @@ import { getRaceWeekStart, isOverdue, listTasks } from '@taperline/domain/raceWe
 import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, CheckRow, IconButton } from '@/components/common';
+import { Card, CheckRow, IconButton, presentUndoToast } from '@/components/common';
 import { TaskStatus } from '@/components/races';
 import { useClockValue, useToday } from '@/hooks';
 import { useChecklistItems, useItemToggle } from '@/hooks/useChecklist';
-import { presentToast } from '@/stores/toasts';
 
 function NextTask({ race }: { race: PlannedRace }): ReactNode {
   const { t } = useTranslation();
@@ -20,10 +19,7 @@ function NextTask({ race }: { race: PlannedRace }): ReactNode {
 
   // The next task takes this one's row, so a mistaken tap needs a way back.
   function completeTask(taskId: string): void {
-    presentToast({
-      message: t('raceWeek.tasks.completed'),
-      action: { label: t('common.actions.undo'), onPress: () => setItemDone(taskId, false) },
-    });
+    presentUndoToast({ message: t('raceWeek.tasks.completed') }, () => setItemDone(taskId, false));
     void setItemDone(taskId, true);
   }
 

@@ -15,6 +15,7 @@ import {
   Column,
   FigureRow,
   Notice,
+  presentUndoToast,
   Row,
   Text,
   useAsyncAction,
@@ -22,7 +23,6 @@ import {
 } from '@/components/common';
 import { useRecords, useRecordWriter, useZoneSettings } from '@/hooks';
 import { useWorkouts } from '@/hooks/useWorkouts';
-import { presentToast } from '@/stores/toasts';
 import { SPACE } from '@/theme';
 
 function EasingSuggestion({ workout }: { workout: Workout }): ReactNode {
@@ -32,12 +32,10 @@ function EasingSuggestion({ workout }: { workout: Workout }): ReactNode {
   const updateWorkout = (fields: Partial<FieldsOf<'workout'>>): Promise<void> =>
     writeRecords([{ action: 'update', kind: 'workout', id: workout.id, fields }]);
 
-  const [restoreWorkout] = useAsyncAction(() => updateWorkout(workout));
   const [acceptSuggestion] = useAsyncAction(async () => {
     const title = t(`activities.readiness.easyTitles.${getZoneSport(workout.sport)}`);
     await updateWorkout({ ...easedFields, title, note: '', isEdited: true });
-    const action = { label: t('common.actions.undo'), onPress: restoreWorkout };
-    presentToast({ message: t('activities.readiness.eased'), action });
+    presentUndoToast({ message: t('activities.readiness.eased') }, () => updateWorkout(workout));
   });
 
   return (

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, IconDisc, ListRow } from '@/components/common';
 import { useToday } from '@/hooks';
 import { formatCalendarDate } from '@/i18n/dates';
-import { buildCalendarParams } from './tabParams';
+import { buildCalendarParams } from '@/navigation/tabParams';
 import { WorkoutCard } from './WorkoutCard';
 
 interface TodaySectionProps {

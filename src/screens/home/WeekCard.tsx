@@ -14,7 +14,7 @@ import { WORKOUT_STATUS_ICONS } from '@/components/workouts';
 import { useToday } from '@/hooks';
 import { formatCalendarDate } from '@/i18n/dates';
 import { defineStyles, RADIUS, SPACE, useTheme } from '@/theme';
-import { buildCalendarParams } from './tabParams';
+import { buildCalendarParams } from '@/navigation/tabParams';
 
 const STATE_ICONS = {
   race: { name: 'flag', tone: 'brand' },

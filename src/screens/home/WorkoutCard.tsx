@@ -15,6 +15,7 @@ import { WorkoutShapeChart } from '@/components/charts';
 import { Badge, Card, Column, Icon, Row, SportDisc, Text } from '@/components/common';
 import { formatStepTarget, formatWorkoutVolume, WORKOUT_STATUS_ICONS } from '@/components/workouts';
 import { useZoneSettings } from '@/hooks';
+import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 import { SPACE } from '@/theme';
 
@@ -63,7 +64,7 @@ function StrengthOutline({ steps }: { steps: WorkoutStep[] }): ReactNode {
     .map(({ exercise, sets, reps }) => `${exercise} ${t('workouts.setsAndReps', { sets, reps })}`);
   return (
     <Text variant="caption" tone="secondary" numberOfLines={2}>
-      {exercises.join(' · ')}
+      {joinFacts(...exercises)}
     </Text>
   );
 }

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { FuelPlan, Product } from '@taperline/domain/nutrition';
 import type { PlannedRace } from '@taperline/domain/records';
 import type { ComponentType, ReactNode } from 'react';
-import { Screen, TitleBar } from '@/components/common';
-import { RacePacingLoader, UnavailableScreen } from '@/hooks/RacePacingLoader';
+import { Screen, TitleBar, UnavailableScreen } from '@/components/common';
+import { RaceLoader } from '@/hooks/raceLoaders';
 import { useFuelPlan } from '@/hooks/useFuelPlan';
 
 export interface FuelPlanBodyProps {
@@ -40,8 +40,8 @@ export function FuelPlanScreen({
   ...props
 }: FuelPlanScreenProps & { raceId: string }): ReactNode {
   return (
-    <RacePacingLoader title={props.title} raceId={raceId}>
-      {({ race }) => <LoadedRaceScreen race={race} {...props} />}
-    </RacePacingLoader>
+    <RaceLoader title={props.title} raceId={raceId}>
+      {(race) => <LoadedRaceScreen race={race} {...props} />}
+    </RaceLoader>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { FuelPlan } from '@taperline/domain/nutrition';
 import { hasLegTotals } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
@@ -29,16 +28,15 @@ interface NutritionOverviewProps {
   race: PlannedRace;
   fuel: RaceFuel;
   plan: FuelPlan;
-  onUpgrade: () => void;
 }
 
-function NutritionOverview({ race, fuel, plan, onUpgrade }: NutritionOverviewProps): ReactNode {
+function NutritionOverview({ race, fuel, plan }: NutritionOverviewProps): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <ScreenBody refresh={usePullToRefresh()}>
-      {!isPro && <ReadOnlyNotice onUpgrade={onUpgrade} />}
+      {!isPro && <ReadOnlyNotice raceId={race.id} />}
       {fuel.pendingTimeline && <PendingUpdateNotice plan={plan} timeline={fuel.pendingTimeline} />}
       <TargetsCard plan={plan} onEdit={isPro ? () => setIsEditing(true) : undefined} />
       <FuelWarnings plan={plan} />
@@ -58,14 +56,11 @@ function NutritionOverview({ race, fuel, plan, onUpgrade }: NutritionOverviewPro
 
 export function NutritionTab({ race }: { race: PlannedRace }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isPro = useIsPro();
   const source = useFuelPlan(race);
   const fuel = source.data;
-  const openPaywall = (): void => navigation.navigate('Paywall', { raceId: race.id });
 
-  if (fuel?.plan)
-    return <NutritionOverview race={race} fuel={fuel} plan={fuel.plan} onUpgrade={openPaywall} />;
+  if (fuel?.plan) return <NutritionOverview race={race} fuel={fuel} plan={fuel.plan} />;
   if (fuel && isPro) return <NutritionSetup race={race} fuel={fuel} />;
   return (
     <ScreenBody>
@@ -73,7 +68,7 @@ export function NutritionTab({ race }: { race: PlannedRace }): ReactNode {
         <ProNotice
           title={t('nutrition.setup.title')}
           message={t('nutrition.setup.message')}
-          onUpgrade={openPaywall}
+          raceId={race.id}
         />
       ) : (
         <PendingContent source={source} skeletonHeights={[120, 150, 280]} />

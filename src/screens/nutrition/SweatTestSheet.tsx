@@ -12,7 +12,7 @@ import * as yup from 'yup';
 import { Button, Notice, Row, Text, useAsyncAction } from '@/components/common';
 import { FormSheet, NumberField, QuantityField, useForm } from '@/components/forms';
 import { i18n } from '@/i18n';
-import { joinFacts } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 import { usePlanWriter } from './usePlanWriter';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, FigureRow, Row, Text, TextButton } from '@/components/common';
-import { joinFacts } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 import { SPACE } from '@/theme';
 import { formatNutrientValue, getNutrientUnit } from './formatting';

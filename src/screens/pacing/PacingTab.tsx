@@ -33,20 +33,19 @@ function PacingContent({ pacing }: { pacing: RacePacing }): ReactNode {
   const deferredEditor = useDeferredValue(editor);
   // Several rows of efforts would push the finish time down, so they follow it.
   const isMultisport = listSports(pacing.legs).length > 1;
-  const openPaywall = (): void => navigation.navigate('Paywall', { raceId: pacing.race.id });
 
   if (editor.isReadOnly && !pacing.savedPlan) {
     return (
       <ProNotice
         title={t('pacing.pro.title')}
         message={t('pacing.pro.message')}
-        onUpgrade={openPaywall}
+        raceId={pacing.race.id}
       />
     );
   }
   return (
     <>
-      {editor.isReadOnly && <ReadOnlyNotice onUpgrade={openPaywall} />}
+      {editor.isReadOnly && <ReadOnlyNotice raceId={pacing.race.id} />}
       {hasLegTotals(pacing.race) && !editor.isReadOnly && <SwimCountPrompt race={pacing.race} />}
       {!isMultisport && <EffortControls editor={editor} />}
       <FinishSummary prediction={editor.prediction} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ReadOnlyNotice, Row, ScreenBody } from '@/components/common';
 import { useIsPro, usePullToRefresh, useToday } from '@/hooks';
 import type { ActivePlan } from '@/hooks/usePlans';
+import { buildCalendarParams } from '@/navigation/tabParams';
 import { BlockList } from './BlockList';
 import { PlanChangeNotice } from './PlanChangeNotice';
 import { PlanWarnings } from './PlanWarnings';
@@ -26,11 +27,7 @@ export function PlanOverview({
   function openCalendar(): void {
     const workouts = progress.weeks.flatMap((week) => week.workouts);
     const date = workouts.find((workout) => workout.date >= today)?.date ?? race.date;
-    navigation.navigate(
-      'Tabs',
-      { screen: 'CalendarTab', params: { screen: 'Calendar', params: { date }, pop: true } },
-      { pop: true },
-    );
+    navigation.navigate('Tabs', buildCalendarParams(date), { pop: true });
   }
 
   const footer = (
@@ -49,9 +46,7 @@ export function PlanOverview({
 
   return (
     <ScreenBody footer={footer} refresh={usePullToRefresh()}>
-      {!isPro && (
-        <ReadOnlyNotice onUpgrade={() => navigation.navigate('Paywall', { raceId: race.id })} />
-      )}
+      {!isPro && <ReadOnlyNotice raceId={race.id} />}
       {isAdjustable && <PlanChangeNotice race={race} plan={plan} />}
       <PlanWarnings warnings={plan.warnings} startDate={plan.startDate} />
       <VerdictCard verdict={plan.verdict} goalTimeSec={plan.request?.goal.timeSec}>

@@ -41,9 +41,7 @@ function PlanInvitation({ race }: { race: PlannedRace }): ReactNode {
     );
   }
   if (!isPro) {
-    return (
-      <ProNotice {...text} onUpgrade={() => navigation.navigate('Paywall', { raceId: race.id })} />
-    );
+    return <ProNotice {...text} raceId={race.id} />;
   }
   return (
     <StatusMessage

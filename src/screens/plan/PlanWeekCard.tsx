@@ -8,7 +8,7 @@ import { Badge, Column, Icon, ListRow, Row, RowGroup, SportDisc, Text } from '@/
 import { formatWorkoutDistance } from '@/components/workouts';
 import { useZoneSettings } from '@/hooks';
 import { formatCalendarDate, formatDateRange } from '@/i18n/dates';
-import { joinFacts } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 
 /** A stored workout, or one of a draft, which has no id or status yet. */

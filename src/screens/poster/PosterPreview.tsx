@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { joinFacts } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import { defineStyles, RADIUS } from '@/theme';
 import { DESIGN_FRAMES, DESIGN_WIDTH } from './artwork/canvas';
 import type { PosterDesign } from './artwork/PosterArtwork';

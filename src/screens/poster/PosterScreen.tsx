@@ -17,6 +17,7 @@ import { Select } from '@/components/forms';
 import { usePosterLibrary, type PosterSubject } from '@/hooks/usePosterLibrary';
 import { useMainCourse } from '@/hooks/useRaces';
 import type { ScreenProps } from '@/navigation/routes';
+import { RACE_FINDER_PARAMS } from '@/navigation/tabParams';
 import { SPACE } from '@/theme';
 import { formatSubjectLabel } from './posterContent';
 import { PosterEditor } from './PosterEditor';
@@ -37,11 +38,7 @@ function PosterBody({
   });
 
   function openRaceFinder(): void {
-    navigation.navigate(
-      'Tabs',
-      { screen: 'RacesTab', params: { screen: 'Races', params: { view: 'find' } } },
-      { pop: true },
-    );
+    navigation.navigate('Tabs', RACE_FINDER_PARAMS, { pop: true });
   }
 
   if (source.data && subject) {

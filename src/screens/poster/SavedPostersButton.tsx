@@ -4,6 +4,7 @@ import {
   Column,
   IconButton,
   ListRow,
+  presentUndoToast,
   Row,
   RowGroup,
   Sheet,
@@ -12,7 +13,6 @@ import {
 } from '@/components/common';
 import { useRecordWriter } from '@/hooks';
 import type { PosterLibrary, PosterSubject } from '@/hooks/usePosterLibrary';
-import { presentToast } from '@/stores/toasts';
 import { formatSubjectLabel } from './posterContent';
 
 interface SavedPostersButtonProps {
@@ -27,15 +27,11 @@ export function SavedPostersButton({
   const { t } = useTranslation();
   const writeRecords = useRecordWriter();
   const [isOpen, setIsOpen] = useState(false);
-  const [restorePoster] = useAsyncAction((id: string) =>
-    writeRecords([{ action: 'restore', kind: 'poster', id }]),
-  );
   const [deletePoster] = useAsyncAction(async (id: string) => {
     await writeRecords([{ action: 'delete', kind: 'poster', id }]);
-    presentToast({
-      message: t('poster.saved.deleted'),
-      action: { label: t('common.actions.undo'), onPress: () => restorePoster(id) },
-    });
+    presentUndoToast({ message: t('poster.saved.deleted') }, () =>
+      writeRecords([{ action: 'restore', kind: 'poster', id }]),
+    );
   });
 
   const rows = posters.flatMap(({ id, subjectId }) => {

@@ -4,7 +4,8 @@ import { formatClockTime, formatMinutes, type UnitFormatter } from '@taperline/d
 import type { PosterSubject } from '@/hooks/usePosterLibrary';
 import { i18n } from '@/i18n';
 import { formatCalendarDate } from '@/i18n/dates';
-import { formatLegDistance, formatRaceLocation, joinFacts } from '@/i18n/races';
+import { formatLegDistance, formatRaceLocation } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 
 interface PosterText {
   eyebrow: string;

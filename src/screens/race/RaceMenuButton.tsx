@@ -3,7 +3,7 @@ import { isRaceOpen } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, MenuSheet, type MenuItem } from '@/components/common';
+import { MenuButton, type MenuItem } from '@/components/common';
 import { useRaceStatus } from '@/hooks/useRaces';
 import type { Withdrawal } from '@/services/raceWithdrawal';
 import { WithdrawalSheet } from './WithdrawalSheet';
@@ -62,20 +62,17 @@ function useMenuItems(
 
 export function RaceMenuButton({ race }: { race: PlannedRace }): ReactNode {
   const { t } = useTranslation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [withdrawalAction, setWithdrawalAction] = useState<Withdrawal['action'] | null>(null);
   const items = useMenuItems(race, setWithdrawalAction);
   const navigation = useNavigation();
   return (
     <>
-      <IconButton
+      <MenuButton
         icon="ellipsis-horizontal"
         label={t('race.menu.label')}
-        onPress={() => setIsMenuOpen(true)}
+        title={race.name}
+        items={items}
       />
-      {isMenuOpen && (
-        <MenuSheet title={race.name} items={items} onClose={() => setIsMenuOpen(false)} />
-      )}
       {withdrawalAction && (
         <WithdrawalSheet
           race={race}

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { ChoiceField, DurationField, FormScreen, useForm } from '@/components/forms';
-import { useRecord, useRecordWriter } from '@/hooks';
-import { UnavailableScreen } from '@/hooks/RacePacingLoader';
+import { useRecordWriter } from '@/hooks';
+import { RaceLoader } from '@/hooks/raceLoaders';
 import type { ScreenProps } from '@/navigation/routes';
 
 const OUTCOMES = ['finished', 'dnf', 'cancelled'] as const;
@@ -56,10 +56,9 @@ function ResultForm({ race }: { race: PlannedRace }): ReactNode {
 
 export function RaceResultScreen({ route }: ScreenProps<'RaceResult'>): ReactNode {
   const { t } = useTranslation();
-  const source = useRecord('plannedRace', route.params.raceId);
-  return source.data ? (
-    <ResultForm race={source.data} />
-  ) : (
-    <UnavailableScreen title={t('race.result.title')} source={source} />
+  return (
+    <RaceLoader raceId={route.params.raceId} title={t('race.result.title')}>
+      {(race) => <ResultForm race={race} />}
+    </RaceLoader>
   );
 }

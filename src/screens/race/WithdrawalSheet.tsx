@@ -4,6 +4,7 @@ import {
   AsyncContent,
   Button,
   Card,
+  presentUndoToast,
   Sheet,
   SwitchRow,
   Text,
@@ -11,7 +12,6 @@ import {
 } from '@/components/common';
 import { useAccount, useRecordQuery, useToday } from '@/hooks';
 import { listFutureWorkouts, withdrawRace, type Withdrawal } from '@/services/raceWithdrawal';
-import { presentToast } from '@/stores/toasts';
 
 interface WithdrawalSheetProps extends Pick<Withdrawal, 'race' | 'action'> {
   onClose: () => void;
@@ -35,7 +35,6 @@ export function WithdrawalSheet({
     read: () => listFutureWorkouts(store, race.id, today),
   });
 
-  const [runUndo] = useAsyncAction((undo: () => Promise<void>) => undo());
   const [confirmWithdrawal, isSaving] = useAsyncAction(
     async (futureWorkouts: Withdrawal['futureWorkouts']) => {
       const undo = await withdrawRace(store, {
@@ -44,10 +43,7 @@ export function WithdrawalSheet({
         futureWorkouts,
         keepsWorkouts: !clearsWorkouts,
       });
-      presentToast({
-        message: t(`race.${action}.done`),
-        action: { label: t('common.actions.undo'), onPress: () => runUndo(undo) },
-      });
+      presentUndoToast({ message: t(`race.${action}.done`) }, undo);
       if (action === 'remove') onRemoved();
       else onClose();
     },

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/common';
 import { formatCalendarDate, formatTimeOfDay } from '@/i18n/dates';
 import { formatProductCounts } from '@/i18n/fuel';
-import { joinFacts } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 import { defineStyles, SPACE } from '@/theme';
 import type { CardLayout } from './layouts';

@@ -12,7 +12,7 @@ import {
   TitleBar,
 } from '@/components/common';
 import { useIsPro } from '@/hooks';
-import { RacePacingLoader } from '@/hooks/RacePacingLoader';
+import { RaceLoader } from '@/hooks/raceLoaders';
 import { useFuelPlan } from '@/hooks/useFuelPlan';
 import { useRacePrediction } from '@/hooks/useRacePrediction';
 import type { RaceTabName, ScreenProps } from '@/navigation/routes';
@@ -47,11 +47,7 @@ function RaceCardBody({ race }: { race: PlannedRace }): ReactNode {
         />
       )}
       {source.data && !isPro && (
-        <ProNotice
-          title={t('raceCard.title')}
-          message={t('raceCard.summary')}
-          onUpgrade={() => navigation.navigate('Paywall', { raceId: race.id })}
-        />
+        <ProNotice title={t('raceCard.title')} message={t('raceCard.summary')} raceId={race.id} />
       )}
     </ScreenBody>
   );
@@ -60,13 +56,13 @@ function RaceCardBody({ race }: { race: PlannedRace }): ReactNode {
 export function RaceCardScreen({ navigation, route }: ScreenProps<'RaceCard'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <RacePacingLoader title={t('raceCard.title')} raceId={route.params.raceId}>
-      {({ race }) => (
+    <RaceLoader title={t('raceCard.title')} raceId={route.params.raceId}>
+      {(race) => (
         <Screen>
           <TitleBar title={t('raceCard.title')} onBack={navigation.goBack} />
           <RaceCardBody race={race} />
         </Screen>
       )}
-    </RacePacingLoader>
+    </RaceLoader>
   );
 }

@@ -9,7 +9,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Figure, Row, Text } from '@/components/common';
 import { formatProductCounts } from '@/i18n/fuel';
-import { formatLegName, formatRaceClock, joinFacts } from '@/i18n/races';
+import { formatLegName, formatRaceClock } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 import type { CardLayout } from './layouts';
 

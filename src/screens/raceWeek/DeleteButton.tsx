@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, useAsyncAction } from '@/components/common';
+import { Button, presentUndoToast, useAsyncAction } from '@/components/common';
 import { useRecordWriter } from '@/hooks';
-import { presentToast } from '@/stores/toasts';
 
 interface DeleteButtonProps {
   kind: 'checklistItem' | 'savedLocation';
@@ -14,14 +13,12 @@ interface DeleteButtonProps {
 export function DeleteButton({ kind, id, onDeleted }: DeleteButtonProps): ReactNode {
   const { t } = useTranslation();
   const writeRecords = useRecordWriter();
-  const [restoreRecord] = useAsyncAction(() => writeRecords([{ action: 'restore', kind, id }]));
   const [deleteRecord] = useAsyncAction(async () => {
     await writeRecords([{ action: 'delete', kind, id }]);
     onDeleted();
-    presentToast({
-      message: t('raceWeek.deleted'),
-      action: { label: t('common.actions.undo'), onPress: restoreRecord },
-    });
+    presentUndoToast({ message: t('raceWeek.deleted') }, () =>
+      writeRecords([{ action: 'restore', kind, id }]),
+    );
   });
   return (
     <Button

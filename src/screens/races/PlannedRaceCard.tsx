@@ -10,7 +10,7 @@ import { RaceCard } from '@/components/races';
 import { useToday } from '@/hooks';
 import { useCatalogueUpdate } from '@/hooks/useCatalogue';
 import { useMainCourse, useRaceStatus } from '@/hooks/useRaces';
-import { joinFacts } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 
 const STATUS_TONES: Record<DerivedRaceStatus, Tone> = {
   planned: 'default',

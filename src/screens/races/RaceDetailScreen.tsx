@@ -21,7 +21,8 @@ import {
 import { useDevice } from '@/device';
 import { useCatalogueRace } from '@/hooks/useCatalogue';
 import { formatCalendarDate } from '@/i18n/dates';
-import { formatRaceLocation, joinFacts } from '@/i18n/races';
+import { formatRaceLocation } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import type { ScreenProps } from '@/navigation/routes';
 import type { CatalogueRaceResult } from '@/services/catalogue';
 import { AddRaceButton } from './AddRaceButton';

@@ -12,8 +12,8 @@ import {
   TextField,
   TimeOfDayField,
 } from '@/components/forms';
-import { useRecord, useToday } from '@/hooks';
-import { UnavailableScreen } from '@/hooks/RacePacingLoader';
+import { useToday } from '@/hooks';
+import { RaceLoader } from '@/hooks/raceLoaders';
 import type { ScreenProps } from '@/navigation/routes';
 import { useRaceForm } from './useRaceForm';
 
@@ -69,12 +69,11 @@ function RaceForm({ race }: { race: PlannedRace | null }): ReactNode {
 
 export function RaceFormScreen({ route }: ScreenProps<'RaceForm'>): ReactNode {
   const { t } = useTranslation();
-  const raceId = route.params?.raceId ?? null;
-  const source = useRecord('plannedRace', raceId);
-  if (raceId === null) return <RaceForm race={null} />;
-  return source.data ? (
-    <RaceForm race={source.data} />
-  ) : (
-    <UnavailableScreen title={t('races.form.editTitle')} source={source} />
+  const raceId = route.params?.raceId;
+  if (!raceId) return <RaceForm race={null} />;
+  return (
+    <RaceLoader raceId={raceId} title={t('races.form.editTitle')}>
+      {(race) => <RaceForm race={race} />}
+    </RaceLoader>
   );
 }

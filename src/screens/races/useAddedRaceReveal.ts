@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { MY_RACES_PARAMS } from '@/navigation/tabParams';
 import { presentToast } from '@/stores/toasts';
 
 /** Returns a function that confirms a newly added race and returns to My races. */
@@ -15,10 +16,6 @@ export function useAddedRaceReveal(): (raceId: string, raceName: string) => void
         onPress: () => navigation.navigate('Race', { raceId }),
       },
     });
-    navigation.navigate(
-      'Tabs',
-      { screen: 'RacesTab', params: { screen: 'Races', params: { view: 'mine' } } },
-      { pop: true },
-    );
+    navigation.navigate('Tabs', MY_RACES_PARAMS, { pop: true });
   };
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, FigureRow, Icon, Row, Text, type LabelledFigure } from '@/components/common';
 import { useAccount, useProfile } from '@/hooks';
+import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 import { defineStyles, RADIUS } from '@/theme';
 
@@ -18,12 +19,10 @@ export function ProfileCard({ onPress }: { onPress: () => void }): ReactNode {
     return { label, value: units.formatValue(quantity, value, 0), unit: units.getSymbol(quantity) };
   }
 
-  const summary = [
+  const summary = joinFacts(
     profile.experience && t(`common.experience.${profile.experience}`),
-    profile.weeklyHours && t('you.weeklyHours', { hours: profile.weeklyHours }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    profile.weeklyHours !== null && t('you.weeklyHours', { hours: profile.weeklyHours }),
+  );
 
   return (
     <Card onPress={onPress} accessibilityHint={t('you.editProfile')}>

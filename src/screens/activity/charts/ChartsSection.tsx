@@ -7,7 +7,7 @@ import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Notice, Skeleton } from '@/components/common';
-import { joinFacts } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 import { isConnectionError } from '@/services/http';
 import { buildTimeAxis } from './chartAxes';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { TableHeader, TableRow, type TableColumn } from '@/components/common';
 import { describeSpeed } from '@/i18n/activities';
-import { joinFacts } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 
 type LapRow = Lap & Partial<Pick<Interval, 'isWork'>>;

@@ -17,7 +17,7 @@ import {
 } from '@/components/common';
 import { confirmDiscard } from '@/components/forms';
 import { MapView, type MapMarker } from '@/device';
-import { joinFacts } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 import { presentToast } from '@/stores/toasts';
 import { PointActions } from './PointActions';

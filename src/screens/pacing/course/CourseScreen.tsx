@@ -1,9 +1,11 @@
 import { findRacePosition, type CourseCandidate } from '@taperline/domain/pacing';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RacePacingLoader, UnavailableScreen } from '@/hooks/RacePacingLoader';
+import { UnavailableScreen } from '@/components/common';
+import { RacePacingLoader } from '@/hooks/raceLoaders';
 import type { RacePacing } from '@/hooks/useRacePrediction';
-import { formatLegName, joinFacts } from '@/i18n/races';
+import { formatLegName } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import type { ScreenProps } from '@/navigation/routes';
 import { CourseDrawing } from './CourseDrawing';
 import { CourseOverview } from './CourseOverview';

@@ -5,7 +5,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedField } from '@/components/forms';
 import type { RacePacing } from '@/hooks/useRacePrediction';
-import { joinFacts } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 
 interface TerrainFieldProps {
   name: string;

@@ -14,7 +14,7 @@ import {
   useRaceFormatShape,
   type Draft,
 } from '@/components/forms';
-import { RacePacingLoader } from '@/hooks/RacePacingLoader';
+import { RacePacingLoader } from '@/hooks/raceLoaders';
 import { useLegWriter } from '@/hooks/useLegWriter';
 import type { RacePacing } from '@/hooks/useRacePrediction';
 import { useUnits } from '@/i18n/units';

@@ -9,7 +9,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 import { Row, Screen, ScreenBody, SportIcon, Text, TitleBar } from '@/components/common';
-import { RacePacingLoader } from '@/hooks/RacePacingLoader';
+import { RacePacingLoader } from '@/hooks/raceLoaders';
 import type { RacePacing } from '@/hooks/useRacePrediction';
 import { formatLegName } from '@/i18n/races';
 import type { ScreenProps } from '@/navigation/routes';

@@ -1,14 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  PendingContent,
-  ProNotice,
-  Screen,
-  ScreenBody,
-  StatusMessage,
-  TitleBar,
-} from '@/components/common';
+import { ProNotice, Screen, ScreenBody, TitleBar, UnavailableScreen } from '@/components/common';
 import { useIsPro } from '@/hooks';
 import { usePlanFormSource, type PlanFormSource } from '@/hooks/usePlans';
 
@@ -25,22 +18,19 @@ export function PlanFormLoader({ title, raceId, children }: PlanFormLoaderProps)
   const isPro = useIsPro();
   const query = usePlanFormSource(raceId);
 
-  if (query.data && isPro) return children(query.data);
+  if (!query.data) {
+    return <UnavailableScreen title={title} source={query} skeletonHeights={[72, 120, 72]} />;
+  }
+  if (isPro) return children(query.data);
   return (
     <Screen>
       <TitleBar title={title} onBack={navigation.goBack} />
       <ScreenBody>
-        {query.data === undefined && (
-          <PendingContent source={query} skeletonHeights={[72, 120, 72]} />
-        )}
-        {query.data === null && <StatusMessage icon="flag-outline" message={t('race.removed')} />}
-        {query.data && (
-          <ProNotice
-            title={t('plan.empty.title')}
-            message={t('plan.empty.message')}
-            onUpgrade={() => navigation.navigate('Paywall', { raceId })}
-          />
-        )}
+        <ProNotice
+          raceId={raceId}
+          title={t('plan.empty.title')}
+          message={t('plan.empty.message')}
+        />
       </ScreenBody>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Column, Row } from '@/components/common';
-import { joinFacts } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import type { PosterContent } from '../posterContent';
 import { CONTENT_WIDTH, DESIGN_MARGIN, useCanvas } from './canvas';
 import { isTallRoute, PosterGraphic, TerrainPanel } from './graphics';

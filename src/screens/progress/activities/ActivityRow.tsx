@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { Column, Figure, Icon, ListRow, Row, SportDisc, Text } from '@/components/common';
 import { describeDistance, formatActivityTitle, formatFigure } from '@/i18n/activities';
 import { formatCalendarDate } from '@/i18n/dates';
-import { joinFacts } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 
 interface ActivityRowProps {

@@ -1,8 +1,8 @@
 import { ACTIVITY_SPORTS, type ActivitySport } from '@taperline/domain/records';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Chip, IconButton, MenuSheet, Row, type MenuItem } from '@/components/common';
+import { Chip, MenuButton, Row, type MenuItem } from '@/components/common';
 import { SPACE } from '@/theme';
 
 interface ActivityToolbarProps {
@@ -17,7 +17,6 @@ export function ActivityToolbar({
   onSportChange,
 }: ActivityToolbarProps): ReactNode {
   const { t } = useTranslation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <Row gap="sm" style={styles.toolbar}>
       <ScrollView
@@ -37,19 +36,7 @@ export function ActivityToolbar({
           />
         ))}
       </ScrollView>
-      <IconButton
-        icon="add"
-        variant="brand"
-        label={t('activities.list.add')}
-        onPress={() => setIsMenuOpen(true)}
-      />
-      {isMenuOpen && (
-        <MenuSheet
-          title={t('activities.list.add')}
-          items={addActions}
-          onClose={() => setIsMenuOpen(false)}
-        />
-      )}
+      <MenuButton icon="add" variant="brand" label={t('activities.list.add')} items={addActions} />
     </Row>
   );
 }

@@ -1,11 +1,16 @@
 import type { CalendarDate } from '@taperline/domain/dates';
-import type { RootRoutes } from '@/navigation/routes';
+import type { RootRoutes } from './routes';
 
 type TabParams = RootRoutes['Tabs'];
 
 export const RACE_FINDER_PARAMS: TabParams = {
   screen: 'RacesTab',
   params: { screen: 'Races', params: { view: 'find' }, pop: true },
+};
+
+export const MY_RACES_PARAMS: TabParams = {
+  screen: 'RacesTab',
+  params: { screen: 'Races', params: { view: 'mine' }, pop: true },
 };
 
 export const LOAD_VIEW_PARAMS: TabParams = {
