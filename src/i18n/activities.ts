@@ -1,6 +1,11 @@
-import { computeAverageSpeed, convertSpeed, getSpeedQuantity } from '@taperline/domain/analysis';
+import { computeAverageSpeed } from '@taperline/domain/analysis';
 import type { Activity, ActivitySource, Workout } from '@taperline/domain/records';
-import type { UnitFormatter } from '@taperline/domain/units';
+import {
+  convertSpeed,
+  getSpeedQuantity,
+  type FigureText,
+  type UnitFormatter,
+} from '@taperline/domain/units';
 import { i18n } from './index';
 
 export function formatActivityTitle(
@@ -20,11 +25,6 @@ export function formatActivitySource(source: ActivitySource): string {
 
 type Span = Pick<Activity, 'sport' | 'distanceM' | 'durationSec'>;
 
-export interface FigureText {
-  value: string;
-  unit: string;
-}
-
 /** Returns null when `span` has no distance. */
 export function describeDistance(
   { sport, distanceM }: Span,
@@ -32,11 +32,8 @@ export function describeDistance(
 ): FigureText | null {
   if (distanceM === 0) return null;
   return sport === 'swim'
-    ? { value: units.formatValue('swimDistance', distanceM), unit: units.getSymbol('swimDistance') }
-    : {
-        value: units.formatValue('distance', distanceM / 1000, 2),
-        unit: units.getSymbol('distance'),
-      };
+    ? units.formatParts('swimDistance', distanceM)
+    : units.formatParts('distance', distanceM / 1000, 2);
 }
 
 /** Returns the pace or speed that suits the sport; null when `span` has no distance. */
@@ -44,10 +41,7 @@ export function describeSpeed(span: Span, units: UnitFormatter): FigureText | nu
   const speedMps = computeAverageSpeed(span);
   if (speedMps === null) return null;
   const quantity = getSpeedQuantity(span.sport);
-  return {
-    value: units.formatValue(quantity, convertSpeed(span.sport, speedMps)),
-    unit: units.getSymbol(quantity),
-  };
+  return units.formatParts(quantity, convertSpeed(span.sport, speedMps));
 }
 
 export function formatFigure(figure: FigureText | null): string | null {

@@ -9,8 +9,7 @@ export function formatProductCounts(counts: readonly ProductCount[], units: Unit
       if (id === WATER_PRODUCT_ID)
         return i18n.t('nutrition.productVolume', {
           name,
-          value: units.formatValue('fluid', fluidMl * count),
-          unit: units.getSymbol('fluid'),
+          ...units.formatParts('fluid', fluidMl * count),
         });
       return count === 1 ? name : i18n.t('nutrition.productCount', { name, count });
     })

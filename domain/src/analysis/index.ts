@@ -6,7 +6,6 @@ export * from './importResult';
 export * from './intervals';
 export * from './manualActivity';
 export * from './matching';
-export * from './quantities';
 export * from './readiness';
 export * from './recording';
 export * from './samples';

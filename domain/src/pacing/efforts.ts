@@ -6,7 +6,7 @@ import {
   type SportEffort,
   type UnitSystem,
 } from '../records';
-import { convertToStored, type Quantity } from '../units';
+import { convertSportPace, convertToStored, getSpeedQuantity } from '../units';
 import { sumPacedLegs } from './legTotals';
 import { supportsPower } from './power';
 import type { PacedLeg, PacingResult } from './types';
@@ -29,17 +29,6 @@ const SPEED_STEP = 0.5;
 
 export function listEffortTypes(sport: LegSport): EffortType[] {
   return supportsPower(sport) ? ['pace', 'power', 'time'] : ['pace', 'time'];
-}
-
-/** Returns the quantity in which athletes of `sport` say how fast they go. */
-export function getPaceQuantity(sport: LegSport): Extract<Quantity, 'pace' | 'swimPace' | 'speed'> {
-  if (sport === 'run') return 'pace';
-  return sport === 'swim' ? 'swimPace' : 'speed';
-}
-
-/** Converts s/km to the stored unit of `getPaceQuantity(sport)`. It is its own inverse. */
-export function convertSportPace(sport: LegSport, value: number): number {
-  return getPaceQuantity(sport) === 'speed' ? 1000 / value : value;
 }
 
 /** Returns the times in which a person could cover `legs`. */
@@ -92,7 +81,7 @@ export function stepEffort(
   if (effortType === 'time')
     return { ...effort, effortValue: moveValue(effortValue, effortValue < 3600 ? 10 : 60) };
 
-  const quantity = getPaceQuantity(sport);
+  const quantity = getSpeedQuantity(sport);
   const step = convertToStored(quantity, quantity === 'speed' ? SPEED_STEP : 1, system);
   return {
     ...effort,

@@ -32,6 +32,11 @@ export function formatHoursAndMinutes(totalMin: number): string {
   return `${sign}${Math.floor(rounded / 60)}:${padTwoDigits(rounded % 60)}`;
 }
 
+export interface FigureText {
+  value: string;
+  unit: string;
+}
+
 /** Formats stored values in one unit system and locale. `decimals` is always a maximum. */
 export interface UnitFormatter {
   system: UnitSystem;
@@ -42,6 +47,8 @@ export interface UnitFormatter {
   formatValue(quantity: Quantity, storedValue: number, decimals?: number): string;
   /** Returns the figure and its symbol, such as `26.2 mi` or `8:03/mi`. */
   formatQuantity(quantity: Quantity, storedValue: number, decimals?: number): string;
+  /** Returns the figure and its symbol separately. */
+  formatParts(quantity: Quantity, storedValue: number, decimals?: number): FigureText;
 }
 
 export function createUnitFormatter(system: UnitSystem, locale: string): UnitFormatter {
@@ -75,6 +82,18 @@ export function createUnitFormatter(system: UnitSystem, locale: string): UnitFor
     return formatValue(quantity, storedValue, decimals) + separator + getSymbol(quantity);
   }
 
+  function formatParts(quantity: Quantity, storedValue: number, decimals?: number): FigureText {
+    return { value: formatValue(quantity, storedValue, decimals), unit: getSymbol(quantity) };
+  }
+
   const decimalSeparator = formatNumber(1.5, 1).includes(',') ? ',' : '.';
-  return { system, decimalSeparator, getSymbol, formatNumber, formatValue, formatQuantity };
+  return {
+    system,
+    decimalSeparator,
+    getSymbol,
+    formatNumber,
+    formatValue,
+    formatQuantity,
+    formatParts,
+  };
 }

@@ -1,3 +1,4 @@
 export * from './conversion';
 export * from './formatting';
 export * from './parsing';
+export * from './sportQuantities';

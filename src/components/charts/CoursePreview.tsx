@@ -56,13 +56,11 @@ export function CoursePreview({ race, course, warnings = [] }: CoursePreviewProp
           figures={[
             {
               label: t('courses.figures.distance'),
-              value: units.formatValue('distance', course.totalKm, 2),
-              unit: units.getSymbol('distance'),
+              ...units.formatParts('distance', course.totalKm, 2),
             },
             {
               label: t('courses.figures.ascent'),
-              value: units.formatValue('elevation', ascentM),
-              unit: units.getSymbol('elevation'),
+              ...units.formatParts('elevation', ascentM),
             },
             {
               label: t('courses.figures.checkpoints'),

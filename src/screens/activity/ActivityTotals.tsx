@@ -1,6 +1,5 @@
-import { getSpeedQuantity } from '@taperline/domain/analysis';
 import type { Activity } from '@taperline/domain/records';
-import { formatClockTime } from '@taperline/domain/units';
+import { formatClockTime, getSpeedQuantity } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Figure, FigureRow, Row, type LabelledFigure } from '@/components/common';
@@ -29,8 +28,7 @@ export function ActivityTotals({
 
   const describeAverage = (quantity: 'heartRate' | 'power', value: number): LabelledFigure => ({
     label: t(`activities.figures.${quantity}`),
-    value: units.formatValue(quantity, value),
-    unit: units.getSymbol(quantity),
+    ...units.formatParts(quantity, value),
   });
   const speedName = getSpeedQuantity(sport) === 'speed' ? 'speed' : 'pace';
   const figures: LabelledFigure[] = [];

@@ -1,12 +1,16 @@
-import { convertSportPace, getPaceQuantity } from '@taperline/domain/pacing';
 import type { LegSport, SportEffort } from '@taperline/domain/records';
-import { formatClockTime, type UnitFormatter } from '@taperline/domain/units';
+import {
+  convertSportPace,
+  formatClockTime,
+  getSpeedQuantity,
+  type UnitFormatter,
+} from '@taperline/domain/units';
 import type { Option } from '@/components/common';
 import { formatLegName } from '@/i18n/races';
 
 /** Returns the word that athletes of `sport` use for how fast they go. */
 export function getPaceTerm(sport: LegSport): 'pace' | 'speed' {
-  return getPaceQuantity(sport) === 'speed' ? 'speed' : 'pace';
+  return getSpeedQuantity(sport) === 'speed' ? 'speed' : 'pace';
 }
 
 export function getEffortTerm({
@@ -23,7 +27,11 @@ export function formatPaceFigure(
   units: UnitFormatter,
   decimals?: number,
 ): string {
-  return units.formatValue(getPaceQuantity(sport), convertSportPace(sport, paceSecPerKm), decimals);
+  return units.formatValue(
+    getSpeedQuantity(sport),
+    convertSportPace(sport, paceSecPerKm),
+    decimals,
+  );
 }
 
 /** Formats s/km with its unit: `4:36/km`, `1:50/100 m` or `34.2 km/h`. */
@@ -34,7 +42,7 @@ export function formatSportPace(
   decimals?: number,
 ): string {
   return units.formatQuantity(
-    getPaceQuantity(sport),
+    getSpeedQuantity(sport),
     convertSportPace(sport, paceSecPerKm),
     decimals,
   );
@@ -48,11 +56,10 @@ export function formatEffort(
     const time = formatClockTime(effortValue);
     return { value: time, text: time };
   }
-  const quantity = effortType === 'power' ? 'power' : getPaceQuantity(sport);
+  const quantity = effortType === 'power' ? 'power' : getSpeedQuantity(sport);
   const storedValue = effortType === 'power' ? effortValue : convertSportPace(sport, effortValue);
   return {
-    value: units.formatValue(quantity, storedValue),
-    unit: units.getSymbol(quantity),
+    ...units.formatParts(quantity, storedValue),
     text: units.formatQuantity(quantity, storedValue),
   };
 }

@@ -48,7 +48,7 @@ export function WaypointRow({ race, legs, row, layout }: WaypointRowProps): Reac
         </Text>
       ) : null}
       <Row wrap align="baseline" justify="space-between">
-        <Figure value={units.formatValue('distance', km)} unit={units.getSymbol('distance')} />
+        <Figure {...units.formatParts('distance', km)} />
         <Row gap="md" align="baseline">
           {localTime ? (
             <Text variant="section" weight={600} tone="secondary" isTabular>

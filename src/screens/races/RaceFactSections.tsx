@@ -31,15 +31,13 @@ export function RaceFigures({ race }: { race: CatalogueRace }): ReactNode {
         figures={[
           {
             label: t('races.detail.distance'),
-            value: units.formatValue('distance', race.distanceKm),
-            unit: units.getSymbol('distance'),
+            ...units.formatParts('distance', race.distanceKm),
           },
           ascentM === null
             ? { label: t('races.detail.ascent'), value: unknown }
             : {
                 label: t('races.detail.ascent'),
-                value: units.formatValue('elevation', ascentM),
-                unit: units.getSymbol('elevation'),
+                ...units.formatParts('elevation', ascentM),
               },
           {
             label: t('races.detail.start'),

@@ -16,7 +16,7 @@ export function ProfileCard({ onPress }: { onPress: () => void }): ReactNode {
 
   function buildFigure(label: string, quantity: Quantity, value: number | null): LabelledFigure {
     if (value === null) return { label, value: '–', tone: 'muted' };
-    return { label, value: units.formatValue(quantity, value, 0), unit: units.getSymbol(quantity) };
+    return { label, ...units.formatParts(quantity, value, 0) };
   }
 
   const summary = joinFacts(

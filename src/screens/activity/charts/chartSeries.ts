@@ -1,12 +1,11 @@
+import { smoothSeries, type Samples, type Series } from '@taperline/domain/analysis';
+import type { ActivitySport } from '@taperline/domain/records';
 import {
   convertSpeed,
   getSpeedQuantity,
-  smoothSeries,
-  type Samples,
-  type Series,
-} from '@taperline/domain/analysis';
-import type { ActivitySport } from '@taperline/domain/records';
-import { isPaceQuantity, type Quantity } from '@taperline/domain/units';
+  isPaceQuantity,
+  type Quantity,
+} from '@taperline/domain/units';
 import { extent, median } from 'd3-array';
 import { downsamplePoints, type ChartPoint } from '@/components/charts/downsample';
 

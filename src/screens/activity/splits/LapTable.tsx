@@ -1,6 +1,11 @@
-import { getSpeedQuantity, type Interval } from '@taperline/domain/analysis';
+import type { Interval } from '@taperline/domain/analysis';
 import type { ActivitySport, Lap } from '@taperline/domain/records';
-import { convertToDisplay, formatClockTime, type UnitFormatter } from '@taperline/domain/units';
+import {
+  convertToDisplay,
+  formatClockTime,
+  getSpeedQuantity,
+  type UnitFormatter,
+} from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';

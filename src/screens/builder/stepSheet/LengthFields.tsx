@@ -1,5 +1,10 @@
 import type { EnduranceSport, EnduranceStep } from '@taperline/domain/records';
-import { convertToStored, formatClockTime } from '@taperline/domain/units';
+import {
+  convertSpeed,
+  convertToStored,
+  formatClockTime,
+  getSpeedQuantity,
+} from '@taperline/domain/units';
 import { estimateStep } from '@taperline/domain/workouts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,11 +49,7 @@ function DistanceFields({ sport, editedStep }: DistanceFieldsProps): ReactNode {
   function describeDuration(step: EnduranceStep): string {
     const { durationSec } = estimateStep(step, sport, settings);
     const speedMps = (step.distanceM ?? 0) / durationSec;
-    const paceQuantity = sport === 'swim' ? 'swimPace' : 'pace';
-    const rate =
-      sport === 'bike'
-        ? units.formatQuantity('speed', speedMps)
-        : units.formatQuantity(paceQuantity, 1000 / speedMps);
+    const rate = units.formatQuantity(getSpeedQuantity(sport), convertSpeed(sport, speedMps));
     return t('builder.step.distanceHint', { duration: formatClockTime(durationSec), rate });
   }
 

@@ -88,8 +88,7 @@ export function CourseDrawing({
         <Figure
           variant="headline"
           aria-live="polite"
-          value={units.formatValue('distance', course?.totalKm ?? 0, 2)}
-          unit={units.getSymbol('distance')}
+          {...units.formatParts('distance', course?.totalKm ?? 0, 2)}
         />
         <Text variant="label">{markers[selectedIndex]?.accessibilityLabel}</Text>
       </Row>

@@ -1,5 +1,6 @@
-import { convertSportPace, getPaceQuantity, type ValueRange } from '@taperline/domain/pacing';
+import type { ValueRange } from '@taperline/domain/pacing';
 import { defineNumber, type SportEffort } from '@taperline/domain/records';
+import { convertSportPace, getSpeedQuantity } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
@@ -47,7 +48,7 @@ export function EffortSheet({
         <DurationField scale="hours" {...fieldProps} />
       ) : (
         <QuantityField
-          quantity={effortType === 'power' ? 'power' : getPaceQuantity(sport)}
+          quantity={effortType === 'power' ? 'power' : getSpeedQuantity(sport)}
           {...fieldProps}
         />
       )}

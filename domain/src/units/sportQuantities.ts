@@ -12,3 +12,8 @@ export function getSpeedQuantity(sport: ActivitySport): SpeedQuantity {
 export function convertSpeed(sport: ActivitySport, speedMps: number): number {
   return getSpeedQuantity(sport) === 'speed' ? speedMps : 1000 / speedMps;
 }
+
+/** Converts s/km to the stored unit of `getSpeedQuantity(sport)`. It is its own inverse. */
+export function convertSportPace(sport: ActivitySport, value: number): number {
+  return getSpeedQuantity(sport) === 'speed' ? 1000 / value : value;
+}
