@@ -3,28 +3,8 @@ import type { PlannedRace } from '@taperline/domain/records';
 import { formatClockTime } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Column, Figure, Row, Text } from '@/components/common';
-
-interface MarginBadgeProps {
-  reference: 'goal' | 'prediction';
-  referenceSec: number | null;
-  resultSec: number | null;
-}
-
-function MarginBadge({ reference, referenceSec, resultSec }: MarginBadgeProps): ReactNode {
-  const { t } = useTranslation();
-  if (referenceSec === null || resultSec === null) return null;
-  const marginSec = Math.round(referenceSec) - resultSec;
-  const time = formatClockTime(Math.abs(marginSec));
-  if (marginSec < 0)
-    return <Badge tone="warning" label={t(`race.margins.${reference}.over`, { time })} />;
-  return (
-    <Badge
-      tone="success"
-      label={t(`race.margins.${reference}.${marginSec === 0 ? 'equal' : 'under'}`, { time })}
-    />
-  );
-}
+import { Column, Figure, Row, Text } from '@/components/common';
+import { MarginBadge } from './MarginBadge';
 
 /** A finished race's time, compared with its goal and with `predictedSec`. */
 export function RaceResult({
@@ -36,6 +16,7 @@ export function RaceResult({
 }): ReactNode {
   const { t } = useTranslation();
   const { resultTimeSec } = race;
+  const goalSec = getGoalTimeSec(race);
   return (
     <Row wrap gap="sm" justify="space-between">
       <Column>
@@ -46,14 +27,17 @@ export function RaceResult({
           <Figure variant="display" value={formatClockTime(resultTimeSec)} />
         )}
       </Column>
-      <Column gap="xs" align="flex-start">
-        <MarginBadge
-          reference="goal"
-          referenceSec={getGoalTimeSec(race)}
-          resultSec={resultTimeSec}
-        />
-        <MarginBadge reference="prediction" referenceSec={predictedSec} resultSec={resultTimeSec} />
-      </Column>
+      {resultTimeSec !== null && (
+        <Column gap="xs" align="flex-start">
+          {goalSec !== null && <MarginBadge reference="goal" marginSec={goalSec - resultTimeSec} />}
+          {predictedSec !== null && (
+            <MarginBadge
+              reference="prediction"
+              marginSec={Math.round(predictedSec) - resultTimeSec}
+            />
+          )}
+        </Column>
+      )}
     </Row>
   );
 }

@@ -1,4 +1,5 @@
 export * from './CatalogueRaceCard';
+export * from './MarginBadge';
 export * from './RaceCard';
 export * from './RaceCardLink';
 export * from './RaceChangeRow';

@@ -8,13 +8,10 @@ export const builder = {
   estimatedDuration: 'Est. duration',
   estimatedLoad: 'Est. load',
   estimatedDistance: 'Distance',
-  minuteUnit: 'min',
   addStep: 'Add step',
   addRepeat: 'Add repeat',
   addToRepeat: 'Add a step to this repeat',
   repeat: 'Repeat',
-  moveUp: 'Move up',
-  moveDown: 'Move down',
   errors: {
     noSteps: 'Add at least one step.',
     noExercises: 'Add at least one exercise.',

@@ -1,5 +1,6 @@
 export const common = {
   appName: 'Taperline',
+  minuteUnit: 'min',
   actions: {
     add: 'Add',
     back: 'Back',
@@ -12,6 +13,8 @@ export const common = {
     edit: 'Edit',
     increase: 'Increase {{name}}',
     more: 'More options',
+    moveDown: 'Move down',
+    moveUp: 'Move up',
     remove: 'Remove',
     retry: 'Try again',
     save: 'Save',

@@ -6,8 +6,6 @@ export const legs = {
   menu: {
     title: 'Leg {{number}}',
     open: 'Leg {{number}} options',
-    moveUp: 'Move up',
-    moveDown: 'Move down',
     insert: 'Insert a leg before',
     remove: 'Remove',
   },

@@ -2,7 +2,7 @@ export const nutrition = {
   start: 'Start',
   productCount: '{{name}}\u00A0×\u00A0{{count}}',
   productVolume: '{{name}}\u00A0{{value}}\u00A0{{unit}}',
-  units: { grams: 'g', milligrams: 'mg', minutes: 'min', perHour: '{{unit}}/h' },
+  units: { grams: 'g', milligrams: 'mg', perHour: '{{unit}}/h' },
   nutrients: {
     carbG: 'Carbohydrate',
     fluidMl: 'Fluid',

@@ -24,9 +24,6 @@ export const pacing = {
   },
   finish: {
     title: 'Predicted finish',
-    underGoal: '{{time}} under goal',
-    overGoal: '{{time}} over goal',
-    onGoal: 'Right on goal',
     halfway: 'Halfway {{time}}',
   },
   warnings: {
@@ -79,7 +76,6 @@ export const pacing = {
     addCourse: 'Add course',
   },
   legs: {
-    title: 'Legs',
     select: 'Leg',
     numbered: '{{sport}} {{number}}',
     flat: 'flat',

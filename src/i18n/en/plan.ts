@@ -24,7 +24,6 @@ export const plan = {
     experience: 'Experience',
     weeklyHours: 'Most hours you can train in a week',
     hoursUnit: 'h',
-    minutesUnit: 'min',
     recent: {
       title: 'Your training now',
       filled: 'Filled in from your last four weeks. Correct anything that is off.',
@@ -117,7 +116,6 @@ export const plan = {
     thisWeek: 'This week',
     recovery: 'Recovery',
     done: '{{done}} of {{count}} done',
-    statuses: { done: 'Done', skipped: 'Skipped' },
     showEarlier_one: 'Show 1 earlier week',
     showEarlier_other: 'Show {{count}} earlier weeks',
     noWorkouts: 'No workouts',

@@ -31,7 +31,7 @@ export function EditorFooter({
       <EstimateFigure
         label={t('builder.estimatedDuration')}
         value={formatNumber(durationMin)}
-        unit={t('builder.minuteUnit')}
+        unit={t('common.minuteUnit')}
       />
       <EstimateFigure label={t('builder.estimatedLoad')} value={formatNumber(estimate.load)} />
       <Button

@@ -53,7 +53,7 @@ export function ShapeCard({
   if (estimate.stepEstimates.length === 0) return null;
 
   const durationMin = estimate.durationSec / 60;
-  const endLabel = `${formatNumber(durationMin)} ${t('builder.minuteUnit')}`;
+  const endLabel = `${formatNumber(durationMin)} ${t('common.minuteUnit')}`;
   const spans = listRepeatSpans(workout.steps, estimate);
   return (
     <Card>

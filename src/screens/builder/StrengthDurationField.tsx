@@ -14,7 +14,7 @@ export function StrengthDurationField({ steps }: { steps: WorkoutStep[] }): Reac
       name="customDurationMin"
       label={t('builder.strength.duration')}
       hint={t('builder.strength.durationHint')}
-      unit={t('builder.minuteUnit')}
+      unit={t('common.minuteUnit')}
       placeholder={String(estimatedMin)}
     />
   );

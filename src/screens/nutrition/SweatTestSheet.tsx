@@ -83,7 +83,7 @@ export function SweatTestSheet({
           fill
           name="durationMin"
           label={t('nutrition.sweatTest.duration')}
-          unit={t('nutrition.units.minutes')}
+          unit={t('common.minuteUnit')}
         />
       </Row>
       {lossMlPerHour !== null && (

@@ -26,7 +26,7 @@ function WorkoutRow({
   const navigation = useNavigation();
   const distance = formatWorkoutDistance(workout, useZoneSettings(), useUnits());
   const { id, status = 'planned' } = workout;
-  const statusLabel = status === 'planned' ? null : t(`plan.blocks.statuses.${status}`);
+  const statusLabel = status === 'planned' ? null : t(`workouts.status.${status}`);
   return (
     <ListRow
       title={workout.title}

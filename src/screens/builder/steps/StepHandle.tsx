@@ -44,7 +44,7 @@ export function StepHandle({
     const target = getSiblingPath(path, offset);
     if (!getStep(steps, target)) return [];
     return {
-      title: t(`builder.${name}`),
+      title: t(`common.actions.${name}`),
       icon,
       onPress: () => setSteps(moveStep(steps, path, target)),
     };

@@ -18,12 +18,12 @@ export function LegMenu({ name, legIndex, legCount, onClose }: LegMenuProps): Re
   function listItems({ swap, insert, remove }: ArrayHelpers): MenuItem[] {
     const items: (MenuItem | false)[] = [
       legIndex > 0 && {
-        title: t('legs.menu.moveUp'),
+        title: t('common.actions.moveUp'),
         icon: 'arrow-up',
         onPress: () => swap(legIndex, legIndex - 1),
       },
       legIndex < legCount - 1 && {
-        title: t('legs.menu.moveDown'),
+        title: t('common.actions.moveDown'),
         icon: 'arrow-down',
         onPress: () => swap(legIndex, legIndex + 1),
       },

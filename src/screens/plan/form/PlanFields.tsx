@@ -83,7 +83,7 @@ export function RecentTrainingFields({
   const { formatNumber } = useUnits();
   const { t } = useTranslation();
   const { sports } = classifyEvent(race);
-  const unit = t('plan.form.minutesUnit');
+  const unit = t('common.minuteUnit');
   const formatEstimate = (value?: number): string | undefined =>
     value === undefined ? undefined : formatNumber(value, 1);
   return (
