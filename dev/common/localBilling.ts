@@ -1,4 +1,5 @@
-import type { Billing, ProStatus, TokenStorage } from '@/device';
+import type { Entitlement } from '@taperline/domain/accounts';
+import type { Billing, TokenStorage } from '@/device';
 import { requestDevJson } from './requestDevJson';
 
 export const PURCHASE_OUTCOMES = ['approve', 'refuse', 'fail'] as const;
@@ -17,7 +18,7 @@ export function createLocalBilling({
   tokenStorage,
   getOutcome,
 }: LocalBillingOptions): Billing {
-  async function requestEntitlement(init?: RequestInit): Promise<ProStatus> {
+  async function requestEntitlement(init?: RequestInit): Promise<Entitlement> {
     const token = await tokenStorage.readToken();
     return requestDevJson(`${apiUrl}/dev/entitlement`, {
       ...init,
@@ -25,7 +26,7 @@ export function createLocalBilling({
     });
   }
 
-  async function runTransaction(init?: RequestInit): Promise<ProStatus> {
+  async function runTransaction(init?: RequestInit): Promise<Entitlement> {
     const outcome = await getOutcome();
     if (outcome === 'fail') throw new Error('Local billing failed: outcome is "fail"');
     if (outcome === 'refuse') return { isPro: false, proExpiresAt: null };

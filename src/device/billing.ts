@@ -1,11 +1,8 @@
-export interface ProStatus {
-  isPro: boolean;
-  proExpiresAt: string | null;
-}
+import type { Entitlement } from '@taperline/domain/accounts';
 
 /** The phone's store. A refusal resolves with `isPro: false`, and a failure rejects. */
 export interface Billing {
-  getStatus(): Promise<ProStatus>;
-  purchase(): Promise<ProStatus>;
-  restore(): Promise<ProStatus>;
+  getStatus(): Promise<Entitlement>;
+  purchase(): Promise<Entitlement>;
+  restore(): Promise<Entitlement>;
 }

@@ -23,7 +23,7 @@ export function isConnectionError(error: unknown): boolean {
 }
 
 export interface HttpRequest {
-  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   path: string;
   /** Null and undefined values are omitted. */
   query?: Record<string, string | number | boolean | null | undefined>;
@@ -44,8 +44,6 @@ export interface ResponseSchema<Body> {
 /** Every method rejects with a `RequestError`. */
 export interface HttpClient {
   requestJson<Body>(request: HttpRequest & { schema: ResponseSchema<Body> }): Promise<Body>;
-  requestText(request: HttpRequest): Promise<string>;
-  requestBytes(request: HttpRequest): Promise<Uint8Array>;
   /** Streams the response body. `timeoutMs` then limits the wait for each chunk. */
   requestChunks(request: HttpRequest, onChunk: (chunk: Uint8Array) => void): Promise<void>;
   /** For requests whose response has no body of interest. */
@@ -151,9 +149,6 @@ export function createHttpClient({
       performRequest(request, async (response) =>
         parseBody(await response.text(), request.schema, response.status),
       ),
-    requestText: (request) => performRequest(request, (response) => response.text()),
-    requestBytes: (request) =>
-      performRequest(request, async (response) => new Uint8Array(await response.arrayBuffer())),
     requestChunks: (request, onChunk) =>
       performRequest(request, async (response, restartTimeout) => {
         const reader = response.body?.getReader();

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useUnits } from '@/i18n/units';
 import { useTheme } from '@/theme';
 import { buildSpanAxis, buildValueAxis } from './axes';
-import { ChartDot, ChartRule } from './ChartAnnotations';
+import { ChartDot } from './ChartAnnotations';
 import { ChartFrame } from './ChartFrame';
-import { ChartLabel, LABEL_HEIGHT } from './ChartLabel';
 import { ChartLine } from './ChartLine';
 
 /** Keeps the small undulations of a flat course from looking like hills. */
@@ -25,8 +24,6 @@ interface ElevationChartProps {
   color?: string;
   /** Dots on the profile, such as checkpoints. */
   markers?: readonly ElevationPoint[];
-  /** One named point, such as the summit. */
-  callout?: ElevationPoint & { label: string };
 }
 
 /** A course's elevation profile in the athlete's units. */
@@ -35,7 +32,6 @@ export function ElevationChart({
   height = 130,
   color,
   markers = [],
-  callout,
 }: ElevationChartProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -74,24 +70,12 @@ export function ElevationChart({
       height={height}
       xAxis={xAxis}
       yAxis={yAxis}
-      insets={{ left: ELEVATION_LABEL_WIDTH, top: callout && LABEL_HEIGHT }}
-      overlay={
-        callout && (
-          <ChartLabel
-            isEmphasized
-            text={callout.label}
-            x={convertPoint(callout).x}
-            y={yAxis.domain[1]}
-          />
-        )
-      }
+      insets={{ left: ELEVATION_LABEL_WIDTH }}
     >
       <ChartLine points={series} color={color ?? colors.brandStroke} />
       {markers.map((marker, index) => (
         <ChartDot key={index} {...convertPoint(marker)} />
       ))}
-      {callout && <ChartRule {...convertPoint(callout)} />}
-      {callout && <ChartDot {...convertPoint(callout)} />}
     </ChartFrame>
   );
 }
