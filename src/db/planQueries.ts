@@ -18,7 +18,7 @@ export interface ActivePlan {
 }
 
 /** Lists the visible workouts in `range` of every plan that the race has had. */
-async function listRaceWorkouts(
+export async function listRaceWorkouts(
   store: RecordStore,
   raceId: string,
   range: DateRange,

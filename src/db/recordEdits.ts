@@ -5,7 +5,7 @@ import {
   type NewFieldsOf,
   type RecordKind,
 } from '@taperline/domain/records';
-import { isAthleteWritable, serializeCanonically, type FieldValues } from '@taperline/domain/sync';
+import { areValuesEqual, isAthleteWritable, type FieldValues } from '@taperline/domain/sync';
 import type { RecordRef } from './stampedRecords';
 
 /**
@@ -46,9 +46,7 @@ function selectUpdatedFields(
 ): FieldValues {
   const fieldGroups: string[][] = KIND_DEFINITIONS[kind].fieldGroups ?? [];
   const changedNames = Object.keys(KIND_DEFINITIONS[kind].fields).filter(
-    (name) =>
-      updates[name] !== undefined &&
-      serializeCanonically(updates[name]) !== serializeCanonically(current[name]),
+    (name) => updates[name] !== undefined && !areValuesEqual(updates[name], current[name]),
   );
   const names = changedNames.flatMap(
     (name) => fieldGroups.find((fieldGroup) => fieldGroup.includes(name)) ?? name,

@@ -1,4 +1,4 @@
-import { mergeChange, serializeCanonically, type StampedFields } from '@taperline/domain/sync';
+import { areValuesEqual, mergeChange, type StampedFields } from '@taperline/domain/sync';
 import { group } from 'd3-array';
 import {
   deleteEntries,
@@ -23,7 +23,7 @@ function listCorrectedEntries(entries: readonly OutboxEntry[]): OutboxEntry[] {
   return invalidEntries.flatMap((entry) => {
     const names = Object.keys(entry.fields);
     const fields = Object.fromEntries(names.map((name) => [name, latest.fields[name]]));
-    const isUnchanged = serializeCanonically(fields) === serializeCanonically(entry.fields);
+    const isUnchanged = areValuesEqual(fields, entry.fields);
     return isUnchanged ? [] : { ...entry, fields };
   });
 }

@@ -3,6 +3,7 @@ export { useClockValue, useIsPro, useToday } from './useClock';
 export { useProfile, useZoneSettings } from './useProfile';
 export {
   createRecordId,
+  useRaceRecord,
   useRecord,
   useRecordQuery,
   useRecords,

@@ -9,13 +9,13 @@ import {
   type RaceTimeline,
   type RaceTiming,
 } from '@taperline/domain/nutrition';
-import { deriveRecordId, type PlannedRace } from '@taperline/domain/records';
+import type { PlannedRace } from '@taperline/domain/records';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { combineLoadables, type Loadable } from '@/components/common';
 import { useIsPro } from './useClock';
 import { useRacePacing } from './useRacePrediction';
-import { useRecord, useRecords } from './useRecords';
+import { useRaceRecord, useRecords } from './useRecords';
 
 export interface RaceFuel {
   /** Null until the athlete has built a plan. */
@@ -33,7 +33,7 @@ export function useFuelPlan(race: PlannedRace): Loadable<RaceFuel> {
   const isPro = useIsPro();
   const sources = combineLoadables({
     pacing: useRacePacing(race),
-    storedPlan: useRecord('nutritionPlan', deriveRecordId('nutritionPlan', race.id)),
+    storedPlan: useRaceRecord('nutritionPlan', race.id),
     ownProducts: useRecords('fuelProduct', { orderBy: 'name' }),
   });
   const { pacing, storedPlan, ownProducts } = sources.data ?? {};

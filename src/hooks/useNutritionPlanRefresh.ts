@@ -4,16 +4,16 @@ import {
   reconcilePlan,
   selectTimeline,
 } from '@taperline/domain/nutrition';
-import { deriveRecordId, type PlannedRace } from '@taperline/domain/records';
+import type { PlannedRace } from '@taperline/domain/records';
 import { useEffect } from 'react';
 import { useIsPro } from './useClock';
 import { useRacePacing } from './useRacePrediction';
-import { useRecord, useRecordWriter } from './useRecords';
+import { useRaceRecord, useRecordWriter } from './useRecords';
 
 /** Rewrites the saved nutrition plan of `race` when it has no edits and its timeline has changed. */
 export function useNutritionPlanRefresh(race: PlannedRace): void {
   const pacing = useRacePacing(race).data;
-  const storedPlan = useRecord('nutritionPlan', deriveRecordId('nutritionPlan', race.id)).data;
+  const storedPlan = useRaceRecord('nutritionPlan', race.id).data;
   const isPro = useIsPro();
   const writeRecords = useRecordWriter();
 

@@ -6,11 +6,11 @@ import {
   type PacingSettings,
   type RacePrediction,
 } from '@taperline/domain/pacing';
-import { deriveRecordId, type PacingPlan, type PlannedRace } from '@taperline/domain/records';
+import type { PacingPlan, PlannedRace } from '@taperline/domain/records';
 import { useMemo } from 'react';
 import { combineLoadables, type Loadable } from '@/components/common';
 import { useProfile } from './useProfile';
-import { useRecord, useRecords } from './useRecords';
+import { useRaceRecord, useRecords } from './useRecords';
 
 export interface RacePacing extends PacingContext {
   race: PlannedRace;
@@ -24,7 +24,7 @@ export function useRacePacing(race: PlannedRace): Loadable<RacePacing> {
   const athlete = useProfile();
   const records = combineLoadables({
     courses: useRecords('course', { where: { plannedRaceId: race.id } }),
-    savedPlan: useRecord('pacingPlan', deriveRecordId('pacingPlan', race.id)),
+    savedPlan: useRaceRecord('pacingPlan', race.id),
   });
   const { courses, savedPlan = null } = records.data ?? {};
 

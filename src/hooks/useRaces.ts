@@ -7,12 +7,12 @@ import {
   type DerivedRaceStatus,
   type RecordedResult,
 } from '@taperline/domain/races';
-import { deriveRecordId, type Course, type PlannedRace } from '@taperline/domain/records';
+import type { Course, PlannedRace } from '@taperline/domain/records';
 import { useMemo } from 'react';
 import type { Loadable } from '@/components/common';
 import { listCourseCredits } from '@/db/courseCredits';
 import { useClockValue } from './useClock';
-import { useRecord, useRecordQuery, useRecords } from './useRecords';
+import { useRaceRecord, useRecord, useRecordQuery, useRecords } from './useRecords';
 
 export function useRaceStatus(race: PlannedRace): DerivedRaceStatus {
   return useClockValue((now) => getRaceStatus(race, now));
@@ -74,7 +74,7 @@ export function useCourseCredits(): string[] {
 
 /** Returns the finish time of the pacing plan, else the training plan's estimate, else null. */
 export function usePredictedFinishSec(race: PlannedRace): number | null {
-  const pacingPlan = useRecord('pacingPlan', deriveRecordId('pacingPlan', race.id)).data;
+  const pacingPlan = useRaceRecord('pacingPlan', race.id).data;
   const trainingPlan = useRecord('trainingPlan', race.activePlanId).data;
   return pacingPlan?.finishSec ?? trainingPlan?.verdict?.predictedFinish?.likelySec ?? null;
 }

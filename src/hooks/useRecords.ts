@@ -4,7 +4,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { RecordKind, RecordOf } from '@taperline/domain/records';
+import { deriveRecordId, type RecordKind, type RecordOf } from '@taperline/domain/records';
 import { randomUUID } from 'expo-crypto';
 import type { RecordQuery, RecordStore } from '@/db';
 import { useAccount } from './useServices';
@@ -64,4 +64,12 @@ export function useRecordWriter(): RecordStore['writeRecords'] {
 
 export function createRecordId(): string {
   return randomUUID();
+}
+
+/** Reads the one record of `kind` that a race can have. */
+export function useRaceRecord<Kind extends 'pacingPlan' | 'nutritionPlan'>(
+  kind: Kind,
+  raceId: string,
+): UseQueryResult<RecordOf<Kind> | null> {
+  return useRecord(kind, deriveRecordId(kind, raceId));
 }

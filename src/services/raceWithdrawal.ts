@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@taperline/domain/dates';
 import type { FieldsOf, PlannedRace, Workout } from '@taperline/domain/records';
 import type { RecordEdit, RecordStore } from '@/db';
-import { listVisibleWorkouts } from '@/db/trainingQueries';
+import { listRaceWorkouts } from '@/db/planQueries';
 
 const LATEST_DATE = '2199-12-31';
 
@@ -23,11 +23,8 @@ export async function listFutureWorkouts(
   raceId: string,
   today: CalendarDate,
 ): Promise<Workout[]> {
-  const plans = await store.listRecords('trainingPlan', { where: { plannedRaceId: raceId } });
-  const workouts = await listVisibleWorkouts(store, { from: today, to: LATEST_DATE });
-  return workouts.filter(
-    ({ status, planId }) => status !== 'done' && plans.some((plan) => plan.id === planId),
-  );
+  const workouts = await listRaceWorkouts(store, raceId, { from: today, to: LATEST_DATE });
+  return workouts.filter(({ status }) => status !== 'done');
 }
 
 function buildDeletion(kind: 'plannedRace' | 'workout', id: string): ReversibleEdit {

@@ -6,7 +6,7 @@ import {
   sumLegDistances,
   type CatalogueRaceFields,
 } from '@taperline/domain/races';
-import { serializeCanonically } from '@taperline/domain/sync';
+import { areValuesEqual } from '@taperline/domain/sync';
 import * as yup from 'yup';
 
 /** The form holds no `distanceKm`: it is the sum of the legs. */
@@ -49,9 +49,7 @@ function listChangedValues(
   base: RaceValues,
   values: Record<RaceValueName, unknown>,
 ): RaceValueName[] {
-  return VALUE_NAMES.filter(
-    (name) => serializeCanonically(values[name]) !== serializeCanonically(base[name]),
-  );
+  return VALUE_NAMES.filter((name) => !areValuesEqual(values[name], base[name]));
 }
 
 /** Returns `theirs` with each value that `mine` changed since `base`. */

@@ -88,8 +88,3 @@ export function stepEffort(
     effortValue: convertSportPace(sport, moveValue(convertSportPace(sport, effortValue), step)),
   };
 }
-
-/** Returns each sport of `legs` once, in order of first appearance. */
-export function listSports(legs: readonly { sport: LegSport }[]): LegSport[] {
-  return [...new Set(legs.map((leg) => leg.sport))];
-}

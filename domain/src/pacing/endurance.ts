@@ -1,6 +1,7 @@
+import { listSports } from '../races';
 import type { EnduranceSport, Experience, FieldsOf, LegSport, SportEffort } from '../records';
 import { getThreshold } from '../zones';
-import { getEquivalentEffort, listSports } from './efforts';
+import { getEquivalentEffort } from './efforts';
 import { sumPacedLegs } from './legTotals';
 import { DEFAULT_WEIGHT_KG } from './power';
 import type { PacingResult } from './types';

@@ -1,5 +1,5 @@
 import { greatest, mode } from 'd3-array';
-import { getGoalTimeSec, isRaceOpen } from '../races';
+import { getGoalTimeSec, isRaceOpen, listSports } from '../races';
 import {
   MAX_DURATION_SEC,
   type FieldsOf,
@@ -8,7 +8,7 @@ import {
   type SportEffort,
 } from '../records';
 import type { CourseLeg } from './courseLegs';
-import { getEquivalentEffort, listEffortTypes, listSports, stepEffort } from './efforts';
+import { getEquivalentEffort, listEffortTypes, stepEffort } from './efforts';
 import { getExertionSec, getSportThreshold, suggestEffort, type Athlete } from './endurance';
 import { pacingSettingsSchema, planRace, type PacingSettings } from './planRace';
 import type { PacingResult } from './types';

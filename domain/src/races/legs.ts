@@ -40,7 +40,7 @@ export function hasLegTotals(race: RaceFormat & Pick<PlannedRace, 'legsAreTotals
 
 /** Returns the total distance of each sport, in order of first appearance. */
 export function sumLegsBySport(legs: readonly RaceLeg[]): { sport: LegSport; km: number }[] {
-  return [...new Set(legs.map((leg) => leg.sport))].map((sport) => ({
+  return listSports(legs).map((sport) => ({
     sport,
     km: sumLegDistances(legs.filter((leg) => leg.sport === sport)),
   }));
@@ -58,4 +58,9 @@ export function getRaceAscentM(
   // A course without elevations measures 0, which means unknown.
   const measuredM = sum(race.courses, (course) => course.ascentM);
   return isFullyMeasured && measuredM > 0 ? measuredM : null;
+}
+
+/** Returns each sport of `legs` once, in order of first appearance. */
+export function listSports(legs: readonly { sport: LegSport }[]): LegSport[] {
+  return [...new Set(legs.map((leg) => leg.sport))];
 }

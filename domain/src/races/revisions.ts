@@ -1,5 +1,5 @@
 import type { PlannedRace } from '../records';
-import { serializeCanonically } from '../sync';
+import { areValuesEqual } from '../sync';
 import {
   RACE_ASPECTS,
   type CatalogueRace,
@@ -21,10 +21,6 @@ const EVENT_FIELDS_BY_ASPECT: Record<RaceAspect, (keyof RaceEvent)[]> = {
   location: ['city', 'country', 'lat', 'lon'],
   course: [],
 };
-
-function areValuesEqual(first: unknown, second: unknown): boolean {
-  return serializeCanonically(first) === serializeCanonically(second);
-}
 
 export function pickAspectFields(
   race: RaceEvent,

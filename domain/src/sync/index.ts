@@ -1,3 +1,4 @@
+export * from './equality';
 export * from './merge';
 export * from './protocol';
 export * from './stamps';

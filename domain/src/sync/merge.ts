@@ -1,16 +1,9 @@
+import { serializeCanonically } from './equality';
 import { OLDEST_STAMP, type FieldStamps, type FieldValues, type SyncChange } from './protocol';
 
 export interface StampedFields {
   fields: FieldValues;
   stamps: FieldStamps;
-}
-
-/** Serializes with sorted keys, because PostgreSQL's jsonb does not keep key order. */
-export function serializeCanonically(value: unknown): string {
-  return JSON.stringify(value ?? null, (_key, item: unknown) => {
-    if (item === null || typeof item !== 'object' || Array.isArray(item)) return item;
-    return Object.fromEntries(Object.entries(item).sort(([a], [b]) => (a < b ? -1 : 1)));
-  });
 }
 
 /**

@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 import type { EnduranceSport, FieldsOf, Workout, WorkoutPurpose, WorkoutSport } from '../records';
-import { serializeCanonically } from '../sync';
+import { areValuesEqual } from '../sync';
 import { computeStrengthLoad, type ZoneSettings } from '../zones';
 import { estimateWorkout, type WorkoutEstimate } from './estimate';
 
@@ -92,7 +92,7 @@ export function buildWorkoutUpdate(
 ): Partial<FieldsOf<'workout'>> {
   const originalDraft = createDraft(original, original.date);
   const hasChanged = (name: keyof WorkoutDraft): boolean =>
-    serializeCanonically(draft[name]) !== serializeCanonically(originalDraft[name]);
+    !areValuesEqual(draft[name], originalDraft[name]);
 
   const hasNewContent =
     hasChanged('sport') || hasChanged('steps') || hasChanged('customDurationMin');

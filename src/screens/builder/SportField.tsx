@@ -1,5 +1,5 @@
 import { WORKOUT_SPORTS, type WorkoutSport } from '@taperline/domain/records';
-import { serializeCanonically } from '@taperline/domain/sync';
+import { areValuesEqual } from '@taperline/domain/sync';
 import { convertStepsToSport } from '@taperline/domain/workouts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ export function SportField({ form }: { form: WorkoutForm }): ReactNode {
     if (sport === draft.sport) return;
     const steps = convertStepsToSport(draft.steps, draft.sport, sport, settings);
     const isConfirmed =
-      serializeCanonically(steps) === serializeCanonically(draft.steps) ||
+      areValuesEqual(steps, draft.steps) ||
       (await requestConfirmation({
         title: t('builder.sportChange.title', { sport: t(`common.sports.${sport}`) }),
         message: t(

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getGoalTimeSec, getRaceStart } from '@taperline/domain/races';
-import { deriveRecordId, type PlannedRace } from '@taperline/domain/records';
+import type { PlannedRace } from '@taperline/domain/records';
 import { formatClockTime, formatMinutes } from '@taperline/domain/units';
 import { differenceInMinutes } from 'date-fns';
 import type { ReactNode } from 'react';
@@ -15,7 +15,7 @@ import {
   type LabelledFigure,
 } from '@/components/common';
 import { RaceCardLink } from '@/components/races';
-import { useClockValue, useRecord } from '@/hooks';
+import { useClockValue, useRaceRecord } from '@/hooks';
 import { usePredictedFinishSec } from '@/hooks/useRaces';
 import { formatTimeOfDay } from '@/i18n/dates';
 import { useUnits } from '@/i18n/units';
@@ -66,7 +66,7 @@ export function RaceDayCard({ race }: { race: PlannedRace }): ReactNode {
   const startMessage = useStartMessage(race);
   const figures = useRaceFigures(race);
   const raceId = race.id;
-  const pacingPlan = useRecord('pacingPlan', deriveRecordId('pacingPlan', raceId)).data;
+  const pacingPlan = useRaceRecord('pacingPlan', raceId).data;
   return (
     <Card style={styles.card}>
       <Column gap="xs">

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { listSports } from '@taperline/domain/pacing';
-import { hasLegTotals } from '@taperline/domain/races';
+import { hasLegTotals, listSports } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

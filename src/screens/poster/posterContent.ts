@@ -1,4 +1,4 @@
-import { getGoalTimeSec, getRaceLegs, sumLegsBySport } from '@taperline/domain/races';
+import { getGoalTimeSec, getRaceLegs, listSports, sumLegsBySport } from '@taperline/domain/races';
 import type { Course, LegSport, Milestone, PlannedRace } from '@taperline/domain/records';
 import { formatClockTime, formatMinutes, type UnitFormatter } from '@taperline/domain/units';
 import type { PosterSubject } from '@/hooks/usePosterLibrary';
@@ -139,11 +139,10 @@ export function buildPosterContent(
   details: Pick<PosterContent, 'athleteName' | 'course'>,
   units: UnitFormatter,
 ): PosterContent {
-  const sports = race ? getRaceLegs(race).map((leg) => leg.sport) : [];
   return {
     ...(milestone ? describeMilestone(milestone, race, units) : describeRace(race, units)),
     ...details,
     weeklySec: milestone?.weeklySec ?? [],
-    sports: [...new Set(sports)],
+    sports: race ? listSports(getRaceLegs(race)) : [],
   };
 }

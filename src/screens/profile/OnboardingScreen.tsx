@@ -1,4 +1,5 @@
 import { applyFieldDefaults, PROFILE_ID, UNIT_SYSTEMS } from '@taperline/domain/records';
+import { selectEditedValues } from '@taperline/domain/sync';
 import { getLocales } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ import { confirmDiscard, Form, SegmentedField, useForm } from '@/components/form
 import { useRecordWriter } from '@/hooks';
 import { UnitsProvider } from '@/i18n/units';
 import { ThresholdFields, TrainingFields } from './ProfileFields';
-import { profileSchema, selectEditedValues, type ProfileValues } from './profileForm';
+import { profileSchema, type ProfileValues } from './profileForm';
 
 const INITIAL_VALUES = applyFieldDefaults('profile', {
   units: getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric',

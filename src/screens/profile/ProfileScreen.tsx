@@ -1,4 +1,5 @@
 import { applyFieldDefaults, PROFILE_ID } from '@taperline/domain/records';
+import { selectEditedValues } from '@taperline/domain/sync';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, useForm } from '@/components/forms';
@@ -6,7 +7,7 @@ import { useProfile, useRecordWriter } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 import { presentToast } from '@/stores/toasts';
 import { ThresholdFields, TrainingFields } from './ProfileFields';
-import { profileSchema, selectEditedValues, type ProfileValues } from './profileForm';
+import { profileSchema, type ProfileValues } from './profileForm';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { deriveRecordId, type PlannedRace } from '@taperline/domain/records';
+import type { PlannedRace } from '@taperline/domain/records';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SegmentedControl } from '@/components/common';
-import { useIsPro, useRecord } from '@/hooks';
+import { useIsPro, useRaceRecord } from '@/hooks';
 import { useNutritionPlanRefresh } from '@/hooks/useNutritionPlanRefresh';
 import { usePacingPlanRefresh } from '@/hooks/usePacingPlanRefresh';
 import type { RaceTabName } from '@/navigation/routes';
@@ -25,8 +25,8 @@ interface RaceTabsProps {
 /** Returns which tabs would show a free athlete nothing: the Pro ones with no saved plan. */
 function useLockedTabs(raceId: string): Partial<Record<RaceTabName, boolean>> {
   const isPro = useIsPro();
-  const pacingPlan = useRecord('pacingPlan', deriveRecordId('pacingPlan', raceId));
-  const nutritionPlan = useRecord('nutritionPlan', deriveRecordId('nutritionPlan', raceId));
+  const pacingPlan = useRaceRecord('pacingPlan', raceId);
+  const nutritionPlan = useRaceRecord('nutritionPlan', raceId);
   return isPro ? {} : { pacing: !pacingPlan.data, nutrition: !nutritionPlan.data };
 }
 

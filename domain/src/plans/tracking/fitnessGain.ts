@@ -1,7 +1,7 @@
 import { addCalendarDays, type CalendarDate, type DateRange } from '../../dates';
 import {
-  computeDailyFitness,
   computeDailyLoads,
+  computeFitnessHistory,
   FITNESS_HISTORY_DAYS,
   type TrainingLog,
 } from '../../load';
@@ -19,6 +19,9 @@ export function computeFitnessGain(
 ): number {
   if (startDate > today) return 0;
   const dailyLoads = computeDailyLoads(log, getFitnessGainRange(startDate, today), today);
-  const days = computeDailyFitness(dailyLoads.map((day) => ({ ...day, plannedLoad: 0 })));
-  return (days[days.length - 1]?.fitness ?? 0) - (days[FITNESS_HISTORY_DAYS - 1]?.fitness ?? 0);
+  const days = computeFitnessHistory(dailyLoads, {
+    from: addCalendarDays(startDate, -1),
+    to: today,
+  });
+  return (days.at(-1)?.fitness ?? 0) - (days[0]?.fitness ?? 0);
 }

@@ -8,7 +8,7 @@ import { DropTarget, useDragSourceStyle } from '@/components/drag';
 import { formatExerciseLoad, formatStepLength, formatStepTarget } from '@/components/workouts';
 import { useZoneSettings } from '@/hooks';
 import { useUnits } from '@/i18n/units';
-import { defineStyles, RADIUS, SPACE, useTheme } from '@/theme';
+import { defineStyles, getZoneColor, RADIUS, SPACE, useTheme } from '@/theme';
 import { formatStepId, type StepEditor } from './stepEditor';
 import { StepHandle } from './StepHandle';
 
@@ -43,7 +43,7 @@ function useStepDescription(
     target: formatStepTarget(step, sport, settings, units),
     length: formatStepLength(step, sport, units),
     note: step.note,
-    color: colors.zones[estimateStep(step, sport, settings).zoneIndex - 1] ?? colors.track,
+    color: getZoneColor(colors, estimateStep(step, sport, settings).zoneIndex),
   };
 }
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { listSports, sumPacedLegs, type PacedLeg } from '@taperline/domain/pacing';
+import { sumPacedLegs, type PacedLeg } from '@taperline/domain/pacing';
+import { listSports } from '@taperline/domain/races';
 import type { LegSport } from '@taperline/domain/records';
 import { formatClockTime } from '@taperline/domain/units';
 import { sum } from 'd3-array';
