@@ -1,10 +1,18 @@
-import { findRequestProblem, generatePlan } from '@taperline/domain/plans';
+import { generatePlan } from '@taperline/domain/plans';
 import { planRequestSchema, type PlanRequest } from '@taperline/domain/records';
 import type { FastifyInstance } from 'fastify';
-import { HttpError } from '../core/errors';
+import { ValidationError } from 'yup';
+import { InvalidFieldError } from '../core/errors';
 import { toJsonSchema } from '../core/jsonSchema';
 
 export function registerPlanRoutes(app: FastifyInstance): void {
+  // The thrown error goes on to the root handler.
+  app.setErrorHandler((error) => {
+    throw error instanceof ValidationError
+      ? new InvalidFieldError(error.path ?? 'body', error.message)
+      : error;
+  });
+
   app.post<{ Body: PlanRequest }>(
     '/plans',
     {
@@ -14,12 +22,6 @@ export function registerPlanRoutes(app: FastifyInstance): void {
         body: toJsonSchema(planRequestSchema),
       },
     },
-    (request) => {
-      const problem = findRequestProblem(request.body);
-      if (problem) {
-        throw new HttpError(400, 'invalid_request', problem.message, { field: problem.field });
-      }
-      return generatePlan(request.body);
-    },
+    (request) => generatePlan(request.body),
   );
 }

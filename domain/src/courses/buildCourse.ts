@@ -1,5 +1,5 @@
 import { max, merge, pairs, sum } from 'd3-array';
-import type { Checkpoint, CoursePoint, Position } from '../records';
+import { MAX_DISTANCE_KM, type Checkpoint, type CoursePoint, type Position } from '../records';
 import { computeAscentM } from './ascent';
 import { cleanElevations } from './cleanElevations';
 import { CourseError } from './courseError';
@@ -95,6 +95,9 @@ export class CourseBuilder {
   build(): BuiltCourse {
     const { segments, totalKm } = this;
     if (totalKm < MIN_COURSE_KM) throw new CourseError('zeroLength', `totalKm is ${totalKm}`);
+    if (totalKm > MAX_DISTANCE_KM) {
+      throw new CourseError('tooLong', `totalKm is ${totalKm}, above ${MAX_DISTANCE_KM}`);
+    }
 
     segments.forEach(cleanElevations);
     const points = downsamplePoints(merge<MeasuredPoint>(segments));

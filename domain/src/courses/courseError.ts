@@ -9,7 +9,8 @@ export type CourseErrorCode =
   | 'waypointsOnly'
   | 'noPoints'
   | 'singlePoint'
-  | 'zeroLength';
+  | 'zeroLength'
+  | 'tooLong';
 
 /** Input that holds no usable course. The app turns `code` into the athlete's words. */
 export class CourseError extends Error {

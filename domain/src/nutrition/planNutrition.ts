@@ -1,5 +1,14 @@
 import { range, sum } from 'd3-array';
-import type { Nutrients, NutritionHour, RaceIntensity, SweatLevel } from '../records';
+import { assertInRange, assertOneOf, assertPositive } from '../assertions';
+import {
+  MAX_DURATION_MIN,
+  RACE_INTENSITIES,
+  SWEAT_LEVELS,
+  type Nutrients,
+  type NutritionHour,
+  type RaceIntensity,
+  type SweatLevel,
+} from '../records';
 import { findLateDoseMinute, getCaffeineCapMg } from './caffeine';
 import { computeWindowCarbRates, getRecommendedCarbRate } from './carbohydrate';
 import { sumNutrient } from './nutrients';
@@ -39,7 +48,16 @@ function roundAmount(amount: number): number {
   return Number(amount.toFixed(6));
 }
 
+function validateRequest({ durationMin, intensity, sweat, weightKg }: NutritionRequest): void {
+  assertInRange('durationMin', durationMin, 1, MAX_DURATION_MIN);
+  assertOneOf('intensity', intensity, RACE_INTENSITIES);
+  assertOneOf('sweat', sweat, SWEAT_LEVELS);
+  if (weightKg != null) assertPositive('weightKg', weightKg);
+}
+
+/** Throws a `RangeError` for an invalid `request`. */
 export function planNutrition(request: NutritionRequest): NutritionTargets {
+  validateRequest(request);
   const { durationMin, legs = [], aidStations = [], usesCaffeine = true } = request;
   const timeline = { durationMin, legs, aidStations };
   const rates = {

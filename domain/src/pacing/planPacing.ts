@@ -6,6 +6,7 @@ import { getProfile, type ElevationProfile } from './profile';
 import { solvePaceScale } from './solvePaceScale';
 import { createTimeline, listLegSegments } from './timeline';
 import type { PacedLeg, PacingInput, PacingLeg, PacingResult, Stop } from './types';
+import { validatePacingInput } from './validateInput';
 
 /** The pace that the search for a target time scales, and that stays when none reaches it. */
 const INITIAL_PACE_SEC_PER_KM = { swim: 1200, bike: 120, run: 360, other: 360 };
@@ -19,9 +20,6 @@ interface PreparedLeg extends PacingLeg {
 }
 
 function getFlatPace({ sport, effortType, effortValue }: PacingLeg, weightKg: number): number {
-  if (!Number.isFinite(effortValue) || effortValue <= 0) {
-    throw new RangeError(`effortValue must be positive and finite, got ${effortValue}`);
-  }
   if (effortType === 'pace') return effortValue;
   if (effortType === 'time') return INITIAL_PACE_SEC_PER_KM[sport];
   if (!supportsPower(sport)) throw new RangeError(`sport "${sport}" has no power model`);
@@ -47,9 +45,8 @@ function prepareLegs(input: PacingInput, weightKg: number): PreparedLeg[] {
   }));
   const raceKm = sum(legs, (leg) => leg.profile.totalKm);
   let endKm = 0;
-  return legs.map((leg, index) => {
+  return legs.map((leg) => {
     const { totalKm } = leg.profile;
-    if (!(totalKm > 0)) throw new RangeError(`legs[${index}].course has length ${totalKm}`);
     const startKm = endKm;
     endKm += totalKm;
     const getFade = (legKm: number): number => (fadePct / 100) * ((startKm + legKm) / raceKm);
@@ -116,6 +113,7 @@ function paceLeg(leg: PreparedLeg, legIndex: number, startSec: number, weightKg:
 
 /** Predicts the time of every segment and the finish. No value is rounded. */
 export function planPacing(input: PacingInput): PacingResult {
+  validatePacingInput(input);
   const weightKg = input.weightKg ?? DEFAULT_WEIGHT_KG;
   const preparedLegs = prepareLegs(input, weightKg);
 

@@ -13,6 +13,7 @@ import { createPlanContext, type PlanContext } from './planContext';
 import { listShortfalls } from './schedule/floors';
 import { findBestSchedule } from './schedule/searchSchedule';
 import { buildWorkouts } from './sessions/buildWorkouts';
+import { validatePlanRequest } from './validateRequest';
 import { buildVerdict } from './verdict/verdict';
 
 const MAX_WORKOUT_COUNT = 5000;
@@ -42,8 +43,12 @@ function listWarnings(context: PlanContext, reachesFloors: boolean): PlanWarning
   return warnings;
 }
 
-/** Builds a training plan. It is a pure function: the same `request` gives the same plan. */
+/**
+ * Builds a training plan. It is a pure function: the same `request` gives the same plan. Throws
+ * yup's `ValidationError` for an invalid `request`.
+ */
 export function generatePlan(request: PlanRequest): GeneratedPlan {
+  validatePlanRequest(request);
   const context = createPlanContext(request);
   const weeks = findBestSchedule(context);
   const shortfalls = listShortfalls(context, weeks);

@@ -4,7 +4,6 @@ export * from './generatePlan';
 export * from './performance';
 export { getRecoveryEndDate } from './phases';
 export * from './planWeeks';
-export * from './requestProblems';
 export { listLibrarySessions } from './sessions/buildSession';
 export * from './tracking/adjustment';
 export * from './tracking/fitnessGain';
@@ -16,4 +15,5 @@ export {
   type RecentTraining,
 } from './tracking/recentTraining';
 export * from './tracking/season';
+export { MAX_PLAN_DAY_COUNT } from './validateRequest';
 export { getGoalTimeRange } from './verdict/goalTimeRange';

@@ -92,7 +92,10 @@ export const planRequestSchema = yup.object({
     .defined(),
   race: planRaceSchema.defined(),
   goal: yup
-    .object({ type: planInputFields.goalType, timeSec: planInputFields.goalTimeSec.optional() })
+    .object({
+      type: planInputFields.goalType,
+      timeSec: planInputFields.goalTimeSec.nullable().optional(),
+    })
     .defined(),
   availableDays: planInputFields.availableDays,
   longSessionDay: planInputFields.longSessionDay,
@@ -100,10 +103,11 @@ export const planRequestSchema = yup.object({
   recent: yup
     .object({
       weeklyHours: planInputFields.recentWeeklyHours,
-      longestRunMin: planInputFields.longestRunMin.optional(),
-      longestRideMin: planInputFields.longestRideMin.optional(),
+      longestRunMin: planInputFields.longestRunMin.nullable().optional(),
+      longestRideMin: planInputFields.longestRideMin.nullable().optional(),
     })
     .default(undefined)
+    .nullable()
     .optional(),
   otherRaces: defineList(otherRaceSchema, MAX_OTHER_RACE_COUNT).optional(),
   breaks: defineList(trainingBreakSchema, MAX_BREAK_COUNT).optional(),

@@ -65,6 +65,7 @@ export const courses = {
     noPoints: 'That file has no track or route in it.',
     singlePoint: 'That file has only one point. A course needs at least two.',
     zeroLength: 'That course has no length: all its points are in one spot.',
+    tooLong: 'That course is longer than any race. Check the file for points far from the route.',
     unreadable: 'We couldn’t open that file. Save it to your phone and try again.',
   },
 };

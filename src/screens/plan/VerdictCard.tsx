@@ -12,7 +12,7 @@ const RATING_APPEARANCES: Record<GoalRating, { name: IconName; tone: Tone }> = {
 
 interface VerdictCardProps {
   verdict: PlanVerdict | null;
-  goalTimeSec: number | undefined;
+  goalTimeSec: number | null | undefined;
   /** Shown between the headline and the reasons. */
   children?: ReactNode;
 }

@@ -43,7 +43,7 @@ function describeReasons({ reasons, predictedFinish }: PlanVerdict, t: TFunction
 
 export function describeVerdict(
   verdict: PlanVerdict,
-  goalTimeSec: number | undefined,
+  goalTimeSec: number | null | undefined,
   t: TFunction,
 ): VerdictText {
   const isTimeRated = !verdict.reasons.some(({ code }) => code === 'time_unchecked');

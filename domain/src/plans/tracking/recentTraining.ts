@@ -7,9 +7,13 @@ import {
   type DateRange,
 } from '../../dates';
 import { listCompletedSessions, type TrainingLog } from '../../load';
-import type { ActivitySport, PlanRequest } from '../../records';
+import type { ActivitySport } from '../../records';
 
-export type RecentTraining = NonNullable<PlanRequest['recent']>;
+export interface RecentTraining {
+  weeklyHours: number;
+  longestRunMin: number;
+  longestRideMin: number;
+}
 
 interface TrainingSession {
   date: CalendarDate;
@@ -25,7 +29,7 @@ export function getRecentRange(date: CalendarDate): DateRange {
 }
 
 /** Averages `sessions` over four weeks. */
-export function summarizeSessions(sessions: readonly TrainingSession[]): Required<RecentTraining> {
+export function summarizeSessions(sessions: readonly TrainingSession[]): RecentTraining {
   const findLongest = (sport: ActivitySport): number =>
     Math.round(
       max(sessions, (session) => (session.sport === sport ? session.durationMin : 0)) ?? 0,

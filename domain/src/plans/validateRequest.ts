@@ -1,20 +1,16 @@
+import { ValidationError } from 'yup';
 import { countDaysBetween } from '../dates';
-import type { PlanRace, PlanRequest } from '../records';
+import { planRequestSchema, type PlanRace, type PlanRequest } from '../records';
 
 /** Three years, which is beyond any race that is open for entry. */
 export const MAX_PLAN_DAY_COUNT = 1096;
-
-export interface RequestProblem {
-  field: string;
-  message: string;
-}
 
 function hasDistance({ disciplines, distanceKm }: PlanRace): boolean {
   return disciplines.length > 0 || distanceKm !== undefined;
 }
 
 /** Checks the rules between fields, which `planRequestSchema` does not express. */
-export function findRequestProblem(request: PlanRequest): RequestProblem | null {
+function assertConsistentFields(request: PlanRequest): void {
   const { today, firstPlannedOn = today, race, goal, otherRaces = [], breaks = [] } = request;
   const checks: [field: string, isValid: boolean, requirement: string][] = [
     ['race.date', race.date >= today, 'must not be before today'],
@@ -24,11 +20,7 @@ export function findRequestProblem(request: PlanRequest): RequestProblem | null 
       `must be at most ${MAX_PLAN_DAY_COUNT} days after today`,
     ],
     ['race.disciplines', hasDistance(race), 'must not be empty without race.distanceKm'],
-    [
-      'goal.timeSec',
-      goal.type !== 'time' || goal.timeSec !== undefined,
-      'is required for a time goal',
-    ],
+    ['goal.timeSec', goal.type !== 'time' || goal.timeSec != null, 'is required for a time goal'],
     [
       'longSessionDay',
       request.availableDays.includes(request.longSessionDay),
@@ -42,8 +34,13 @@ export function findRequestProblem(request: PlanRequest): RequestProblem | null 
     ['otherRaces', otherRaces.every(hasDistance), 'must each have disciplines or distanceKm'],
     ['breaks', breaks.every(({ from, to }) => from <= to), 'must not end before they start'],
   ];
-  const failedCheck = checks.find(([, isValid]) => !isValid);
-  if (!failedCheck) return null;
-  const [field, , requirement] = failedCheck;
-  return { field, message: `${field} ${requirement}.` };
+  for (const [field, isValid, requirement] of checks) {
+    if (!isValid) throw new ValidationError(`${field} ${requirement}.`, request, field);
+  }
+}
+
+/** Throws a `ValidationError` whose `path` names the invalid field. */
+export function validatePlanRequest(request: PlanRequest): void {
+  planRequestSchema.validateSync(request, { strict: true });
+  assertConsistentFields(request);
 }
