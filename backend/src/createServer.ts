@@ -3,6 +3,7 @@ import type { Runner } from 'graphile-worker';
 import { createApp } from './api/createApp';
 import { createDatabase, createPool } from './db/database';
 import { migrateDatabase } from './db/migrate';
+import { createActivityFileReader } from './services/activityFileReader';
 import type { ServerContext, ServerDependencies } from './services/context';
 import { startWorker } from './tasks/worker';
 
@@ -24,6 +25,7 @@ function registerLifecycle(app: FastifyInstance, context: ServerContext, hasWork
   });
   app.addHook('onClose', async () => {
     await worker?.stop();
+    await context.activityFileReader.close();
     await context.pool.end();
   });
 }
@@ -37,7 +39,12 @@ export async function createServer(
   const pool = createPool(settings.databaseUrl, logger);
   try {
     await migrateDatabase(pool, logger);
-    const context = { ...dependencies, pool, database: createDatabase(pool) };
+    const context = {
+      ...dependencies,
+      pool,
+      database: createDatabase(pool),
+      activityFileReader: createActivityFileReader(dependencies.activityFileWorkerPath),
+    };
     const app = await createApp(context);
     registerLifecycle(app, context, hasWorker);
     return { app, context };

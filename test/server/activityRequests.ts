@@ -1,7 +1,9 @@
 import type { Recording } from '@taperline/domain/analysis';
 import type { Provider, RecordKind } from '@taperline/domain/records';
 import { listRecords } from '../../backend/src/db/records';
-import { prepareRecordings, saveActivities } from '../../backend/src/services/activityStorage';
+import { prepareActivities } from '../../backend/src/services/activityPreparation';
+import { saveActivities } from '../../backend/src/services/activityStorage';
+import { loadImportSettings } from '../../backend/src/services/athleteSettings';
 import { runRecordTransaction } from '../../backend/src/services/recordTransaction';
 import { buildRawSamples, buildRecording } from '../support/recordings';
 import type { TestServer, TestUser } from './testServer';
@@ -29,9 +31,11 @@ export async function storeRecording(
 ) {
   const { database } = server.context;
   const samples = buildRawSamples({ durationSec: 3600, speed: 3, hr: 153 });
-  const candidates = await prepareRecordings(database, user.id, provider, [
-    buildRecording({ samples, ...fields }),
-  ]);
+  const candidates = await prepareActivities(
+    provider,
+    [buildRecording({ samples, ...fields })],
+    await loadImportSettings(database, user.id),
+  );
   return runRecordTransaction(database, user.id, (transaction) =>
     saveActivities(transaction, candidates),
   );

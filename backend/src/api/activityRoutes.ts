@@ -4,9 +4,8 @@ import type { FastifyInstance } from 'fastify';
 import * as yup from 'yup';
 import { HttpError } from '../core/errors';
 import { toJsonSchema } from '../core/jsonSchema';
-import { findCompressedSamples } from '../db/activitySamples';
-import { createActivityFileImporter } from '../services/activityFileImport';
-import { decompressColumns } from '../services/activitySamples';
+import { importActivityFile } from '../services/activityFileImport';
+import { decompressColumns, getCompressedSamples } from '../services/activitySamples';
 import type { ServerContext } from '../services/context';
 import { readUploadedFile, registerUploadParser } from './uploads';
 
@@ -16,8 +15,6 @@ export async function registerActivityRoutes(
   app: FastifyInstance,
   context: ServerContext,
 ): Promise<void> {
-  const importer = createActivityFileImporter(context);
-  app.addHook('onClose', importer.close);
   await registerUploadParser(app);
   // The thrown error goes on to the root handler.
   app.setErrorHandler((error) => {
@@ -38,7 +35,7 @@ export async function registerActivityRoutes(
     },
     async (request) => {
       const bytes = await readUploadedFile(request, MAX_ACTIVITY_FILE_BYTES);
-      return importer.importFile(request.user.id, bytes, request.query.timeZone);
+      return importActivityFile(context, request.user.id, bytes, request.query.timeZone);
     },
   );
 
@@ -51,12 +48,7 @@ export async function registerActivityRoutes(
       },
     },
     async (request, reply) => {
-      const columns = await findCompressedSamples(
-        context.database,
-        request.user.id,
-        request.params.id,
-      );
-      if (!columns) throw new HttpError(404, 'not_found', 'The activity has no samples.');
+      const columns = await getCompressedSamples(context, request.user.id, request.params.id);
       reply.type('application/json');
       const acceptsGzip = request.headers['accept-encoding']?.includes('gzip');
       if (!acceptsGzip) return reply.send(await decompressColumns(columns));

@@ -13,11 +13,17 @@ export interface ProviderAuthorization {
   externalUserId: string;
 }
 
+export interface ProviderActivity {
+  recording: Recording;
+  /** Holds the samples, laps and legs when `recording` is only a summary. */
+  fitFile?: Uint8Array;
+}
+
 /** A list entry. It is validated only in `download`, so a malformed one cannot fail its page. */
 interface ListedActivity {
   externalId: string;
-  /** Returns one recording per leg, or none if there is nothing to import. */
-  download: () => Promise<Recording[]>;
+  /** Returns undefined if there is nothing to import. */
+  download: () => Promise<ProviderActivity | undefined>;
 }
 
 /** Every method rejects with a `ProviderError` when the provider fails. */
@@ -28,8 +34,11 @@ export interface ProviderClient {
   revokeAccess: (accessToken: string) => Promise<unknown>;
   /** Returns the activities from `since` onwards, in any order. */
   listActivities(runAuthorized: RunAuthorized, since: Date): Promise<ListedActivity[]>;
-  /** Returns no recording if the activity does not exist. */
-  downloadActivity?(runAuthorized: RunAuthorized, externalId: string): Promise<Recording[]>;
+  /** Returns undefined if the activity does not exist. */
+  downloadActivity?(
+    runAuthorized: RunAuthorized,
+    externalId: string,
+  ): Promise<ProviderActivity | undefined>;
   listReadiness?(runAuthorized: RunAuthorized, since: Date): Promise<FieldsOf<'readiness'>[]>;
   webhook?: ProviderWebhook;
 }

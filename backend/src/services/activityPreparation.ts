@@ -4,6 +4,7 @@ import {
   type IdentifiedActivity,
   type Recording,
 } from '@taperline/domain/analysis';
+import { getUtcOffsetMin } from '@taperline/domain/dates';
 import { deriveRecordId, type ActivitySource } from '@taperline/domain/records';
 import type { ZoneSettings } from '@taperline/domain/zones';
 import { promisify } from 'node:util';
@@ -13,6 +14,14 @@ import { gzip } from 'node:zlib';
 export interface PreparedActivity {
   activity: IdentifiedActivity;
   compressedColumns: Uint8Array | null;
+}
+
+export interface ImportSettings {
+  zoneSettings: ZoneSettings;
+  /** Gives the local day of a recording that has no UTC offset. */
+  timeZone?: string;
+  /** Applies when `timeZone` is absent too. */
+  defaultUtcOffsetMin: number | null;
 }
 
 const compress = promisify(gzip);
@@ -28,4 +37,23 @@ export async function prepareActivity(
     activity: { id, ...fields },
     compressedColumns: samples && (await compress(JSON.stringify(encodeSamples(samples)))),
   };
+}
+
+function resolveUtcOffsetMin(recording: Recording, settings: ImportSettings): number | null {
+  if (recording.utcOffsetMin !== null) return recording.utcOffsetMin;
+  if (settings.timeZone === undefined) return settings.defaultUtcOffsetMin;
+  return getUtcOffsetMin(new Date(recording.startTime), settings.timeZone);
+}
+
+export function prepareActivities(
+  provider: ActivitySource,
+  recordings: readonly Recording[],
+  settings: ImportSettings,
+): Promise<PreparedActivity[]> {
+  return Promise.all(
+    recordings.map((recording) => {
+      const utcOffsetMin = resolveUtcOffsetMin(recording, settings);
+      return prepareActivity(provider, { ...recording, utcOffsetMin }, settings.zoneSettings);
+    }),
+  );
 }

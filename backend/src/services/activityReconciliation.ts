@@ -4,7 +4,7 @@ import { completeWorkouts, deduplicateActivities, finishRaces } from './activity
 import { rescoreActivity } from './activityRescoring';
 import type { RecordBatch } from './recordBatch';
 import type { RecordTransaction } from './recordTransaction';
-import { loadZoneSettings } from './zoneSettings';
+import { loadZoneSettings } from './athleteSettings';
 
 const THRESHOLD_NAMES: (keyof Thresholds)[] = [
   'thresholdPaceSecPerKm',

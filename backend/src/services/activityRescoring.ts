@@ -5,7 +5,7 @@ import { listRecords } from '../db/records';
 import { loadSamples } from './activitySamples';
 import type { ServerContext } from './context';
 import { runRecordTransaction, type RecordTransaction } from './recordTransaction';
-import { loadZoneSettings } from './zoneSettings';
+import { loadZoneSettings } from './athleteSettings';
 
 /** Scores `activity` from its stored samples, and writes the score if the load changes. */
 export async function rescoreActivity(

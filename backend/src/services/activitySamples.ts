@@ -1,10 +1,23 @@
 import { decodeSamples, listSampleRows, type Samples } from '@taperline/domain/analysis';
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
+import { HttpError } from '../core/errors';
 import { findCompressedSamples, listSampledActivityIds } from '../db/activitySamples';
 import type { Database } from '../db/database';
+import type { ServerContext } from './context';
 
 export const decompressColumns = promisify(gunzip);
+
+/** Returns the gzipped columns as they are stored, or throws a 404. */
+export async function getCompressedSamples(
+  { database }: ServerContext,
+  userId: string,
+  activityId: string,
+): Promise<Uint8Array> {
+  const compressedColumns = await findCompressedSamples(database, userId, activityId);
+  if (!compressedColumns) throw new HttpError(404, 'not_found', 'The activity has no samples.');
+  return compressedColumns;
+}
 
 export async function loadSamples(
   database: Database,

@@ -1,13 +1,11 @@
-import type { ImportResult, Recording } from '@taperline/domain/analysis';
+import type { ImportResult } from '@taperline/domain/analysis';
 import type { Activity, Provider } from '@taperline/domain/records';
-import { findLatestUtcOffsetMin } from '../db/activities';
 import { saveSamples } from '../db/activitySamples';
 import type { Database } from '../db/database';
 import { listRecords } from '../db/records';
 import { completeWorkouts, deduplicateActivities, finishRaces } from './activityLinks';
-import { prepareActivity, type PreparedActivity } from './activityPreparation';
+import type { PreparedActivity } from './activityPreparation';
 import type { RecordTransaction } from './recordTransaction';
-import { loadZoneSettings } from './zoneSettings';
 
 /** Returns those of `externalIds` that need no import. One that the athlete deleted stays known. */
 export async function findKnownExternalIds(
@@ -66,21 +64,4 @@ export async function saveActivities(
     duplicateCount: activities.length - addedIds.length,
     knownCount: candidates.length - activities.length,
   };
-}
-
-/** Scores `recordings`. One without a UTC offset takes that of the user's latest activity. */
-export async function prepareRecordings(
-  database: Database,
-  userId: string,
-  provider: Provider,
-  recordings: readonly Recording[],
-): Promise<PreparedActivity[]> {
-  const settings = await loadZoneSettings(database, userId);
-  const latestOffsetMin = await findLatestUtcOffsetMin(database, userId);
-  const candidates: PreparedActivity[] = [];
-  for (const recording of recordings) {
-    const utcOffsetMin = recording.utcOffsetMin ?? latestOffsetMin;
-    candidates.push(await prepareActivity(provider, { ...recording, utcOffsetMin }, settings));
-  }
-  return candidates;
 }

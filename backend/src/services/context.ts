@@ -5,6 +5,7 @@ import type { Database } from '../db/database';
 import type { EntitlementSource } from '../providers/entitlementSource';
 import type { Mailer } from '../providers/mailer';
 import type { ProviderClients } from '../providers/providerClient';
+import type { ActivityFileReader } from './activityFileReader';
 
 /** What an entry point passes to `createServer`. */
 export interface ServerDependencies {
@@ -25,4 +26,5 @@ export interface ServerContext extends ServerDependencies {
   database: Database;
   /** The pool under `database`, for named statements and the job queue. */
   pool: pg.Pool;
+  activityFileReader: ActivityFileReader;
 }

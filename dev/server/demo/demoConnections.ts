@@ -6,7 +6,7 @@ import { listRecords } from '../../../backend/src/db/records';
 import { findOrCreateUser } from '../../../backend/src/db/users';
 import { linkProvider } from '../../../backend/src/services/connections/linking';
 import type { ServerContext } from '../../../backend/src/services/context';
-import { loadZoneSettings } from '../../../backend/src/services/zoneSettings';
+import { loadZoneSettings } from '../../../backend/src/services/athleteSettings';
 import { StandInAthlete } from '../providers/standInAthlete';
 import type { ProviderStandIns } from '../providers/startProviderStandIns';
 import { generateTrainingLog, type TrainingSession } from '../providers/trainingLog';

@@ -1,4 +1,3 @@
-import type { Recording } from '@taperline/domain/analysis';
 import {
   ACTIVITY_EFFORTS,
   defineInstant,
@@ -12,6 +11,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import * as yup from 'yup';
 import { toJsonSchema } from '../../core/jsonSchema';
 import { jsonAjv } from '../../core/validation';
+import type { ProviderActivity } from '../providerClient';
 import { findSport, optionalNumber, optionalText, type SportCodes } from '../providerFields';
 import { compileParser } from '../providerHttp';
 
@@ -54,13 +54,13 @@ function readUtcOffsetMin(instant: string): number {
   return differenceInMinutes(instant.replace(/[+-]\d\d:\d\d$/, 'Z'), instant);
 }
 
-/** Returns no recording for everyday movement that the ring detected, such as housework. */
-export function convertOuraWorkout(entry: unknown): Recording[] {
+/** Returns undefined for everyday movement that the ring detected, such as housework. */
+export function convertOuraWorkout(entry: unknown): ProviderActivity | undefined {
   const workout = parseWorkout(entry);
   const sport = findSport(ACTIVITY_NAMES, workout.activity.toLowerCase().replaceAll('_', ''));
-  if (sport === 'other' && workout.source === 'autodetected') return [];
-  return [
-    {
+  if (sport === 'other' && workout.source === 'autodetected') return undefined;
+  return {
+    recording: {
       externalId: workout.id,
       sport,
       title: workout.label,
@@ -72,7 +72,7 @@ export function convertOuraWorkout(entry: unknown): Recording[] {
       samples: [],
       laps: [],
     },
-  ];
+  };
 }
 
 function indexScoresByDate(entries: unknown[]): Map<string, number | null> {

@@ -1,4 +1,3 @@
-import type { Recording } from '@taperline/domain/analysis';
 import { secondsInDay } from 'date-fns/constants';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import * as yup from 'yup';
@@ -7,6 +6,7 @@ import { buildClientPost, createOAuthClient } from '../oauth';
 import { collectPages } from '../paging';
 import {
   readEntryId,
+  type ProviderActivity,
   type ProviderClient,
   type ProviderWebhook,
   type RunAuthorized,
@@ -105,16 +105,16 @@ export function createStravaClient(settings: ProviderSettings): ProviderClient {
   async function downloadActivity(
     runAuthorized: RunAuthorized,
     externalId: string,
-  ): Promise<Recording[]> {
+  ): Promise<ProviderActivity | undefined> {
     const path = `/activities/${encodeURIComponent(externalId)}`;
     const activity = await fetchJson(runAuthorized, path, { acceptedStatuses: [404] });
-    if (activity === undefined) return [];
+    if (activity === undefined) return undefined;
     // A manual activity has no streams.
     const streams = await fetchJson(runAuthorized, `${path}/streams`, {
       query: { keys: STREAM_KEYS.join(), key_by_type: 'true' },
       acceptedStatuses: [404],
     });
-    return [convertStravaActivity(activity, streams ?? {})];
+    return { recording: convertStravaActivity(activity, streams ?? {}) };
   }
 
   return {

@@ -7,6 +7,7 @@ import { createOAuthClient } from '../oauth';
 import { collectPages } from '../paging';
 import {
   readEntryId,
+  type ProviderActivity,
   type ProviderClient,
   type ProviderWebhook,
   type RunAuthorized,
@@ -22,7 +23,6 @@ import {
   type ProviderResponse,
 } from '../providerHttp';
 import type { ProviderSettings } from '../providerSettings';
-import { readFitWorkout } from './fitWorkout';
 
 const PAGE_SIZE = 50;
 
@@ -113,11 +113,11 @@ export function createSuuntoClient(settings: ProviderSettings): ProviderClient {
   async function downloadWorkout(
     runAuthorized: RunAuthorized,
     entry: unknown,
-  ): Promise<Recording[]> {
-    const summary = convertSummary(entry);
-    const path = `/v3/workouts/${summary.externalId}/fit`;
+  ): Promise<ProviderActivity> {
+    const recording = convertSummary(entry);
+    const path = `/v3/workouts/${recording.externalId}/fit`;
     const { status, body } = await fetchResource(runAuthorized, path, { acceptedStatuses: [404] });
-    return status === 404 ? [summary] : readFitWorkout(body, summary);
+    return { recording, fitFile: status === 404 ? undefined : body };
   }
 
   return {

@@ -4,7 +4,7 @@ import { defineInstant } from '@taperline/domain/records';
 import * as yup from 'yup';
 import { createOAuthClient } from '../oauth';
 import { collectPages } from '../paging';
-import { readEntryId, type ProviderClient } from '../providerClient';
+import { readEntryId, type ProviderActivity, type ProviderClient } from '../providerClient';
 import { ProviderError } from '../providerError';
 import { findSport, optionalText, type SportCodes } from '../providerFields';
 import {
@@ -15,7 +15,6 @@ import {
   type ProviderRequest,
 } from '../providerHttp';
 import type { ProviderSettings } from '../providerSettings';
-import { readFitWorkout } from './fitWorkout';
 
 const PAGE_SIZE = 100;
 const MAX_REDIRECT_COUNT = 3;
@@ -118,12 +117,12 @@ export function createWahooClient(settings: ProviderSettings): ProviderClient {
     return readJson((await sendProviderRequest(request, classifyFailure)).body);
   }
 
-  async function downloadWorkout(entry: unknown): Promise<Recording[]> {
+  async function downloadWorkout(entry: unknown): Promise<ProviderActivity> {
     const workout = parseWorkout(entry);
-    const summary = convertSummary(workout);
+    const recording = convertSummary(workout);
     const fileUrl = workout.workout_summary.file?.url;
-    if (!fileUrl) return [summary];
-    return readFitWorkout(await downloadFile(fileUrl, settings.fileOrigins ?? []), summary);
+    if (!fileUrl) return { recording };
+    return { recording, fitFile: await downloadFile(fileUrl, settings.fileOrigins ?? []) };
   }
 
   return {

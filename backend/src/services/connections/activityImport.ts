@@ -1,9 +1,11 @@
-import type { Recording } from '@taperline/domain/analysis';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { findConnectionByGrant } from '../../db/connections';
 import type { ActivityFailure } from '../../db/connectionTables';
+import type { ProviderActivity } from '../../providers/providerClient';
 import { hasProviderErrorCode } from '../../providers/providerError';
-import { findKnownExternalIds, prepareRecordings, saveActivities } from '../activityStorage';
+import { prepareActivities } from '../activityPreparation';
+import { findKnownExternalIds, saveActivities } from '../activityStorage';
+import { loadImportSettings } from '../athleteSettings';
 import { runWhileConnected, type ProviderSession } from './providerSession';
 
 export type ActivityFailures = Record<string, ActivityFailure>;
@@ -19,18 +21,21 @@ function isRetryDue({ firstFailedAtMs, lastFailedAtMs }: ActivityFailure): boole
   return Date.now() - lastFailedAtMs >= lastFailedAtMs - firstFailedAtMs;
 }
 
-export async function storeRecordings(
+export async function storeActivity(
   session: ProviderSession,
-  recordings: Recording[],
+  { recording, fitFile }: ProviderActivity,
 ): Promise<void> {
-  if (recordings.length === 0) return;
+  const { database, activityFileReader } = session.context;
   const { userId, provider } = session.connection;
-  const candidates = await prepareRecordings(
-    session.context.database,
-    userId,
-    provider,
-    recordings,
-  );
+  const settings = await loadImportSettings(database, userId);
+  const candidates = fitFile
+    ? await activityFileReader.readActivities({
+        provider,
+        bytes: fitFile,
+        summary: recording,
+        settings,
+      })
+    : await prepareActivities(provider, [recording], settings);
   await runWhileConnected(session, (transaction) => saveActivities(transaction, candidates));
 }
 
@@ -61,7 +66,8 @@ export async function importActivities(
     signal.throwIfAborted();
     if (!(await findConnectionByGrant(database, grantId))) break;
     try {
-      await storeRecordings(session, await download());
+      const activity = await download();
+      if (activity) await storeActivity(session, activity);
     } catch (error) {
       if (hasProviderErrorCode(error, 'unauthorized', 'rate_limited', 'app_rejected')) throw error;
       logger.warn({ err: error, provider, externalId }, 'Could not import an activity');

@@ -7,7 +7,7 @@ import type { ProviderEvent } from '../../providers/providerClient';
 import { hasProviderErrorCode, ProviderError } from '../../providers/providerError';
 import { removeActivities } from '../activityRemoval';
 import type { ServerContext } from '../context';
-import { storeRecordings } from './activityImport';
+import { storeActivity } from './activityImport';
 import { buildFailureUpdate } from './connectionImport';
 import { unlinkProvider } from './linking';
 import { openProviderSession, runWhileConnected, type ProviderSession } from './providerSession';
@@ -38,9 +38,9 @@ export async function receiveProviderEvent(
 async function reconcileActivity(session: ProviderSession, externalId: string): Promise<void> {
   const { client, runAuthorized } = session;
   const { provider } = session.connection;
-  const recordings = await client.downloadActivity?.(runAuthorized, externalId);
-  if (!recordings) return;
-  if (recordings.length > 0) return storeRecordings(session, recordings);
+  if (!client.downloadActivity) return;
+  const activity = await client.downloadActivity(runAuthorized, externalId);
+  if (activity) return storeActivity(session, activity);
   await runWhileConnected(session, (transaction) =>
     removeActivities(transaction, { provider, externalId }),
   );

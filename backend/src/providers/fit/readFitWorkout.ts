@@ -1,5 +1,5 @@
 import type { Recording } from '@taperline/domain/analysis';
-import { readFit } from '../fit/readFit';
+import { readFit } from './readFit';
 
 /** Reads a workout's FIT file, and takes what the file lacks from the provider's `summary`. */
 export async function readFitWorkout(bytes: Uint8Array, summary: Recording): Promise<Recording[]> {
