@@ -40,10 +40,6 @@ export function listCaffeineWarnings(totals: FuelTotals): FuelWarning[] {
     : doseWarnings;
 }
 
-export function isCarbShortfallSignificant(carbShortfallG: number): boolean {
-  return carbShortfallG > ABSOLUTE_TOLERANCES.carbG;
-}
-
 export function listTargetWarnings({ planned, target }: FuelTotals): FuelWarning[] {
   return NUTRIENT_NAMES.flatMap((nutrient): FuelWarning[] => {
     const difference = Math.abs(planned[nutrient] - target[nutrient]);

@@ -1,5 +1,4 @@
 import {
-  isCarbShortfallSignificant,
   listCaffeineWarnings,
   listTargetWarnings,
   MAX_CAFFEINE_DOSE_MG,
@@ -59,7 +58,7 @@ export function FuelWarnings({ plan }: { plan: FuelPlan }): ReactNode {
     <>
       <CaffeineWarnings plan={plan} />
       <WarningList tone="warning" warnings={listTargetWarnings(plan)} />
-      {isCarbShortfallSignificant(plan.carbShortfallG) && (
+      {plan.carbShortfallG > 0 && (
         <Notice
           icon="swim"
           message={t('nutrition.warnings.swimShortfall', { grams: plan.carbShortfallG })}
