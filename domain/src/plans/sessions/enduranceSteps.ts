@@ -37,7 +37,8 @@ interface FittedSet {
 }
 
 const MIN_WORK_SEC = 60;
-const MIN_WORK_DISTANCE = 50;
+/** Two lengths, in metres or yards, so that a step ends where it began. */
+const POOL_LAP_DISTANCE = 50;
 /** A shorter remainder joins the cool-down. */
 const MIN_EASY_STEP_SEC = 300;
 const FUELLING_FROM_MIN = 90;
@@ -74,8 +75,8 @@ function createStep(
 function halveSegment(segment: Segment): Segment | null {
   const { sec = 0, poolDistance = 0 } = segment;
   const halveLength = (length: number, unit: number): number => Math.ceil(length / 2 / unit) * unit;
-  if (poolDistance > MIN_WORK_DISTANCE)
-    return { ...segment, poolDistance: halveLength(poolDistance, MIN_WORK_DISTANCE) };
+  if (poolDistance > POOL_LAP_DISTANCE)
+    return { ...segment, poolDistance: halveLength(poolDistance, POOL_LAP_DISTANCE) };
   return sec > MIN_WORK_SEC ? { ...segment, sec: halveLength(sec, MIN_WORK_SEC) } : null;
 }
 
@@ -135,6 +136,27 @@ function createEasySegment(template: EnduranceTemplate, durationMin: number, sec
   return { sec, effort: 2, note };
 }
 
+/** Converts the timed steps to pool distances. Each rounding error carries over to the next step. */
+function convertToPoolSteps(
+  steps: WorkoutStep[],
+  { units, zoneSettings }: TargetSettings,
+): WorkoutStep[] {
+  const lapM = convertToStored('swimDistance', POOL_LAP_DISTANCE, units);
+  let carriedSec = 0;
+  return steps.map((step) => {
+    if (!('target' in step)) return step;
+    const { durationSec = 0, ...untimedStep } = step;
+    const lapSec = estimateStep(
+      { ...untimedStep, distanceM: lapM },
+      'swim',
+      zoneSettings,
+    ).durationSec;
+    const lapCount = Math.max(Math.round((durationSec + carriedSec) / lapSec), 1);
+    carriedSec += durationSec - lapCount * lapSec;
+    return { ...untimedStep, distanceM: lapCount * lapM };
+  });
+}
+
 /** Returns steps that last `size.durationMin`: easy time fills what the main set leaves. */
 export function buildEnduranceSteps(
   template: EnduranceTemplate,
@@ -158,12 +180,13 @@ export function buildEnduranceSteps(
   // Hard work needs a brisker warm-up than an easy session does.
   const warmupEffort = fittedSet?.intenseSec && !mainSet?.isLate ? 2 : 1;
   const warmup: Segment = { ...lightSegment, effort: warmupEffort, sec: warmupSec };
+  const steps = [
+    createStep('warmup', warmup, sport, settings),
+    ...(mainSet?.isLate ? middleSteps.reverse() : middleSteps),
+    createStep('cooldown', { ...lightSegment, sec: remainingSec - easySec }, sport, settings),
+  ];
   return {
-    steps: [
-      createStep('warmup', warmup, sport, settings),
-      ...(mainSet?.isLate ? middleSteps.reverse() : middleSteps),
-      createStep('cooldown', { ...lightSegment, sec: remainingSec - easySec }, sport, settings),
-    ],
+    steps: mainSet?.work.poolDistance ? convertToPoolSteps(steps, settings) : steps,
     setLabel: fittedSet && formatSetLabel(fittedSet, settings.units),
     intenseSec: fittedSet?.intenseSec ?? 0,
   };
