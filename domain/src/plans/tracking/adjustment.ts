@@ -82,8 +82,8 @@ function getStatedLevel(request: PlanRequest, date: CalendarDate): TrainingLevel
 
 /**
  * Returns the four weeks before `today`, or before a current break that has begun. Days before
- * `plan` count at what the athlete stated for it. An athlete who logs nothing is taken to have
- * done the workouts that were neither skipped nor in a break.
+ * `plan` count at what the athlete stated for it or, if they stated nothing, as logged. An athlete
+ * who logs nothing is taken to have done the workouts that were neither skipped nor in a break.
  */
 export function estimateRecentTraining(
   plan: PlanOrigin,
@@ -108,6 +108,8 @@ export function estimateRecentTraining(
 
   const firstDate = getFirstCoveredDate(plan);
   if (!plan.request || firstDate <= range.from) return summarizeSessions(sessions);
+  const hasEarlierSessions = sessions.some(({ date }) => date < plan.startDate);
+  if (!plan.request.recent && hasEarlierSessions) return summarizeSessions(sessions);
 
   const stated = getStatedLevel(plan.request, endDate);
   const measured = summarizeSessions(sessions.filter(({ date }) => date >= firstDate));

@@ -50,6 +50,12 @@ describe('estimateRecentTraining', () => {
     expect(estimateHours(buildLog({ 7: 'done', 14: 'done' }), 15)).toBe(6 / 2 + 1);
   });
 
+  it('counts the days before the plan as logged when no volume was stated', () => {
+    const plan = { ...PLAN, request: { ...REQUEST, recent: undefined } };
+    const log = buildLog({ [-7]: 'done', 7: 'done' });
+    expect(estimateRecentTraining(plan, log, [], getPlanDate(15)).weeklyHours).toBe(1);
+  });
+
   it('reduces the stated volume by a break that preceded the plan', () => {
     const breaks = [{ reason: 'missed', from: getPlanDate(-30), to: getPlanDate(-1) }];
     const plan = { ...PLAN, request: { ...REQUEST, breaks } };
