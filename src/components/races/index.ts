@@ -1,5 +1,6 @@
 export * from './CatalogueRaceCard';
 export * from './MarginBadge';
+export * from './PosterLink';
 export * from './RaceCard';
 export * from './RaceCardLink';
 export * from './RaceChangeRow';

@@ -117,7 +117,7 @@ export const pacing = {
     title: 'Transitions',
     default: 'Default transition',
     defaultHint: 'For every transition that has no time of its own. Type 025 for 0:25.',
-    between: '{{from}} to {{to}}',
+    between: 'T{{number}} · {{from}} to {{to}}',
   },
   target: {
     title: 'Target finish',

@@ -26,6 +26,17 @@ test('offers to find the next race after one is finished', async () => {
   expect(await screen.findByRole('button', { name: 'Find your next race' })).toBeOnTheScreen();
 });
 
+test('opens the poster from a recent result', async () => {
+  const result = { date: getRelativeDate(-1), status: 'finished', resultTimeSec: 2700 };
+  const { user } = await renderApp({
+    records: [buildRecord('plannedRace', { ...RACE_FIELDS, ...result })],
+  });
+
+  await user.press(await screen.findByRole('button', { name: /finisher’s poster/ }));
+
+  expect(await screen.findByRole('button', { name: 'Share poster' })).toBeOnTheScreen();
+});
+
 test('counts down to the next race', async () => {
   await renderApp({
     records: [buildRecord('plannedRace', { ...RACE_FIELDS, date: getRelativeDate(30) })],

@@ -43,7 +43,8 @@ function NextTask({ race }: { race: PlannedRace }): ReactNode {
   );
 }
 
-/** The first open task of `race`, from the start of its race week. */
+/** The first open task of `race`, during the week before race day. */
 export function NextTaskCard({ race }: { race: PlannedRace }): ReactNode {
-  return useToday() >= getRaceWeekStart(race) && <NextTask race={race} />;
+  const today = useToday();
+  return today >= getRaceWeekStart(race) && today < race.date && <NextTask race={race} />;
 }

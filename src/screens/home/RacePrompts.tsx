@@ -3,8 +3,8 @@ import { addCalendarDays } from '@taperline/domain/dates';
 import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/common';
-import { RaceResult } from '@/components/races';
+import { Card, Notice } from '@/components/common';
+import { PosterLink, RaceResult } from '@/components/races';
 import { useRecords, useToday } from '@/hooks';
 import { useCatalogueUpdate } from '@/hooks/useCatalogue';
 import { useOpenRaces, usePredictedFinishSec } from '@/hooks/useRaces';
@@ -29,9 +29,14 @@ function UpdateNotice({ race }: { race: PlannedRace }): ReactNode {
 
 function RecentResultCard({ race }: { race: PlannedRace }): ReactNode {
   return (
-    <RaceLinkCard race={race} detail={formatCalendarDate(race.date)}>
-      <RaceResult race={race} predictedSec={usePredictedFinishSec(race)} />
-    </RaceLinkCard>
+    <>
+      <RaceLinkCard race={race} detail={formatCalendarDate(race.date)}>
+        <RaceResult race={race} predictedSec={usePredictedFinishSec(race)} />
+      </RaceLinkCard>
+      <Card isFlush>
+        <PosterLink raceId={race.id} />
+      </Card>
+    </>
   );
 }
 

@@ -34,8 +34,11 @@ function DayButton({ day }: { day: CalendarDay }): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
-  const isToday = day.date === useToday();
+  const today = useToday();
+  const isToday = day.date === today;
   const summary = summarizeDay(day);
+  const missedColor =
+    summary.state === 'planned' && day.date < today ? colors.textMuted : undefined;
   const weekday = formatCalendarDate(day.date, 'weekday');
   const stateText = t(`home.week.states.${summary.state}`);
   const durationText = 'durationMin' in summary ? formatMinutes(summary.durationMin) : null;
@@ -55,7 +58,7 @@ function DayButton({ day }: { day: CalendarDay }): ReactNode {
       >
         {weekday}
       </Text>
-      <DayIcon summary={summary} color={isToday ? colors.onBrand : undefined} />
+      <DayIcon summary={summary} color={isToday ? colors.onBrand : missedColor} />
       <Text
         variant="micro"
         weight={durationText ? 600 : 400}

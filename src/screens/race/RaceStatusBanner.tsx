@@ -3,8 +3,8 @@ import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, ListRow, Notice, RowGroup, useAsyncAction } from '@/components/common';
-import { RaceResult } from '@/components/races';
+import { Column, Notice, RowGroup, useAsyncAction } from '@/components/common';
+import { PosterLink, RaceResult } from '@/components/races';
 import { useRecordWriter } from '@/hooks';
 import { useCatalogueUpdate } from '@/hooks/useCatalogue';
 import { usePredictedFinishSec, useRaceStatus } from '@/hooks/useRaces';
@@ -12,18 +12,12 @@ import { SPACE } from '@/theme';
 import { CatalogueUpdateNotice } from './CatalogueUpdateNotice';
 
 function FinishedCard({ race }: { race: PlannedRace }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <RowGroup>
       <Column style={styles.result}>
         <RaceResult race={race} predictedSec={usePredictedFinishSec(race)} />
       </Column>
-      <ListRow
-        icon="image-outline"
-        title={t('poster.shareResult')}
-        onPress={() => navigation.navigate('Poster', { raceId: race.id })}
-      />
+      <PosterLink raceId={race.id} />
     </RowGroup>
   );
 }

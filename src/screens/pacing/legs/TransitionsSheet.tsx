@@ -50,6 +50,7 @@ export function TransitionsSheet({
           scale="minutes"
           placeholder={formatClockTime(form.values.defaultSec || 0)}
           label={t('pacing.transitions.between', {
+            number: index + 1,
             from: formatLegName(legs, index),
             to: formatLegName(legs, index + 1),
           })}
