@@ -29,11 +29,12 @@ type Span = Pick<Activity, 'sport' | 'distanceM' | 'durationSec'>;
 export function describeDistance(
   { sport, distanceM }: Span,
   units: UnitFormatter,
+  fractionDigits = 2,
 ): FigureText | null {
   if (distanceM === 0) return null;
   return sport === 'swim'
     ? units.formatParts('swimDistance', distanceM)
-    : units.formatParts('distance', distanceM / 1000, 2);
+    : units.formatParts('distance', distanceM / 1000, fractionDigits);
 }
 
 /** Returns the pace or speed that suits the sport; null when `span` has no distance. */

@@ -15,7 +15,8 @@ function listEffortBlocks(workout: Workout, settings: ZoneSettings): EffortBlock
   }
   return estimateWorkout(workout, settings).stepEstimates.map((estimate) => ({
     durationSec: Math.round(estimate.durationSec),
-    intensity: estimate.intensityFactor,
+    intensity:
+      workout.sport === 'swim' && estimate.step.type === 'recovery' ? 0 : estimate.intensityFactor,
   }));
 }
 

@@ -24,6 +24,8 @@ const FIELDS = {
   totalElapsedMs: { number: 7, ...UINT32 },
   totalTimerMs: { number: 8, ...UINT32 },
   totalDistanceCm: { number: 9, ...UINT32 },
+  lapHeartRate: { number: 15, ...UINT8 },
+  lapPowerW: { number: 19, ...UINT16 },
 };
 
 type FieldValues = Partial<Record<keyof typeof FIELDS, number>>;
@@ -67,7 +69,13 @@ export function encodeSessionFit(session: TrainingSession): Buffer {
   writeMessage('fileId', { fileType: ACTIVITY_FILE_TYPE });
   for (const sample of recording.samples)
     writeMessage('record', describeSample(startTimestamp, sample));
-  for (const lap of recording.laps) writeMessage('lap', describeTotals(startTimestamp, lap));
+  for (const lap of recording.laps) {
+    writeMessage('lap', {
+      ...describeTotals(startTimestamp, lap),
+      lapHeartRate: lap.meanHeartRate,
+      lapPowerW: lap.meanPowerW,
+    });
+  }
   writeMessage('session', {
     ...describeTotals(startTimestamp, recording),
     sport: FIT_SPORTS[session.sport],

@@ -18,22 +18,27 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   /** Omit for a chip that runs an action instead of holding a state. */
   isSelected?: boolean;
+  /** Shows only `icon`. Screen readers still read `label`. */
+  isLabelHidden?: boolean;
 }
 
-export function Chip({ label, icon, isSelected, ...props }: ChipProps): ReactNode {
+export function Chip({ label, icon, isSelected, isLabelHidden, ...props }: ChipProps): ReactNode {
   const styles = useStyles();
   const tone = isSelected ? 'onBrand' : 'default';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
+      aria-label={isLabelHidden ? label : undefined}
       {...props}
     >
       <Row gap="xs" justify="center" style={[styles.chip, isSelected && styles.selected]}>
-        {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Text variant="label" tone={tone}>
-          {label}
-        </Text>
+        {icon && <Icon name={icon} size={isLabelHidden ? 20 : 16} tone={tone} />}
+        {!isLabelHidden && (
+          <Text variant="label" tone={tone}>
+            {label}
+          </Text>
+        )}
       </Row>
     </Touchable>
   );

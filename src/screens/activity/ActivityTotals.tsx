@@ -7,6 +7,8 @@ import { describeDistance, describeSpeed } from '@/i18n/activities';
 import { useUnits } from '@/i18n/units';
 import { MatchButton } from './match/MatchButton';
 
+const MAX_FIGURE_COUNT = 4;
+
 interface ActivityTotalsProps {
   activity: Activity;
   isMatched: boolean;
@@ -34,8 +36,9 @@ export function ActivityTotals({
   const figures: LabelledFigure[] = [];
   if (distance) figures.push({ label: t('activities.figures.time'), ...time });
   if (speed) figures.push({ label: t(`activities.figures.${speedName}`), ...speed });
-  else if (avgPowerW) figures.push(describeAverage('power', avgPowerW));
-  if (avgHr) figures.push(describeAverage('heartRate', avgHr));
+  if (avgPowerW && (sport === 'bike' || !speed)) figures.push(describeAverage('power', avgPowerW));
+  if (avgHr && figures.length < MAX_FIGURE_COUNT - 1)
+    figures.push(describeAverage('heartRate', avgHr));
   figures.push({ label: t('activities.figures.load'), value: units.formatNumber(load) });
 
   return (
@@ -44,9 +47,11 @@ export function ActivityTotals({
         <Figure variant="hero" {...(distance ?? time)} />
         <MatchButton isMatched={isMatched} onPress={onMatchPress} />
       </Row>
-      <Card>
-        <FigureRow figures={figures} />
-      </Card>
+      {figures.length > 1 && (
+        <Card>
+          <FigureRow figures={figures} />
+        </Card>
+      )}
     </>
   );
 }

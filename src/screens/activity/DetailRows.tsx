@@ -23,12 +23,16 @@ export function DetailRows({ activity }: { activity: Activity }): ReactNode {
   const { formatNumber, formatQuantity } = useUnits();
   const navigation = useNavigation();
   const settings = useZoneSettings();
-  const { elapsedSec, ascentM, avgPowerW, weightedPowerW } = activity;
+  const { elapsedSec, ascentM, avgHr, avgPowerW, weightedPowerW } = activity;
   const figures = [
     { title: t('activities.figures.elapsed'), value: elapsedSec && formatClockTime(elapsedSec) },
     {
       title: t('activities.figures.ascent'),
       value: ascentM && formatQuantity('elevation', ascentM),
+    },
+    {
+      title: t('activities.figures.heartRate'),
+      value: avgHr && formatQuantity('heartRate', avgHr),
     },
     {
       title: t('activities.figures.power'),

@@ -46,8 +46,8 @@ export function buildSeriesAxis({ quantity, range }: ChartSeries, units: UnitFor
 /** Returns an axis in minutes. A long activity gets its ticks at whole hours. */
 export function buildTimeAxis(durationSec: number): Axis {
   const durationMin = durationSec / 60;
-  const endLabel = formatMinutes(durationMin);
-  if (durationMin <= MAX_MINUTE_AXIS_MIN) return buildSpanAxis(durationMin, String, endLabel);
+  if (durationMin <= MAX_MINUTE_AXIS_MIN)
+    return buildSpanAxis(durationMin, String, `${Math.round(durationMin)} min`);
   const formatHours = (hours: number): string => (hours === 0 ? '0' : `${hours} h`);
-  return scaleAxis(buildSpanAxis(durationMin / 60, formatHours, endLabel), 60);
+  return scaleAxis(buildSpanAxis(durationMin / 60, formatHours, formatMinutes(durationMin)), 60);
 }

@@ -2,7 +2,7 @@ import { ACTIVITY_SPORTS, type ActivitySport } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Chip, MenuButton, Row, type MenuItem } from '@/components/common';
+import { Chip, MenuButton, Row, SPORT_ICON_NAMES, type MenuItem } from '@/components/common';
 import { SPACE } from '@/theme';
 
 interface ActivityToolbarProps {
@@ -31,6 +31,8 @@ export function ActivityToolbar({
             key={option ?? 'all'}
             role="radio"
             label={option ? t(`common.sports.${option}`) : t('activities.list.allSports')}
+            icon={option && SPORT_ICON_NAMES[option]}
+            isLabelHidden={option !== undefined}
             isSelected={option === sport}
             onPress={() => onSportChange(option)}
           />
@@ -43,5 +45,5 @@ export function ActivityToolbar({
 
 const styles = StyleSheet.create({
   toolbar: { paddingRight: SPACE.gutter, paddingBottom: SPACE.sm },
-  chips: { gap: SPACE.sm, paddingLeft: SPACE.gutter },
+  chips: { gap: SPACE.xs, paddingLeft: SPACE.gutter },
 });

@@ -30,7 +30,7 @@ function SportTotalLabel({ total }: { total: SportTotal }): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
   const text =
-    formatFigure(describeDistance(total, units)) ?? formatMinutes(total.durationSec / 60);
+    formatFigure(describeDistance(total, units, 1)) ?? formatMinutes(total.durationSec / 60);
   return (
     <Row gap="xs" accessible role="img" aria-label={`${t(`common.sports.${total.sport}`)} ${text}`}>
       <SportIcon sport={total.sport} size={16} />

@@ -38,7 +38,7 @@ export function ConnectionCard({ connection }: { connection: Connection }): Reac
   const { provider, status, activityCount, failedActivityCount } = connection;
   const errorMessage = describeError(connection, useToday());
   return (
-    <Card isFlush>
+    <Card isFlush style={styles.card}>
       <ConnectionRow connection={connection} />
       <Column gap="md" style={styles.body}>
         <Text variant="caption" tone="secondary">
@@ -63,5 +63,6 @@ export function ConnectionCard({ connection }: { connection: Connection }): Reac
 }
 
 const styles = StyleSheet.create({
+  card: { paddingTop: SPACE.xs },
   body: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
 });
