@@ -1,6 +1,6 @@
 import { NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
+import { OverlayHost } from '@/components/common';
 import { FONT_FAMILIES, useTheme, type Theme } from '@/theme';
 import { RootStack } from './RootStack';
 
@@ -32,9 +32,9 @@ export function AppNavigator(): ReactNode {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       {/* Sheets open in this host, where they can use navigation and the athlete's data. */}
-      <Portal.Host>
+      <OverlayHost>
         <RootStack />
-      </Portal.Host>
+      </OverlayHost>
     </NavigationContainer>
   );
 }

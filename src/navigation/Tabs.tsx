@@ -38,6 +38,7 @@ export function Tabs(): ReactNode {
         freezeOnBlur: true,
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.textMuted,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],

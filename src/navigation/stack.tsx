@@ -11,7 +11,8 @@ export const StackScreen = NativeStack.Screen;
 export function StackNavigator({ children }: { children: ReactNode }): ReactNode {
   return (
     <NativeStack.Navigator
-      screenOptions={{ headerShown: false }}
+      // From iOS 26, a swipe anywhere goes back by default, also on a chart or a map.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={(screen) => <CrashBoundary>{screen.children}</CrashBoundary>}
     >
       {children}

@@ -37,7 +37,10 @@ export async function startAppServices(
   { tokenStorage, shareSheet }: Pick<Device, 'tokenStorage' | 'shareSheet'>,
 ): Promise<AppServices> {
   configureReachability(apiUrl);
-  const database = await initializeDatabase(await openDatabaseAsync(DATABASE_NAME));
+  // Android remounts the app when it recreates the activity. A shared connection would then be
+  // closed as soon as the previous mount's handle is garbage-collected.
+  const driver = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
+  const database = await initializeDatabase(driver);
   const deviceCache = createKeyValueCache(database, DEVICE_OWNER_ID);
   const sessionManager = createSessionManager({
     apiUrl,

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import {
   configureFonts,
   MD3DarkTheme,
@@ -63,6 +63,13 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themeMode = usePreferences((state) => state.themeMode);
   const scheme = themeMode === 'system' ? systemScheme : themeMode;
+
+  // System dialogs, scroll indicators and Android's navigation bar follow the native appearance.
+  useEffect(() => {
+    if (Platform.OS === 'web') return;
+    Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode);
+  }, [themeMode]);
+
   return (
     <ThemeContext value={THEMES[scheme]}>
       <PaperProvider theme={PAPER_THEMES[scheme]}>{children}</PaperProvider>

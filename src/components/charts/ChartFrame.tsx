@@ -1,11 +1,12 @@
 import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { SPACE, useTheme } from '@/theme';
 import type { Axis } from './axes';
 import { ChartLabel, LABEL_HEIGHT, ValueAxisLabel } from './ChartLabel';
 import { ChartScalesContext } from './scales';
+import { ScrubArea } from './ScrubArea';
 import { useMeasuredWidth } from './useMeasuredWidth';
 
 const VALUE_LABEL_WIDTH = 34;
@@ -21,7 +22,7 @@ export interface ChartFrameProps {
   yAxis: Axis;
   /** Space around the plot area in dp, for long axis labels or labels above the marks. */
   insets?: { left?: number; top?: number; right?: number };
-  /** Called with the x value under the finger, on touch and while dragging. */
+  /** Called with the x value under the finger, on a tap and during a horizontal drag. */
   onScrub?: (x: number) => void;
   /** Called when the touch turns out to be a scroll of the page. */
   onScrubCancel?: () => void;
@@ -54,10 +55,6 @@ export function ChartFrame({
   const scaleX = scaleLinear(xAxis.domain, [left, right]).clamp(true);
   const scaleY = scaleLinear(yAxis.domain, [bottom, top]).clamp(true);
 
-  function handleTouch(event: GestureResponderEvent): void {
-    onScrub?.(scaleX.invert(event.nativeEvent.locationX));
-  }
-
   return (
     <View
       accessible
@@ -65,9 +62,7 @@ export function ChartFrame({
       aria-label={label}
       style={{ height }}
       onLayout={onLayout}
-      onStartShouldSetResponder={onScrub && (() => true)}
-      onResponderGrant={handleTouch}
-      onResponderMove={handleTouch}
+
       onResponderTerminate={onScrubCancel}
     >
       {width > 0 && (
@@ -99,6 +94,7 @@ export function ChartFrame({
             ))}
             {overlay}
           </View>
+          {onScrub && <ScrubArea onScrub={(offsetX) => onScrub(scaleX.invert(offsetX))} />}
         </ChartScalesContext>
       )}
     </View>
@@ -106,6 +102,5 @@ export function ChartFrame({
 }
 
 const styles = StyleSheet.create({
-  // Without pointer events here, `locationX` is always relative to the frame.
   canvas: { flex: 1, overflow: 'hidden', pointerEvents: 'none' },
 });

@@ -1,5 +1,6 @@
 import '@/i18n';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path, Rect } from 'react-native-svg';
 import { UnitsProvider } from '@/i18n/units';
 import { buildIndexAxis, ChartBars, ChartFrame, ChartLine, ElevationChart } from '.';
@@ -41,11 +42,14 @@ test('bars diverge from their baseline', () => {
   ]);
 });
 
-test('a touch reports its x value', () => {
+test.each([
+  ['a tap', 'chart-tap'],
+  ['a horizontal drag', 'chart-scrub'],
+])('%s reports its x value', (_name, gestureId) => {
   const onScrub = jest.fn();
   renderMarks(null, { onScrub });
 
-  fireEvent(screen.getByRole('img'), 'responderGrant', { nativeEvent: { locationX: 150 } });
+  fireGestureHandler(getByGestureTestId(gestureId), [{ x: 150 }, { x: 150 }]);
 
   expect(onScrub).toHaveBeenCalledWith(2);
 });

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Portal } from 'react-native-paper';
+import { ScrollView } from 'react-native';
+import { Modal } from 'react-native-paper';
 import { resolveConfirmation, useConfirmations } from '@/stores/confirmations';
 import { defineStyles, RADIUS, SPACE } from '@/theme';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { useKeyboardDismissal } from './useKeyboardDismissal';
@@ -18,28 +20,30 @@ export function ConfirmationHost(): ReactNode {
 
   const cancelRequest = (): void => resolveConfirmation(false);
   return (
-    <Portal>
+    <Overlay>
       <Modal visible onDismiss={cancelRequest} contentContainerStyle={styles.dialog}>
-        <Column gap="sm" role="alertdialog" aria-label={request.title}>
-          <Text variant="title" role="heading">
-            {request.title}
-          </Text>
-          <Text tone="secondary" style={styles.message}>
-            {request.message}
-          </Text>
-          <Button
-            label={request.confirmLabel}
-            {...(request.isDestructive && { variant: 'outline', tone: 'error' })}
-            onPress={() => resolveConfirmation(true)}
-          />
-          <Button
-            variant="surface"
-            label={request.cancelLabel ?? t('common.actions.cancel')}
-            onPress={cancelRequest}
-          />
-        </Column>
+        <ScrollView alwaysBounceVertical={false}>
+          <Column gap="sm" role="alertdialog" aria-label={request.title}>
+            <Text variant="title" role="heading">
+              {request.title}
+            </Text>
+            <Text tone="secondary" style={styles.message}>
+              {request.message}
+            </Text>
+            <Button
+              label={request.confirmLabel}
+              {...(request.isDestructive && { variant: 'outline', tone: 'error' })}
+              onPress={() => resolveConfirmation(true)}
+            />
+            <Button
+              variant="surface"
+              label={request.cancelLabel ?? t('common.actions.cancel')}
+              onPress={cancelRequest}
+            />
+          </Column>
+        </ScrollView>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 
@@ -48,6 +52,7 @@ const useStyles = defineStyles((colors) => ({
     alignSelf: 'center',
     width: '86%',
     maxWidth: 400,
+    maxHeight: '100%',
     padding: SPACE.gutter,
     borderWidth: 1,
     borderColor: colors.cardBorder,

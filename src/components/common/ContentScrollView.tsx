@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { SPACE } from '@/theme';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 /** Scrolls the nearest `ContentScrollView` to the topmost of `views`. */
 export const ScrollToViewsContext = createContext<((views: View[]) => Promise<void>) | null>(null);
@@ -25,6 +26,7 @@ export function ContentScrollView({
   const scrollRef = useRef<ScrollView>(null);
   const originRef = useRef<View>(null);
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollRef.current, []);
+  const handleLayout = useFocusedInputScroll(scrollRef);
 
   const scrollToViews = useCallback(async (views: View[]) => {
     if (!originRef.current) return;
@@ -34,7 +36,12 @@ export function ContentScrollView({
   }, []);
 
   return (
-    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" {...props}>
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      onLayout={handleLayout}
+      {...props}
+    >
       <View ref={originRef} collapsable={false} style={styles.origin} />
       <ScrollToViewsContext value={scrollToViews}>{children}</ScrollToViewsContext>
     </ScrollView>

@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import { i18n } from '@/i18n';
 import { Screen } from './Screen';
@@ -14,6 +15,11 @@ export class CrashBoundary extends Component<{ children: ReactNode }, CrashState
 
   static getDerivedStateFromError(): CrashState {
     return { hasCrashed: true };
+  }
+
+  /** After a crash during start-up, no screen mounts to hide the splash screen. */
+  override componentDidCatch(): void {
+    SplashScreen.hide();
   }
 
   override render(): ReactNode {

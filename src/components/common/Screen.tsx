@@ -12,14 +12,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, SPACE, useTheme } from '@/theme';
 import { ContentScrollView } from './ContentScrollView';
 
+/** Returns the bottom safe-area inset, or 0 above the tab bar, which includes it. */
+function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return useContext(BottomTabBarHeightContext) === undefined ? bottom : 0;
+}
+
 /** A screen's root. It keeps its header and `ScreenBody` clear of the status bar and keyboard. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   // Android is edge-to-edge and does not resize the window, so both platforms need the padding.
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       {children}
@@ -62,10 +70,9 @@ export function ScreenBody({
 }: ScreenBodyProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = useBottomInset();
   return (
-    <View style={[styles.body, !hasTabBar && { paddingBottom: insets.bottom }]}>
+    <View style={[styles.body, { paddingBottom: bottomInset }]}>
       {isScrollable ? (
         <ContentScrollView
           ref={scrollRef}

@@ -1,13 +1,13 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UnitsProvider, useUnits } from '@/i18n/units';
 import { defineStyles, RADIUS, SPACE } from '@/theme';
 import { IconButton } from './Button';
 import { ContentScrollView } from './ContentScrollView';
+import { Overlay } from './Overlay';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { useHardwareBack } from './useHardwareBack';
@@ -29,6 +29,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + SPACE.xl }]}
       >
         <View
@@ -65,11 +66,11 @@ export function Sheet(props: SheetProps): ReactNode {
   // Blurs a field behind the sheet. It runs before the portal mounts a field with `autoFocus`.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
-    <Portal>
+    <Overlay>
       <UnitsProvider system={system}>
         <SheetPanel {...props} />
       </UnitsProvider>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
@@ -20,6 +21,9 @@ export interface TextProps extends NativeTextProps {
 
 const DISPLAY_VARIANTS: readonly TextVariant[] = ['hero', 'display', 'headline', 'figure'];
 
+/** iOS shrinks the font to 4 points when rounding makes the view shorter than a fixed line height. */
+const FITTED_TEXT_STYLE = Platform.select<TextStyle>({ ios: { lineHeight: undefined } });
+
 export function Text({
   variant = 'body',
   tone = 'default',
@@ -39,6 +43,7 @@ export function Text({
         { color: color ?? getToneColor(colors, tone), textAlign: align },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         isTabular && { fontVariant: ['tabular-nums'] },
+        props.adjustsFontSizeToFit && FITTED_TEXT_STYLE,
         style,
       ]}
       {...props}

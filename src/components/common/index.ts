@@ -15,6 +15,7 @@ export * from './Logo';
 export * from './MenuButton';
 export * from './MenuSheet';
 export * from './Notice';
+export * from './Overlay';
 export * from './ProgressBar';
 export * from './ProNotice';
 export * from './Screen';

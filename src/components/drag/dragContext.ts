@@ -21,7 +21,10 @@ export function useDragContext(): DragContextValue {
   return context;
 }
 
-/** Returns the style that dims an item while it is being dragged. */
+/**
+ * Returns the style that dims an item while it is being dragged. Its view needs
+ * `collapsable={false}`: otherwise the opacity reparents the native children, which ends the gesture.
+ */
 export function useDragSourceStyle(itemId: string): ViewStyle | undefined {
   const { store } = useDragContext().controller;
   return useStore(store, ({ item }) => (item?.id === itemId ? DRAG_SOURCE_STYLE : undefined));

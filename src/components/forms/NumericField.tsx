@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { TextBox, type TextBoxProps } from './TextField';
 import { useFieldRange, useFormField, type FieldProps } from './useFormField';
 import { useTypedInput } from './useTypedInput';
+
+/** The decimal pad has no minus sign. */
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export type NumericFieldProps = FieldProps &
   Pick<TextBoxProps, 'placeholder' | 'autoFocus' | 'editable' | 'unit' | 'onSubmitEditing'>;
@@ -71,8 +75,7 @@ export function NumericField({
   const formattedValue = value === null || Number.isNaN(value) ? '' : codec.formatValue(value);
   return (
     <TextBox
-      // The decimal pad has no minus sign.
-      keyboardType={min < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
+      keyboardType={min < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
       autoCorrect={false}
       value={input?.text ?? formattedValue}
       error={field.error && describeError(field.error)}

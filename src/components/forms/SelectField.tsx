@@ -1,10 +1,10 @@
 import { foldText } from '@taperline/domain/races';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, StatusBar, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { CONTROL_HEIGHT, defineStyles, RADIUS, SPACE, useTheme } from '@/theme';
-import { Icon, Text, Touchable, type IconName, type Option } from '../common';
+import { Icon, Sheet, Text, Touchable, type IconName, type Option } from '../common';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 import { TextBox } from './TextField';
@@ -40,19 +40,24 @@ export function Select<Value>({
   const styles = useStyles();
   const dropdownRef = useRef<IDropdownRef>(null);
   const [searchText, setSearchText] = useState('');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selected = options.find((option) => option.value === value);
   const matchingOptions = options.filter(
     (option) => searchText === '' || foldText(option.label).includes(foldText(searchText)),
   );
 
-  function openList(): void {
+  async function openList(): Promise<void> {
     Keyboard.dismiss();
     setSearchText('');
-    dropdownRef.current?.open();
+    // VoiceOver reads the library's whole list as one element, so it gets the options in a sheet.
+    if (Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled()))
+      setIsSheetOpen(true);
+    else dropdownRef.current?.open();
   }
 
   function selectOption(option: Option<Value>): void {
     dropdownRef.current?.close();
+    setIsSheetOpen(false);
     onChange(option.value);
   }
 
@@ -75,6 +80,7 @@ export function Select<Value>({
     const isSelected = option.value === value;
     return (
       <Touchable
+        key={String(option.value)}
         role="radio"
         aria-checked={isSelected}
         onPress={() => selectOption(option)}
@@ -121,6 +127,12 @@ export function Select<Value>({
           onPress={openList}
         />
       </View>
+      {isSheetOpen && (
+        <Sheet title={frame.label} onClose={() => setIsSheetOpen(false)}>
+          {isSearchable && renderSearchBox()}
+          <View>{matchingOptions.map(renderOption)}</View>
+        </Sheet>
+      )}
     </FieldFrame>
   );
 }
@@ -137,6 +149,8 @@ const useStyles = defineStyles((colors) => ({
   anchor: { position: 'absolute', inset: 0 },
   dropdown: { flex: 1 },
   list: {
+    // The library adds Android's status bar to a position that, edge-to-edge, already includes it.
+    top: -(StatusBar.currentHeight ?? 0),
     minWidth: 160,
     overflow: 'hidden',
     borderWidth: 1,

@@ -13,7 +13,8 @@ export function useImageSharer(): (
 ) => Promise<string> {
   const shareSheet = useDevice('shareSheet');
   return async (viewRef, baseName) => {
-    const uri = await captureRef(viewRef, { format: 'png' });
+    // Without `useRenderInContext`, iOS returns a blank image for a view as tall as a long race card.
+    const uri = await captureRef(viewRef, { format: 'png', useRenderInContext: true });
     await shareSheet.shareFile({
       name: `${baseName}.png`,
       mimeType: 'image/png',

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Button,
   PendingContent,
@@ -19,7 +18,6 @@ export function PlanBlockScreen({ navigation, route }: ScreenProps<'PlanBlock'>)
   const { t } = useTranslation();
   const { raceId, phase } = route.params;
   const source = useActivePlan(raceId);
-  const paddingBottom = useSafeAreaInsets().bottom + SPACE.gutter;
   const weeks = source.data?.progress.weeks.filter((week) => week.phase === phase) ?? [];
   const [arePastWeeksShown, setArePastWeeksShown] = useState(false);
   const currentWeek = weeks.find((week) => week.isCurrent);
@@ -38,7 +36,7 @@ export function PlanBlockScreen({ navigation, route }: ScreenProps<'PlanBlock'>)
           keyExtractor={(week) => week.startDate}
           renderItem={({ item }) => <PlanWeekCard week={item} />}
           initialNumToRender={3}
-          contentContainerStyle={[styles.list, { paddingBottom }]}
+          contentContainerStyle={styles.list}
           ListHeaderComponent={
             hiddenWeekCount > 0 ? (
               <Button
@@ -62,5 +60,5 @@ export function PlanBlockScreen({ navigation, route }: ScreenProps<'PlanBlock'>)
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACE.gutter, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
+  list: { gap: SPACE.gutter, padding: SPACE.gutter, paddingTop: SPACE.sm },
 });

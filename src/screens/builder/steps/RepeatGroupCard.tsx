@@ -33,7 +33,7 @@ export function RepeatGroupCard({ editor, group, index }: RepeatGroupCardProps):
   }
 
   return (
-    <Column gap="xs" style={[styles.card, useDragSourceStyle(id)]}>
+    <Column collapsable={false} gap="xs" style={[styles.card, useDragSourceStyle(id)]}>
       <DropTarget targetId={id} style={styles.header}>
         <Icon name="repeat" tone="brand" />
         <Text variant="strong" tone="brand" numberOfLines={1} style={styles.title}>

@@ -33,7 +33,7 @@ export function EntryCard({
   const [width, onLayout] = useMeasuredWidth();
   const isNarrow = width > 0 && width < MIN_WIDTH_WITH_LEADING;
   return (
-    <View style={[styles.card, style]} onLayout={onLayout}>
+    <View collapsable={false} style={[styles.card, style]} onLayout={onLayout}>
       <Touchable onPress={onPress} style={styles.content}>
         {!isNarrow && leading}
         <Column fill>

@@ -2,8 +2,15 @@ import type { Position } from '@taperline/domain/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
-import { Button, Notice, Screen, ScreenBody, TitleBar, useHardwareBack } from '@/components/common';
+import {
+  Button,
+  Notice,
+  Overlay,
+  Screen,
+  ScreenBody,
+  TitleBar,
+  useHardwareBack,
+} from '@/components/common';
 import { MapView, type MapMarker, type MapProps } from '@/device';
 
 const PICKED_MARKER_ID = 'picked';
@@ -45,7 +52,7 @@ export function MapPicker({
   }
 
   return (
-    <Portal>
+    <Overlay>
       <View
         role="dialog"
         aria-modal
@@ -80,7 +87,7 @@ export function MapPicker({
           </ScreenBody>
         </Screen>
       </View>
-    </Portal>
+    </Overlay>
   );
 }
 
