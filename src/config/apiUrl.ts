@@ -1,8 +1,6 @@
-import Constants from 'expo-constants';
-
-/** Returns the API address that `app.config.ts` embedded in the build. */
+/** Returns the API address that Metro inlined into the bundle. There is no default. */
 export function getApiUrl(): string {
-  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
-  if (typeof apiUrl !== 'string') throw new Error('The Expo config has no extra.apiUrl');
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
   return apiUrl;
 }
