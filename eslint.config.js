@@ -57,6 +57,36 @@ const PRIVATE_IMPORT_PATTERNS = [
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
+const HERMES_MESSAGE = 'Hermes does not implement this API.';
+const HERMES_MISSING_METHODS = ['toSorted', 'formatRange', 'formatToParts'];
+const HERMES_MISSING_STATICS = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+};
+
+const HERMES_MISSING_PROPERTIES = [
+  ...HERMES_MISSING_METHODS.map((property) => ({ property })),
+  ...Object.entries(HERMES_MISSING_STATICS).flatMap(([object, properties]) =>
+    properties.map((property) => ({ object, property })),
+  ),
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
+const ITERATOR_HELPER_RESTRICTION = {
+  selector:
+    'MemberExpression[property.name!="next"] > CallExpression.object[callee.object.name!="Object"][callee.property.name=/^(keys|values|entries|matchAll)$/]',
+  message: 'Hermes has no iterator helpers: spread the iterator into an array first.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'test-results', 'playwright-report']),
   expoConfig,
@@ -103,6 +133,7 @@ module.exports = defineConfig([
         'error',
         { object: 'Date', property: 'now' },
         { object: 'Math', property: 'random' },
+        ...HERMES_MISSING_PROPERTIES,
       ],
       'no-restricted-syntax': [
         'error',
@@ -110,6 +141,7 @@ module.exports = defineConfig([
           selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
           message: 'The domain has no clock: take the time as a parameter.',
         },
+        ITERATOR_HELPER_RESTRICTION,
       ],
     },
   },
@@ -117,6 +149,7 @@ module.exports = defineConfig([
     files: ['src/**/*.{ts,tsx}', 'admin/**/*.tsx'],
     ignores: ['src/theme/**', ...TEST_FILES],
     rules: {
+      'no-restricted-properties': ['error', ...HERMES_MISSING_PROPERTIES],
       'no-restricted-syntax': [
         'error',
         {
@@ -125,9 +158,10 @@ module.exports = defineConfig([
         },
         {
           selector:
-            'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal[value=type(string)]',
+            'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/][expression.raw!="null"])',
           message: 'React Native renders a string only inside <Text>.',
         },
+        ITERATOR_HELPER_RESTRICTION,
       ],
     },
   },
