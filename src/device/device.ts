@@ -58,12 +58,22 @@ export interface Reminder {
   title: string;
   body: string;
   dueAt: string;
+  /** The link path that a tap on the reminder opens. */
+  path: string;
 }
 
 export interface Reminders {
   requestPermission(): Promise<boolean>;
   /** Cancels every scheduled reminder and schedules `reminders`. */
   replaceReminders(reminders: readonly Reminder[]): Promise<void>;
+}
+
+/** The URLs that open the app, from a link or a tapped reminder. */
+export interface Links {
+  getPrefix(): string;
+  getInitialUrl(): Promise<string | null>;
+  /** Returns the function that unsubscribes. */
+  subscribeToUrls(onUrl: (url: string) => void): () => void;
 }
 
 /** The picker is open for as long as it is mounted. */
@@ -88,12 +98,16 @@ export interface Device {
   SafeAreaProvider: ComponentType<{ children: ReactNode }>;
   /** Absent when the build has no store. */
   billing?: Billing;
+  /** Absent in the browser, where navigation must not rewrite the page's URL. */
+  links?: Links;
 }
 
 /** The admin screen provides only the adapters that it uses. */
 export const DeviceContext = createContext<Partial<Device>>({});
 
-export function useDevice<Name extends Exclude<keyof Device, 'billing'>>(name: Name): Device[Name] {
+export function useDevice<Name extends Exclude<keyof Device, 'billing' | 'links'>>(
+  name: Name,
+): Device[Name] {
   const adapter = useContext(DeviceContext)[name];
   if (!adapter) throw new Error(`DeviceContext has no "${name}" adapter`);
   return adapter;
@@ -101,4 +115,8 @@ export function useDevice<Name extends Exclude<keyof Device, 'billing'>>(name: N
 
 export function useBilling(): Billing | undefined {
   return useContext(DeviceContext).billing;
+}
+
+export function useLinks(): Links | undefined {
+  return useContext(DeviceContext).links;
 }

@@ -2,14 +2,16 @@ import { listTasks } from '@taperline/domain/raceWeek';
 import type { ChecklistItem, PlannedRace } from '@taperline/domain/records';
 import { useEffect, type ReactNode } from 'react';
 import { useDevice, type Reminder, type Reminders } from '@/device';
+import { buildRacePath } from '@/navigation/routes';
 import { usePreferences } from '@/stores/preferences';
 import { useOpenRaces } from './useRaces';
 import { useRecords } from './useRecords';
 import { useAccount } from './useServices';
 
 function listReminders(race: PlannedRace, openTasks: readonly ChecklistItem[]): Reminder[] {
+  const path = buildRacePath(race.id, 'raceWeek');
   return listTasks(race, openTasks).flatMap(({ id, text, dueAt }) =>
-    dueAt === null ? [] : { id, title: text, body: race.name, dueAt },
+    dueAt === null ? [] : { id, title: text, body: race.name, dueAt, path },
   );
 }
 

@@ -1,24 +1,20 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { removesDataOnDisconnect, type ConnectionAction } from '@taperline/domain/connections';
 import type { Provider } from '@taperline/domain/records';
-import { createURL } from 'expo-linking';
-import { openAuthSessionAsync } from 'expo-web-browser';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '@/components/common';
 import {
   deleteConnection,
   fetchConnections,
   loadConnections,
-  redeemTicket,
   requestImport,
-  startConnection,
   type ConnectionList,
 } from '@/services/connections';
 import { requestConfirmation } from '@/stores/confirmations';
 import { presentToast } from '@/stores/toasts';
+import { CONNECTIONS_QUERY_KEY, useConnectionFlow } from './useConnectionFlow';
 import { useAccount } from './useServices';
 
-const QUERY_KEY = ['connections'];
 const IMPORT_POLL_INTERVAL_MS = 1500;
 
 export type ProviderAction = ConnectionAction | 'sync';
@@ -27,7 +23,7 @@ export type ProviderAction = ConnectionAction | 'sync';
 export function useConnections(): UseQueryResult<ConnectionList> {
   const services = useAccount();
   return useQuery({
-    queryKey: QUERY_KEY,
+    queryKey: CONNECTIONS_QUERY_KEY,
     queryFn: () => loadConnections(services),
     refetchInterval: ({ state: { data } }) => {
       const isImporting =
@@ -43,19 +39,8 @@ export function useProviderAction(
   const { t } = useTranslation();
   const { http } = useAccount();
   const queryClient = useQueryClient();
+  const { connectProvider } = useConnectionFlow();
   const textValues = { provider: t(`connections.providers.${provider}`) };
-
-  async function connectProvider(): Promise<void> {
-    const redirectUri = createURL('connections', { scheme: 'taperline' });
-    const authorizationUrl = await startConnection(http, provider, redirectUri);
-    const result = await openAuthSessionAsync(authorizationUrl, redirectUri);
-    if (result.type !== 'success') return;
-
-    const ticket = new URL(result.url).searchParams.get('ticket');
-    if (!ticket) return presentToast({ message: t('connections.declined', textValues) });
-    await redeemTicket(http, provider, ticket);
-    presentToast({ tone: 'success', message: t('connections.connected', textValues) });
-  }
 
   async function disconnectProvider(): Promise<void> {
     // The list on screen may predate an import, and the dialog must state the real count.
@@ -76,13 +61,13 @@ export function useProviderAction(
   }
 
   const handlers: Record<ProviderAction, () => Promise<void>> = {
-    connect: connectProvider,
-    reconnect: connectProvider,
+    connect: () => connectProvider(provider),
+    reconnect: () => connectProvider(provider),
     disconnect: disconnectProvider,
     sync: () => requestImport(http, provider),
   };
   return useAsyncAction(async (action: ProviderAction) => {
     await handlers[action]();
-    await queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+    await queryClient.invalidateQueries({ queryKey: CONNECTIONS_QUERY_KEY });
   }, t('connections.actionFailed'));
 }

@@ -1,7 +1,9 @@
 import { NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { OverlayHost } from '@/components/common';
+import { useLinks } from '@/device';
 import { FONT_FAMILIES, useTheme, type Theme } from '@/theme';
+import { buildLinkingOptions } from './linking';
 import { RootStack } from './RootStack';
 
 function buildNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
@@ -29,8 +31,14 @@ function buildNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
 export function AppNavigator(): ReactNode {
   const theme = useTheme();
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  const links = useLinks();
+  const linking = useMemo(() => links && buildLinkingOptions(links), [links]);
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
       {/* Sheets open in this host, where they can use navigation and the athlete's data. */}
       <OverlayHost>
         <RootStack />

@@ -6,6 +6,7 @@ import { useRecord, useRecords } from '@/hooks';
 import { AccountProvider } from '@/hooks/AccountProvider';
 import { AppServicesProvider } from '@/hooks/AppServicesProvider';
 import { TaskReminders } from '@/hooks/TaskReminders';
+import { useLateConnectionRedirect } from '@/hooks/useConnectionFlow';
 import { UnitsProvider } from '@/i18n/units';
 import { FirstSyncScreen } from '@/screens/auth/FirstSyncScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
@@ -43,6 +44,7 @@ function AccountGate(): ReactNode {
     profile: useRecord('profile', PROFILE_ID),
     zones: useRecords('zone'),
   });
+  useLateConnectionRedirect();
 
   if (!settings.data && settings.isError) return <StartupFailure onRetry={settings.refetch} />;
   if (!settings.data || hasCompletedPull === null) return <Screen>{null}</Screen>;

@@ -71,6 +71,16 @@ export type RootRoutes = {
   WorkoutBuilder: { workoutId?: string; date?: CalendarDate };
 };
 
+/** The paths under `taperline://` that open a screen. */
+export const LINK_PATTERNS = {
+  Race: 'races/:raceId/:tab(plan|pacing|nutrition|raceWeek)?',
+  RaceDetail: 'catalogue/:catalogueRaceId',
+} satisfies Partial<Record<keyof RootRoutes, string>>;
+
+export function buildRacePath(raceId: string, tab: RaceTabName): string {
+  return `races/${raceId}/${tab}`;
+}
+
 export type StackRoutes = RootRoutes &
   HomeRoutes &
   RacesRoutes &

@@ -3,7 +3,7 @@ import { getLocalMidnight } from '@taperline/domain/dates';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 /** Confirms `date` (`YYYY-MM-DD`) in the platform's open date picker. */
@@ -30,6 +30,13 @@ export function mockPickedFile(name: string, content: string | Uint8Array) {
   jest
     .mocked(getDocumentAsync)
     .mockResolvedValueOnce({ canceled: false, assets: [{ name, uri: file.uri, lastModified: 0 }] });
+}
+
+/** Delivers `url` to the running app. */
+export async function openLink(url: string) {
+  await act(async () => {
+    for (const [, listener] of jest.mocked(Linking.addEventListener).mock.calls) listener({ url });
+  });
 }
 
 export function pressMap({ lat, lon }: { lat: number; lon: number }) {

@@ -2,7 +2,7 @@ import type { Account } from '@taperline/domain/accounts';
 import { create } from 'zustand';
 import { exchangeGrant, fetchAccount, revokeSession } from '@/services/accountApi';
 import { createHttpClient, RequestError } from '@/services/http';
-import { requestGrant } from '@/services/signInGrant';
+import { createSignInRequest, requestGrant } from '@/services/signInGrant';
 
 const TOKEN_KEY = 'taperline.adminToken';
 
@@ -31,7 +31,8 @@ export async function restoreAccount(): Promise<Account | null> {
 }
 
 export async function signIn(): Promise<void> {
-  const grant = await requestGrant(location.origin, `${location.origin}/admin/`);
+  const request = await createSignInRequest(location.origin, `${location.origin}/admin/`);
+  const grant = await requestGrant(request);
   if (!grant) return;
   const { token } = await exchangeGrant(http, grant);
   localStorage.setItem(TOKEN_KEY, token);

@@ -1,7 +1,14 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
-import { DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Platform,
+  ScrollView,
+  TextInput,
+} from 'react-native';
 import { CrashBoundary, Overlay, OverlayHost, Text } from '.';
+import { Select } from '../forms';
 import { ContentScrollView } from './ContentScrollView';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
@@ -83,6 +90,26 @@ describe('a scroll view above the keyboard', () => {
 
     expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
   });
+});
+
+test('a select opens in a sheet only for VoiceOver', async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  render(
+    <OverlayHost>
+      <Select
+        label="Sport"
+        options={[{ value: 'run', label: 'Run' }]}
+        value={null}
+        onChange={jest.fn()}
+      />
+    </OverlayHost>,
+  );
+
+  await act(async () => fireEvent.press(screen.getByRole('button')));
+
+  expect(screen.queryAllByRole('heading', { name: 'Sport' })).toHaveLength(
+    Platform.OS === 'ios' ? 1 : 0,
+  );
 });
 
 test('a crash hides the splash screen', () => {

@@ -5,6 +5,7 @@ import { AndroidDatePicker } from './AndroidDatePicker';
 import { filePicker } from './filePicker';
 import { geolocation } from './geolocation';
 import { IosDatePicker } from './IosDatePicker';
+import { links } from './links';
 import { NativeMap } from './NativeMap';
 import { reminders } from './reminders';
 import { shareSheet } from './shareSheet';
@@ -16,6 +17,7 @@ export const nativeDevice: Device = {
   shareSheet,
   geolocation,
   reminders,
+  links,
   MapView: NativeMap,
   DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
   SafeAreaProvider,

@@ -32,10 +32,10 @@ async function rescheduleNotifications(allReminders: readonly Reminder[]): Promi
 
   await createAndroidChannel();
   await Notifications.cancelAllScheduledNotificationsAsync();
-  for (const { id, title, body, dueAt } of sortedReminders.slice(0, MAX_SCHEDULED_COUNT)) {
+  for (const { id, title, body, dueAt, path } of sortedReminders.slice(0, MAX_SCHEDULED_COUNT)) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true },
+      content: { title, body, sound: true, data: { path } },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: new Date(dueAt),

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { mockPickedFile, pickDate } from '../../../test/app/actions';
 import { buildErrorResponse } from '../../../test/app/fakeApi';
@@ -108,7 +109,7 @@ describe('an imported activity', () => {
     const chart = await screen.findByLabelText(/^Pace over time/);
     fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 338 } } });
 
-    fireGestureHandler(getByGestureTestId('chart-tap'), [{ x: 188 }]);
+    fireGestureHandler(getByGestureTestId('chart-tap'), [{ state: State.ACTIVE, x: 188 }]);
 
     expect(await screen.findByText('5:00/km at 28:00')).toBeOnTheScreen();
     expect(screen.getByText('158 bpm at 28:00')).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { createHash } from 'node:crypto';
 import { nativeDevice } from '@/device/native';
+import { openLink } from '../../../test/app/actions';
 import { buildErrorResponse, SESSION_TOKEN } from '../../../test/app/fakeApi';
 import { renderApp } from '../../../test/app/renderApp';
 
@@ -55,6 +56,35 @@ describe('signing in', () => {
     await pressSignIn();
 
     expect(await screen.findByText(/We couldn’t sign you in/)).toBeOnTheScreen();
+  });
+});
+
+describe('a redirect that arrives after the browser session has ended', () => {
+  /** Returns the redirect that the sign-in page would send. */
+  async function startInterruptedSignIn() {
+    await pressSignIn();
+    await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
+    const { searchParams } = new URL(jest.mocked(openAuthSessionAsync).mock.lastCall[0]);
+    return `taperline://auth?code=grant&state=${searchParams.get('state')}`;
+  }
+
+  test('signs in a running app', async () => {
+    const redirectUrl = await startInterruptedSignIn();
+
+    await openLink(redirectUrl);
+
+    expect(await screen.findByText('Find your first race')).toBeOnTheScreen();
+  });
+
+  test('signs in an app that it starts', async () => {
+    const redirectUrl = await startInterruptedSignIn();
+    const driver = await jest.mocked(openDatabaseAsync).mock.results[0].value;
+    screen.unmount();
+    jest.mocked(openDatabaseAsync).mockResolvedValueOnce(driver);
+
+    await renderApp({ isSignedIn: false, link: redirectUrl });
+
+    expect(await screen.findByText('Find your first race')).toBeOnTheScreen();
   });
 });
 

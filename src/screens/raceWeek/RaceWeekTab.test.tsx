@@ -122,6 +122,14 @@ describe('reminders', () => {
     return user;
   }
 
+  test('each links to its race week', async () => {
+    await openWithReminders();
+
+    const [{ content }] = await getAllScheduledNotificationsAsync();
+
+    expect(content.data).toEqual({ path: `races/${race.id}/raceWeek` });
+  });
+
   test('a completed task loses its reminder', async () => {
     const user = await openWithReminders();
 

@@ -5,6 +5,9 @@ const requestsByIdentifier = new Map<string | undefined, NotificationRequestInpu
 export const AndroidImportance = { HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
+export const getLastNotificationResponse = jest.fn(() => null);
+export const clearLastNotificationResponse = jest.fn();
+export const addNotificationResponseReceivedListener = jest.fn(() => ({ remove: jest.fn() }));
 export const setNotificationHandler = jest.fn();
 export const setNotificationChannelAsync = jest.fn(async () => null);
 export const requestPermissionsAsync = jest.fn(async () => ({ granted: true }));

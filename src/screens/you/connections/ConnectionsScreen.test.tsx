@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { openLink } from '../../../../test/app/actions';
 import { renderApp } from '../../../../test/app/renderApp';
 
 const AUTHORIZATION_URL = 'http://localhost:4000/connections/strava/authorize?state=abc';
@@ -42,10 +43,24 @@ it('connects through the system browser and redeems the ticket', async () => {
   await user.press(await screen.findByText('Connect with Strava'));
 
   await screen.findByText(/^Synced /);
-  expect(openAuthSessionAsync).toHaveBeenCalledWith(AUTHORIZATION_URL, 'taperline://connections');
+  expect(openAuthSessionAsync).toHaveBeenCalledWith(
+    AUTHORIZATION_URL,
+    'taperline://connections',
+    {},
+  );
   expect(server.requests).toContainEqual(
     expect.objectContaining({ body: { ticket: 'single-use' } }),
   );
+});
+
+it('redeems a ticket that arrives after the athlete has returned to the app', async () => {
+  const { user } = await renderConnections({ status: 'disconnected' });
+  await user.press(await screen.findByText('Connect with Strava'));
+  await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
+
+  await openLink('taperline://connections?ticket=single-use');
+
+  expect(await screen.findByText(/^Synced /)).toBeOnTheScreen();
 });
 
 it('states the number of activities before it disconnects', async () => {
