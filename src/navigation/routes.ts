@@ -1,9 +1,15 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CalendarDate } from '@taperline/domain/dates';
-import type { Phase } from '@taperline/domain/records';
+import type { Phase, PlannedRace } from '@taperline/domain/records';
 
 export type RaceTabName = 'plan' | 'pacing' | 'nutrition' | 'raceWeek';
+
+export interface RaceTabProps {
+  race: PlannedRace;
+  /** Tells the race page whether to ask before it shows another tab. */
+  onUnsavedChange: (hasUnsavedChanges: boolean) => void;
+}
 
 export type HomeRoutes = {
   Home: undefined;

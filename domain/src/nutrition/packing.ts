@@ -1,7 +1,13 @@
-import { rollups } from 'd3-array';
+import { rollups, sort } from 'd3-array';
 import type { LegSport } from '../records';
 import type { FuelEntry, FuelPlan, FuelStop } from './fuelPlan';
-import { isServedAtAidStations, WATER_PRODUCT_ID, type Product } from './products';
+import {
+  getProductRole,
+  isServedAtAidStations,
+  PRODUCT_ROLES,
+  WATER_PRODUCT_ID,
+  type Product,
+} from './products';
 import { listFuelWindows } from './timeline';
 
 export interface ProductCount {
@@ -13,6 +19,7 @@ export interface CarrySection {
   /** The aid stations at the ends of the section. Null is the start or the end of the leg. */
   fromName: string | null;
   toName: string | null;
+  durationMin: number;
   counts: ProductCount[];
 }
 
@@ -24,20 +31,26 @@ export interface LegCarry {
   sections: CarrySection[];
 }
 
+/** Every list has its products in the same order: by role, then by name. */
 export function countProducts(entries: readonly FuelEntry[]): ProductCount[] {
-  return rollups(
+  const counts = rollups(
     entries,
     (servings) => servings.length,
     ({ product }) => product,
   ).map(([product, count]) => ({ product, count }));
+  return sort(
+    counts,
+    ({ product }) => PRODUCT_ROLES.indexOf(getProductRole(product)),
+    ({ product }) => product.name,
+  );
 }
 
-/** Counts the servings of `stops` that an aid station does not supply, most frequent first. */
+/** Counts the servings of `stops` that an aid station does not supply. */
 function countCarriedProducts(stops: readonly FuelStop[]): ProductCount[] {
   const carriedEntries = stops.flatMap(({ aidStationName, entries }) =>
     entries.filter(({ product }) => aidStationName === null || !isServedAtAidStations(product)),
   );
-  return countProducts(carriedEntries).sort((first, second) => second.count - first.count);
+  return countProducts(carriedEntries);
 }
 
 /** Returns what the athlete brings to the race. Plain water is not packed. */
@@ -65,6 +78,7 @@ export function listFuelToCarry({ fields, stops }: FuelPlan): LegCarry[] {
         return {
           fromName: from?.name ?? null,
           toName: to?.name ?? null,
+          durationMin: (to?.minute ?? endMin) - (from?.minute ?? startMin),
           counts: countCarriedProducts(sectionStops),
         };
       });

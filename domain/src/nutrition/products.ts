@@ -1,4 +1,4 @@
-import type { Nutrients } from '../records';
+import { nutritionPlanFields, type Nutrients } from '../records';
 
 /** One serving of a generic product or of one of the athlete's own. */
 export interface Product extends Nutrients {
@@ -30,6 +30,15 @@ export function listGenericProducts(getName: (id: GenericProductId) => string): 
   return ids.map((id) => ({ id, name: getName(id), ...GENERIC_SERVINGS[id] }));
 }
 
+/** Few athletes can take only gels for longer than this. */
+const MAX_GEL_ONLY_DURATION_MIN = 360;
+const SOLID_FOOD_IDS: GenericProductId[] = ['bar', 'chews'];
+
+export function listStartingProductIds(durationMin: number): string[] {
+  const defaultIds = nutritionPlanFields.productIds.getDefault();
+  return durationMin > MAX_GEL_ONLY_DURATION_MIN ? [...defaultIds, ...SOLID_FOOD_IDS] : defaultIds;
+}
+
 export function isGenericProduct({ id }: Product): boolean {
   return id in GENERIC_SERVINGS;
 }
@@ -38,7 +47,9 @@ export function isServedAtAidStations({ id }: Product): boolean {
   return AID_STATION_PRODUCT_IDS.includes(id);
 }
 
-export type ProductRole = 'caffeine' | 'sportsDrink' | 'plainDrink' | 'food' | 'salt';
+/** In the order in which lists show them. */
+export const PRODUCT_ROLES = ['food', 'caffeine', 'salt', 'sportsDrink', 'plainDrink'] as const;
+export type ProductRole = (typeof PRODUCT_ROLES)[number];
 
 const MIN_DRINK_ML = 100;
 const MIN_ENERGY_CARB_G = 5;

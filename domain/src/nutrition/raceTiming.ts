@@ -18,8 +18,9 @@ interface PacedRace extends PacingContext {
   savedPlan: PacingPlan | null;
 }
 
+/** Rounds to a whole minute, so that a few seconds past the hour add no row to the hourly table. */
 function convertToPlanDuration(durationSec: number | null): number | null {
-  const durationMin = durationSec === null ? null : durationSec / 60;
+  const durationMin = durationSec === null ? null : Math.round(durationSec / 60);
   return nutritionPlanFields.durationMin.isValidSync(durationMin) ? durationMin : null;
 }
 

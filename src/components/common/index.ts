@@ -6,6 +6,7 @@ export * from './Card';
 export * from './CheckRow';
 export * from './Chip';
 export * from './CrashBoundary';
+export * from './ExpandButton';
 export * from './Figure';
 export * from './haptics';
 export * from './Icon';

@@ -19,6 +19,7 @@ export const common = {
     retry: 'Try again',
     save: 'Save',
     share: 'Share',
+    showLess: 'Show less',
     undo: 'Undo',
   },
   tabs: { home: 'Home', races: 'Races', calendar: 'Calendar', progress: 'Progress', you: 'You' },

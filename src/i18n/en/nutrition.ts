@@ -75,8 +75,7 @@ export const nutrition = {
       sodiumMg: 'Add salt capsules.',
       caffeineMg: 'Add a caffeine gel or tablet, or turn caffeine off.',
     },
-    legTotals:
-      'We don’t know when you’ll be in the water yet. Set the race’s legs in Pacing to keep your fuel on land.',
+    legTotals: 'How many swims are there? We need that to schedule your fuel on land.',
     swimShortfall:
       'You can’t eat in the water, and {{grams}} g of that carbohydrate won’t fit on land. Start well fed.',
   },
@@ -99,6 +98,7 @@ export const nutrition = {
     },
     before: 'Before',
     until: 'To {{time}}',
+    showAll: 'Show all {{count}} hours',
     target: 'Target',
     planned: 'Planned',
     hint: 'Tap an hour to change it. Planned is what your products add up to.',

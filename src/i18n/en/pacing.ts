@@ -3,7 +3,6 @@ export const pacing = {
     title: 'Pace the real course',
     message: 'See your time for every climb and descent, and when you will finish.',
   },
-  showLess: 'Show less',
   effort: {
     label: '{{sport}} effort',
     types: { pace: 'Pace', speed: 'Speed', power: 'Power', time: 'Time' },

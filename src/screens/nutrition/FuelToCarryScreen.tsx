@@ -1,17 +1,17 @@
 import { listFuelToCarry, type CarrySection, type LegCarry } from '@taperline/domain/nutrition';
 import type { TimedLeg } from '@taperline/domain/records';
+import { formatMinutes } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, ScreenBody, SportDisc, StatusMessage, Text } from '@/components/common';
-import { formatProductCounts } from '@/i18n/fuel';
 import { formatCheckpointName, formatLegName } from '@/i18n/races';
-import { useUnits } from '@/i18n/units';
+import { joinFacts } from '@/i18n/text';
 import type { ScreenProps } from '@/navigation/routes';
 import { FuelPlanScreen, type FuelPlanBodyProps } from './FuelPlanScreen';
+import { ProductCountList } from './ProductCountList';
 
 function LegGroup({ legs, carry }: { legs: readonly TimedLeg[]; carry: LegCarry }): ReactNode {
   const { t } = useTranslation();
-  const units = useUnits();
   const { legIndex, sport, counts, sections } = carry;
   const legStart = t(legIndex === 0 ? 'nutrition.start' : 'nutrition.carry.transition');
   const legEnd = t(
@@ -30,13 +30,13 @@ function LegGroup({ legs, carry }: { legs: readonly TimedLeg[]; carry: LegCarry 
       <ListRow
         leading={<SportDisc sport={sport} />}
         title={legs.length > 1 ? formatLegName(legs, legIndex) : t('nutrition.carry.wholeRace')}
-        hint={formatProductCounts(counts, units)}
+        hint={<ProductCountList counts={counts} />}
       />
       {sections.map((section, index) => (
         <ListRow
           key={index}
-          title={formatSection(section)}
-          hint={formatProductCounts(section.counts, units)}
+          title={joinFacts(formatSection(section), formatMinutes(section.durationMin))}
+          hint={<ProductCountList counts={section.counts} />}
         />
       ))}
     </RowGroup>

@@ -4,13 +4,23 @@ import { formatHoursAndMinutes } from '@taperline/domain/units';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, TableHeader, TableRow, Text, type TableColumn } from '@/components/common';
+import {
+  Card,
+  ExpandButton,
+  TableHeader,
+  TableRow,
+  Text,
+  type TableColumn,
+} from '@/components/common';
 import { useUnits } from '@/i18n/units';
 import { SPACE } from '@/theme';
 import { formatNutrientValue, getNutrientUnit } from './formatting';
 import { HourSheet } from './HourSheet';
 
 const NO_BREAK_SPACE = '\u00A0';
+/** A longer table starts collapsed, so that the packing list stays within reach. */
+const MAX_EXPANDED_ROW_COUNT = 9;
+const COLLAPSED_ROW_COUNT = 5;
 const COLUMN_FLEX: Nutrients = { carbG: 0.95, fluidMl: 1.15, sodiumMg: 1.3, caffeineMg: 1 };
 
 export function HourlyTable({
@@ -23,7 +33,11 @@ export function HourlyTable({
   const { t } = useTranslation();
   const units = useUnits();
   const [selectedRow, setSelectedRow] = useState<NutritionHour | null>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
   const { fields } = plan;
+  const isCollapsible = fields.hourly.length > MAX_EXPANDED_ROW_COUNT;
+  const rows =
+    isCollapsible && !isExpanded ? fields.hourly.slice(0, COLLAPSED_ROW_COUNT) : fields.hourly;
   const editedHours = new Set(fields.hourEdits.map(({ hour }) => hour));
 
   const columns: TableColumn[] = [
@@ -51,7 +65,7 @@ export function HourlyTable({
   return (
     <Card isFlush>
       <TableHeader columns={columns} />
-      {fields.hourly.map((row) => (
+      {rows.map((row) => (
         <TableRow
           key={row.hour}
           columns={columns}
@@ -60,6 +74,13 @@ export function HourlyTable({
           onPress={isEditable ? () => setSelectedRow(row) : undefined}
         />
       ))}
+      {isCollapsible && (
+        <ExpandButton
+          label={t('nutrition.hourly.showAll', { count: fields.hourly.at(-1)?.hour })}
+          isExpanded={isExpanded}
+          onChange={setIsExpanded}
+        />
+      )}
       <TableRow
         variant="total"
         columns={columns}

@@ -1,17 +1,27 @@
-import type { PlannedRace } from '@taperline/domain/records';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, ScreenBody, Text } from '@/components/common';
 import { Form, useDiscardGuard } from '@/components/forms';
 import type { RaceFuel } from '@/hooks/useFuelPlan';
+import type { RaceTabProps } from '@/navigation/routes';
 import { SettingsFields } from './SettingsFields';
 import { useSettingsForm } from './useSettingsForm';
 
 /** Shown until the race has a nutrition plan. */
-export function NutritionSetup({ race, fuel }: { race: PlannedRace; fuel: RaceFuel }): ReactNode {
+export function NutritionSetup({
+  race,
+  fuel,
+  onUnsavedChange,
+}: RaceTabProps & { fuel: RaceFuel }): ReactNode {
   const { t } = useTranslation();
   const form = useSettingsForm(race, fuel);
-  useDiscardGuard(form.hasUnsavedChanges);
+  const { hasUnsavedChanges } = form;
+  useDiscardGuard(hasUnsavedChanges);
+  useEffect(() => {
+    onUnsavedChange(hasUnsavedChanges);
+    return () => onUnsavedChange(false);
+  }, [hasUnsavedChanges, onUnsavedChange]);
+
   return (
     <ScreenBody
       footer={

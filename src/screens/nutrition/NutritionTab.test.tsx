@@ -38,6 +38,41 @@ test('builds and stores a plan for a typed duration', async () => {
   );
 });
 
+test('a plan for a long race includes solid food', async () => {
+  const { user } = await openNutritionTab({ plan: null });
+
+  await user.paste(await screen.findByLabelText('Race duration'), '7:00');
+  await user.press(await findButton('Build fuel plan'));
+
+  expect(await screen.findByLabelText(/^Energy bar\s×/)).toBeOnTheScreen();
+});
+
+test('asks before another tab replaces the edited setup form', async () => {
+  const { user } = await openNutritionTab({ plan: null });
+
+  await user.paste(await screen.findByLabelText('Race duration'), '4:00');
+  await user.press(screen.getByRole('tab', { name: 'Race Week' }));
+
+  expect(await findButton('Discard')).toBeOnTheScreen();
+});
+
+test('a swimrun of totals asks for its swims before it shows a schedule', async () => {
+  const swimrun = buildRecord('plannedRace', { ...race.fields, sport: 'swimrun' });
+  const { user } = await renderApp({
+    isPro: true,
+    records: [swimrun, buildNutritionRecord(swimrun.id)],
+    route: { name: 'Race', params: { raceId: swimrun.id, tab: 'nutrition' } },
+  });
+  const prompt = await findButton('Set swims');
+  expect(screen.queryByRole('button', { name: /^Fuel schedule/ })).toBeNull();
+
+  await user.press(prompt);
+  await user.paste(screen.getByLabelText('Number of swims'), '6');
+  await user.press(await findButton('Use these legs'));
+
+  expect(await findButton(/^Fuel schedule/)).toBeOnTheScreen();
+});
+
 test('requires a duration when the race has no goal or pacing', async () => {
   const { user } = await openNutritionTab({ plan: null });
 
@@ -104,7 +139,7 @@ describe('when the pacing has changed to 3 h 31', () => {
     const { server } = await openOutdatedPlan();
 
     await waitFor(() =>
-      expect(server.listRecords('nutritionPlan')[0].fields.durationMin).toBeCloseTo(210.975),
+      expect(server.listRecords('nutritionPlan')[0].fields.durationMin).toBe(211),
     );
   });
 

@@ -3,16 +3,11 @@ import { hasLegTotals } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Notice,
-  PendingContent,
-  ProNotice,
-  ReadOnlyNotice,
-  ScreenBody,
-  Text,
-} from '@/components/common';
+import { PendingContent, ProNotice, ReadOnlyNotice, ScreenBody, Text } from '@/components/common';
+import { SwimCountPrompt } from '@/components/races/SwimCountPrompt';
 import { useIsPro, usePullToRefresh } from '@/hooks';
 import { useFuelPlan, type RaceFuel } from '@/hooks/useFuelPlan';
+import type { RaceTabProps } from '@/navigation/routes';
 import { FuelWarnings } from './FuelWarnings';
 import { HourlyTable } from './HourlyTable';
 import { NutritionSetup } from './NutritionSetup';
@@ -34,17 +29,22 @@ function NutritionOverview({ race, fuel, plan }: NutritionOverviewProps): ReactN
   const { t } = useTranslation();
   const isPro = useIsPro();
   const [isEditing, setIsEditing] = useState(false);
+  // Without the order of the legs, a serving could fall in a swim.
+  const hasSchedule = !hasLegTotals(race);
   return (
     <ScreenBody refresh={usePullToRefresh()}>
       {!isPro && <ReadOnlyNotice raceId={race.id} />}
       {fuel.pendingTimeline && <PendingUpdateNotice plan={plan} timeline={fuel.pendingTimeline} />}
       <TargetsCard plan={plan} onEdit={isPro ? () => setIsEditing(true) : undefined} />
       <FuelWarnings plan={plan} />
-      {hasLegTotals(race) && <Notice tone="warning" message={t('nutrition.warnings.legTotals')} />}
-      <TimelineCard plan={plan} />
+      {hasSchedule ? (
+        <TimelineCard plan={plan} />
+      ) : (
+        isPro && <SwimCountPrompt race={race} message={t('nutrition.warnings.legTotals')} />
+      )}
       <HourlyTable plan={plan} isEditable={isPro} />
       <PackingCard plan={plan} isEditable={isPro} />
-      <PlanLinks plan={plan} isEditable={isPro} />
+      <PlanLinks plan={plan} hasSchedule={hasSchedule} isEditable={isPro} />
       <PreRaceCard plan={plan} />
       <Text variant="caption" tone="secondary">
         {t('nutrition.advice.practise')}
@@ -54,14 +54,16 @@ function NutritionOverview({ race, fuel, plan }: NutritionOverviewProps): ReactN
   );
 }
 
-export function NutritionTab({ race }: { race: PlannedRace }): ReactNode {
+export function NutritionTab({ race, onUnsavedChange }: RaceTabProps): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
   const source = useFuelPlan(race);
   const fuel = source.data;
 
-  if (fuel?.plan) return <NutritionOverview race={race} fuel={fuel} plan={fuel.plan} />;
-  if (fuel && isPro) return <NutritionSetup race={race} fuel={fuel} />;
+  if (fuel?.plan)
+    return <NutritionOverview race={race} fuel={fuel} plan={fuel.plan} />;
+  if (fuel && isPro)
+    return <NutritionSetup race={race} fuel={fuel} onUnsavedChange={onUnsavedChange} />;
   return (
     <ScreenBody>
       {fuel ? (

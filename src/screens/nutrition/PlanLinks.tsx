@@ -9,9 +9,11 @@ import { SweatTestSheet } from './SweatTestSheet';
 
 export function PlanLinks({
   plan: { fields },
+  hasSchedule,
   isEditable,
 }: {
   plan: FuelPlan;
+  hasSchedule: boolean;
   isEditable: boolean;
 }): ReactNode {
   const { t } = useTranslation();
@@ -22,12 +24,14 @@ export function PlanLinks({
   return (
     <>
       <RowGroup>
-        <ListRow
-          icon="time-outline"
-          title={t('nutrition.schedule.title')}
-          hint={t('nutrition.schedule.summary')}
-          onPress={() => navigation.navigate('FuelSchedule', { raceId })}
-        />
+        {hasSchedule && (
+          <ListRow
+            icon="time-outline"
+            title={t('nutrition.schedule.title')}
+            hint={t('nutrition.schedule.summary')}
+            onPress={() => navigation.navigate('FuelSchedule', { raceId })}
+          />
+        )}
         <ListRow
           icon="bag-handle-outline"
           title={t('nutrition.carry.title')}

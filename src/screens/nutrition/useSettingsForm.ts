@@ -1,4 +1,4 @@
-import { revisePlan, selectTimeline } from '@taperline/domain/nutrition';
+import { listStartingProductIds, revisePlan, selectTimeline } from '@taperline/domain/nutrition';
 import {
   applyFieldDefaults,
   deriveRecordId,
@@ -53,7 +53,12 @@ export function useSettingsForm(
       const changes = { ...settings, ...selectTimeline(timing, settings) };
       const base =
         saved ??
-        applyFieldDefaults('nutritionPlan', { ...changes, plannedRaceId: race.id, hourly: [] });
+        applyFieldDefaults('nutritionPlan', {
+          ...changes,
+          plannedRaceId: race.id,
+          productIds: listStartingProductIds(changes.durationMin),
+          hourly: [],
+        });
       await writeRecords([
         {
           action: saved ? 'update' : 'create',

@@ -4,13 +4,13 @@ import type { PlannedRace } from '@taperline/domain/records';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AsyncContent, Button, ProNotice, ReadOnlyNotice, ScreenBody } from '@/components/common';
+import { SwimCountPrompt } from '@/components/races/SwimCountPrompt';
 import { useRacePacing, type RacePacing } from '@/hooks/useRacePrediction';
 import { Allowances } from './Allowances';
 import { Checkpoints } from './checkpoints/Checkpoints';
 import { EffortControls } from './effort/EffortControls';
 import { FinishSummary } from './FinishSummary';
 import { LegSummary } from './legs/LegSummary';
-import { SwimCountPrompt } from './legs/SwimCountPrompt';
 import { PacingNotices } from './PacingNotices';
 import { LegSegments } from './segments/LegSegments';
 import { usePacingEditor, type PacingEditor } from './usePacingEditor';
@@ -45,7 +45,9 @@ function PacingContent({ pacing }: { pacing: RacePacing }): ReactNode {
   return (
     <>
       {editor.isReadOnly && <ReadOnlyNotice raceId={pacing.race.id} />}
-      {hasLegTotals(pacing.race) && !editor.isReadOnly && <SwimCountPrompt race={pacing.race} />}
+      {hasLegTotals(pacing.race) && !editor.isReadOnly && (
+        <SwimCountPrompt race={pacing.race} message={t('legs.totals.message')} />
+      )}
       {!isMultisport && <EffortControls editor={editor} />}
       <FinishSummary prediction={editor.prediction} />
       {isMultisport && <EffortControls editor={editor} />}

@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PlannedRace } from '@taperline/domain/records';
-import type { ComponentType, ReactNode } from 'react';
+import { deriveRecordId, type PlannedRace } from '@taperline/domain/records';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SegmentedControl } from '@/components/common';
-import { useIsPro, useRaceRecord } from '@/hooks';
+import { confirmDiscard } from '@/components/forms';
+import { useIsPro, useRecord } from '@/hooks';
 import { useNutritionPlanRefresh } from '@/hooks/useNutritionPlanRefresh';
 import { usePacingPlanRefresh } from '@/hooks/usePacingPlanRefresh';
-import type { RaceTabName } from '@/navigation/routes';
+import type { RaceTabName, RaceTabProps } from '@/navigation/routes';
 import { SPACE } from '@/theme';
 
 export interface RaceTab {
   name: RaceTabName;
-  Content: ComponentType<{ race: PlannedRace }>;
+  Content: ComponentType<RaceTabProps>;
 }
 
 interface RaceTabsProps {
@@ -34,11 +35,13 @@ export function RaceTabs({ race, tabs, selectedName, onSelect }: RaceTabsProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const lockedTabs = useLockedTabs(race.id);
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const selectedTab = tabs.find((tab) => tab.name === selectedName);
   usePacingPlanRefresh(race);
   useNutritionPlanRefresh(race);
 
-  function selectTab(name: RaceTabName): void {
+  async function selectTab(name: RaceTabName): Promise<void> {
+    if (hasUnsavedChanges && name !== selectedName && !(await confirmDiscard())) return;
     onSelect(name);
     if (lockedTabs[name]) navigation.navigate('Paywall', { raceId: race.id });
   }
@@ -52,7 +55,9 @@ export function RaceTabs({ race, tabs, selectedName, onSelect }: RaceTabsProps):
         onChange={selectTab}
         style={styles.tabs}
       />
-      {selectedTab && <selectedTab.Content key={race.id} race={race} />}
+      {selectedTab && (
+        <selectedTab.Content key={race.id} race={race} onUnsavedChange={setHasUnsavedChanges} />
+      )}
     </>
   );
 }

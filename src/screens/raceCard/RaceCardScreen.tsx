@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { hasLegTotals } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +32,7 @@ function RaceCardBody({ race }: { race: PlannedRace }): ReactNode {
       <RaceCardPreview
         race={race}
         prediction={source.data.prediction}
-        fuelPlan={source.data.fuel.plan}
+        fuelPlan={hasLegTotals(race) ? null : source.data.fuel.plan}
         onAddFuel={() => openRaceTab('nutrition')}
       />
     );

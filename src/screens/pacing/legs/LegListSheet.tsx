@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { FormSheet, TextField, useForm } from '@/components/forms';
 import { useUnits } from '@/i18n/units';
-import type { LegEntrySheetProps } from './EqualLegsSheet';
+import type { LegEntrySheetProps } from '@/components/races/EqualLegsSheet';
 
 /** Reads every leg from a list that is typed, or pasted from the organiser's page. */
 export function LegListSheet({ legs, onSubmit, onClose }: LegEntrySheetProps): ReactNode {

@@ -14,12 +14,12 @@ import {
   useRaceFormatShape,
   type Draft,
 } from '@/components/forms';
+import { EqualLegsSheet } from '@/components/races/EqualLegsSheet';
 import { RacePacingLoader } from '@/hooks/raceLoaders';
 import { useLegWriter } from '@/hooks/useLegWriter';
 import type { RacePacing } from '@/hooks/useRacePrediction';
 import { useUnits } from '@/i18n/units';
 import type { ScreenProps } from '@/navigation/routes';
-import { EqualLegsSheet } from './EqualLegsSheet';
 import { LegListSheet } from './LegListSheet';
 import { LegMenu } from './LegMenu';
 

@@ -7,7 +7,13 @@ import { useLegWriter } from '@/hooks/useLegWriter';
 import { EqualLegsSheet } from './EqualLegsSheet';
 
 /** Asks for the number of swims of a race whose legs are only totals. */
-export function SwimCountPrompt({ race }: { race: PlannedRace }): ReactNode {
+export function SwimCountPrompt({
+  race,
+  message,
+}: {
+  race: PlannedRace;
+  message: string;
+}): ReactNode {
   const { t } = useTranslation();
   const writeLegs = useLegWriter();
   const [isOpen, setIsOpen] = useState(false);
@@ -16,7 +22,7 @@ export function SwimCountPrompt({ race }: { race: PlannedRace }): ReactNode {
       <Notice
         tone="warning"
         icon="swim"
-        message={t('legs.totals.message')}
+        message={message}
         action={{ label: t('legs.totals.action'), onPress: () => setIsOpen(true) }}
       />
       {isOpen && (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/common';
+import { Button } from './Button';
 
 interface ExpandButtonProps {
   /** Shown while the list is collapsed. */
@@ -16,7 +16,7 @@ export function ExpandButton({ label, isExpanded, onChange }: ExpandButtonProps)
       variant="ghost"
       tone="brand"
       aria-expanded={isExpanded}
-      label={isExpanded ? t('pacing.showLess') : label}
+      label={isExpanded ? t('common.actions.showLess') : label}
       onPress={() => onChange(!isExpanded)}
     />
   );
