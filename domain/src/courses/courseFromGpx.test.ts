@@ -121,6 +121,17 @@ describe('waypoints', () => {
     expect(await readCheckpoints(createWaypoint(46.001, 'Hotel', 0.02) + TRACK)).toEqual([]);
   });
 
+  it('ignores a waypoint at the finish', async () => {
+    expect(await readCheckpoints(createWaypoint(46.002, 'FINISH') + TRACK)).toEqual([]);
+  });
+
+  it.each(['Turn left onto Main St', 'Turn sligh', 'Right'])(
+    'ignores the turn instruction "%s"',
+    async (name) => {
+      expect(await readCheckpoints(createWaypoint(46.001, name) + TRACK)).toEqual([]);
+    },
+  );
+
   it('lists both passes of an out-and-back course', async () => {
     const track = createTrack([createPoint(46, 1), createPoint(46.1, 2), createPoint(46, 1)]);
     const checkpoints = await readCheckpoints(createWaypoint(46.05, 'Hut') + track);

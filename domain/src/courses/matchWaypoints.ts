@@ -15,6 +15,11 @@ const MAX_OFFSET_KM = 0.15;
 const PASS_TOLERANCE_KM = 0.03;
 /** Approaches within this distance along the course, as on a hairpin, are one pass. */
 const MIN_PASS_SPACING_KM = 1;
+/** A waypoint this close to an end of the course marks the start or the finish. */
+const END_MARGIN_KM = 0.05;
+/** Route planners export turn instructions as waypoints, often cut to ten characters. */
+const TURN_INSTRUCTION_PATTERN =
+  /^(turn|keep|bear|slight|sharp) (left|right|sligh|sharp)|^(left|right|straight)$/i;
 const EDGES_PER_SECTION = 50;
 
 interface Projection {
@@ -83,11 +88,15 @@ export function matchWaypoints(
   waypoints: Waypoint[],
 ): { checkpoints: Checkpoint[]; isTruncated: boolean } {
   const sections = waypoints.length > 0 ? splitIntoSections(points) : [];
+  const totalKm = points.at(-1)?.km ?? 0;
+  const isBetweenEnds = (km: number): boolean => Math.min(km, totalKm - km) > END_MARGIN_KM;
   const checkpoints: Checkpoint[] = [];
   for (const waypoint of waypoints) {
     if (checkpoints.length > MAX_CHECKPOINT_COUNT) break;
     const { name, aid } = waypoint;
-    checkpoints.push(...findPassKms(sections, waypoint).map((km) => ({ name, km, aid })));
+    if (TURN_INSTRUCTION_PATTERN.test(name)) continue;
+    const passKms = findPassKms(sections, waypoint).filter(isBetweenEnds);
+    checkpoints.push(...passKms.map((km) => ({ name, km, aid })));
   }
   return {
     checkpoints: checkpoints.slice(0, MAX_CHECKPOINT_COUNT).sort((a, b) => a.km - b.km),

@@ -20,6 +20,7 @@ export {
   isDrink,
   isGenericProduct,
   listGenericProducts,
+  listStartingProductIds,
   WATER_PRODUCT_ID,
   type Product,
 } from './products';

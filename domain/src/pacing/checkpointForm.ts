@@ -1,8 +1,14 @@
+import { least, range } from 'd3-array';
+import { differenceInMinutes } from 'date-fns';
 import * as yup from 'yup';
+import { addCalendarDays } from '../dates';
+import { getInstantAtRace, getRaceStart, type RaceSchedule } from '../races';
 import {
+  defineEnum,
   defineInteger,
   defineNumber,
   defineText,
+  defineTimeOfDay,
   MAX_DISTANCE_KM,
   MAX_DURATION_MIN,
   MAX_LEG_COUNT,
@@ -10,15 +16,29 @@ import {
   stopSecField,
 } from '../records';
 import { getTimeRange } from './efforts';
-import type { PacedLeg } from './types';
+import { getArrivalSec } from './timeline';
+import type { PacedLeg, PacingResult } from './types';
+
+export const CUTOFF_TYPES = ['timeOfDay', 'raceTime'] as const;
+
+const MINUTES_PER_DAY = 24 * 60;
 
 const kmField = defineNumber(0, MAX_DISTANCE_KM);
 const cutoffField = defineNumber(0, MAX_DURATION_MIN).nullable();
+const timeOfDayField = defineTimeOfDay();
+const hiddenField = yup.mixed().nullable();
 const baseSchema = yup.object({
   legIndex: defineInteger(0, MAX_LEG_COUNT - 1),
   name: defineText(MAX_NAME_LENGTH).trim(),
   km: kmField,
   aid: yup.boolean().defined(),
+  /** Selects which of `cutoffTime` and `cutoffMin` the form shows and uses. */
+  cutoffType: defineEnum(CUTOFF_TYPES),
+  cutoffTime: timeOfDayField
+    .nullable()
+    .when('cutoffType', ([cutoffType], schema) =>
+      cutoffType === 'timeOfDay' ? schema : hiddenField,
+    ),
   cutoffMin: cutoffField,
   stopSec: stopSecField.nullable(),
 });
@@ -39,8 +59,43 @@ export function defineCheckpointForm(legs: readonly PacedLeg[]): typeof baseSche
     km: kmField.when('legIndex', ([legIndex], schema) =>
       schema.max(legs[legIndex]?.distanceKm ?? 0),
     ),
-    cutoffMin: cutoffField.when(['legIndex', 'km'], ([legIndex, km], schema) =>
-      schema.min(getMinCutoffMin(legs, legIndex, km || 0)),
+    cutoffMin: cutoffField.when(
+      ['cutoffType', 'legIndex', 'km'],
+      ([cutoffType, legIndex, km], schema) =>
+        cutoffType === 'raceTime'
+          ? schema.min(getMinCutoffMin(legs, legIndex, km || 0))
+          : hiddenField,
     ),
   });
+}
+
+type CutoffValues = Pick<
+  yup.InferType<typeof baseSchema>,
+  'cutoffType' | 'cutoffTime' | 'cutoffMin'
+> & {
+  legIndex: number | null;
+  km: number | null;
+};
+
+/**
+ * Returns the form's cutoff in minutes since the start, or null when it has none. A `cutoffTime` is
+ * on the day nearest to the arrival of an athlete who finishes exactly at the race's cutoff.
+ */
+export function getFormCutoffMin(
+  race: RaceSchedule,
+  { legs, finishSec }: PacingResult,
+  { legIndex, km, cutoffType, cutoffTime, cutoffMin }: CutoffValues,
+): number | null {
+  if (cutoffType === 'raceTime') return cutoffMin;
+  const start = getRaceStart(race);
+  const leg = legs[legIndex ?? 0];
+  if (!start || !leg || !timeOfDayField.isValidSync(cutoffTime)) return null;
+
+  const expectedMin =
+    (getArrivalSec(leg, km || 0) / finishSec) * (race.cutoffMin ?? finishSec / 60);
+  const candidates = range(Math.ceil(expectedMin / MINUTES_PER_DAY) + 2)
+    .map((dayOffset) => getInstantAtRace(race, addCalendarDays(race.date, dayOffset), cutoffTime))
+    .map((instant) => differenceInMinutes(instant, start))
+    .filter((minute) => minute > 0);
+  return least(candidates, (minute) => Math.abs(minute - expectedMin)) ?? null;
 }

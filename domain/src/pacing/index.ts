@@ -1,6 +1,7 @@
 export * from './checkpointForm';
 export * from './courseCandidate';
 export * from './courseLegs';
+export { listDarkPeriods } from './darkness';
 export * from './efforts';
 export type { Athlete } from './endurance';
 export { computeTrailGradeFactor } from './gradeFactors';

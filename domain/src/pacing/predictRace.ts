@@ -1,16 +1,13 @@
-import { getPosition as getSunPosition } from 'suncalc';
 import { getPointAtKm } from '../courses';
 import { getGoalTimeSec, getRaceStart } from '../races';
 import type { Checkpoint, Position } from '../records';
 import { convertToStored } from '../units';
+import { isDarkAt } from './darkness';
 import { listUnsustainableEfforts, type UnsustainableEffort } from './endurance';
 import { planRace, type PacingSettings } from './planRace';
 import type { PacingContext } from './settings';
 import { getArrivalSec, getElapsedSecAtKm, listLegSegments } from './timeline';
 import type { PacedLeg, PacingResult, PacingSegment } from './types';
-
-/** The end of civil twilight, past which a runner needs a lamp. */
-const DARK_SUN_ALTITUDE_DEG = -6;
 
 export interface Arrival {
   /** Race time on arrival, before any stop. */
@@ -65,12 +62,11 @@ function predictArrival(
   cutoffMin?: number | null,
 ): Arrival {
   const instant = start && new Date(start.getTime() + Math.round(elapsedSec) * 1000);
-  const sun = instant && position && getSunPosition(instant, position.lat, position.lon);
   return {
     elapsedSec,
     instant,
     cutoffMarginSec: cutoffMin == null ? null : Math.round(cutoffMin * 60 - elapsedSec),
-    isDark: sun && sun.altitude < DARK_SUN_ALTITUDE_DEG,
+    isDark: instant && position && isDarkAt(instant, position),
   };
 }
 

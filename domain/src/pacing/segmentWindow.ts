@@ -3,11 +3,16 @@ import type { PacingSegment } from './types';
 
 const MIN_PACE_SPREAD_SEC = 1;
 
-/** Returns the index of the segment with the slowest pace, or null when the pace is even. */
+/**
+ * Returns the index of the segment with the slowest pace, or null when the pace is even. A last
+ * segment under half the usual length does not count.
+ */
 export function findSlowestIndex(segments: readonly PacingSegment[]): number | null {
-  const [fastest = 0, slowest = 0] = extent(segments, (segment) => segment.paceSecPerKm);
+  const minLengthKm = (segments[0]?.lengthKm ?? 0) / 2;
+  const candidates = segments.filter(({ lengthKm }) => lengthKm >= minLengthKm);
+  const [fastest = 0, slowest = 0] = extent(candidates, (segment) => segment.paceSecPerKm);
   if (slowest - fastest < MIN_PACE_SPREAD_SEC) return null;
-  return maxIndex(segments, (segment) => segment.paceSecPerKm);
+  return maxIndex(candidates, (segment) => segment.paceSecPerKm);
 }
 
 /** Returns `count` consecutive segments, centred on `centerIndex` as far as the ends allow. */

@@ -16,13 +16,17 @@ export type DerivedRaceStatus = RaceStatus | 'awaitingResult';
 const MIDNIGHT = '00:00';
 
 /** A null `timeZone` means the process's time zone. */
-function getInstant(date: CalendarDate, time: string, timeZone: string | null): Date {
-  return timeZone ? getInstantInZone(date, time, timeZone) : getLocalInstant(date, time);
+export function getInstantAtRace(
+  { timeZone }: Pick<RaceSchedule, 'timeZone'>,
+  date: CalendarDate,
+  time: string,
+): Date {
+  return timeZone ? getInstantInZone(date, time, timeZone) : parseISO(`${date}T${time}`);
 }
 
 /** Returns the instant of the start, or null when the race has no `startTime`. */
 export function getRaceStart(race: Omit<RaceSchedule, 'cutoffMin'>): Date | null {
-  return race.startTime ? getInstant(race.date, race.startTime, race.timeZone) : null;
+  return race.startTime ? getInstantAtRace(race, race.date, race.startTime) : null;
 }
 
 /** Returns the calendar date at the race's location at the instant `now`. */
@@ -32,8 +36,8 @@ export function getDateAtRace(race: Pick<RaceSchedule, 'timeZone'>, now: Date): 
 
 /** Returns the interval from the start of race day to the later of its end and the cutoff. */
 function getRacingInterval(race: RaceSchedule): { startMs: number; endMs: number } {
-  const dayStart = getInstant(race.date, MIDNIGHT, race.timeZone);
-  const dayEnd = getInstant(addCalendarDays(race.date, 1), MIDNIGHT, race.timeZone);
+  const dayStart = getInstantAtRace(race, race.date, MIDNIGHT);
+  const dayEnd = getInstantAtRace(race, addCalendarDays(race.date, 1), MIDNIGHT);
   const cutoffMs = (getRaceStart(race) ?? dayStart).getTime() + (race.cutoffMin ?? 0) * 60_000;
   return { startMs: dayStart.getTime(), endMs: Math.max(dayEnd.getTime(), cutoffMs) };
 }

@@ -3,19 +3,17 @@ import type { PlannedRace } from '@taperline/domain/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common';
-import { useLegWriter } from '@/hooks/useLegWriter';
 import { EqualLegsSheet } from './EqualLegsSheet';
 
-/** Asks for the number of swims of a race whose legs are only totals. */
-export function SwimCountPrompt({
-  race,
-  message,
-}: {
+interface SwimCountPromptProps {
   race: PlannedRace;
   message: string;
-}): ReactNode {
+  onSubmit: (fields: Pick<PlannedRace, 'disciplines' | 'legsAreTotals'>) => Promise<boolean>;
+}
+
+/** Asks for the number of swims of a race whose legs are only totals. */
+export function SwimCountPrompt({ race, message, onSubmit }: SwimCountPromptProps): ReactNode {
   const { t } = useTranslation();
-  const writeLegs = useLegWriter();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -28,9 +26,7 @@ export function SwimCountPrompt({
       {isOpen && (
         <EqualLegsSheet
           legs={getRaceLegs(race)}
-          onSubmit={(disciplines) =>
-            writeLegs({ race, fields: { disciplines, legsAreTotals: false } })
-          }
+          onSubmit={(disciplines) => onSubmit({ disciplines, legsAreTotals: false })}
           onClose={() => setIsOpen(false)}
         />
       )}

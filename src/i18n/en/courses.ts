@@ -2,6 +2,8 @@ export const courses = {
   title: 'Course',
   figures: { distance: 'Distance', ascent: 'Ascent', checkpoints: 'Checkpoints' },
   flat: 'No course yet, so this is paced as a flat {{distance}}.',
+  lengthMismatch:
+    'This course is {{course}}, not {{official}}, and your times are for that. Check its laps, or scale it.',
   sources: {
     gpx: 'Import a GPX file',
     draw: 'Draw on the map',
@@ -14,6 +16,7 @@ export const courses = {
   drawing: {
     title: 'Draw the course',
     map: 'Map to draw the course on',
+    startHint: 'Zoom in to your start, then tap the map to add the first point.',
     addHint: 'Tap the map to add a point. Tap a point to change it.',
     moveHint: 'Tap where this point should go.',
     full: 'A drawing can have {{count}} points. Import a GPX file for more detail.',

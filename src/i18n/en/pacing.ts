@@ -30,6 +30,9 @@ export const pacing = {
       '{{sport}}: your threshold suggests {{limit}} at best for {{duration}}. This is harder.',
     finishName: 'the finish',
     missedCutoff: 'At this effort you miss the cutoff at {{name}} by {{time}}.',
+    ascentMissing:
+      'This time leaves out the race’s {{ascent}} of climbing. Add its course for a real prediction.',
+    addCourse: 'Add it',
     targetUnreachable: 'That time can’t be reached with these stops, transitions and top speed.',
   },
   allowances: {
@@ -107,11 +110,17 @@ export const pacing = {
       aid: 'Aid station',
       aidHint: 'Food or drink is available here.',
       cutoff: 'Cutoff (optional)',
-      cutoffHint: 'Time since the start of the race.',
-      cutoffClockHint: 'Time since the start. It closes at {{time}} on the clock.',
+      cutoffType: 'The race guide gives cutoffs as',
+      cutoffTypes: { timeOfDay: 'Time of day', raceTime: 'Race time' },
+      cutoffHints: {
+        timeOfDay: 'Local time at the race.',
+        raceTime: 'Time since the start of the race.',
+      },
+      cutoffSummary: 'Closes at {{time}}, {{duration}} into the race.',
       stop: 'Stop (optional)',
     },
   },
+  darkness: { title: 'In the dark', range: '{{from}} to {{to}}', duration: 'lamp for {{time}}' },
   transitions: {
     title: 'Transitions',
     default: 'Default transition',

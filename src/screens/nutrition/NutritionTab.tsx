@@ -7,6 +7,7 @@ import { PendingContent, ProNotice, ReadOnlyNotice, ScreenBody, Text } from '@/c
 import { SwimCountPrompt } from '@/components/races/SwimCountPrompt';
 import { useIsPro, usePullToRefresh } from '@/hooks';
 import { useFuelPlan, type RaceFuel } from '@/hooks/useFuelPlan';
+import { useLegWriter } from '@/hooks/useLegWriter';
 import type { RaceTabProps } from '@/navigation/routes';
 import { FuelWarnings } from './FuelWarnings';
 import { HourlyTable } from './HourlyTable';
@@ -28,6 +29,7 @@ interface NutritionOverviewProps {
 function NutritionOverview({ race, fuel, plan }: NutritionOverviewProps): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
+  const writeLegs = useLegWriter();
   const [isEditing, setIsEditing] = useState(false);
   // Without the order of the legs, a serving could fall in a swim.
   const hasSchedule = !hasLegTotals(race);
@@ -40,7 +42,13 @@ function NutritionOverview({ race, fuel, plan }: NutritionOverviewProps): ReactN
       {hasSchedule ? (
         <TimelineCard plan={plan} />
       ) : (
-        isPro && <SwimCountPrompt race={race} message={t('nutrition.warnings.legTotals')} />
+        isPro && (
+          <SwimCountPrompt
+            race={race}
+            message={t('nutrition.warnings.legTotals')}
+            onSubmit={(fields) => writeLegs({ race, fields })}
+          />
+        )
       )}
       <HourlyTable plan={plan} isEditable={isPro} />
       <PackingCard plan={plan} isEditable={isPro} />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common';
 import { formatCheckpointName } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
+import { CourseNotices } from './CourseNotices';
 import { formatEffort } from './formatting';
 import type { PacingEditor } from './usePacingEditor';
 
@@ -44,6 +45,7 @@ export function PacingNotices({ editor }: { editor: PacingEditor }): ReactNode {
       {prediction.warnings.map(({ code }) => (
         <Notice key={code} tone="error" message={t(`pacing.warnings.${code}`)} />
       ))}
+      <CourseNotices editor={editor} />
       <CutoffNotice prediction={prediction} />
       {prediction.unsustainableEfforts.map(({ limit, durationSec }) => (
         <Notice

@@ -5,6 +5,7 @@ import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AsyncContent, Button, ProNotice, ReadOnlyNotice, ScreenBody } from '@/components/common';
 import { SwimCountPrompt } from '@/components/races/SwimCountPrompt';
+import { useLegWriter } from '@/hooks/useLegWriter';
 import { useRacePacing, type RacePacing } from '@/hooks/useRacePrediction';
 import { Allowances } from './Allowances';
 import { Checkpoints } from './checkpoints/Checkpoints';
@@ -27,6 +28,7 @@ const CourseDetails = memo(function CourseDetails({ editor }: { editor: PacingEd
 function PacingContent({ pacing }: { pacing: RacePacing }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const writeLegs = useLegWriter();
   const editor = usePacingEditor(pacing);
   // The effort and the finish update first; the chart and tables follow without delaying a press.
   const deferredEditor = useDeferredValue(editor);
@@ -46,7 +48,11 @@ function PacingContent({ pacing }: { pacing: RacePacing }): ReactNode {
     <>
       {editor.isReadOnly && <ReadOnlyNotice raceId={pacing.race.id} />}
       {hasLegTotals(pacing.race) && !editor.isReadOnly && (
-        <SwimCountPrompt race={pacing.race} message={t('legs.totals.message')} />
+        <SwimCountPrompt
+          race={pacing.race}
+          message={t('legs.totals.message')}
+          onSubmit={(fields) => writeLegs({ race: pacing.race, fields })}
+        />
       )}
       {!isMultisport && <EffortControls editor={editor} />}
       <FinishSummary prediction={editor.prediction} />

@@ -1,8 +1,10 @@
-import { defineCheckpointForm, type PredictedCheckpoint } from '@taperline/domain/pacing';
-import { getRaceStart } from '@taperline/domain/races';
-import { MAX_DURATION_MIN, type Checkpoint, type PlannedRace } from '@taperline/domain/records';
+import {
+  defineCheckpointForm,
+  getFormCutoffMin,
+  type PredictedCheckpoint,
+} from '@taperline/domain/pacing';
+import type { Checkpoint } from '@taperline/domain/records';
 import { maxIndex } from 'd3-array';
-import { addMinutes } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row, useAsyncAction } from '@/components/common';
@@ -15,11 +17,10 @@ import {
   TextField,
   useForm,
 } from '@/components/forms';
-import { i18n } from '@/i18n';
 import { presentToast } from '@/stores/toasts';
-import { formatRaceClock } from '@/i18n/races';
 import { listLegOptions } from '../formatting';
 import type { PacingEditor } from '../usePacingEditor';
+import { CutoffFields } from './CutoffFields';
 import { useCheckpointWriter } from './useCheckpointWriter';
 
 interface CheckpointSheetProps {
@@ -27,16 +28,6 @@ interface CheckpointSheetProps {
   /** Absent for a new checkpoint. */
   checkpoint?: PredictedCheckpoint;
   onClose: () => void;
-}
-
-/** Organisers often publish a cutoff as a time of day, so the hint shows that too. */
-function describeCutoff(race: PlannedRace, cutoffMin: number | null): string {
-  const start = getRaceStart(race);
-  if (!start || !cutoffMin || cutoffMin > MAX_DURATION_MIN)
-    return i18n.t('pacing.checkpoints.fields.cutoffHint');
-  return i18n.t('pacing.checkpoints.fields.cutoffClockHint', {
-    time: formatRaceClock(race, addMinutes(start, cutoffMin)),
-  });
 }
 
 export function CheckpointSheet({ editor, checkpoint, onClose }: CheckpointSheetProps): ReactNode {
@@ -53,11 +44,18 @@ export function CheckpointSheet({ editor, checkpoint, onClose }: CheckpointSheet
       name: checkpoint?.name ?? '',
       km: checkpoint?.km ?? null,
       aid: checkpoint ? (checkpoint.aid ?? false) : true,
+      cutoffType: race.startTime && !checkpoint?.cutoffMin ? 'timeOfDay' : 'raceTime',
+      cutoffTime: null,
       cutoffMin: checkpoint?.cutoffMin ?? null,
       stopSec: checkpoint?.stopSec || null,
     },
-    onSubmit: async ({ legIndex, stopSec, ...values }) => {
-      const checkpoints = [...listOtherCheckpoints(legIndex), { ...values, stopSec: stopSec ?? 0 }];
+    onSubmit: async (values) => {
+      const { legIndex, name, km, aid } = values;
+      const cutoffMin = getFormCutoffMin(race, prediction, values);
+      const checkpoints = [
+        ...listOtherCheckpoints(legIndex),
+        { name, km, aid, cutoffMin, stopSec: values.stopSec ?? 0 },
+      ];
       await writeCheckpoints(
         legIndex,
         checkpoints.sort((a, b) => a.km - b.km),
@@ -101,13 +99,7 @@ export function CheckpointSheet({ editor, checkpoint, onClose }: CheckpointSheet
           label={t('pacing.checkpoints.fields.stop')}
         />
       </Row>
-      <DurationField
-        name="cutoffMin"
-        scale="hours"
-        valueUnit="min"
-        label={t('pacing.checkpoints.fields.cutoff')}
-        hint={describeCutoff(race, form.values.cutoffMin)}
-      />
+      <CutoffFields race={race} cutoffMin={getFormCutoffMin(race, prediction, form.values)} />
       <SwitchField
         name="aid"
         label={t('pacing.checkpoints.fields.aid')}

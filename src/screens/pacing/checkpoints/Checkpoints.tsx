@@ -1,35 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import type { PredictedCheckpoint } from '@taperline/domain/pacing';
 import { MAX_CHECKPOINT_COUNT } from '@taperline/domain/records';
 import { formatClockTime } from '@taperline/domain/units';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ExpandButton, ListRow, Notice, RowGroup } from '@/components/common';
+import { ExpandButton, ListRow, RowGroup } from '@/components/common';
 import { formatCheckpointName, formatLegName } from '@/i18n/races';
 import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 import type { PacingEditor } from '../usePacingEditor';
 import { CheckpointRow } from './CheckpointRow';
 import { CheckpointSheet } from './CheckpointSheet';
+import { DarkPeriods } from './DarkPeriods';
 
 const COLLAPSED_ROW_COUNT = 10;
-
-/** Says what is missing when the time of day or the darkness cannot be shown. */
-function DaylightNotice({ editor: { race, prediction } }: { editor: PacingEditor }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  if (prediction.finish.isDark !== null) return null;
-  if (prediction.finish.instant) return <Notice message={t('pacing.checkpoints.noLocation')} />;
-  return (
-    <Notice
-      message={t('pacing.checkpoints.noStartTime')}
-      action={{
-        label: t('pacing.checkpoints.setStartTime'),
-        onPress: () => navigation.navigate('RaceForm', { raceId: race.id }),
-      }}
-    />
-  );
-}
 
 export function Checkpoints({ editor }: { editor: PacingEditor }): ReactNode {
   const { t } = useTranslation();
@@ -86,7 +69,7 @@ export function Checkpoints({ editor }: { editor: PacingEditor }): ReactNode {
           />
         )}
       </RowGroup>
-      <DaylightNotice editor={editor} />
+      <DarkPeriods editor={editor} />
       {sheet && (
         <CheckpointSheet
           editor={editor}

@@ -82,6 +82,7 @@ export function CourseDrawing({
     setIsMoving(false);
   }
 
+  const addHintKey = points.length === 0 ? 'courses.drawing.startHint' : 'courses.drawing.addHint';
   const footer = (
     <>
       <Row gap="sm" justify="space-between">
@@ -93,7 +94,7 @@ export function CourseDrawing({
         <Text variant="label">{markers[selectedIndex]?.accessibilityLabel}</Text>
       </Row>
       <Text variant="caption" tone="secondary">
-        {t(isMoving ? 'courses.drawing.moveHint' : 'courses.drawing.addHint')}
+        {t(isMoving ? 'courses.drawing.moveHint' : addHintKey)}
       </Text>
       <PointActions
         drawing={drawing}

@@ -8,6 +8,7 @@ import { Form, NumberField, SwitchField } from '@/components/forms';
 import type { RacePacing } from '@/hooks/useRacePrediction';
 import { formatLegDistance } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
+import { CourseLengthNotice } from '../CourseNotices';
 import { TerrainField } from './TerrainField';
 import { useCourseReview } from './useCourseReview';
 
@@ -62,6 +63,7 @@ export function CourseReview({
           )}
           {asksTerrain && <TerrainField name="terrain" pacing={pacing} course={course} />}
           <NumberField name="lapCount" label={t('courses.review.laps')} />
+          <CourseLengthNotice courseKm={course.totalKm} officialKm={officialKm} />
           <SwitchField
             name="isScaled"
             label={t('courses.review.scale', { distance: formatLegDistance(officialKm, units) })}
