@@ -93,7 +93,7 @@ test('the race card is shared as a PNG image', async ({ openApp }) => {
   ];
   const { page } = await openRaceWeek(openApp, { isPro: true, records });
   await page.getByRole('button', { name: 'Race card' }).click();
-  await expect(page.getByText('Cutoff 6:00:00 · 15:00')).toBeVisible();
+  await expect(page.getByText('Cutoff 6 h · 15:00')).toBeVisible();
   await expectAccessible(page);
   await saveScreenshots(page, 'race-card');
 

@@ -37,6 +37,13 @@ describe('rows', () => {
     ]);
   });
 
+  test('of many checkpoints, only those with aid, a stop or a cutoff are listed', () => {
+    const landmarks = range(11, 31).map((km) => ({ legIndex: 0, name: 'Landmark', km }));
+    const prediction = predictFlatRace({}, { flatLegCheckpoints: [BRIDGE, ...landmarks] });
+    const { rows } = buildRaceCard(prediction);
+    expect(rows.filter(({ kind }) => kind === 'checkpoint')).toMatchObject([{ name: 'Bridge' }]);
+  });
+
   test('a swimrun of 41 legs lists every fifth leg and the finish', () => {
     const disciplines = range(41).map((index) => ({
       sport: index % 2 === 0 ? 'run' : 'swim',

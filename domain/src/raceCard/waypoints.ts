@@ -1,5 +1,10 @@
 import { range, sort } from 'd3-array';
-import { getElapsedSecAtKm, type PacedLeg, type RacePrediction } from '../pacing';
+import {
+  getElapsedSecAtKm,
+  type PacedLeg,
+  type PredictedCheckpoint,
+  type RacePrediction,
+} from '../pacing';
 
 export interface Waypoint {
   kind: 'split' | 'checkpoint' | 'legEnd' | 'finish';
@@ -11,6 +16,7 @@ export interface Waypoint {
   /** Minutes from the start of the race. */
   cutoffMin?: number | null;
   cutoffMarginSec?: number | null;
+  isDark?: boolean | null;
 }
 
 /** Split intervals, in kilometres or miles. */
@@ -36,7 +42,11 @@ function listSplitDistances(
   );
 }
 
-function listSplits({ legs, checkpoints }: RacePrediction, unitKm: number): Waypoint[] {
+function listSplits(
+  legs: readonly PacedLeg[],
+  checkpoints: readonly Waypoint[],
+  unitKm: number,
+): Waypoint[] {
   if (legs.length > MAX_SPLIT_LEG_COUNT) return [];
   const landLegs = legs.filter(({ sport }) => sport !== 'swim');
   const maxCount = Math.ceil(MAX_SPLIT_COUNT / landLegs.length);
@@ -73,18 +83,31 @@ function listLegEnds({ legs, finish }: RacePrediction, raceCutoffMin: number | n
   });
 }
 
-/** Returns every checkpoint, the leg ends, and as many round splits as fit on one page. */
+/** Returns only the checkpoints with aid, a stop or a cutoff when all of them would not fit. */
+function selectCheckpoints({ checkpoints }: RacePrediction): PredictedCheckpoint[] {
+  const majorCheckpoints = checkpoints.filter(
+    ({ aid, stopSec, cutoffMin }) => aid || stopSec || cutoffMin,
+  );
+  const isCrowded = checkpoints.length > MAX_SPLIT_COUNT && majorCheckpoints.length > 0;
+  return isCrowded ? majorCheckpoints : checkpoints;
+}
+
+/** Returns the checkpoints, the leg ends, and as many round splits as fit on one page. */
 export function listWaypoints(
   prediction: RacePrediction,
   unitKm: number,
   raceCutoffMin: number | null,
 ): Waypoint[] {
-  const checkpoints = prediction.checkpoints.map((checkpoint): Waypoint => ({
+  const checkpoints = selectCheckpoints(prediction).map((checkpoint): Waypoint => ({
     ...checkpoint,
     kind: 'checkpoint',
   }));
   return sort(
-    [...listSplits(prediction, unitKm), ...checkpoints, ...listLegEnds(prediction, raceCutoffMin)],
+    [
+      ...listSplits(prediction.legs, checkpoints, unitKm),
+      ...checkpoints,
+      ...listLegEnds(prediction, raceCutoffMin),
+    ],
     ({ legIndex }) => legIndex,
     ({ km }) => km,
   );

@@ -15,6 +15,9 @@ import { defineStyles, SPACE } from '@/theme';
 import type { CardLayout } from './layouts';
 import { WaypointRow } from './WaypointRow';
 
+/** The splits of a longer race are shown to the minute. */
+const MAX_PRECISE_FINISH_SEC = 8 * 3600;
+
 export interface RaceCardContent {
   race: PlannedRace;
   prediction: RacePrediction;
@@ -35,13 +38,14 @@ export function RaceCardPage({
     system: units.system,
     raceCutoffMin: race.cutoffMin,
   });
+  const showsSeconds = prediction.finishSec <= MAX_PRECISE_FINISH_SEC;
   return (
     <View style={styles.page}>
       <View style={styles.header}>
         <Text variant="section" tone="onBrand" role="heading" numberOfLines={2}>
           {race.name}
         </Text>
-        <Text variant="display" tone="onBrand" isTabular>
+        <Text variant="display" tone="onBrand">
           {formatClockTime(prediction.finishSec)}
         </Text>
         <Text variant="label" tone="onBrand">
@@ -63,7 +67,13 @@ export function RaceCardPage({
       )}
       {rows.map((row, index) => (
         <View key={index} style={[styles.note, index % 2 === 0 && styles.shaded]}>
-          <WaypointRow race={race} legs={prediction.legs} row={row} layout={layout} />
+          <WaypointRow
+            race={race}
+            legs={prediction.legs}
+            row={row}
+            layout={layout}
+            showsSeconds={showsSeconds}
+          />
         </View>
       ))}
       <Text variant="micro" tone="secondary" style={styles.note}>

@@ -3,7 +3,7 @@ import type { PacedLeg } from '@taperline/domain/pacing';
 import type { RaceCardRow } from '@taperline/domain/raceCard';
 import { getRaceStart } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
-import { formatClockTime } from '@taperline/domain/units';
+import { formatClockTime, formatMinutes } from '@taperline/domain/units';
 import { addSeconds } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,13 +19,19 @@ interface WaypointRowProps {
   legs: readonly PacedLeg[];
   row: RaceCardRow;
   layout: CardLayout;
+  showsSeconds: boolean;
 }
 
-export function WaypointRow({ race, legs, row, layout }: WaypointRowProps): ReactNode {
+export function WaypointRow({
+  race,
+  legs,
+  row,
+  layout,
+  showsSeconds,
+}: WaypointRowProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
   const { kind, legIndex, km, elapsedSec, cutoffMin } = row;
-  const cutoffSec = cutoffMin == null ? null : cutoffMin * 60;
   const start = layout.showsTimeOfDay ? getRaceStart(race) : null;
 
   function formatLocalTime(raceSec: number): string | null {
@@ -35,8 +41,10 @@ export function WaypointRow({ race, legs, row, layout }: WaypointRowProps): Reac
   const title = joinFacts(
     legs.length > 1 && kind !== 'finish' && formatLegName(legs, legIndex),
     row.name || (kind !== 'split' && t(`raceCard.waypoints.${kind}`)),
+    row.isDark && t('raceCard.dark'),
   );
   const localTime = formatLocalTime(elapsedSec);
+  const raceTime = showsSeconds ? formatClockTime(elapsedSec) : formatMinutes(elapsedSec / 60);
   const isCutoffMissed = (row.cutoffMarginSec ?? 0) < 0;
   const fuel = row.fuel.filter(({ product }) => layout.showsDrinks || !isDrink(product));
 
@@ -48,27 +56,31 @@ export function WaypointRow({ race, legs, row, layout }: WaypointRowProps): Reac
         </Text>
       ) : null}
       <Row wrap align="baseline" justify="space-between">
-        <Figure {...units.formatParts('distance', km)} />
+        <Figure
+          isTabular={false}
+          value={units.formatValue('distance', km)}
+          unit={units.getSymbol('distance')}
+        />
         <Row gap="md" align="baseline">
           {localTime ? (
-            <Text variant="section" weight={600} tone="secondary" isTabular>
+            <Text variant="section" weight={600} tone="secondary">
               {localTime}
             </Text>
           ) : null}
-          <Figure weight={900} value={formatClockTime(elapsedSec)} />
+          <Figure isTabular={false} weight={900} value={raceTime} />
         </Row>
       </Row>
-      {cutoffSec !== null && (
+      {cutoffMin != null && (
         <Text variant="label" weight={700} tone={isCutoffMissed ? 'error' : 'default'}>
           {joinFacts(
-            t('raceCard.cutoff', { time: formatClockTime(cutoffSec) }),
-            formatLocalTime(cutoffSec),
+            t('raceCard.cutoff', { time: formatMinutes(cutoffMin) }),
+            formatLocalTime(cutoffMin * 60),
             isCutoffMissed && t('raceCard.missed'),
           )}
         </Text>
       )}
       {fuel.length > 0 && (
-        <Text variant="strong" weight={600} tone="brand">
+        <Text variant={layout.fuelVariant} weight={600} tone="brand">
           {formatProductCounts(fuel, units)}
         </Text>
       )}
