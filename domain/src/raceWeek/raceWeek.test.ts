@@ -36,6 +36,13 @@ describe('template', () => {
     expect([...new Set(sections)]).toEqual(expected);
   });
 
+  test.each([
+    [50, false],
+    [161, true],
+  ])('a run of %d km has a drop bag task: %s', (distanceKm, expected) => {
+    expect(listEntries({ distanceKm }).some(({ key }) => key === 'packDropBags')).toBe(expected);
+  });
+
   test('lists an item once when its sport has several legs', () => {
     const disciplines = ['run', 'bike', 'run'].map((sport) => ({ sport, km: 10 }));
     const entries = listEntries({ sport: 'multisport', disciplines });

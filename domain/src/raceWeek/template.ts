@@ -16,14 +16,19 @@ const ITEM_KEYS = {
   other: [],
   swimrun: ['pullBuoy', 'paddles', 'tether', 'whistle', 'bandage'],
   trail: ['waterproofJacket', 'headTorch', 'survivalBlanket', 'whistle', 'phone', 'cup', 'flasks'],
+  ultra: ['spareBattery', 'powerBank', 'gloves', 'blisterKit'],
 } as const;
+
+const MIN_LONG_ULTRA_KM = 80;
 
 const DAYS_BEFORE_RACE_BY_TASK = {
   bookTravel: 28,
   serviceBike: 7,
   readGuide: 5,
   buyFuel: 4,
+  briefCrew: 3,
   checkForecast: 2,
+  packDropBags: 2,
   collectBib: 1,
   rackBike: 1,
   chargeDevices: 1,
@@ -48,6 +53,10 @@ export interface TemplateEntry {
   fields: Omit<NewFieldsOf<'checklistItem'>, 'text'>;
 }
 
+function isLongUltra({ sport, distanceKm }: RaceFormat): boolean {
+  return sport === 'run' && distanceKm >= MIN_LONG_ULTRA_KM;
+}
+
 function selectItems(race: RaceFormat): Map<ItemKey, ChecklistSection> {
   const legs = getRaceLegs(race);
   const hasTransitionBags = race.sport === 'tri' || race.sport === 'multisport';
@@ -60,6 +69,7 @@ function selectItems(race: RaceFormat): Map<ItemKey, ChecklistSection> {
   addItems(ITEM_KEYS.common, 'essentials');
   for (const { sport } of legs)
     addItems(ITEM_KEYS[sport], hasTransitionBags ? BAGS_BY_SPORT[sport] : 'essentials');
+  if (isLongUltra(race)) addItems(ITEM_KEYS.ultra, 'essentials');
   if (race.sport === 'swimrun') addItems(ITEM_KEYS.swimrun, 'essentials');
   if (race.sport === 'run' && legs.some(({ terrain }) => terrain === 'trail')) {
     addItems(ITEM_KEYS.trail, 'mandatoryKit');
@@ -70,6 +80,8 @@ function selectItems(race: RaceFormat): Map<ItemKey, ChecklistSection> {
 function selectTasks(race: RaceFormat): TaskKey[] {
   const hasBike = getRaceLegs(race).some(({ sport }) => sport === 'bike');
   const conditions: Partial<Record<TaskKey, boolean>> = {
+    briefCrew: isLongUltra(race),
+    packDropBags: isLongUltra(race),
     serviceBike: hasBike,
     rackBike: hasBike && race.sport !== 'bike',
   };
