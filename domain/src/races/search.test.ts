@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { decodeOutline, encodeOutline, findCountryCode, foldText } from './index';
+import { buildSearchText, decodeOutline, encodeOutline, findCountryCode, foldText } from './index';
 
 it.each([
   ['ÖTILLÖ', 'otillo'],
@@ -27,4 +27,10 @@ it('keeps both ends of a course in its outline', () => {
   const points = Array.from({ length: 1001 }, (_, index) => ({ lat: 46 + index / 1000, lon: 7 }));
   const outline = decodeOutline(encodeOutline(points));
   expect([outline[0], outline.at(-1)]).toEqual([points[0], points.at(-1)]);
+});
+
+it('adds "ultra" and "trail" to the search text of a long trail run', () => {
+  const disciplines = [{ sport: 'run', km: 174, terrain: 'trail' }];
+  const race = { name: 'UTMB', country: 'FR', sport: 'run', distanceKm: 174, disciplines };
+  expect(buildSearchText(race)).toBe('utmb france ultra trail');
 });

@@ -12,6 +12,7 @@ import {
 import { raceSummarySchema, type RaceSummary } from './catalogueRace';
 import { getCountryName } from './countries';
 import { foldText } from './folding';
+import type { RaceFormat } from './legs';
 
 export const RACE_PAGE_SIZE = 20;
 export const MAX_RACE_PAGE_SIZE = 200;
@@ -41,9 +42,23 @@ export const racePageSchema = yup.object({
 });
 export type RacePage = yup.InferType<typeof racePageSchema>;
 
+const MIN_ULTRA_KM = 45;
+
+/** Returns the kinds of run that athletes search for and that the sport filter cannot select. */
+function listKeywords({ sport, distanceKm, disciplines }: RaceFormat): string[] {
+  if (sport !== 'run') return [];
+  const keywords: string[] = [];
+  if (distanceKm >= MIN_ULTRA_KM) keywords.push('ultra');
+  if (disciplines.some(({ terrain }) => terrain === 'trail')) keywords.push('trail');
+  return keywords;
+}
+
 /** Returns the text that the server and the offline cache match the words of `q` against. */
-export function buildSearchText(race: Pick<RaceSummary, 'name' | 'city' | 'country'>): string {
-  return foldText(`${race.name} ${race.city ?? ''} ${getCountryName(race.country)}`);
+export function buildSearchText(
+  race: RaceFormat & Pick<RaceSummary, 'name' | 'city' | 'country'>,
+): string {
+  const parts = [race.name, race.city ?? '', getCountryName(race.country), ...listKeywords(race)];
+  return foldText(parts.join(' '));
 }
 
 /** Results are ordered by `date`, then `id`. A cursor is the sort key of a page's last race. */
