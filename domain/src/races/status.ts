@@ -21,7 +21,7 @@ export function getInstantAtRace(
   date: CalendarDate,
   time: string,
 ): Date {
-  return timeZone ? getInstantInZone(date, time, timeZone) : parseISO(`${date}T${time}`);
+  return timeZone ? getInstantInZone(date, time, timeZone) : getLocalInstant(date, time);
 }
 
 /** Returns the instant of the start, or null when the race has no `startTime`. */

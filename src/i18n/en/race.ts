@@ -37,6 +37,7 @@ export const race = {
     goodLuck: 'The work is done. Enjoy it!',
     goal: 'Goal',
     predicted: 'Predicted',
+    nextArrival: 'Due {{time}}',
     open: 'Open race',
   },
   result: {

@@ -20,6 +20,7 @@ import { usePredictedFinishSec } from '@/hooks/useRaces';
 import { formatTimeOfDay } from '@/i18n/dates';
 import { useUnits } from '@/i18n/units';
 import { defineStyles } from '@/theme';
+import { NextCheckpointRow } from './NextCheckpointRow';
 
 const MAX_FIGURE_COUNT = 3;
 
@@ -83,6 +84,7 @@ export function RaceDayCard({ race }: { race: PlannedRace }): ReactNode {
       <FigureRow variant="section" figures={figures} />
       {pacingPlan && (
         <Card isFlush>
+          <NextCheckpointRow race={race} />
           <RaceCardLink raceId={raceId} />
         </Card>
       )}

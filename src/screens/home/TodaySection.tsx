@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconDisc, ListRow } from '@/components/common';
 import { useToday } from '@/hooks';
+import { useOpenRaces } from '@/hooks/useRaces';
 import { formatCalendarDate } from '@/i18n/dates';
 import { buildCalendarParams } from '@/navigation/tabParams';
 import { WorkoutCard } from './WorkoutCard';
@@ -19,6 +20,7 @@ export function TodaySection({ weekDays, nextWorkout }: TodaySectionProps): Reac
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const today = useToday();
+  const isRacing = Boolean(useOpenRaces(['racing']).data?.length);
   const day = weekDays.find(({ date }) => date === today);
 
   if (day && summarizeDay(day).state !== 'rest') {
@@ -26,6 +28,9 @@ export function TodaySection({ weekDays, nextWorkout }: TodaySectionProps): Reac
       <WorkoutCard key={workout.id} workout={workout} day={day} />
     ));
   }
+
+  // The second day of an overnight race has nothing on the calendar, but is not a rest day.
+  if (isRacing) return null;
 
   const hint = nextWorkout
     ? t('home.restDay.next', {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { deriveRecordId, type PlannedRace } from '@taperline/domain/records';
+import type { PlannedRace } from '@taperline/domain/records';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SegmentedControl } from '@/components/common';
 import { confirmDiscard } from '@/components/forms';
-import { useIsPro, useRecord } from '@/hooks';
+import { useIsPro, useRaceRecord } from '@/hooks';
 import { useNutritionPlanRefresh } from '@/hooks/useNutritionPlanRefresh';
 import { usePacingPlanRefresh } from '@/hooks/usePacingPlanRefresh';
 import type { RaceTabName, RaceTabProps } from '@/navigation/routes';

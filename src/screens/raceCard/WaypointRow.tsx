@@ -56,11 +56,7 @@ export function WaypointRow({
         </Text>
       ) : null}
       <Row wrap align="baseline" justify="space-between">
-        <Figure
-          isTabular={false}
-          value={units.formatValue('distance', km)}
-          unit={units.getSymbol('distance')}
-        />
+        <Figure isTabular={false} {...units.formatParts('distance', km)} />
         <Row gap="md" align="baseline">
           {localTime ? (
             <Text variant="section" weight={600} tone="secondary">
