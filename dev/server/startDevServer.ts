@@ -42,6 +42,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     secretKey: DEV_SECRET_KEY,
     appOrigins,
     trustedProxies: [],
+    // Tests and load generators drive one account far faster than a phone does.
+    requestsPerMinute: Number(process.env.REQUESTS_PER_MINUTE || Infinity),
   };
 
   const inbox = await startMailInbox(onMail);

@@ -77,6 +77,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
         secretKey: randomBytes(32),
         appOrigins: [],
         trustedProxies: [],
+        requestsPerMinute: Infinity,
         ...options.settings,
       },
     },

@@ -3,7 +3,7 @@ import { HttpError } from '../core/errors';
 import type { User } from '../db/users';
 import { isProUser } from '../services/accounts';
 import type { ServerContext } from '../services/context';
-import { enforceRateLimit, type RateLimit } from '../services/rateLimits';
+import { createAccountRateLimiter, enforceRateLimit, type RateLimit } from '../services/rateLimits';
 import { authenticateToken } from '../services/sessions';
 
 declare module 'fastify' {
@@ -12,6 +12,8 @@ declare module 'fastify' {
     access?: 'public' | 'user' | 'pro' | 'editor';
     /** Counted per user and route. */
     rateLimit?: RateLimit;
+    /** How many requests one call counts as in `settings.requestsPerMinute`. The default is 1. */
+    requestWeight?: number;
   }
 
   interface FastifyRequest {
@@ -27,15 +29,17 @@ export function getBearerToken(request: FastifyRequest): string {
 
 /** Enforces each route's `config.access` and `config.rateLimit` before its body is read. */
 export function registerGuards(app: FastifyInstance, context: ServerContext): void {
+  const enforceAccountRateLimit = createAccountRateLimiter(context.settings.requestsPerMinute);
   app.decorateRequest('user');
 
   app.addHook('onRequest', async (request, reply) => {
-    const { access = 'user', rateLimit, url } = request.routeOptions.config;
+    const { access = 'user', rateLimit, requestWeight = 1, url } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
 
     // A phone's HTTP cache would keep personal data on disk after sign-out.
     reply.header('cache-control', 'no-store');
     const user = await authenticateToken(context, getBearerToken(request));
+    enforceAccountRateLimit(user.id, requestWeight);
     if (access === 'pro' && !isProUser(user)) {
       throw new HttpError(403, 'pro_required', 'This route requires Pro.');
     }

@@ -16,7 +16,8 @@ export function registerPlanRoutes(app: FastifyInstance): void {
   app.post<{ Body: PlanRequest }>(
     '/plans',
     {
-      config: { access: 'pro' },
+      // The search for a schedule uses far more CPU time than any other request.
+      config: { access: 'pro', requestWeight: 20 },
       schema: {
         summary: 'Generate a training plan, without storing it',
         body: toJsonSchema(planRequestSchema),

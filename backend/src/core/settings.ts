@@ -10,6 +10,8 @@ export interface Settings {
   appOrigins: string[];
   /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` is trusted. */
   trustedProxies: string[];
+  /** The most requests that this process serves to one account in a minute. */
+  requestsPerMinute: number;
 }
 
 export interface SmtpSettings {
@@ -50,11 +52,13 @@ function isStrongKey(text: string): boolean {
   );
 }
 
+const integerSchema = yup.number().typeError('${path} must be a number').integer();
+
 const databaseSchema = yup.object({ DATABASE_URL: defineUrl(['postgres', 'postgresql']) });
 
 const serverSchema = databaseSchema.shape({
   HOST: yup.string().default('0.0.0.0'),
-  PORT: yup.number().typeError('PORT must be a number').integer().min(0).max(65_535).default(4000),
+  PORT: integerSchema.min(0).max(65_535).default(4000),
   PUBLIC_URL: defineUrl(['https', 'http']),
   SECRET_KEY: yup.string().required('SECRET_KEY is not set').test({
     message: 'SECRET_KEY must be 64 random hexadecimal digits, as from `openssl rand -hex 32`',
@@ -65,6 +69,7 @@ const serverSchema = databaseSchema.shape({
   MAIL_FROM: yup.string().required('MAIL_FROM is not set'),
   APP_ORIGINS: yup.string(),
   TRUSTED_PROXIES: yup.string(),
+  REQUESTS_PER_MINUTE: integerSchema.min(100).default(1200),
   LOG_LEVEL: yup.string().oneOf(LOG_LEVELS).default('info'),
 });
 
@@ -96,6 +101,7 @@ export function readSettings(environment: Environment): ProcessSettings {
     secretKey: Buffer.from(values.SECRET_KEY, 'hex'),
     appOrigins: parseList(values.APP_ORIGINS),
     trustedProxies: parseList(values.TRUSTED_PROXIES),
+    requestsPerMinute: values.REQUESTS_PER_MINUTE,
     logLevel: values.LOG_LEVEL,
     smtp: { url: values.SMTP_URL, from: values.MAIL_FROM },
   };

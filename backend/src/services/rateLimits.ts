@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { HttpError } from '../core/errors';
 import { hashWithKey } from '../core/secrets';
 import { countRequest } from '../db/rateLimits';
@@ -8,7 +9,13 @@ export interface RateLimit {
   windowSec: number;
 }
 
-/** Counts one request against `key`, and throws a 429 once the count exceeds `limit`. */
+function createRateLimitError(windowEndMs: number): HttpError {
+  const retryAfterSec = Math.max(1, Math.ceil((windowEndMs - Date.now()) / 1000));
+  const message = `Too many requests. Try again in ${Math.ceil(retryAfterSec / 60)} min.`;
+  return new HttpError(429, 'rate_limited', message, { retryAfterSec });
+}
+
+/** Counts one request against `key` across all processes, and throws a 429 above `limit`. */
 export async function enforceRateLimit(
   { database, settings }: ServerContext,
   key: string,
@@ -17,9 +24,26 @@ export async function enforceRateLimit(
   // Keys contain email and IP addresses, so only their hashes are stored.
   const keyHash = hashWithKey(settings.secretKey, key);
   const { requestCount, expiresAt } = await countRequest(database, keyHash, limit.windowSec);
-  if (requestCount <= limit.maxRequestCount) return;
+  if (requestCount > limit.maxRequestCount) throw createRateLimitError(expiresAt.getTime());
+}
 
-  const retryAfterSec = Math.max(1, Math.ceil((expiresAt.getTime() - Date.now()) / 1000));
-  const message = `Too many requests. Try again in ${Math.ceil(retryAfterSec / 60)} min.`;
-  throw new HttpError(429, 'rate_limited', message, { retryAfterSec });
+/**
+ * Returns a function that counts `weight` requests of a user, and throws a 429 above
+ * `requestsPerMinute`. It counts in memory, so that a request needs no database write.
+ */
+export function createAccountRateLimiter(
+  requestsPerMinute: number,
+): (userId: string, weight: number) => void {
+  const requestCounts = new Map<string, number>();
+  let windowEndMs = 0;
+
+  return (userId, weight) => {
+    if (Date.now() >= windowEndMs) {
+      requestCounts.clear();
+      windowEndMs = Date.now() + millisecondsInMinute;
+    }
+    const requestCount = (requestCounts.get(userId) ?? 0) + weight;
+    if (requestCount > requestsPerMinute) throw createRateLimitError(windowEndMs);
+    requestCounts.set(userId, requestCount);
+  };
 }
