@@ -5,6 +5,7 @@ import {
   isAthleteWritable,
   MAX_CLOCK_LEAD_MS,
   mergeChange,
+  requiresPro,
   selectWinningFields,
   type RefusalCode,
   type SyncChange,
@@ -85,9 +86,7 @@ export function createMemorySyncServer({
     const current = getState(change);
     if (!isAthleteWritable(change.kind, current.fields, change.fields)) return 'not_writable';
     const winners = selectWinningFields(current, change);
-    const modifiesContent = Object.keys(winners).some((name) => name !== 'deletedAt');
-    if (KIND_DEFINITIONS[change.kind].writer === 'proAthlete' && modifiesContent && !isPro())
-      return 'pro_required';
+    if (!isPro() && requiresPro(current, change)) return 'pro_required';
     return Object.values({ ...current.fields, ...winners }).includes(undefined)
       ? 'incomplete_record'
       : undefined;

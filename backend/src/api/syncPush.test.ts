@@ -177,6 +177,14 @@ describe('Pro kinds', () => {
     ]);
   });
 
+  it('accepts a resent record whose stored defaults have no stamp', async () => {
+    const plan = createChange('pacingPlan');
+    await pushChanges(user, plan);
+    await expirePro(-31 * DAY_SEC);
+    const { fields } = await pullFirstRecord(user);
+    expect(await pushChanges(user, createUpdate(plan, fields, OLDEST_STAMP))).toEqual(['applied']);
+  });
+
   it('accepts an edit made offline before the expiry', async () => {
     await expirePro(-60);
     expect(await pushChanges(user, createChange('pacingPlan', {}, createStamp(-120)))).toEqual([

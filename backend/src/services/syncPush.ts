@@ -1,8 +1,7 @@
-import { KIND_DEFINITIONS } from '@taperline/domain/records';
 import {
   isAthleteWritable,
   MAX_CLOCK_LEAD_MS,
-  selectWinningFields,
+  requiresPro,
   type ChangeResult,
   type PushResponse,
   type StampedFields,
@@ -28,17 +27,11 @@ function isEditBeforeExpiry({ proExpiresAt }: User, change: SyncChange): boolean
   );
 }
 
-/** False for a deletion, its undo and a replay, which need no subscription. */
-function modifiesContent(current: StampedFields, change: SyncChange): boolean {
-  return Object.keys(selectWinningFields(current, change)).some((name) => name !== 'deletedAt');
-}
-
 function authorizeChange(
   user: User,
   current: StampedFields,
   change: SyncChange,
 ): Refusal | undefined {
-  const { writer } = KIND_DEFINITIONS[change.kind];
   if (!isAthleteWritable(change.kind, current.fields, change.fields)) {
     return { code: 'not_writable', message: `Only the server writes this ${change.kind}` };
   }
@@ -46,8 +39,7 @@ function authorizeChange(
     const message = `updatedAt is more than ${MAX_CLOCK_LEAD_MS} ms ahead of serverTime`;
     return { code: 'clock_ahead', message };
   }
-  const requiresPro = writer === 'proAthlete' && modifiesContent(current, change);
-  if (requiresPro && !isProUser(user) && !isEditBeforeExpiry(user, change)) {
+  if (!isProUser(user) && !isEditBeforeExpiry(user, change) && requiresPro(current, change)) {
     return { code: 'pro_required', message: `Writing a ${change.kind} requires Pro` };
   }
   return undefined;

@@ -1,5 +1,7 @@
 import { KIND_DEFINITIONS, type RecordKind } from '../records';
-import type { FieldValues } from './protocol';
+import { serializeCanonically } from './equality';
+import { selectWinningFields, type StampedFields } from './merge';
+import type { FieldValues, SyncChange } from './protocol';
 
 const PROVIDER_ACTIVITY_FIELD_NAMES = ['title', 'deletedAt'];
 /** A file may not name its sport, and the athlete cannot correct it at the source. */
@@ -26,4 +28,14 @@ export function isAthleteWritable(
 ): boolean {
   if (kind === 'activity') return isActivityWritable(current, fields);
   return KIND_DEFINITIONS[kind].writer !== 'server';
+}
+
+/** False for a deletion, its undo and a resent value, which need no subscription. */
+export function requiresPro(current: StampedFields, change: SyncChange): boolean {
+  if (KIND_DEFINITIONS[change.kind].writer !== 'proAthlete') return false;
+  return Object.entries(selectWinningFields(current, change)).some(
+    ([name, value]) =>
+      name !== 'deletedAt' &&
+      serializeCanonically(value) !== serializeCanonically(current.fields[name]),
+  );
 }
