@@ -57,6 +57,11 @@ describe('a phone', () => {
     ]);
   });
 
+  it('may omit the local date of a manual activity', async () => {
+    await pushChanges(user, createChange('activity', { ...MANUAL_RUN, localDate: undefined }));
+    expect(await listActivities()).toMatchObject([{ localDate: '2027-01-05' }]);
+  });
+
   it('cannot give its manual activity to a provider', async () => {
     const change = createChange('activity', MANUAL_RUN);
 

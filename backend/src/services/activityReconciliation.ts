@@ -1,3 +1,5 @@
+import { getLocalStart } from '@taperline/domain/analysis';
+import type { Activity } from '@taperline/domain/records';
 import type { Thresholds } from '@taperline/domain/zones';
 import { enqueueJob } from '../db/jobs';
 import { completeWorkouts, deduplicateActivities, finishRaces } from './activityLinks';
@@ -20,7 +22,20 @@ function hasNewThreshold(batch: RecordBatch): boolean {
   );
 }
 
-/** Brings scores, duplicates, matches and race results in line with a saved `batch` from a phone. */
+/** `localDate` is optional in a change, but activities are listed and de-duplicated by it. */
+function fillLocalDates(transaction: RecordTransaction, activities: Activity[]): Promise<void> {
+  return transaction.writeInferredRecords(
+    activities
+      .filter(({ localDate, deletedAt }) => localDate === null && deletedAt === null)
+      .map((activity) => ({
+        kind: 'activity',
+        id: activity.id,
+        fields: { localDate: getLocalStart(activity).date },
+      })),
+  );
+}
+
+/** Updates scores, duplicates, matches and race results after a phone's `batch` is saved. */
 export async function reconcileActivities(
   transaction: RecordTransaction,
   batch: RecordBatch,
@@ -36,6 +51,8 @@ export async function reconcileActivities(
     where: { id: ids },
     includeDeleted: true,
   });
+  await fillLocalDates(transaction, activities);
+
   const reclassifiedActivities = activities.filter(
     ({ id, provider, sport }) =>
       provider === 'file' && sport !== batch.getStoredFields({ kind: 'activity', id })?.sport,
