@@ -8,6 +8,8 @@ export type Database = Kysely<Tables>;
 
 const MAX_CONNECTION_COUNT = 12;
 const CONNECTION_TIMEOUT_MS = 10_000;
+// Releases the row locks of a host that fails mid-transaction. It exceeds a provider's timeout.
+const IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
 
 // pg reports these failures as plain errors, without a code.
 const CONNECTION_FAILURE_PATTERN =
@@ -32,6 +34,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
     types,
   });
@@ -53,6 +56,8 @@ export function createDatabase(pool: pg.Pool): Database {
 /** True if `error` means that PostgreSQL is unreachable, rather than that a statement is wrong. */
 export function isConnectionError(error: NodeJS.ErrnoException): boolean {
   if (error instanceof pg.DatabaseError) return error.severity === 'FATAL';
+  // This includes the ENOENT of a stopped server's Unix socket.
+  if (error.syscall === 'connect') return true;
   return (
     NETWORK_ERROR_CODES.includes(error.code ?? '') || CONNECTION_FAILURE_PATTERN.test(error.message)
   );
