@@ -34,7 +34,12 @@ export function buildFailureUpdate(
     now,
     Math.min(Math.max(MIN_BACKOFF_SEC, retryAfterSec), secondsInWeek),
   );
-  return { errorCode: code, nextSyncAt, backoffUntil: code === 'rate_limited' ? nextSyncAt : null };
+  // Other failures leave `backoffUntil` unchanged, because a concurrent job may have set it.
+  return {
+    errorCode: code,
+    nextSyncAt,
+    ...(code === 'rate_limited' && { backoffUntil: nextSyncAt }),
+  };
 }
 
 function buildSuccessUpdate(
