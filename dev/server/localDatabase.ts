@@ -5,6 +5,7 @@ import pg from 'pg';
 const INVALID_AUTHORIZATION_CLASS = '28';
 const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 const UNKNOWN_DATABASE_CODE = '3D000';
+const EXAMPLE_SETTING = 'DATABASE_URL=postgres://user:password@localhost:5432/taperline_dev';
 
 /** A missing prerequisite. Its message contains the fix. */
 export class SetupError extends Error {}
@@ -16,8 +17,14 @@ function loadEnvFile(): void {
 
 export function getLocalDatabaseUrl(): string {
   loadEnvFile();
-  const username = encodeURIComponent(userInfo().username);
-  return process.env.DATABASE_URL || `postgres://${username}@localhost/taperline_dev`;
+  const configuredUrl = process.env.DATABASE_URL || 'postgres://localhost/taperline_dev';
+  if (!URL.canParse(configuredUrl)) {
+    throw new SetupError(`DATABASE_URL is not a URL. Expected the form:\n  ${EXAMPLE_SETTING}`);
+  }
+  const url = new URL(configuredUrl);
+  // pg's own default is $USER, which containers often leave unset.
+  url.username ||= process.env.PGUSER ?? userInfo().username;
+  return url.href;
 }
 
 export function replaceDatabaseName(databaseUrl: string, name: string): string {
@@ -27,9 +34,7 @@ export function replaceDatabaseName(databaseUrl: string, name: string): string {
 }
 
 function toSetupError(error: NodeJS.ErrnoException, { user, host, port }: pg.Client): Error {
-  const alternative =
-    'Or set DATABASE_URL, in the environment or in .env:\n' +
-    '  DATABASE_URL=postgres://user:password@localhost:5432/taperline_dev';
+  const alternative = `Or set DATABASE_URL, in the environment or in .env:\n  ${EXAMPLE_SETTING}`;
   if (error.code?.startsWith(INVALID_AUTHORIZATION_CLASS) || error.message.startsWith('SASL')) {
     return new SetupError(
       `PostgreSQL refused the login of "${user}": ${error.message}\nIf the role is missing, create it:\n` +
