@@ -139,34 +139,41 @@ export async function correctFutureStamps(
   return rebuildRecords(scope, futureEntries);
 }
 
-function isResendable({ kind, fields }: StampedRecord): boolean {
+/** False for an imported record, which the server must already have. */
+function isCreatable({ kind, fields }: StampedRecord): boolean {
   return isAthleteWritable(kind, {}, fields);
 }
 
+/** Of an imported activity, only the athlete's later edits are returned. */
 function convertToChanges(record: StampedRecord): LocalChange[] {
-  return splitByStamp(record).map((change) => ({
-    ...change,
-    kind: record.kind,
-    id: record.id,
-    deviceTimeMs: Date.parse(change.updatedAt),
-    previousStamp: OLDEST_STAMP,
-  }));
+  return splitByStamp(record)
+    .filter((change) => isAthleteWritable(record.kind, record.fields, change.fields))
+    .map((change) => ({
+      ...change,
+      kind: record.kind,
+      id: record.id,
+      deviceTimeMs: Date.parse(change.updatedAt),
+      previousStamp: OLDEST_STAMP,
+    }));
 }
 
-/** Queues every writable record with its original stamps, ahead of the existing entries. */
+/** Queues every writable field with its original stamp, ahead of the existing entries. */
 export async function requeueAllRecords(scope: OwnerScope): Promise<void> {
   const entries = await listEntriesByStatus(scope, ['pending', 'acknowledged', 'refused']);
   const queuedKeys = new Set(entries.map(getRecordKey));
-  const serverCopies = (await findServerCopies(scope, entries)).filter(isResendable);
-  await deleteServerCopies(scope, serverCopies);
+  const serverCopies = await findServerCopies(scope, entries);
+  await deleteServerCopies(scope, serverCopies.filter(isCreatable));
   await deleteEntries(scope, entries);
 
   for (const kind of RECORD_KINDS) {
     const records = await listStampedRecords(scope, kind);
-    const syncedRecords = records.filter(
-      (record) => isResendable(record) && !queuedKeys.has(getRecordKey(record)),
-    );
+    const syncedRecords = records.filter((record) => !queuedKeys.has(getRecordKey(record)));
     await appendChanges(scope, syncedRecords.flatMap(convertToChanges));
+    // Their changes hold only some fields, so `rebuildRecords` needs a copy for the others.
+    const editedImports = syncedRecords.filter(
+      (record) => !isCreatable(record) && convertToChanges(record).length > 0,
+    );
+    await saveServerCopies(scope, editedImports);
   }
   await appendChanges(scope, serverCopies.flatMap(convertToChanges));
   await appendChanges(scope, entries);
