@@ -43,6 +43,19 @@ describe('the starting effort', () => {
     expect(finishSec / 3600).toBeCloseTo(19, 0);
   });
 
+  it('runs a swimrun at least a quarter slower than the same legs in another race', () => {
+    const disciplines = [
+      { sport: 'swim', km: 2 },
+      { sport: 'run', km: 18 },
+    ];
+    const [swimrunPace, aquathlonPace] = ['swimrun', 'multisport'].map(
+      (sport) =>
+        predict({ race: { sport, distanceKm: 20, disciplines }, athlete }).settings.sportEfforts[1]
+          .effortValue,
+    );
+    expect(swimrunPace / aquathlonPace).toBeGreaterThanOrEqual(1.25);
+  });
+
   it('rides a middle-distance triathlon at 75 to 80% of FTP', () => {
     expect(predict({ race: TRIATHLON, athlete }).settings.sportEfforts[1]).toEqual({
       sport: 'bike',

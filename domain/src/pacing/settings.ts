@@ -35,6 +35,9 @@ const DEFAULT_SETTINGS = pacingSettingsSchema.cast({});
 /** An effort depends on the race's duration, and the duration on the effort. */
 const SUGGESTION_ITERATION_COUNT = 3;
 
+/** Allows for a wetsuit, wet shoes and rough shores, none of which a course's profile shows. */
+const SWIMRUN_RUN_PACE_FACTOR = 1.25;
+
 function findMainSport(legs: readonly CourseLeg[]): LegSport | undefined {
   return greatest(legs, (leg) => leg.totalKm)?.sport;
 }
@@ -50,6 +53,16 @@ export function getUsualTransitionSec(sport: RaceSport, transitionSec: readonly 
   return transitionSec.length > 0 ? mode(transitionSec) : DEFAULT_TRANSITION_SEC[sport];
 }
 
+function suggestRaceEffort(
+  { race, athlete }: PacingContext,
+  sport: LegSport,
+  durationSec: number,
+): SportEffort {
+  const effort = suggestEffort(athlete, sport, durationSec);
+  if (race.sport !== 'swimrun' || sport !== 'run') return effort;
+  return { ...effort, effortValue: effort.effortValue * SWIMRUN_RUN_PACE_FACTOR };
+}
+
 /** Returns a starting effort for each sport, from the athlete's thresholds and the race's length. */
 function suggestEfforts(context: PacingContext, settings: PacingSettings): SportEffort[] {
   const { legs, athlete } = context;
@@ -61,8 +74,8 @@ function suggestEfforts(context: PacingContext, settings: PacingSettings): Sport
     const result = planEfforts(efforts, null);
     // A ride is paced for the whole race, so that something is left for the legs after it.
     efforts = efforts.map(({ sport }) =>
-      suggestEffort(
-        athlete,
+      suggestRaceEffort(
+        context,
         sport,
         sport === 'bike' ? result.finishSec : getExertionSec(result, sport),
       ),
