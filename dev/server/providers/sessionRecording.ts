@@ -49,7 +49,8 @@ function computeSpeedMps(sport: WorkoutSport, intensity: number, grade: number):
 
 /** Hashes `index` and `seed` to a value from -1 to 1. */
 function hashToUnitRange(index: number, seed: number): number {
-  return (Math.sin(index * 12.9898 + seed) * 43_758.5453) % 1;
+  const fraction = Math.abs(Math.sin(index * 12.9898 + seed) * 43_758.5453) % 1;
+  return 2 * fraction - 1;
 }
 
 /** Value noise: a smooth, repeatable value from -1 to 1 that changes about once per unit of `position`. */

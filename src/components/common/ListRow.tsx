@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
+  maxTitleLineCount?: number;
   /** A string is shown as a muted second line. */
   hint?: ReactNode;
   /** Muted text before the chevron. */
@@ -23,6 +24,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  maxTitleLineCount,
   hint,
   value,
   icon,
@@ -38,7 +40,11 @@ export function ListRow({
       {/* Without a hint, a value that does not fit beside the title wraps below it. */}
       <Row fill wrap={!hint} justify="space-between" style={styles.text}>
         <Column fill={Boolean(hint)} style={styles.title}>
-          <Text variant="strong" tone={isDestructive ? 'error' : 'default'}>
+          <Text
+            variant="strong"
+            tone={isDestructive ? 'error' : 'default'}
+            numberOfLines={maxTitleLineCount}
+          >
             {title}
           </Text>
           {typeof hint === 'string' ? (

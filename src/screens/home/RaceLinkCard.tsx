@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Icon, Row, Text } from '@/components/common';
+import { Card, CardHeader, Icon } from '@/components/common';
 import { SPACE } from '@/theme';
 
 interface RaceLinkCardProps {
@@ -17,17 +17,9 @@ export function RaceLinkCard({ race, detail, children }: RaceLinkCardProps): Rea
   const { navigate } = useNavigation();
   return (
     <Card onPress={() => navigate('Race', { raceId: race.id })} style={styles.card}>
-      <Row gap="xs">
-        <Column fill>
-          <Text variant="section" weight={700} numberOfLines={2}>
-            {race.name}
-          </Text>
-        </Column>
-        <Text variant="caption" tone="secondary">
-          {detail}
-        </Text>
+      <CardHeader title={race.name} detail={detail}>
         <Icon name="chevron-forward" size={16} tone="muted" />
-      </Row>
+      </CardHeader>
       {children}
     </Card>
   );

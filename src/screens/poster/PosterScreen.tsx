@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
+  Column,
   combineLoadables,
   PendingContent,
   Row,
@@ -81,7 +82,7 @@ export function PosterScreen({ navigation, route }: ScreenProps<'Poster'>): Reac
       <TitleBar title={t('poster.title')} onBack={navigation.goBack}>
         {library && <SavedPostersButton library={library} onSelect={setSelection} />}
       </TitleBar>
-      <Row gap="sm" style={styles.subjectPicker}>
+      <Row wrap gap="sm" style={styles.subjectPicker}>
         <SegmentedControl
           label={t('poster.subjectType')}
           options={POSTER_SUBJECT_TYPES.map((value) => ({
@@ -90,19 +91,21 @@ export function PosterScreen({ navigation, route }: ScreenProps<'Poster'>): Reac
           }))}
           value={selection.type}
           onChange={(type) => setSelection({ type })}
+          style={styles.subjectTypes}
         />
         {subject && (
-          <Select
-            fill
-            isLabelHidden
-            label={t(`poster.subjectTypes.${subject.type}`)}
-            options={subjects.map((option) => ({
-              value: option.id,
-              label: formatSubjectLabel(option),
-            }))}
-            value={subject.id}
-            onChange={(id) => setSelection({ type: subject.type, id })}
-          />
+          <Column style={styles.subjects}>
+            <Select
+              isLabelHidden
+              label={t(`poster.subjectTypes.${subject.type}`)}
+              options={subjects.map((option) => ({
+                value: option.id,
+                label: formatSubjectLabel(option),
+              }))}
+              value={subject.id}
+              onChange={(id) => setSelection({ type: subject.type, id })}
+            />
+          </Column>
         )}
       </Row>
       <PosterBody type={selection.type} subject={subject} />
@@ -112,4 +115,6 @@ export function PosterScreen({ navigation, route }: ScreenProps<'Poster'>): Reac
 
 const styles = StyleSheet.create({
   subjectPicker: { marginHorizontal: SPACE.gutter, marginBottom: SPACE.sm },
+  subjectTypes: { flexGrow: 1 },
+  subjects: { flexGrow: 4, flexBasis: 170 },
 });

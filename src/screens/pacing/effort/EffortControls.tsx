@@ -135,7 +135,7 @@ export function EffortControls({ editor }: { editor: PacingEditor }): ReactNode 
 
 const styles = StyleSheet.create({
   // The bases ignore the content, so that the rows of a triathlon line up.
-  effortTypes: { flexGrow: 1, flexBasis: 144 },
+  effortTypes: { flexGrow: 2, flexBasis: 144 },
   stepper: { flexGrow: 3, flexBasis: 168 },
   value: { flexShrink: 1 },
 });

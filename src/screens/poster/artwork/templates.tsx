@@ -12,6 +12,10 @@ interface TemplateProps {
   contentHeight: number;
 }
 
+function formatCaption({ athleteName, facts }: PosterContent): string {
+  return [athleteName, joinFacts(...facts)].filter(Boolean).join('\n');
+}
+
 /** Fills the poster above its `TerrainPanel`. */
 function MainPanel({ align, children }: { align?: 'center'; children: ReactNode }): ReactNode {
   const { scale, verticalInset } = useCanvas();
@@ -113,8 +117,8 @@ function NightTemplate({ content, contentHeight }: TemplateProps): ReactNode {
       <TerrainPanel course={content.course}>
         <Column>
           <PosterTitle text={content.title} width={CONTENT_WIDTH} height={44} maxSize={30} />
-          <PosterText size={10} weight={600} lineHeight={1.6} numberOfLines={2}>
-            {joinFacts(content.athleteName, ...content.facts)}
+          <PosterText size={10} weight={600} lineHeight={1.6} numberOfLines={3}>
+            {formatCaption(content)}
           </PosterText>
         </Column>
         <PosterFooter content={content} />
@@ -140,8 +144,8 @@ function PaperTemplate({ content, contentHeight }: TemplateProps): ReactNode {
             maxSize={30}
           />
           <PosterFigure content={content} width={CONTENT_WIDTH} maxSize={42} />
-          <PosterText size={10} weight={600} align="center" numberOfLines={2}>
-            {joinFacts(content.athleteName, ...content.facts)}
+          <PosterText size={10} weight={600} align="center" numberOfLines={3}>
+            {formatCaption(content)}
           </PosterText>
         </Column>
       </MainPanel>

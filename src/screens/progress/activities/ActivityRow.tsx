@@ -5,11 +5,12 @@ import { formatClockTime } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Column, Figure, Icon, ListRow, Row, SportDisc, Text } from '@/components/common';
+import { Column, Figure, Icon, ListRow, SportDisc, Text } from '@/components/common';
 import { describeDistance, formatActivityTitle, formatFigure } from '@/i18n/activities';
 import { formatCalendarDate } from '@/i18n/dates';
 import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
+import { defineStyles, RADIUS, SPACE } from '@/theme';
 
 interface ActivityRowProps {
   activity: Activity;
@@ -18,27 +19,31 @@ interface ActivityRowProps {
 
 export function ActivityRow({ activity, workout }: ActivityRowProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const units = useUnits();
   const navigation = useNavigation();
   return (
     <ListRow
       title={formatActivityTitle(activity, workout)}
+      maxTitleLineCount={2}
       hint={joinFacts(
         formatCalendarDate(getActivityDate(activity), 'weekday'),
-        formatFigure(describeDistance(activity, units)),
+        formatFigure(describeDistance(activity, units, 1)),
         formatClockTime(activity.durationSec),
       )}
-      leading={<SportDisc sport={activity.sport} />}
+      leading={
+        <View>
+          <SportDisc sport={activity.sport} />
+          {workout && (
+            <View role="img" aria-label={t('activities.list.matched')} style={styles.matchBadge}>
+              <Icon name="checkmark-circle" size={16} tone="success" />
+            </View>
+          )}
+        </View>
+      }
       trailing={
         <Column align="flex-end">
-          <Row gap="xs">
-            {workout && (
-              <View role="img" aria-label={t('activities.list.matched')}>
-                <Icon name="checkmark-circle" size={16} tone="success" />
-              </View>
-            )}
-            <Figure variant="section" value={units.formatNumber(activity.load)} />
-          </Row>
+          <Figure variant="section" value={units.formatNumber(activity.load)} />
           <Text variant="micro" tone="secondary">
             {t('activities.figures.load')}
           </Text>
@@ -48,3 +53,13 @@ export function ActivityRow({ activity, workout }: ActivityRowProps): ReactNode 
     />
   );
 }
+
+const useStyles = defineStyles((colors) => ({
+  matchBadge: {
+    position: 'absolute',
+    right: -SPACE.xs,
+    bottom: -SPACE.xs,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.card,
+  },
+}));

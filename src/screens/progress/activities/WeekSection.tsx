@@ -10,11 +10,13 @@ import { formatMinutes } from '@taperline/domain/units';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { CardHeader, Column, Row, RowGroup, SportIcon, Text } from '@/components/common';
 import { formatWorkoutVolume } from '@/components/workouts';
 import { describeDistance, formatFigure } from '@/i18n/activities';
 import { formatCalendarDate } from '@/i18n/dates';
 import { useUnits } from '@/i18n/units';
+import { SPACE } from '@/theme';
 import { ActivityRow } from './ActivityRow';
 
 function formatWeekTitle(startDate: CalendarDate, today: CalendarDate, t: TFunction): string {
@@ -53,7 +55,7 @@ export function WeekSection({ week, matchedWorkouts, today }: WeekSectionProps):
   return (
     <Column gap="xs">
       <CardHeader title={formatWeekTitle(week.startDate, today, t)} detail={volume} />
-      <Row wrap gap="md">
+      <Row wrap style={styles.sportTotals}>
         {week.sportTotals.map((total) => (
           <SportTotalLabel key={total.sport} total={total} />
         ))}
@@ -70,3 +72,5 @@ export function WeekSection({ week, matchedWorkouts, today }: WeekSectionProps):
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ sportTotals: { columnGap: SPACE.md } });
