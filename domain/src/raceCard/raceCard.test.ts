@@ -53,6 +53,12 @@ describe('rows', () => {
     const { rows } = buildRaceCard(prediction);
     expect(rows.map(({ legIndex }) => legIndex + 1)).toEqual([...range(5, 41, 5), 41]);
   });
+
+  test('a swimrun measures its rows from the start of the race', () => {
+    const disciplines = ['run', 'swim', 'run', 'swim', 'run'].map((sport) => ({ sport, km: 2 }));
+    const prediction = predictFlatRace({ sport: 'swimrun', distanceKm: 10, disciplines });
+    expect(buildRaceCard(prediction).rows.map(({ km }) => km)).toEqual([2, 4, 6, 8, 10]);
+  });
 });
 
 describe('fuel', () => {

@@ -9,7 +9,7 @@ import {
 export interface Waypoint {
   kind: 'split' | 'checkpoint' | 'legEnd' | 'finish';
   legIndex: number;
-  /** Distance from the start of the leg. */
+  /** Distance from the start of the leg, or of the race if it has over `MAX_SPLIT_LEG_COUNT` legs. */
   km: number;
   elapsedSec: number;
   name?: string;
@@ -102,7 +102,7 @@ export function listWaypoints(
     ...checkpoint,
     kind: 'checkpoint',
   }));
-  return sort(
+  const waypoints = sort(
     [
       ...listSplits(prediction.legs, checkpoints, unitKm),
       ...checkpoints,
@@ -111,4 +111,9 @@ export function listWaypoints(
     ({ legIndex }) => legIndex,
     ({ km }) => km,
   );
+  if (prediction.legs.length <= MAX_SPLIT_LEG_COUNT) return waypoints;
+  return waypoints.map((waypoint) => ({
+    ...waypoint,
+    km: prediction.legs[waypoint.legIndex]!.startKm + waypoint.km,
+  }));
 }
