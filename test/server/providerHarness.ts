@@ -45,7 +45,11 @@ export async function startProviderHarness() {
   const { database, pool } = server.context;
 
   afterEach(() => {
-    for (const standIn of Object.values(standIns.servers)) standIn.interceptRequest = undefined;
+    for (const standIn of Object.values(standIns.servers)) {
+      standIn.interceptRequest = undefined;
+      // An import that a test leaves queued would download months of training during a later test.
+      for (const athlete of standIn.athletes) athlete.sessions = [];
+    }
   });
   afterAll(() => Promise.all([server.close(), standIns.close()]));
 
