@@ -5,9 +5,9 @@ import {
 } from '@taperline/domain/calendar';
 import { addCalendarDays } from '@taperline/domain/dates';
 import { useTranslation } from 'react-i18next';
-import { buildRaceEvent, buildWorkoutEvent } from '@/components/workouts';
 import { listVisibleWorkouts } from '@/db/trainingQueries';
 import { useDevice } from '@/device';
+import { buildRaceEvent, buildWorkoutEvent } from '@/i18n/calendarEvents';
 import { useUnits } from '@/i18n/units';
 import { presentToast } from '@/stores/toasts';
 import { useToday } from './useClock';

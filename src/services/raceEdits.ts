@@ -2,6 +2,7 @@ import {
   getRaceLegs,
   isSameGround,
   listPendingAspects,
+  mergeCatalogueCheckpoints,
   pickAspectFields,
   pickEventFields,
   type CatalogueRace,
@@ -9,14 +10,11 @@ import {
 } from '@taperline/domain/races';
 import {
   deriveRecordId,
-  MAX_CHECKPOINT_COUNT,
-  type Checkpoint,
   type Course,
   type NewFieldsOf,
   type PlannedRace,
   type RecordKind,
 } from '@taperline/domain/records';
-import { sort } from 'd3-array';
 import type { RecordEdit, RecordEditOf } from '@/db';
 
 /**
@@ -68,20 +66,6 @@ export function buildAddRaceEdits(race: CatalogueRace): RecordEdit[] {
   ];
 }
 
-/** Keeps the athlete's own checkpoints, and their stops and cutoffs at those that `course` names. */
-function mergeCheckpoints(course: LegCourse, previous: readonly Checkpoint[]): Checkpoint[] {
-  const updated = course.checkpoints.map((checkpoint) => ({
-    ...checkpoint,
-    ...previous.find(({ name }) => name === checkpoint.name),
-    km: checkpoint.km,
-  }));
-  const retained = previous.filter(
-    ({ name, km }) =>
-      km <= course.totalKm && !updated.some((checkpoint) => checkpoint.name === name),
-  );
-  return sort([...retained, ...updated].slice(0, MAX_CHECKPOINT_COUNT), ({ km }) => km);
-}
-
 /** Replaces the catalogue courses of `race`. A course that the athlete imported or drew stays. */
 function buildCourseUpdates(
   race: PlannedRace,
@@ -96,7 +80,7 @@ function buildCourseUpdates(
     if (previous && !isCatalogueCourse(previous)) return [];
     return buildCourseCopy(race.id, {
       ...course,
-      checkpoints: mergeCheckpoints(course, previous?.checkpoints ?? []),
+      checkpoints: mergeCatalogueCheckpoints(course, previous?.checkpoints ?? []),
     });
   });
   const deletions = courses

@@ -16,7 +16,7 @@ export * from './planFields';
 export * from './planNutrition';
 export * from './predictedTimeline';
 export {
-  getProductRole,
+  getMainNutrient,
   isDrink,
   isGenericProduct,
   listGenericProducts,

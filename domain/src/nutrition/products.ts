@@ -1,4 +1,5 @@
 import { nutritionPlanFields, type Nutrients } from '../records';
+import type { NutrientName } from './nutrients';
 
 /** One serving of a generic product or of one of the athlete's own. */
 export interface Product extends Nutrients {
@@ -64,4 +65,17 @@ export function getProductRole(product: Nutrients): ProductRole {
   const hasEnergy = product.carbG >= MIN_ENERGY_CARB_G;
   if (isDrink(product)) return hasEnergy ? 'sportsDrink' : 'plainDrink';
   return hasEnergy ? 'food' : 'salt';
+}
+
+const MAIN_NUTRIENTS_BY_ROLE = {
+  food: 'carbG',
+  sportsDrink: 'fluidMl',
+  plainDrink: 'fluidMl',
+  salt: 'sodiumMg',
+  caffeine: 'caffeineMg',
+} as const;
+
+/** Returns the nutrient under which charts and lists show `product`. */
+export function getMainNutrient(product: Product): NutrientName {
+  return MAIN_NUTRIENTS_BY_ROLE[getProductRole(product)];
 }

@@ -1,3 +1,6 @@
+import { profileFields, type UnitSystem } from '../records';
+import { getUnit } from '../units';
+
 const RIEGEL_EXPONENT = 1.06;
 const THRESHOLD_FRACTION_OF_VDOT = 0.88;
 
@@ -61,4 +64,27 @@ export function predictTimeFromVdot(vdot: number, distanceKm: number): number {
 /** Returns s/km from a 400 m and a 200 m time trial. */
 export function computeSwimThresholdPace(time400mSec: number, time200mSec: number): number {
   return (time400mSec - time200mSec) / 0.2;
+}
+
+/** Times over 400 and 200 metres, or yards for imperial units. */
+interface SwimTimes {
+  time400Sec: number;
+  time200Sec: number;
+}
+
+export function computeSwimTrialPace(
+  { time400Sec, time200Sec }: SwimTimes,
+  system: UnitSystem,
+): number {
+  const metresPerUnit = getUnit('swimDistance', system).factor;
+  return computeSwimThresholdPace(time400Sec, time200Sec) / metresPerUnit;
+}
+
+/** A 400 at a faster pace than the 200 means that the 200 was not all-out. */
+export function areSwimTimesConsistent(times: SwimTimes, system: UnitSystem): boolean {
+  const pace = computeSwimTrialPace(times, system);
+  return (
+    times.time400Sec >= 2 * times.time200Sec &&
+    profileFields.swimThresholdPaceSecPerKm.isValidSync(pace)
+  );
 }

@@ -1,4 +1,6 @@
+import { sort } from 'd3-array';
 import { measurePoints, scaleCourse, type MeasuredCourse } from '../courses';
+import { MAX_CHECKPOINT_COUNT, type Checkpoint } from '../records';
 import type { CatalogueRace, CatalogueRaceFields, LegCourse, RaceSummary } from './catalogueRace';
 import { getRaceAscentM, getRaceLegs } from './legs';
 import { abbreviateCredit, encodeOutline, findMainCourse } from './outline';
@@ -44,4 +46,21 @@ export function summarizeRace(race: CatalogueRace): RaceSummary {
     outline: course ? encodeOutline(course.points) : null,
     outlineCredit: course?.credit ? abbreviateCredit(course.credit) : null,
   };
+}
+
+/** Keeps the athlete's own checkpoints, and their stops and cutoffs at those that `course` names. */
+export function mergeCatalogueCheckpoints(
+  course: LegCourse,
+  previous: readonly Checkpoint[],
+): Checkpoint[] {
+  const updated = course.checkpoints.map((checkpoint) => ({
+    ...checkpoint,
+    ...previous.find(({ name }) => name === checkpoint.name),
+    km: checkpoint.km,
+  }));
+  const retained = previous.filter(
+    ({ name, km }) =>
+      km <= course.totalKm && !updated.some((checkpoint) => checkpoint.name === name),
+  );
+  return sort([...retained, ...updated].slice(0, MAX_CHECKPOINT_COUNT), ({ km }) => km);
 }

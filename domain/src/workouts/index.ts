@@ -1,3 +1,4 @@
+export * from './distinctWorkouts';
 export * from './draft';
 export * from './draftProblems';
 export * from './estimate';

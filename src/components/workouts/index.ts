@@ -1,4 +1,2 @@
-export * from './calendarEvents';
-export * from './formatting';
 export * from './menuItems';
 export * from './statusIcons';

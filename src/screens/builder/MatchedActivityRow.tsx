@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '@/components/common';
-import { formatWorkoutVolume } from '@/components/workouts';
 import { useRecord } from '@/hooks';
+import { formatWorkoutVolume } from '@/i18n/workouts';
 
 export function MatchedActivityRow({ activityId }: { activityId: string }): ReactNode {
   const { t } = useTranslation();

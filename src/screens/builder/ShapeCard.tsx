@@ -11,9 +11,9 @@ import {
   WorkoutShapeChart,
 } from '@/components/charts';
 import { Card, Row, Text } from '@/components/common';
-import { formatWorkoutDistance } from '@/components/workouts';
 import { useZoneSettings } from '@/hooks';
 import { useUnits } from '@/i18n/units';
+import { formatWorkoutDistance } from '@/i18n/workouts';
 import { defineStyles } from '@/theme';
 
 const BRACKET_HEIGHT = 20;

@@ -1,3 +1,4 @@
+import { CALENDAR_VIEWS, shiftDate, type CalendarView } from '@taperline/domain/calendar';
 import type { CalendarDate } from '@taperline/domain/dates';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +11,7 @@ import {
 } from '@/components/common';
 import { DragScreenBody } from '@/components/drag';
 import { usePullToRefresh, useToday } from '@/hooks';
-import {
-  CALENDAR_VIEWS,
-  shiftDate,
-  useCalendarPeriod,
-  type CalendarView,
-} from '@/hooks/useCalendarPeriod';
+import { useCalendarPeriod } from '@/hooks/useCalendarPeriod';
 import type { ScreenProps } from '@/navigation/routes';
 import { ExportRow } from './ExportRow';
 import { MonthView } from './month/MonthView';

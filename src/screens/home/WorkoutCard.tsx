@@ -13,10 +13,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { WorkoutShapeChart } from '@/components/charts';
 import { Badge, Card, Column, Icon, Row, SportDisc, Text } from '@/components/common';
-import { formatStepTarget, formatWorkoutVolume, WORKOUT_STATUS_ICONS } from '@/components/workouts';
+import { WORKOUT_STATUS_ICONS } from '@/components/workouts';
 import { useZoneSettings } from '@/hooks';
 import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
+import { formatStepTarget, formatWorkoutVolume } from '@/i18n/workouts';
 import { SPACE } from '@/theme';
 
 function StepCaption({ estimate }: { estimate: StepEstimate | undefined }): ReactNode {

@@ -1,12 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { listFuelToPack, type FuelPlan, type ProductCount } from '@taperline/domain/nutrition';
+import {
+  getMainNutrient,
+  listFuelToPack,
+  type FuelPlan,
+  type ProductCount,
+} from '@taperline/domain/nutrition';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, CardHeader, Column, Row, Text, TextButton } from '@/components/common';
 import { useUnits } from '@/i18n/units';
 import { applyOpacity, RADIUS, SPACE, useTheme } from '@/theme';
-import { describeServing, getMainNutrient, getNutrientColor } from './formatting';
+import { describeServing, getNutrientColor } from './formatting';
 
 function PackedProduct({ product, count }: ProductCount): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
-import { WATER_PRODUCT_ID, type ProductCount } from '@taperline/domain/nutrition';
+import { getMainNutrient, WATER_PRODUCT_ID, type ProductCount } from '@taperline/domain/nutrition';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row, Text } from '@/components/common';
 import { useUnits } from '@/i18n/units';
 import { SPACE, useTheme } from '@/theme';
-import { getMainNutrient, getNutrientColor } from './formatting';
+import { getNutrientColor } from './formatting';
 
 const DOT_SIZE = 8;
 

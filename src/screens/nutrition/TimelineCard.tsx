@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { clampValue } from '@taperline/domain/math';
 import {
+  getMainNutrient,
   NUTRIENT_NAMES,
   type FuelPlan,
   type NutrientName,
@@ -15,7 +16,7 @@ import { ChartBand, ChartFrame, useChartScales, type Axis } from '@/components/c
 import { Card, CardHeader } from '@/components/common';
 import { useUnits } from '@/i18n/units';
 import { useTheme } from '@/theme';
-import { getMainNutrient, getNutrientColor } from './formatting';
+import { getNutrientColor } from './formatting';
 
 const LANE_HEIGHT = 24;
 const LANE_LABEL_WIDTH = 50;

@@ -1,9 +1,4 @@
-import {
-  getProductRole,
-  NUTRIENT_NAMES,
-  type NutrientName,
-  type Product,
-} from '@taperline/domain/nutrition';
+import { NUTRIENT_NAMES, type NutrientName, type Product } from '@taperline/domain/nutrition';
 import type { UnitFormatter } from '@taperline/domain/units';
 import { i18n } from '@/i18n';
 import type { Palette } from '@/theme';
@@ -43,19 +38,6 @@ export function describeServing(
       }),
     )
     .join(' · ');
-}
-
-const MAIN_NUTRIENTS_BY_ROLE = {
-  food: 'carbG',
-  sportsDrink: 'fluidMl',
-  plainDrink: 'fluidMl',
-  salt: 'sodiumMg',
-  caffeine: 'caffeineMg',
-} as const;
-
-/** Returns the nutrient under which charts and lists show `product`. */
-export function getMainNutrient(product: Product): NutrientName {
-  return MAIN_NUTRIENTS_BY_ROLE[getProductRole(product)];
 }
 
 export function getNutrientColor(colors: Palette, nutrient: NutrientName): string {

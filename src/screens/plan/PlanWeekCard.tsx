@@ -5,11 +5,11 @@ import { formatMinutes } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Column, Icon, ListRow, Row, RowGroup, SportDisc, Text } from '@/components/common';
-import { formatWorkoutDistance } from '@/components/workouts';
 import { useZoneSettings } from '@/hooks';
 import { formatCalendarDate, formatDateRange } from '@/i18n/dates';
 import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
+import { formatWorkoutDistance } from '@/i18n/workouts';
 
 /** A stored workout, or one of a draft, which has no id or status yet. */
 export type ListedWorkout = GeneratedPlan['workouts'][number] &

@@ -1,10 +1,12 @@
 import {
-  computeSwimThresholdPace,
+  areSwimTimesConsistent,
+  computeSwimTrialPace,
   computeThresholdPace,
   computeVdot,
 } from '@taperline/domain/plans';
-import { defineNumber, profileFields, type UnitSystem } from '@taperline/domain/records';
-import { getUnit, type PaceQuantity } from '@taperline/domain/units';
+import { RACE_PRESETS, sumLegDistances } from '@taperline/domain/races';
+import { defineNumber } from '@taperline/domain/records';
+import type { PaceQuantity } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
@@ -17,12 +19,7 @@ export interface CalculatorProps {
   onClose: () => void;
 }
 
-const RACE_DISTANCES = [
-  { name: 'run5k', km: 5 },
-  { name: 'run10k', km: 10 },
-  { name: 'halfMarathon', km: 21.0975 },
-  { name: 'marathon', km: 42.195 },
-] as const;
+const ROAD_RUN_PRESETS = RACE_PRESETS.run.filter(({ legs }) => legs[0]?.terrain !== 'trail');
 
 const MIN_RACE_PACE_SEC_PER_KM = 150;
 const MAX_RACE_PACE_SEC_PER_KM = 780;
@@ -37,26 +34,6 @@ const raceResultSchema = yup.object({
       schema.min(km * MIN_RACE_PACE_SEC_PER_KM).max(km * MAX_RACE_PACE_SEC_PER_KM),
     ),
 });
-
-/** Times over 400 and 200 metres, or yards for imperial units. */
-interface SwimTimes {
-  time400Sec: number;
-  time200Sec: number;
-}
-
-function computeSwimPace({ time400Sec, time200Sec }: SwimTimes, system: UnitSystem): number {
-  const metresPerUnit = getUnit('swimDistance', system).factor;
-  return computeSwimThresholdPace(time400Sec, time200Sec) / metresPerUnit;
-}
-
-/** A 400 at a faster pace than the 200 means that the 200 was not all-out. */
-function areSwimTimesConsistent(times: SwimTimes, system: UnitSystem): boolean {
-  const pace = computeSwimPace(times, system);
-  return (
-    times.time400Sec >= 2 * times.time200Sec &&
-    profileFields.swimThresholdPaceSecPerKm.isValidSync(pace)
-  );
-}
 
 function CalculatedPace({
   quantity,
@@ -100,9 +77,9 @@ export function RunThresholdCalculator({ onResult, onClose }: CalculatorProps): 
       <ChoiceField
         name="distanceKm"
         label={t('profile.calculator.distance')}
-        options={RACE_DISTANCES.map(({ name, km }) => ({
-          value: km,
-          label: t(`races.presets.${name}`),
+        options={ROAD_RUN_PRESETS.map(({ id, legs }) => ({
+          value: sumLegDistances(legs),
+          label: t(`races.presets.${id}`),
         }))}
       />
       <DurationField name="timeSec" scale="hours" label={t('profile.calculator.time')} />
@@ -127,9 +104,9 @@ export function SwimThresholdCalculator({ onResult, onClose }: CalculatorProps):
   const form = useForm({
     schema,
     initialValues: { time400Sec: null, time200Sec: null },
-    onSubmit: (times) => onResult(computeSwimPace(times, system)),
+    onSubmit: (times) => onResult(computeSwimTrialPace(times, system)),
   });
-  const pace = schema.isValidSync(form.values) ? computeSwimPace(form.values, system) : null;
+  const pace = schema.isValidSync(form.values) ? computeSwimTrialPace(form.values, system) : null;
 
   return (
     <FormSheet

@@ -5,7 +5,7 @@ import { getGoalTimeSec } from '../../races';
 import type { OtherRace, PlannedRace, PlanRequest, TrainingBreak } from '../../records';
 import { getRecoveryEndDate } from '../phases';
 import { needsRestart } from '../schedule/breaks';
-import { getFirstCoveredDate, type PlanOrigin } from './adjustment';
+import { getFirstCoveredDate, listCurrentBreaks, type PlanOrigin } from './adjustment';
 import { listCompletedTraining } from './recentTraining';
 import { listOtherRaces } from './season';
 
@@ -56,4 +56,15 @@ export function findMissedTraining(
     ]) ?? today;
   const gap: TrainingBreak = { reason: 'missed', from, to: addCalendarDays(today, -1) };
   return needsRestart(gap) && filterByDateRange(log.workouts, gap).length > 0 ? gap : null;
+}
+
+/** Returns the current breaks of `plan`, and any training missed since. */
+export function listKnownBreaks(
+  plan: PlanOrigin | null,
+  log: TrainingLog,
+  today: CalendarDate,
+): TrainingBreak[] {
+  const breaks = listCurrentBreaks(plan?.request?.breaks ?? [], today);
+  const missedTraining = plan && findMissedTraining(plan, log, today);
+  return missedTraining ? [...breaks, missedTraining] : breaks;
 }

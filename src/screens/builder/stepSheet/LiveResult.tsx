@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Legend, useZoneLegend, WorkoutShapeChart } from '@/components/charts';
 import { Card, Row, Text } from '@/components/common';
-import { formatWorkoutVolume } from '@/components/workouts';
 import { useZoneSettings } from '@/hooks';
+import { formatWorkoutVolume } from '@/i18n/workouts';
 import { SPACE } from '@/theme';
 
 /** The whole workout with the edit applied, since the sheet covers the builder's own figures. */

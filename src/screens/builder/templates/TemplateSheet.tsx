@@ -12,8 +12,8 @@ import {
   Sheet,
   StatusMessage,
 } from '@/components/common';
-import { formatWorkoutVolume } from '@/components/workouts';
 import { useZoneSettings } from '@/hooks';
+import { formatWorkoutVolume } from '@/i18n/workouts';
 import { requestConfirmation } from '@/stores/confirmations';
 import type { WorkoutForm } from '../useWorkoutForm';
 import type { TemplateSource } from './templateSources';

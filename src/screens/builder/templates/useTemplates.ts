@@ -1,22 +1,12 @@
 import { getTrailingRange } from '@taperline/domain/dates';
 import { listLibrarySessions } from '@taperline/domain/plans';
-import type { Workout } from '@taperline/domain/records';
-import type { WorkoutTemplate } from '@taperline/domain/workouts';
-import { groups, reverse } from 'd3-array';
+import { listDistinctWorkouts, type WorkoutTemplate } from '@taperline/domain/workouts';
 import type { Loadable } from '@/components/common';
 import { useProfile, useToday, useZoneSettings } from '@/hooks';
 import { useWorkouts } from '@/hooks/useWorkouts';
 import type { TemplateSource } from './templateSources';
 
 const HISTORY_DAY_COUNT = 183;
-
-/** Keeps the latest of each set of identical workouts, latest first. */
-function listDistinctWorkouts(workouts: readonly Workout[]): Workout[] {
-  const identicalGroups = groups(reverse(workouts), ({ sport, title, steps }) =>
-    JSON.stringify([sport, title, steps]),
-  );
-  return identicalGroups.flatMap(([, group]) => group.slice(0, 1));
-}
 
 export function useTemplates(source: TemplateSource): Loadable<WorkoutTemplate[]> {
   const settings = useZoneSettings();

@@ -5,10 +5,10 @@ import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Icon, IconDisc, SportDisc, Text, Touchable } from '@/components/common';
-import { formatWorkoutVolume } from '@/components/workouts';
 import { formatActivityTitle } from '@/i18n/activities';
 import { formatCalendarDate } from '@/i18n/dates';
 import { useUnits } from '@/i18n/units';
+import { formatWorkoutVolume } from '@/i18n/workouts';
 import { applyOpacity, defineStyles, RADIUS, SPACE } from '@/theme';
 import { ENTRY_HEIGHT, EntryCard } from './EntryCard';
 

@@ -1,4 +1,4 @@
-import type { FuelEntry, FuelStop } from '@taperline/domain/nutrition';
+import { getMainNutrient, type FuelEntry, type FuelStop } from '@taperline/domain/nutrition';
 import type { TimedLeg } from '@taperline/domain/records';
 import { formatHoursAndMinutes } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
@@ -9,7 +9,7 @@ import { Card, Column, ListRow, Row, Text } from '@/components/common';
 import { formatCheckpointName, formatLegName } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 import { SPACE, useTheme } from '@/theme';
-import { describeServing, getMainNutrient, getNutrientColor } from '../formatting';
+import { describeServing, getNutrientColor } from '../formatting';
 
 interface StopCardProps {
   stop: FuelStop;

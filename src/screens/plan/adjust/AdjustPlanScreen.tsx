@@ -1,11 +1,9 @@
 import {
   estimateRecentTraining,
-  findMissedTraining,
-  listCurrentBreaks,
+  listKnownBreaks,
   summarizeRecentTraining,
   type RecentTraining,
 } from '@taperline/domain/plans';
-import type { CalendarDate } from '@taperline/domain/dates';
 import type { TrainingBreak } from '@taperline/domain/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,13 +24,6 @@ import { PlanFormLoader } from '../form/PlanFormLoader';
 import { usePlanDrafting } from '../form/usePlanDrafting';
 import { BreakFields } from './BreakFields';
 import { PlanPreview } from './PlanPreview';
-
-/** Returns the plan's own breaks that still matter, and any training missed since. */
-function listInitialBreaks({ plan, log }: PlanFormSource, today: CalendarDate): TrainingBreak[] {
-  const breaks = listCurrentBreaks(plan?.request?.breaks ?? [], today);
-  const missedTraining = plan && findMissedTraining(plan, log, today);
-  return missedTraining ? [...breaks, missedTraining] : breaks;
-}
 
 function fillRecentTraining(values: PlanValues, estimate: RecentTraining | null): PlanValues {
   return {
@@ -55,7 +46,7 @@ function AdjustmentForm({ source }: { source: PlanFormSource }): ReactNode {
     schema: buildPlanFormSchema(race),
     initialValues: {
       ...getInitialValues(source, useProfile(), null),
-      breaks: listInitialBreaks(source, today),
+      breaks: listKnownBreaks(plan, log, today),
     },
     onSubmit: async (values) =>
       setDrafts(await requestDrafts(fillRecentTraining(values, estimateTraining(values.breaks)))),

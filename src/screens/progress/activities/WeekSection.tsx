@@ -12,10 +12,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CardHeader, Column, Row, RowGroup, SportIcon, Text } from '@/components/common';
-import { formatWorkoutVolume } from '@/components/workouts';
 import { describeDistance, formatFigure } from '@/i18n/activities';
 import { formatCalendarDate } from '@/i18n/dates';
 import { useUnits } from '@/i18n/units';
+import { formatWorkoutVolume } from '@/i18n/workouts';
 import { SPACE } from '@/theme';
 import { ActivityRow } from './ActivityRow';
 

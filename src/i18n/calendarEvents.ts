@@ -10,14 +10,14 @@ import type {
 import type { UnitFormatter } from '@taperline/domain/units';
 import { isRepeatGroup, isStrengthSet } from '@taperline/domain/workouts';
 import type { ZoneSettings } from '@taperline/domain/zones';
-import { i18n } from '@/i18n';
-import { formatTimeOfDay } from '@/i18n/dates';
+import { i18n } from './index';
+import { formatTimeOfDay } from './dates';
 import {
   formatExerciseLoad,
   formatStepLength,
   formatStepTarget,
   formatWorkoutVolume,
-} from './formatting';
+} from './workouts';
 
 function describeExercise(set: StrengthSet, units: UnitFormatter): string {
   return `${set.exercise} ${i18n.t('workouts.setsAndReps', set)}, ${formatExerciseLoad(set, units)}`;

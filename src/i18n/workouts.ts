@@ -8,8 +8,8 @@ import type {
 import { formatClockTime, formatMinutes, type UnitFormatter } from '@taperline/domain/units';
 import { estimateDistance, findTargetZone, getTargetRange } from '@taperline/domain/workouts';
 import { getMetricQuantity, type ZoneSettings } from '@taperline/domain/zones';
-import { i18n } from '@/i18n';
-import { joinFacts } from '@/i18n/text';
+import { i18n } from './index';
+import { joinFacts } from './text';
 
 const STEP_DISTANCE_DECIMALS = 3;
 
