@@ -3,7 +3,7 @@ import {
   isWorkoutVisible,
   listCalendarDays,
   type CalendarDay,
-  type PlanContext,
+  type VisibilityContext,
 } from '@taperline/domain/calendar';
 import { addCalendarDays, type DateRange } from '@taperline/domain/dates';
 import { MAX_PLAN_DAY_COUNT } from '@taperline/domain/plans';
@@ -28,7 +28,7 @@ function listDistinctIds(ids: readonly (string | null)[]): string[] {
 async function readPlanContext(
   store: RecordStore,
   workouts: readonly Workout[],
-): Promise<PlanContext> {
+): Promise<VisibilityContext> {
   const planIds = listDistinctIds(workouts.map((workout) => workout.planId));
   if (planIds.length === 0) return { plans: [], races: [] };
   const sourcePlans = await store.listRecords('trainingPlan', { where: { id: planIds } });

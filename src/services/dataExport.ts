@@ -1,6 +1,6 @@
 import type { Replica } from '@/db';
 import { RequestError, type HttpClient } from './http';
-import { toSyncChange } from './sync/engine';
+import { convertToSyncChange } from './sync/engine';
 
 const EXPORT_IDLE_TIMEOUT_MS = 60_000;
 const OPENING_BRACE_BYTE = 0x7b;
@@ -14,7 +14,7 @@ export async function streamExport(
   appendBytes: (bytes: Uint8Array) => void,
 ): Promise<void> {
   const entries = await replica.listChanges(['pending', 'refused']);
-  const prefix = `{"unsentChanges":${JSON.stringify(entries.map(toSyncChange))},`;
+  const prefix = `{"unsentChanges":${JSON.stringify(entries.map(convertToSyncChange))},`;
   appendBytes(new TextEncoder().encode(prefix));
 
   let isFirstChunk = true;

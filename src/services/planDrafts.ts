@@ -1,9 +1,9 @@
 import {
+  convertToPlanRace,
   getFirstPlanningDate,
   listCurrentBreaks,
   listKeptWorkouts,
   listOtherRaces,
-  toPlanRace,
   type GeneratedPlan,
 } from '@taperline/domain/plans';
 import type { PlannedRace, PlanRace, PlanRequest } from '@taperline/domain/records';
@@ -38,9 +38,9 @@ interface PlanServices {
 
 /** Takes the ascent from the race's courses when the race publishes none. */
 async function readPlanRace(store: RecordStore, race: PlannedRace): Promise<PlanRace> {
-  if (race.ascentM !== null) return toPlanRace(race);
+  if (race.ascentM !== null) return convertToPlanRace(race);
   const courses = await store.listRecords('course', { where: { plannedRaceId: race.id } });
-  return { ...toPlanRace(race), ascentM: sum(courses, (course) => course.ascentM) || null };
+  return { ...convertToPlanRace(race), ascentM: sum(courses, (course) => course.ascentM) || null };
 }
 
 async function draftPlan(

@@ -12,11 +12,11 @@ import { randomUUID } from 'expo-crypto';
 import type { RecordEdit, RecordStore } from '@/db';
 import type { PlanDraft, PlanDrafts } from './planDrafts';
 
-function toGoalFields({ goal }: PlanRequest): Pick<PlannedRace, 'goalType' | 'goalTimeSec'> {
+function buildGoalFields({ goal }: PlanRequest): Pick<PlannedRace, 'goalType' | 'goalTimeSec'> {
   return { goalType: goal.type, goalTimeSec: goal.timeSec ?? null };
 }
 
-function toProfileEdit({ profile: { experience, weeklyHours } }: PlanRequest): RecordEdit {
+function buildProfileEdit({ profile: { experience, weeklyHours } }: PlanRequest): RecordEdit {
   return { action: 'update', kind: 'profile', id: PROFILE_ID, fields: { experience, weeklyHours } };
 }
 
@@ -54,13 +54,13 @@ function listDraftEdits(
       id: race.id,
       fields: {
         activePlanId: planId,
-        ...toGoalFields(request),
+        ...buildGoalFields(request),
       },
     },
   ];
 }
 
-function toDeletion({ id }: Workout): RecordEdit {
+function buildWorkoutDeletion({ id }: Workout): RecordEdit {
   return { action: 'delete', kind: 'workout', id };
 }
 
@@ -77,7 +77,7 @@ async function listHiddenWorkouts(store: RecordStore, race: PlannedRace): Promis
 export async function savePlanDrafts(store: RecordStore, drafts: PlanDrafts): Promise<void> {
   const createdAt = new Date().toISOString();
 
-  const edits: RecordEdit[] = [toProfileEdit(drafts[0].request)];
+  const edits: RecordEdit[] = [buildProfileEdit(drafts[0].request)];
   for (const draft of drafts) {
     // Another phone may have replaced the plan since the draft was requested.
     const race = (await store.getRecord('plannedRace', draft.race.id)) ?? draft.race;
@@ -85,7 +85,7 @@ export async function savePlanDrafts(store: RecordStore, drafts: PlanDrafts): Pr
     const obsoleteWorkouts = await listHiddenWorkouts(store, race);
     edits.push(
       ...listDraftEdits({ ...draft, race }, createdAt),
-      ...obsoleteWorkouts.map(toDeletion),
+      ...obsoleteWorkouts.map(buildWorkoutDeletion),
     );
   }
   await store.writeRecords(edits);
@@ -114,8 +114,8 @@ async function listWorkoutUndoEdits(
       id: workout.id,
       fields: { planId: previousPlanId },
     })),
-    ...workouts.filter((workout) => !isRetained(workout)).map(toDeletion),
-    ...hiddenWorkouts.filter(isReplaced).map(toDeletion),
+    ...workouts.filter((workout) => !isRetained(workout)).map(buildWorkoutDeletion),
+    ...hiddenWorkouts.filter(isReplaced).map(buildWorkoutDeletion),
   ];
 }
 
@@ -134,7 +134,7 @@ export async function undoPlan(
     const previousRequest = previousPlanId
       ? (await store.getRecord('trainingPlan', previousPlanId))?.request
       : null;
-    if (previousRequest && id === plan.id) edits.push(toProfileEdit(previousRequest));
+    if (previousRequest && id === plan.id) edits.push(buildProfileEdit(previousRequest));
     edits.push(
       {
         action: 'update',
@@ -142,7 +142,7 @@ export async function undoPlan(
         id: plannedRaceId,
         fields: {
           activePlanId: previousPlanId,
-          ...(previousRequest && toGoalFields(previousRequest)),
+          ...(previousRequest && buildGoalFields(previousRequest)),
         },
       },
       ...(await listWorkoutUndoEdits(store, race, undonePlan, today)),

@@ -1,6 +1,6 @@
 import {
+  areLegsSimilar,
   getRaceLegs,
-  isSameGround,
   listPendingAspects,
   mergeCatalogueCheckpoints,
   pickAspectFields,
@@ -73,7 +73,7 @@ function buildCourseUpdates(
   original: CatalogueRace,
 ): RecordEdit[] {
   const newCourses = original.courses.filter(({ legIndex }) =>
-    isSameGround(getRaceLegs(original)[legIndex], getRaceLegs(race)[legIndex]),
+    areLegsSimilar(getRaceLegs(original)[legIndex], getRaceLegs(race)[legIndex]),
   );
   const copies = newCourses.flatMap((course) => {
     const previous = courses.find(({ legIndex }) => legIndex === course.legIndex);

@@ -1,12 +1,17 @@
 import { describe, expect, it } from 'vitest';
 import { buildLegCourse, buildRaceFields } from '../../../test/catalogue';
-import { mergeRaceValues, removeLegCourse, toRaceFields, toRaceValues } from './raceValues';
+import {
+  convertToRaceFields,
+  convertToRaceValues,
+  mergeRaceValues,
+  removeLegCourse,
+} from './raceValues';
 
-const base = toRaceValues(buildRaceFields());
+const base = convertToRaceValues(buildRaceFields());
 
 it('converts a race to form values and back unchanged', () => {
   const fields = buildRaceFields({ courses: [buildLegCourse()] });
-  expect(toRaceFields(toRaceValues(fields))).toEqual(fields);
+  expect(convertToRaceFields(convertToRaceValues(fields))).toEqual(fields);
 });
 
 it('keeps later courses with their legs when a leg is removed', () => {

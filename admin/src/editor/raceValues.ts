@@ -32,12 +32,12 @@ export const BLANK_RACE: CatalogueRaceFields = {
   distanceKm: DEFAULT_DISTANCES_KM.run,
 };
 
-export function toRaceValues(fields: CatalogueRaceFields): RaceValues {
+export function convertToRaceValues(fields: CatalogueRaceFields): RaceValues {
   const values = Object.fromEntries(VALUE_NAMES.map((name) => [name, fields[name]])) as RaceValues;
   return { ...values, disciplines: getRaceLegs(fields), legsAreTotals: hasLegTotals(fields) };
 }
 
-export function toRaceFields(values: RaceValues): CatalogueRaceFields {
+export function convertToRaceFields(values: RaceValues): CatalogueRaceFields {
   return {
     ...values,
     distanceKm: sumLegDistances(values.disciplines),

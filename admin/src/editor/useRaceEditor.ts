@@ -16,7 +16,12 @@ import { fetchRace } from '@/services/racesApi';
 import { presentToast } from '@/stores/toasts';
 import { http } from '../session/session';
 import { createRace, deleteRace, updateRace } from './editorApi';
-import { mergeRaceValues, toRaceFields, toRaceValues, type RaceValues } from './raceValues';
+import {
+  convertToRaceFields,
+  convertToRaceValues,
+  mergeRaceValues,
+  type RaceValues,
+} from './raceValues';
 
 type RaceSchema = yup.ObjectSchema<RaceValues>;
 
@@ -79,7 +84,7 @@ export function useRaceEditor({ fields, savedRace, onWrite }: RaceEditorOptions)
   const [conflict, setConflict] = useState<EditConflict | null>(null);
   const form = useForm({
     schema: useRaceSchema(),
-    initialValues: toRaceValues(fields),
+    initialValues: convertToRaceValues(fields),
     onSubmit: saveRace,
   });
 
@@ -100,7 +105,7 @@ export function useRaceEditor({ fields, savedRace, onWrite }: RaceEditorOptions)
   }
 
   function saveRace(values: RaceValues): Promise<void> {
-    const nextFields = toRaceFields(values);
+    const nextFields = convertToRaceFields(values);
     return runWrite(
       () => (baseRace ? updateRace(baseRace, nextFields) : createRace(nextFields)),
       t('admin.editor.saved'),
@@ -114,7 +119,11 @@ export function useRaceEditor({ fields, savedRace, onWrite }: RaceEditorOptions)
   function rebaseForm({ baseRace: previousRace, latestRace }: EditConflict): void {
     if (latestRace) {
       void form.setValues(
-        mergeRaceValues(toRaceValues(previousRace), form.values, toRaceValues(latestRace)),
+        mergeRaceValues(
+          convertToRaceValues(previousRace),
+          form.values,
+          convertToRaceValues(latestRace),
+        ),
       );
     }
     setBaseRace(latestRace);

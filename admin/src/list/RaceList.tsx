@@ -21,7 +21,7 @@ import {
   useDebouncedValue,
 } from '@/components/common';
 import { TextBox } from '@/components/forms';
-import { RACE_LIST_SKELETON, RaceCard, RaceListHeader } from '@/components/races';
+import { RACE_LIST_SKELETON, RaceListHeader, RaceSummaryCard } from '@/components/races';
 import { fetchRacePage } from '@/services/racesApi';
 import { defineStyles, SPACE } from '@/theme';
 import { http } from '../session/session';
@@ -56,14 +56,14 @@ export function RaceList({ selectedId, onSelect, onCreate }: RaceListProps): Rea
 
   function renderRace(race: RaceSummary): ReactElement {
     return (
-      <RaceCard
+      <RaceSummaryCard
         race={race}
         outline={race.outline ? decodeOutline(race.outline) : undefined}
         isSelected={race.id === selectedId}
         onPress={() => onSelect(race.id)}
       >
         {!race.isDateConfirmed && <Badge tone="warning" label={t('races.dateUnconfirmed')} />}
-      </RaceCard>
+      </RaceSummaryCard>
     );
   }
 

@@ -60,7 +60,7 @@ export function EditorGate({ children }: { children: ReactNode }): ReactNode {
   });
   const signInAction = { label: t('admin.session.signIn'), onPress: () => startSession() };
 
-  function renderRefusal(): ReactNode {
+  function renderFallback(): ReactNode {
     if (account.data === undefined)
       return <PendingContent source={account} skeletonHeights={[240]} />;
     if (account.data === null) {
@@ -93,8 +93,8 @@ export function EditorGate({ children }: { children: ReactNode }): ReactNode {
           {children}
         </Column>
       ) : (
-        <Column fill justify="center" role="main" style={styles.refusal}>
-          {renderRefusal()}
+        <Column fill justify="center" role="main" style={styles.fallback}>
+          {renderFallback()}
         </Column>
       )}
     </Screen>
@@ -108,5 +108,5 @@ const useStyles = defineStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.cardBorder,
   },
-  refusal: { alignSelf: 'center', width: '100%', maxWidth: 420 },
+  fallback: { alignSelf: 'center', width: '100%', maxWidth: 420 },
 }));

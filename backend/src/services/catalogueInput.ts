@@ -1,11 +1,11 @@
 import { buildCourse, measurePoints, type RawPoint } from '@taperline/domain/courses';
 import {
   areLengthsSimilar,
+  convertToLegCourse,
   findCountryCode,
   fitCoursesToLegs,
   getRaceLegs,
   sumLegDistances,
-  toLegCourse,
   type CatalogueRaceFields,
 } from '@taperline/domain/races';
 import { InvalidFieldError } from '../core/errors';
@@ -53,7 +53,7 @@ export function parseRaceInput({ coursePoints = [], ...input }: RaceInput): Cata
   assertField('country', country !== undefined, 'must be an ISO 3166-1 code or an English name');
 
   const usesPoints = input.courses.length === 0 && coursePoints.length > 0;
-  const courses = usesPoints ? [toLegCourse(buildCourse([coursePoints]), 0)] : input.courses;
+  const courses = usesPoints ? [convertToLegCourse(buildCourse([coursePoints]), 0)] : input.courses;
   const fields = { ...input, name: input.name.trim(), country, courses };
   assertConsistentFields(fields);
   return fitCoursesToLegs(fields);

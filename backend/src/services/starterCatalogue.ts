@@ -3,8 +3,8 @@ import path from 'node:path';
 import { buildCourse } from '@taperline/domain/courses';
 import {
   catalogueRaceFields,
+  convertToLegCourse,
   sumLegDistances,
-  toLegCourse,
   type LegCourse,
 } from '@taperline/domain/races';
 import { deriveCatalogueRaceId, type RaceLeg } from '@taperline/domain/records';
@@ -40,7 +40,7 @@ async function readCourse(name: string): Promise<LegCourse> {
     const [lat = NaN, lon = NaN, eleM] = row.split(',').map(Number);
     return { lat, lon, eleM };
   });
-  return toLegCourse(buildCourse([rawPoints]), 0, credit);
+  return convertToLegCourse(buildCourse([rawPoints]), 0, credit);
 }
 
 async function convertEntry(entry: StarterEntry): Promise<ImportedRace> {

@@ -5,7 +5,7 @@ import {
   getWeekStart,
   type CalendarDate,
 } from '@taperline/domain/dates';
-import { generatePlan, listOtherRaces, toPlanRace } from '@taperline/domain/plans';
+import { convertToPlanRace, generatePlan, listOtherRaces } from '@taperline/domain/plans';
 import {
   deriveRecordId,
   PROFILE_ID,
@@ -118,7 +118,7 @@ export async function seedTriathlete(
   const request: PlanRequest = {
     today: plannedOn,
     profile: PROFILE,
-    race: toPlanRace(mainRace),
+    race: convertToPlanRace(mainRace),
     goal: { type: 'time', timeSec: LONG_DISTANCE_GOAL_SEC },
     availableDays: listTrainingDays(today),
     longSessionDay: SATURDAY,

@@ -7,7 +7,7 @@ type PlanState = Pick<TrainingPlan, 'id' | 'plannedRaceId' | 'createdAt'>;
 type RaceState = Pick<PlannedRace, 'id' | 'status' | 'activePlanId' | 'keepsWorkouts'>;
 
 /** The live races that the workouts were generated for, and every live plan of those races. */
-export interface PlanContext {
+export interface VisibilityContext {
   plans: readonly PlanState[];
   races: readonly RaceState[];
 }
@@ -36,7 +36,10 @@ function findReplacementMs(
  * race that is still on, and a plan that was active on its date. Comparing with today instead
  * would make the workouts of a replaced plan reappear as their dates pass.
  */
-export function isWorkoutVisible(workout: WorkoutState, { plans, races }: PlanContext): boolean {
+export function isWorkoutVisible(
+  workout: WorkoutState,
+  { plans, races }: VisibilityContext,
+): boolean {
   if (!workout.planId || workout.isEdited || workout.status === 'done') return true;
   const plan = plans.find(({ id }) => id === workout.planId);
   const race = races.find(({ id }) => id === plan?.plannedRaceId);

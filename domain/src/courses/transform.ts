@@ -19,7 +19,7 @@ export function scaleCourse<Course extends MeasuredCourse>(
   };
 }
 
-export const MAX_LAP_COUNT = 250;
+export const MAX_COURSE_LAP_COUNT = 250;
 
 /** Repeats `course`. The step from a lap's end to the next start is a gap, so it adds nothing. */
 export function repeatCourse<Course extends MeasuredCourse>(

@@ -14,20 +14,20 @@ export function solvePaceScale(
   computeMovingSec: (scale: number) => number,
   targetSec: number,
 ): number | null {
-  const evaluate = (logScale: number): { logScale: number; error: number } => ({
+  const evaluateScale = (logScale: number): { logScale: number; error: number } => ({
     logScale,
     error: Math.log(computeMovingSec(Math.exp(logScale)) / targetSec),
   });
 
-  let latest = evaluate(0);
+  let latest = evaluateScale(0);
   if (Math.abs(latest.error) <= TOLERANCE) return 1;
-  let bound = evaluate(Math.log(latest.error > 0 ? MIN_SCALE : MAX_SCALE));
+  let bound = evaluateScale(Math.log(latest.error > 0 ? MIN_SCALE : MAX_SCALE));
   const isBracketed = bound.error * latest.error <= 0;
   if (!isBracketed) return null;
 
   for (let count = 0; count < MAX_ITERATION_COUNT && Math.abs(latest.error) > TOLERANCE; count++) {
     const slope = (latest.error - bound.error) / (latest.logScale - bound.logScale);
-    const next = evaluate(latest.logScale - latest.error / slope);
+    const next = evaluateScale(latest.logScale - latest.error / slope);
     const hasCrossedRoot = next.error * latest.error < 0;
     bound = hasCrossedRoot ? latest : { ...bound, error: bound.error / 2 };
     latest = next;

@@ -5,7 +5,7 @@ import type { CatalogueRace, CatalogueRaceFields, LegCourse, RaceSummary } from 
 import { getRaceAscentM, getRaceLegs } from './legs';
 import { abbreviateCredit, encodeOutline, findMainCourse } from './outline';
 
-export function toLegCourse(
+export function convertToLegCourse(
   course: MeasuredCourse,
   legIndex: number,
   credit: string | null = null,

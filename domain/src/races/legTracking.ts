@@ -16,7 +16,7 @@ export function untrackLegs(legs: readonly TrackedLeg[]): RaceLeg[] {
   return legs.map(({ sport, km, terrain }) => (terrain ? { sport, km, terrain } : { sport, km }));
 }
 
-export function isSameGround(first: RaceLeg | undefined, second: RaceLeg | undefined): boolean {
+export function areLegsSimilar(first: RaceLeg | undefined, second: RaceLeg | undefined): boolean {
   if (!first || first.sport !== second?.sport) return false;
   return areLengthsSimilar(second.km, first.km);
 }
@@ -34,7 +34,9 @@ function matchLegIndexes(
     const trackedIndex = editedLegs.findIndex((leg) => leg.originalIndex === originalIndex);
     const retypedIndex = editedLegs.findIndex(
       (leg, index) =>
-        leg.originalIndex === undefined && !indexes.includes(index) && isSameGround(original, leg),
+        leg.originalIndex === undefined &&
+        !indexes.includes(index) &&
+        areLegsSimilar(original, leg),
     );
     indexes.push(trackedIndex >= 0 ? trackedIndex : retypedIndex);
   }
@@ -55,7 +57,7 @@ export function moveCourses<Item extends Pick<Course, 'legIndex' | 'source'>>(
     const legIndex = indexes[course.legIndex] ?? -1;
     const isStale =
       course.source === 'catalogue' &&
-      !isSameGround(originalLegs[course.legIndex], editedLegs[legIndex]);
+      !areLegsSimilar(originalLegs[course.legIndex], editedLegs[legIndex]);
     return { course, legIndex: isStale ? -1 : legIndex };
   });
 }

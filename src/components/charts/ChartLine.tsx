@@ -1,7 +1,7 @@
 import { area, line } from 'd3-shape';
 import { useMemo, type ReactNode } from 'react';
 import { Path } from 'react-native-svg';
-import { downsamplePoints, type ChartPoint } from './downsample';
+import { downsampleSeries, type ChartPoint } from './downsample';
 import { useChartScales } from './scales';
 
 const MAX_POINT_COUNT = 360;
@@ -18,7 +18,7 @@ interface ChartLineProps {
 /** A line over a flat fill, with a gap wherever `y` is null. */
 export function ChartLine({ points, color, hasFill = true, isDashed }: ChartLineProps): ReactNode {
   const { scaleX, scaleY, bottom } = useChartScales();
-  const drawnPoints = useMemo(() => downsamplePoints(points, MAX_POINT_COUNT), [points]);
+  const drawnPoints = useMemo(() => downsampleSeries(points, MAX_POINT_COUNT), [points]);
 
   const getX = ({ x }: ChartPoint): number => scaleX(x);
   const getY = ({ y }: ChartPoint): number => scaleY(y ?? 0);

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { buildSpanAxis, buildValueAxis } from './axes';
-import { downsamplePoints } from './downsample';
+import { downsampleSeries } from './downsample';
 import { fitProjection } from './projection';
 
 const listLabels = (axis) => axis.ticks.map(({ label }) => label);
@@ -25,21 +25,21 @@ test('buildSpanAxis omits the tick that would overlap the end label', () => {
   expect(listLabels(axis)).toEqual(['0', '10', '20', '30', '42.2 km']);
 });
 
-describe('downsamplePoints', () => {
+describe('downsampleSeries', () => {
   const buildSeries = (getY) => Array.from({ length: 10_000 }, (_, x) => ({ x, y: getY(x) }));
 
   test('returns at most maxCount points', () => {
-    expect(downsamplePoints(buildSeries(Math.sin), 100).length).toBeLessThanOrEqual(100);
+    expect(downsampleSeries(buildSeries(Math.sin), 100).length).toBeLessThanOrEqual(100);
   });
 
   test('keeps a peak of one sample', () => {
     const series = buildSeries((x) => (x === 4321 ? 900 : 200));
-    expect(downsamplePoints(series, 100)).toContainEqual({ x: 4321, y: 900 });
+    expect(downsampleSeries(series, 100)).toContainEqual({ x: 4321, y: 900 });
   });
 
   test('keeps a gap that spans a bucket', () => {
     const series = buildSeries((x) => (x > 3000 && x < 4000 ? null : 140));
-    expect(downsamplePoints(series, 100).map(({ y }) => y)).toContain(null);
+    expect(downsampleSeries(series, 100).map(({ y }) => y)).toContain(null);
   });
 });
 

@@ -19,7 +19,7 @@ function selectExtremes(bucket: readonly ChartPoint[]): ChartPoint[] {
 }
 
 /** Reduces `points` to at most `maxCount` (4 or more), keeping both ends, peaks and troughs. */
-export function downsamplePoints(
+export function downsampleSeries(
   points: readonly ChartPoint[],
   maxCount: number,
 ): readonly ChartPoint[] {

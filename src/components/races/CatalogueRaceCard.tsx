@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Icon, Row, SPORT_ICON_NAMES, Text } from '@/components/common';
 import { useUnits } from '@/i18n/units';
-import { RaceCard } from './RaceCard';
+import { RaceSummaryCard } from './RaceSummaryCard';
 
 /** The most useful fact beside the date: an unconfirmed date, else the legs, else the ascent. */
 function RaceHighlight({ race }: { race: RaceSummary }): ReactNode {
@@ -41,12 +41,12 @@ export const CatalogueRaceCard = memo(function CatalogueRaceCard({
 }): ReactNode {
   const navigation = useNavigation();
   return (
-    <RaceCard
+    <RaceSummaryCard
       race={race}
       outline={race.outline ? decodeOutline(race.outline) : undefined}
       onPress={() => navigation.navigate('RaceDetail', { catalogueRaceId: race.id })}
     >
       <RaceHighlight race={race} />
-    </RaceCard>
+    </RaceSummaryCard>
   );
 });

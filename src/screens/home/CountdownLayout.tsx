@@ -12,7 +12,7 @@ const COUNTDOWN_CORNER = { width: 165, height: 56 };
 const TARGET_CORNER = { width: 100, height: 48 };
 
 /** Whether a route drawn across `width` leaves the top left and bottom right corners empty. */
-function checkCornersEmpty(points: readonly Position[], width: number): boolean {
+function areCornersEmpty(points: readonly Position[], width: number): boolean {
   const project = fitProjection(points, { width, height: HEIGHT, padding: 0 });
   return points.map(project).every(([x, y]) => {
     const isUnderCountdown = x < COUNTDOWN_CORNER.width && y < COUNTDOWN_CORNER.height;
@@ -33,7 +33,7 @@ export function CountdownLayout({ race, countdown, target }: CountdownLayoutProp
   const { data: course } = useMainCourse(race);
   const [width, onLayout] = useMeasuredWidth();
   const isFullWidth = useMemo(
-    () => !!course && checkCornersEmpty(course.points, width),
+    () => !!course && areCornersEmpty(course.points, width),
     [course, width],
   );
 

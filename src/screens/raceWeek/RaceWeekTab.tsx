@@ -11,7 +11,7 @@ import { useChecklistItems } from '@/hooks/useChecklist';
 import { useFuelPlan } from '@/hooks/useFuelPlan';
 import { ChecklistCard } from './checklist/ChecklistCard';
 import { LocationsCard } from './locations/LocationsCard';
-import { ReadinessHeader } from './ReadinessHeader';
+import { ProgressHeader } from './ProgressHeader';
 import { TasksCard } from './tasks/TasksCard';
 
 export function RaceWeekTab({ race }: { race: PlannedRace }): ReactNode {
@@ -34,7 +34,7 @@ export function RaceWeekTab({ race }: { race: PlannedRace }): ReactNode {
           const raceWeek = buildRaceWeek(race, items, fuel.plan ? listFuelToPack(fuel.plan) : []);
           return (
             <>
-              <ReadinessHeader race={race} progress={raceWeek.progress.overall} />
+              <ProgressHeader race={race} progress={raceWeek.progress.overall} />
               {fuel.pendingTimeline && (
                 <Notice
                   tone="warning"

@@ -5,19 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, useAsyncAction } from '@/components/common';
 import { useClockValue, useRecords, useRecordWriter } from '@/hooks';
 import { buildAddRaceEdits, getRaceCopyId } from '@/services/raceEdits';
-import { useAddedRaceReveal } from './useAddedRaceReveal';
+import { useRaceAddedHandler } from './useRaceAddedHandler';
 
 /** Adds `race` to the athlete's plan, or opens their copy when they already have one. */
 export function AddRaceButton({ race }: { race: CatalogueRace }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const writeRecords = useRecordWriter();
-  const revealAddedRace = useAddedRaceReveal();
+  const handleRaceAdded = useRaceAddedHandler();
   const copies = useRecords('plannedRace', { where: { catalogueRaceId: race.id }, limit: 1 });
   const isPast = useClockValue((now) => race.date < getDateAtRace(race, now));
   const [addRace, isAdding] = useAsyncAction(async () => {
     await writeRecords(buildAddRaceEdits(race));
-    revealAddedRace(getRaceCopyId(race), race.name);
+    handleRaceAdded(getRaceCopyId(race), race.name);
   }, t('common.errors.save'));
 
   const copy = copies.data?.[0];

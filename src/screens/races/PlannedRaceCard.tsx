@@ -6,7 +6,7 @@ import { formatClockTime } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Text, type Tone } from '@/components/common';
-import { RaceCard } from '@/components/races';
+import { RaceSummaryCard } from '@/components/races';
 import { useToday } from '@/hooks';
 import { useCatalogueUpdate } from '@/hooks/useCatalogue';
 import { useMainCourse, useRaceStatus } from '@/hooks/useRaces';
@@ -29,7 +29,7 @@ export function PlannedRaceCard({ race }: { race: PlannedRace }): ReactNode {
   const updatedRace = useCatalogueUpdate(race);
   const dayCount = Math.max(0, countDaysBetween(useToday(), race.date));
   return (
-    <RaceCard
+    <RaceSummaryCard
       race={race}
       outline={course?.points}
       badge={<Badge tone={STATUS_TONES[status]} label={t(`races.statuses.${status}`)} />}
@@ -52,6 +52,6 @@ export function PlannedRaceCard({ race }: { race: PlannedRace }): ReactNode {
           {formatClockTime(race.resultTimeSec)}
         </Text>
       )}
-    </RaceCard>
+    </RaceSummaryCard>
   );
 }

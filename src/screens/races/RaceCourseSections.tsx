@@ -51,7 +51,7 @@ function MissingCourseCard({ race }: { race: CatalogueRace }): ReactNode {
 }
 
 /** The map of every leg that has a course. Several legs are coloured by sport. */
-export function CourseOverview({ race }: { race: CatalogueRace }): ReactNode {
+export function CourseMapSection({ race }: { race: CatalogueRace }): ReactNode {
   const { colors } = useTheme();
   if (race.courses.length === 0) return <MissingCourseCard race={race} />;
   const courses = race.courses.map((course) => ({

@@ -26,7 +26,7 @@ import { joinFacts } from '@/i18n/text';
 import type { ScreenProps } from '@/navigation/routes';
 import type { CatalogueRaceResult } from '@/services/catalogue';
 import { AddRaceButton } from './AddRaceButton';
-import { CourseCredits, CourseOverview, CourseProfile } from './RaceCourseSections';
+import { CourseCredits, CourseMapSection, CourseProfile } from './RaceCourseSections';
 import { RaceFigures, RaceInformation } from './RaceFactSections';
 
 const SKELETON_HEIGHTS = [200, 56, 64, 176];
@@ -117,7 +117,7 @@ function RaceDetailBody({
       {isFromCache && (
         <Notice tone="warning" icon="cloud-offline-outline" message={t('races.detail.offline')} />
       )}
-      <CourseOverview race={race} />
+      <CourseMapSection race={race} />
       <RaceHeading race={race} />
       <RaceFigures race={race} />
       <CourseProfile race={race} />

@@ -22,7 +22,7 @@ import { useForm, useRaceFormatShape, type FormHandle } from '@/components/forms
 import { createRecordId, useAccount, useToday } from '@/hooks';
 import { useLegWriter } from '@/hooks/useLegWriter';
 import { usePlanAdjustmentOffer } from '@/hooks/usePlanAdjustmentOffer';
-import { useAddedRaceReveal } from './useAddedRaceReveal';
+import { useRaceAddedHandler } from './useRaceAddedHandler';
 
 const baseSchema = yup
   .object(plannedRaceFields)
@@ -93,13 +93,13 @@ export function useRaceForm(race: PlannedRace | null): FormHandle<RaceFormSchema
   const { store } = useAccount();
   const writeLegs = useLegWriter();
   const offerPlanAdjustment = usePlanAdjustmentOffer();
-  const revealAddedRace = useAddedRaceReveal();
+  const handleRaceAdded = useRaceAddedHandler();
 
   async function addRace(values: RaceFormValues): Promise<void> {
     const id = createRecordId();
     const fields = { ...buildRaceFields(values), disciplines: untrackLegs(values.disciplines) };
     await store.writeRecords([{ action: 'create', kind: 'plannedRace', id, fields }]);
-    revealAddedRace(id, fields.name);
+    handleRaceAdded(id, fields.name);
   }
 
   async function updateRace(current: PlannedRace, values: RaceFormValues): Promise<void> {

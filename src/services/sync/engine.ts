@@ -23,7 +23,7 @@ export interface SyncEngine {
 // One correction suffices, plus one for an edit that was stamped before the offset was known.
 const MAX_CLOCK_CORRECTION_COUNT = 2;
 
-export function toSyncChange({ kind, id, updatedAt, fields }: SyncChange): SyncChange {
+export function convertToSyncChange({ kind, id, updatedAt, fields }: SyncChange): SyncChange {
   return { kind, id, updatedAt, fields };
 }
 
@@ -36,7 +36,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     let batch = await replica.listNextBatch();
     // The first push is sent even when empty, because its response carries the server's time.
     while (batch.length > 0 || !isClockOffsetMeasured) {
-      const response = await transport.pushChanges(batch.map(toSyncChange));
+      const response = await transport.pushChanges(batch.map(convertToSyncChange));
       await replica.applyPushResponse(batch, response, getNowMs());
       isClockOffsetMeasured = true;
       if (response.results.some(({ code }) => code === 'clock_ahead')) correctionCount += 1;

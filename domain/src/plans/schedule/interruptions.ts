@@ -7,7 +7,7 @@ import { isQualityRole } from './weekSlots';
 const RACE_WEEK_SESSION_MAX_MIN = 60;
 const FALLBACK_SESSION_MAX_MIN = 20;
 
-function toEasySession(session: Session, maxMin: number): Session {
+function convertToEasySession(session: Session, maxMin: number): Session {
   return { ...session, role: 'easy', durationMin: Math.min(session.durationMin, maxMin) };
 }
 
@@ -22,11 +22,11 @@ function restrictSession(
     if (!week.hasOtherRace) return [session];
     if (role === 'brick') return [];
     const isLong = role === 'long' || role === 'backToBack';
-    return [isLong ? toEasySession(session, RACE_WEEK_SESSION_MAX_MIN) : session];
+    return [isLong ? convertToEasySession(session, RACE_WEEK_SESSION_MAX_MIN) : session];
   }
   const firstOfDay = sessions.find((other) => other.day === day && other.sport !== 'strength');
   const isKept = day.easyLimitMin > 0 && sport !== 'strength' && session === firstOfDay;
-  return isKept ? [toEasySession(session, day.easyLimitMin)] : [];
+  return isKept ? [convertToEasySession(session, day.easyLimitMin)] : [];
 }
 
 /** Removes the sessions that a workout kept from an earlier plan already stands for. */
@@ -61,5 +61,5 @@ export function applyInterruptions(sessions: readonly Session[], week: CalendarW
 
   const day = greatest(week.days, ({ easyLimitMin, maxMin }) => easyLimitMin ?? maxMin);
   if (!sessions[0] || !day || day.easyLimitMin === 0) return [];
-  return [{ ...toEasySession(sessions[0], FALLBACK_SESSION_MAX_MIN), day }];
+  return [{ ...convertToEasySession(sessions[0], FALLBACK_SESSION_MAX_MIN), day }];
 }

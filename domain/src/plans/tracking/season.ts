@@ -3,7 +3,7 @@ import type { CalendarDate } from '../../dates';
 import type { OtherRace, PlannedRace, PlanRace } from '../../records';
 import { getRecoveryEndDate } from '../phases';
 
-export function toPlanRace(race: PlannedRace): PlanRace {
+export function convertToPlanRace(race: PlannedRace): PlanRace {
   const { date, sport, disciplines, distanceKm, ascentM, cutoffMin } = race;
   return { date, sport, disciplines, distanceKm, ascentM, cutoffMin };
 }

@@ -7,7 +7,7 @@ import {
   type Quantity,
 } from '@taperline/domain/units';
 import { extent, median } from 'd3-array';
-import { downsamplePoints, type ChartPoint } from '@/components/charts/downsample';
+import { downsampleSeries, type ChartPoint } from '@/components/charts/downsample';
 
 export type ChartQuantity = Extract<
   Quantity,
@@ -37,7 +37,7 @@ function buildSeries(
 ): ChartSeries | null {
   if (!values) return null;
   const allPoints = values.map((y, index) => ({ x: times[index]! / 60, y }));
-  const points = downsamplePoints(allPoints, MAX_CHART_POINT_COUNT);
+  const points = downsampleSeries(allPoints, MAX_CHART_POINT_COUNT);
   const [lowest, highest] = extent(points, ({ y }) => y);
   if (lowest === undefined) return null;
   const limit = isPaceQuantity(quantity)

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { MAX_LAP_COUNT } from '@taperline/domain/courses';
+import { MAX_COURSE_LAP_COUNT } from '@taperline/domain/courses';
 import {
   applyCourseOptions,
   isWholeRaceLength,
@@ -25,7 +25,7 @@ import { useRecordWriter, type RecordEdit } from '@/hooks';
 import type { RacePacing } from '@/hooks/useRacePrediction';
 import { presentToast } from '@/stores/toasts';
 
-const lapCountSchema = defineInteger(1, MAX_LAP_COUNT);
+const lapCountSchema = defineInteger(1, MAX_COURSE_LAP_COUNT);
 const optionsSchema = yup.object({
   lapCount: lapCountSchema,
   isScaled: defineFlag(),

@@ -87,7 +87,7 @@ export function getInitialValues(
   };
 }
 
-export function toPlanInputs(
+export function buildPlanInputs(
   values: PlanValues,
   race: PlannedRace,
   athlete: ZoneSettings & Pick<FieldsOf<'profile'>, 'weightKg' | 'units'>,

@@ -5,7 +5,7 @@ import { useAccount, useProfile, useToday, useZoneSettings } from '@/hooks';
 import { isConnectionError, RequestError } from '@/services/http';
 import { draftPlans, type PlanDrafts } from '@/services/planDrafts';
 import { savePlanDrafts } from '@/services/planWrites';
-import { toPlanInputs, type PlanValues } from './planForm';
+import { buildPlanInputs, type PlanValues } from './planForm';
 
 interface PlanDrafting {
   /** Why the latest request failed; null when it did not. */
@@ -32,7 +32,7 @@ export function usePlanDrafting(race: PlannedRace): PlanDrafting {
 
   async function requestDrafts(values: PlanValues): Promise<PlanDrafts | null> {
     try {
-      const drafts = await draftPlans(account, race, toPlanInputs(values, race, athlete, today));
+      const drafts = await draftPlans(account, race, buildPlanInputs(values, race, athlete, today));
       setFailureMessage(null);
       return drafts;
     } catch (error) {

@@ -19,7 +19,7 @@ import { defineStyles, RADIUS, SPACE } from '@/theme';
 const THUMBNAIL_SIZE = 64;
 export const RACE_LIST_SKELETON = [90, 90, 90, 90, 90];
 
-interface RaceCardProps {
+interface RaceSummaryCardProps {
   race: RaceFormat & Pick<RaceEvent, 'name' | 'date' | 'city' | 'country'>;
   outline: readonly Position[] | undefined;
   isSelected?: boolean;
@@ -44,14 +44,14 @@ function SportsThumbnail({ race }: { race: RaceFormat }): ReactNode {
 }
 
 /** A race in a list: its course or sports, name, location, distance and date. */
-export function RaceCard({
+export function RaceSummaryCard({
   race,
   outline,
   isSelected,
   onPress,
   badge,
   children,
-}: RaceCardProps): ReactNode {
+}: RaceSummaryCardProps): ReactNode {
   const styles = useStyles();
   const units = useUnits();
   // A no-break space keeps the figure and its unit on one line.

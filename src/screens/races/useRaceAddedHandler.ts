@@ -4,10 +4,10 @@ import { MY_RACES_PARAMS } from '@/navigation/tabParams';
 import { presentToast } from '@/stores/toasts';
 
 /** Returns a function that confirms a newly added race and returns to My races. */
-export function useAddedRaceReveal(): (raceId: string, raceName: string) => void {
+export function useRaceAddedHandler(): (raceId: string, raceName: string) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return function revealAddedRace(raceId, raceName) {
+  return function handleRaceAdded(raceId, raceName) {
     presentToast({
       tone: 'success',
       message: t('races.detail.added', { name: raceName }),

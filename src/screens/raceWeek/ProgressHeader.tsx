@@ -11,7 +11,7 @@ import { useTheme } from '@/theme';
 
 const MAX_SEGMENT_COUNT = 24;
 
-export function ReadinessHeader({
+export function ProgressHeader({
   race,
   progress,
 }: {
