@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { mergeChange, serializeCanonically } from './merge';
+import { serializeCanonically } from './equality';
+import { mergeChange } from './merge';
 
 const createChange = (epochMs, fields) => ({ updatedAt: new Date(epochMs).toISOString(), fields });
 const mergeAll = (changes) => changes.reduce(mergeChange, { fields: {}, stamps: {} });
