@@ -3,7 +3,7 @@ import { getLocalMidnight } from '@taperline/domain/dates';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 /** Confirms `date` (`YYYY-MM-DD`) in the platform's open date picker. */
@@ -43,4 +43,12 @@ export function pressMap({ lat, lon }: { lat: number; lon: number }) {
   fireEvent.press(screen.getByTestId('map'), {
     nativeEvent: { coordinate: { latitude: lat, longitude: lon } },
   });
+}
+
+/** Emits the return to the foreground, which starts a sync. */
+export async function resumeApp() {
+  const listeners = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener('active')));
 }

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { pickEventFields, reviseRace } from '@taperline/domain/races';
 import { screen, waitFor } from '@testing-library/react-native';
+import { resumeApp } from '../../../test/app/actions';
 import { renderApp } from '../../../test/app/renderApp';
 import { buildCatalogueRace } from '../../../test/catalogue';
-import { buildRecord, getRelativeDate } from '../../../test/records';
+import { buildCreateChange, buildRecord, getRelativeDate } from '../../../test/records';
 
 const original = buildCatalogueRace();
 
@@ -87,6 +88,20 @@ describe('the race menu', () => {
     await user.press(screen.getByRole('button', { name: 'Save' }));
 
     await expectSyncedRace(server, { priority: 'B' });
+  });
+
+  it('keeps a name that another phone changed while the form was open', async () => {
+    const race = buildRace();
+    const { server, user } = await renderRacePage(race);
+    await pressMenuItem(user, /Edit race/);
+    await user.press(await screen.findByRole('radio', { name: 'B race' }));
+    server.writeRecord({ ...buildCreateChange(race), fields: { name: 'Renamed' } });
+    await resumeApp();
+    await screen.findAllByText('Renamed', { includeHiddenElements: true });
+
+    await user.press(screen.getByRole('button', { name: 'Save' }));
+
+    await expectSyncedRace(server, { name: 'Renamed', priority: 'B' });
   });
 
   it('cancels the race', async () => {

@@ -16,6 +16,8 @@ import {
   type NewFieldsOf,
   type PlannedRace,
 } from '@taperline/domain/records';
+import { selectEditedValues } from '@taperline/domain/sync';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { useForm, useRaceFormatShape, type FormHandle } from '@/components/forms';
@@ -94,6 +96,7 @@ export function useRaceForm(race: PlannedRace | null): FormHandle<RaceFormSchema
   const writeLegs = useLegWriter();
   const offerPlanAdjustment = usePlanAdjustmentOffer();
   const handleRaceAdded = useRaceAddedHandler();
+  const [initialValues] = useState(() => getInitialValues(race ?? BLANK_RACE));
 
   async function addRace(values: RaceFormValues): Promise<void> {
     const id = createRecordId();
@@ -102,7 +105,11 @@ export function useRaceForm(race: PlannedRace | null): FormHandle<RaceFormSchema
     handleRaceAdded(id, fields.name);
   }
 
-  async function updateRace(current: PlannedRace, values: RaceFormValues): Promise<void> {
+  async function updateRace(current: PlannedRace, formValues: RaceFormValues): Promise<void> {
+    const values = {
+      ...getInitialValues(current),
+      ...selectEditedValues(formValues, initialValues),
+    };
     if (!(await writeLegs({ race: current, fields: buildRaceFields(values) }))) return;
     navigation.goBack();
     await offerPlanAdjustment(current, values.date);
@@ -110,7 +117,7 @@ export function useRaceForm(race: PlannedRace | null): FormHandle<RaceFormSchema
 
   return useForm({
     schema: useRaceFormSchema(race === null),
-    initialValues: getInitialValues(race ?? BLANK_RACE),
+    initialValues,
     onSubmit: (values) => (race ? updateRace(race, values) : addRace(values)),
   });
 }

@@ -4,7 +4,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { AppState, RefreshControl } from 'react-native';
+import { RefreshControl } from 'react-native';
+import { resumeApp } from '../../../test/app/actions';
 import { renderApp } from '../../../test/app/renderApp';
 
 let server;
@@ -137,10 +138,7 @@ describe('sync', () => {
   test('runs on return to the app', async () => {
     editOnOtherPhone();
 
-    const listeners = jest
-      .mocked(AppState.addEventListener)
-      .mock.calls.map(([, listener]) => listener);
-    await act(async () => listeners.forEach((listener) => listener('active')));
+    await resumeApp();
 
     expect(await screen.findByText('245 W')).toBeOnTheScreen();
   });
