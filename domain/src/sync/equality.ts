@@ -10,7 +10,7 @@ export function areValuesEqual(first: unknown, second: unknown): boolean {
   return serializeCanonically(first) === serializeCanonically(second);
 }
 
-/** A form saves only these, because another phone may have changed its other fields meanwhile. */
+/** Returns the `values` that differ. Writing the others could revert another phone's edit. */
 export function selectEditedValues<Values extends object>(
   values: Values,
   initialValues: Values,

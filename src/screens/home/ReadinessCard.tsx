@@ -6,6 +6,7 @@ import {
 } from '@taperline/domain/analysis';
 import type { CalendarDate } from '@taperline/domain/dates';
 import type { FieldsOf, Workout } from '@taperline/domain/records';
+import { selectEditedValues } from '@taperline/domain/sync';
 import { formatMinutes } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,8 +35,12 @@ function EasingSuggestion({ workout }: { workout: Workout }): ReactNode {
 
   const [acceptSuggestion] = useAsyncAction(async () => {
     const title = t(`activities.readiness.easyTitles.${getZoneSport(workout.sport)}`);
-    await updateWorkout({ ...easedFields, title, note: '', isEdited: true });
-    presentUndoToast({ message: t('activities.readiness.eased') }, () => updateWorkout(workout));
+    const changes = { ...easedFields, title, note: '', isEdited: true };
+    const previousFields = selectEditedValues(workout, { ...workout, ...changes });
+    await updateWorkout(changes);
+    presentUndoToast({ message: t('activities.readiness.eased') }, () =>
+      updateWorkout(previousFields),
+    );
   });
 
   return (
