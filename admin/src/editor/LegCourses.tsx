@@ -18,6 +18,7 @@ import {
 import { TextBox } from '@/components/forms';
 import { useDevice } from '@/device';
 import { i18n } from '@/i18n';
+import { formatCheckpointName } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 import { RequestError } from '@/services/http';
 import { uploadGpx } from './editorApi';
@@ -57,7 +58,11 @@ function CourseDetails({
       {course.checkpoints.length > 0 && (
         <RowGroup>
           {course.checkpoints.map(({ name, km }, index) => (
-            <ListRow key={index} title={name} value={formatQuantity('distance', km)} />
+            <ListRow
+              key={index}
+              title={formatCheckpointName(name)}
+              value={formatQuantity('distance', km)}
+            />
           ))}
         </RowGroup>
       )}

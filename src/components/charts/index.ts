@@ -7,6 +7,7 @@ export * from './CourseMap';
 export * from './CoursePreview';
 export * from './DailyLoadChart';
 export * from './ElevationChart';
+export * from './elevationPlot';
 export * from './Legend';
 export * from './RouteOutline';
 export * from './SeasonIllustration';

@@ -22,6 +22,7 @@ import {
   SportDisc,
   Text,
 } from '@/components/common';
+import { formatCheckpointName } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 import { useTheme } from '@/theme';
 
@@ -122,7 +123,11 @@ export function CourseProfile({ race }: { race: CatalogueRace }): ReactNode {
       {course.checkpoints.length > 0 && (
         <RowGroup title={t('races.detail.checkpoints')}>
           {course.checkpoints.map(({ name, km }, index) => (
-            <ListRow key={index} title={name} value={units.formatQuantity('distance', km)} />
+            <ListRow
+              key={index}
+              title={formatCheckpointName(name)}
+              value={units.formatQuantity('distance', km)}
+            />
           ))}
         </RowGroup>
       )}

@@ -4,8 +4,8 @@ import { extent } from 'd3-array';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  buildElevationPlot,
   buildSpanAxis,
-  buildValueAxis,
   ChartBand,
   ChartBars,
   ChartFrame,
@@ -20,7 +20,6 @@ import { formatPaceFigure, formatSportPace } from '../formatting';
 import { usePaceColors } from './usePaceColors';
 
 const INSETS = { left: 54 };
-const MIN_ELEVATION_SPAN_M = 60;
 /** The least that the pace axis shows on each side of the flat pace, as a fraction of it. */
 const MIN_PACE_SPAN = 0.03;
 /** Each side of the pace axis is at least this fraction of the other, so that labels stay apart. */
@@ -38,28 +37,24 @@ interface PaceChartProps {
 type PanelProps = Pick<ChartFrameProps, 'onScrub' | 'children'> & { leg: PacedLeg };
 
 function ProfilePanel({ leg: { profile }, onScrub, children }: PanelProps): ReactNode {
-  const { t } = useTranslation();
   const units = useUnits();
   const colors = usePaceColors();
   const { points, yAxis, label } = useMemo(() => {
-    const convertElevation = (eleM: number): number =>
-      convertToDisplay('elevation', eleM, units.system);
-    const [lowestM = 0, highestM = 0] = extent(profile.points, (point) => point.eleM);
-    const { domain, ticks } = buildValueAxis(
-      [lowestM, highestM].map(convertElevation),
+    const plot = buildElevationPlot(
+      profile.points,
+      units,
       (value) => `${units.formatNumber(value)} ${units.getSymbol('elevation')}`,
-      { minSpan: convertElevation(MIN_ELEVATION_SPAN_M) },
     );
+    const { domain, ticks } = plot.yAxis;
     return {
-      points: profile.points.map(({ km, eleM }) => ({ x: km, y: convertElevation(eleM) })),
+      points: profile.points.map(({ km, eleM }) => ({
+        x: km,
+        y: convertToDisplay('elevation', eleM, units.system),
+      })),
       yAxis: { domain, ticks: ticks?.filter(({ value }) => domain.includes(value)) },
-      label: t('charts.elevation', {
-        distance: units.formatQuantity('distance', profile.totalKm),
-        lowest: units.formatQuantity('elevation', lowestM),
-        highest: units.formatQuantity('elevation', highestM),
-      }),
+      label: plot.label,
     };
-  }, [profile, units, t]);
+  }, [profile, units]);
   return (
     <ChartFrame
       label={label}
