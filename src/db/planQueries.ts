@@ -42,7 +42,7 @@ export async function readActivePlan(
 ): Promise<ActivePlan | null> {
   const race = await store.getRecord('plannedRace', raceId);
   const plan = race && (await findActivePlan(store, race));
-  const lastBlock = plan?.blocks[plan.blocks.length - 1];
+  const lastBlock = plan?.blocks.at(-1);
   if (!plan || !lastBlock) return null;
   const range = { from: plan.startDate, to: getBlockEndDate(lastBlock) };
   const workouts = await listRaceWorkouts(store, raceId, range);

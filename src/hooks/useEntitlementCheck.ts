@@ -14,7 +14,7 @@ async function checkEntitlement(
     await applyAccount(await refreshEntitlement(http));
 }
 
-/** Picks up a renewal, or a purchase that was interrupted before the server heard of it. */
+/** Detects a renewal, or a purchase that was interrupted before the server was notified. */
 export function useEntitlementCheck(services: AccountServices): void {
   const billing = useBilling();
   const isPro = useIsPro();

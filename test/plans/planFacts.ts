@@ -15,7 +15,7 @@ export function findLongestMinutes(workouts, sport) {
   );
 }
 
-/** Derives what the rules speak of from a request and its plan. Race day is day 0. */
+/** Derives the rules' inputs from a request and its plan. Race day is day 0. */
 export function collectPlanFacts(request, plan) {
   const { today, race, profile, recent } = request;
   const experienceIndex = EXPERIENCE_LEVELS.indexOf(profile.experience);

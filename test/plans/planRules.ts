@@ -17,7 +17,7 @@ function hasWarning({ plan }, code) {
   return plan.warnings.some((warning) => warning.code === code);
 }
 
-/** The rules that ask for work give way from 5 days before another race to 14 days after it. */
+/** Minimum-training rules are suspended from 5 days before another race to 14 days after it. */
 function isNearOtherRace({ request }, week) {
   return (request.otherRaces ?? [])
     .map((other) => countDaysBetween(request.race.date, other.date))

@@ -1,6 +1,6 @@
 /**
  * The reference figures of the plan rules, kept apart from the generator's own tables so that a
- * mistake there cannot hide itself. A row is `[km, floor hours, floor ride minutes, floor run
+ * mistake there fails the tests. A row is `[km, floor hours, floor ride minutes, floor run
  * minutes, ...top hours by experience]`.
  */
 const SPRINT = [25.75, 3, 60, 35, 5, 8, 11];

@@ -5,7 +5,7 @@ import { advanceTime, it, syncPhones } from './twoPhones';
 
 const INVALID_FIELDS = { title: 'Half an emoji \ud83c' };
 
-/** Runs `action` after the server has answered the next call of `method`, before the phone knows. */
+/** Runs `action` after the server has answered the next call of `method`, before it resolves. */
 function interceptResponse(phone, method, action) {
   const sendRequest = phone.transport[method];
   vi.spyOn(phone.transport, method).mockImplementationOnce(async (argument) => {

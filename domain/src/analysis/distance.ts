@@ -10,7 +10,7 @@ export function hasPosition(sample: RawSample): sample is RawSample & Position {
 
 /**
  * Sums the increases of the device's odometer, which may continue from an earlier leg, restart at a
- * lap or drop to 0. Its first reading counts only as far as `totalM` leaves room for it.
+ * lap or drop to 0. Its first reading is capped so that the sum stays within `totalM`.
  */
 function accumulateOdometer(samples: readonly RawSample[], totalM: number | null): RawSample[] {
   const readings = samples.map((sample) => validateReading('distanceM', sample.distanceM));

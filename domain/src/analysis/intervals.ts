@@ -54,7 +54,7 @@ function classifyLaps(laps: readonly Lap[], sport: ActivitySport): Interval[] {
   return laps.map((lap, index) => ({ ...lap, isWork: intensities[index]! > threshold }));
 }
 
-/** Laps that a watch takes at a fixed distance say nothing about the session's structure. */
+/** Laps that a watch takes at a fixed distance do not indicate the session's structure. */
 function areLapsAutomatic(laps: readonly Lap[]): boolean {
   const firstDistanceM = laps[0]?.distanceM ?? 0;
   const hasFirstDistance = ({ distanceM }: Lap): boolean =>

@@ -48,10 +48,10 @@ export function matchWorkouts(
 
   const matches: WorkoutMatch[] = [];
   for (const { workoutId, activityId } of sort(candidates, ({ similarity }) => -similarity)) {
-    const isTaken = matches.some(
+    const isAssigned = matches.some(
       (match) => match.workoutId === workoutId || match.activityId === activityId,
     );
-    if (!isTaken) matches.push({ workoutId, activityId });
+    if (!isAssigned) matches.push({ workoutId, activityId });
   }
   return matches;
 }

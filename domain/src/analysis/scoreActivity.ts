@@ -125,7 +125,7 @@ export function scoreActivity(
   };
 }
 
-/** Returns whether the load is provisional for want of a threshold for something that was recorded. */
+/** Returns whether the load is provisional because a recorded metric has no threshold. */
 export function isAwaitingThreshold(
   activity: ActivityMeasures & Pick<Activity, 'loadSource'>,
   settings: ZoneSettings,

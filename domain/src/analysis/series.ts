@@ -2,7 +2,7 @@ import { bisectLeft } from 'd3-array';
 import { interpolateValue } from '../math';
 import type { Series } from './samples';
 
-/** Returns the seconds that sample `index` stands for: the time since the one before it. */
+/** Returns the duration of sample `index`: the seconds since the previous sample. */
 export function getSampleDuration(times: readonly number[], index: number): number {
   if (times.length < 2) return 1;
   return index === 0 ? times[1]! - times[0]! : times[index]! - times[index - 1]!;
@@ -64,7 +64,7 @@ export function computeRollingMeans(
 
 export const SMOOTHING_WINDOW_SEC = 10;
 
-/** Evens out the second-to-second noise of speed or power. */
+/** Smooths the second-to-second noise of speed or power. */
 export function smoothSeries(times: readonly number[], values: Series): Series {
   return computeRollingMeans(times, values, SMOOTHING_WINDOW_SEC);
 }

@@ -8,7 +8,7 @@ import { selectCarbServings, selectServings } from './selectServings';
 import { addServing, createSlots, sumDeficits, type Slot } from './slots';
 import type { RaceTimeline } from './timeline';
 
-/** Sports drinks and salt fall due late, so that they do not all join the first food. */
+/** Delays sports drinks and salt, so that they do not all share the first food's slot. */
 const LATE_DUE_FRACTION = 0.9;
 
 interface ScheduleRequest {
@@ -23,7 +23,7 @@ interface WeightedSlot {
   weight: number;
 }
 
-function weighByDeficit(slots: readonly Slot[], nutrient: NutrientName): WeightedSlot[] {
+function weightByDeficit(slots: readonly Slot[], nutrient: NutrientName): WeightedSlot[] {
   return slots.map((slot) => ({ slot, weight: slot.deficit[nutrient] }));
 }
 
@@ -62,7 +62,7 @@ export function generateSchedule(request: ScheduleRequest): FuelItem[] {
 
   function fillDeficit(role: ProductRole, nutrient: NutrientName, dueFraction?: number): void {
     const servings = selectServings(listProducts(role), nutrient, sumDeficits(slots)[nutrient]);
-    distributeServings(weighByDeficit(slots, nutrient), servings, nutrient, dueFraction);
+    distributeServings(weightByDeficit(slots, nutrient), servings, nutrient, dueFraction);
   }
 
   scheduleCaffeine(slots, {
@@ -81,7 +81,7 @@ export function generateSchedule(request: ScheduleRequest): FuelItem[] {
     sumDeficits(slots),
   );
   // Both use the same weights, so that foods stay evenly spaced instead of bunching between drinks.
-  const carbSlots = weighByDeficit(slots, 'carbG');
+  const carbSlots = weightByDeficit(slots, 'carbG');
   distributeServings(carbSlots, drinks, 'carbG', LATE_DUE_FRACTION);
   distributeServings(carbSlots, foods, 'carbG');
 

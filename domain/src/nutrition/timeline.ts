@@ -2,7 +2,7 @@ import { bisector } from 'd3-array';
 import { interpolateValue } from '../math';
 import type { FieldsOf, LegSport, TimedLeg } from '../records';
 
-/** When the athlete is where. With no `legs`, the race is one stretch on land of unknown length. */
+/** The race's legs and aid stations by minute. With no `legs`, the race is one stretch on land of unknown length. */
 export type RaceTimeline = Pick<FieldsOf<'nutritionPlan'>, 'durationMin' | 'legs' | 'aidStations'>;
 
 export interface MinuteRange {

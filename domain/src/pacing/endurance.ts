@@ -14,7 +14,7 @@ export interface UnsustainableEffort {
   durationSec: number;
 }
 
-/** Stand-ins for a missing threshold: s/km for swim and run, W/kg for bike. */
+/** Defaults for a missing threshold: s/km for swim and run, W/kg for bike. */
 const TYPICAL_THRESHOLDS: Record<Experience, Record<EnduranceSport, number>> = {
   beginner: { swim: 1400, bike: 2.2, run: 360 },
   intermediate: { swim: 1150, bike: 2.9, run: 300 },

@@ -13,7 +13,7 @@ import {
 
 const TRIATHLON = { sport: 'tri', distanceKm: 113 };
 
-function predict({ race: raceFields, athlete = {}, plan: planFields } = {}) {
+function buildPrediction({ race: raceFields, athlete = {}, plan: planFields } = {}) {
   const race = applyFieldDefaults('plannedRace', {
     name: 'Race',
     date: '2027-08-27',
@@ -32,14 +32,14 @@ function predict({ race: raceFields, athlete = {}, plan: planFields } = {}) {
 describe('the starting effort', () => {
   const athlete = { thresholdPaceSecPerKm: 270, ftpW: 250, swimThresholdPaceSecPerKm: 1100 };
   const getSuggestedPace = (distanceKm) =>
-    predict({ race: { distanceKm }, athlete }).settings.sportEfforts[0].effortValue;
+    buildPrediction({ race: { distanceKm }, athlete }).settings.sportEfforts[0].effortValue;
 
   it('slows as the race gets longer', () => {
     expect([5, 21.0975, 42.195, 100].map(getSuggestedPace)).toEqual([260, 284, 296, 348]);
   });
 
   it('allows for walking in a 100-mile run', () => {
-    const { finishSec } = predict({ race: { distanceKm: 161 }, athlete });
+    const { finishSec } = buildPrediction({ race: { distanceKm: 161 }, athlete });
     expect(finishSec / 3600).toBeCloseTo(19, 0);
   });
 
@@ -50,14 +50,14 @@ describe('the starting effort', () => {
     ];
     const [swimrunPace, aquathlonPace] = ['swimrun', 'multisport'].map(
       (sport) =>
-        predict({ race: { sport, distanceKm: 20, disciplines }, athlete }).settings.sportEfforts[1]
-          .effortValue,
+        buildPrediction({ race: { sport, distanceKm: 20, disciplines }, athlete }).settings
+          .sportEfforts[1].effortValue,
     );
     expect(swimrunPace / aquathlonPace).toBeGreaterThanOrEqual(1.25);
   });
 
   it('rides a middle-distance triathlon at 75 to 80% of FTP', () => {
-    expect(predict({ race: TRIATHLON, athlete }).settings.sportEfforts[1]).toEqual({
+    expect(buildPrediction({ race: TRIATHLON, athlete }).settings.sportEfforts[1]).toEqual({
       sport: 'bike',
       effortType: 'power',
       effortValue: 190,
@@ -71,26 +71,29 @@ describe('the starting effort', () => {
     { sport: 'swimrun' },
     TRIATHLON,
   ])('can be held over %j', (race) => {
-    expect(predict({ race, athlete }).unsustainableEfforts).toEqual([]);
+    expect(buildPrediction({ race, athlete }).unsustainableEfforts).toEqual([]);
   });
 
   it('comes from the goal when there is no threshold', () => {
     expect(
-      predict({ race: { distanceKm: 10, goalType: 'time', goalTimeSec: 2400 } }).finishSec,
+      buildPrediction({ race: { distanceKm: 10, goalType: 'time', goalTimeSec: 2400 } }).finishSec,
     ).toBeCloseTo(2400);
   });
 });
 
 describe('an effort that cannot be held', () => {
   it('is reported with the limit', () => {
-    const { unsustainableEfforts } = predict({ athlete: { thresholdPaceSecPerKm: 300 }, plan: {} });
+    const { unsustainableEfforts } = buildPrediction({
+      athlete: { thresholdPaceSecPerKm: 300 },
+      plan: {},
+    });
     expect(unsustainableEfforts).toMatchObject([
       { limit: { sport: 'run', effortValue: expect.closeTo(322, 0) } },
     ]);
   });
 
   it('is reported when a target time implies it', () => {
-    const { unsustainableEfforts } = predict({
+    const { unsustainableEfforts } = buildPrediction({
       race: { sport: 'bike', distanceKm: 160 },
       athlete: { ftpW: 200 },
       plan: { effortType: 'time', effortValue: 4 * 3600 },
@@ -99,7 +102,7 @@ describe('an effort that cannot be held', () => {
   });
 
   it('is not guessed at without a threshold', () => {
-    expect(predict({ plan: { effortValue: 170 } }).unsustainableEfforts).toEqual([]);
+    expect(buildPrediction({ plan: { effortValue: 170 } }).unsustainableEfforts).toEqual([]);
   });
 });
 
@@ -107,18 +110,18 @@ describe('a saved plan', () => {
   const runEffort = { sport: 'run', effortType: 'pace', effortValue: 333 };
 
   it('keeps its effort when the race gains sports', () => {
-    const { settings } = predict({ race: TRIATHLON, plan: { sportEfforts: [runEffort] } });
+    const { settings } = buildPrediction({ race: TRIATHLON, plan: { sportEfforts: [runEffort] } });
     expect(settings.sportEfforts).toMatchObject([{ sport: 'swim' }, { sport: 'bike' }, runEffort]);
   });
 
   it('follows a new threshold while its efforts are the suggested ones', () => {
     const athlete = { thresholdPaceSecPerKm: 240 };
-    const { settings } = predict({ athlete, plan: { usesSuggestedEfforts: true } });
-    expect(settings.sportEfforts).toEqual(predict({ athlete }).settings.sportEfforts);
+    const { settings } = buildPrediction({ athlete, plan: { usesSuggestedEfforts: true } });
+    expect(settings.sportEfforts).toEqual(buildPrediction({ athlete }).settings.sportEfforts);
   });
 
   it('keeps the last suggested effort of a finished race', () => {
-    const { settings } = predict({
+    const { settings } = buildPrediction({
       race: { status: 'finished' },
       athlete: { thresholdPaceSecPerKm: 240 },
       plan: { usesSuggestedEfforts: true, effortValue: 333 },
@@ -127,17 +130,20 @@ describe('a saved plan', () => {
   });
 
   it('drops the transitions of legs that no longer exist', () => {
-    expect(predict({ plan: { transitionSec: [120, 60] } }).settings.transitionSec).toEqual([]);
+    expect(buildPrediction({ plan: { transitionSec: [120, 60] } }).settings.transitionSec).toEqual(
+      [],
+    );
   });
 
   it('reads a bare time as the finish of a triathlon', () => {
     expect(
-      predict({ race: TRIATHLON, plan: { effortType: 'time', effortValue: 18_000 } }).finishSec,
+      buildPrediction({ race: TRIATHLON, plan: { effortType: 'time', effortValue: 18_000 } })
+        .finishSec,
     ).toBeCloseTo(18_000);
   });
 
   it('satisfies the record schema', () => {
-    const prediction = predict({ race: TRIATHLON });
+    const prediction = buildPrediction({ race: TRIATHLON });
     const plan = createSavedPlan(prediction.context.legs, prediction.settings, prediction);
     expect(
       yup
@@ -165,7 +171,7 @@ describe('checkpoints', () => {
       { legIndex: 0, name: 'Village', km: 6, cutoffMin: 90, stopSec: 300 },
     ],
   };
-  const { checkpoints, finish } = predict({ race, plan });
+  const { checkpoints, finish } = buildPrediction({ race, plan });
 
   it('are reached after the stops before them', () => {
     expect(checkpoints.map(({ instant }) => instant.toISOString())).toEqual([
@@ -185,7 +191,9 @@ describe('checkpoints', () => {
   });
 
   it('have no time of day without a start time', () => {
-    expect(predict({ race: { ...race, startTime: null }, plan }).checkpoints[0]).toMatchObject({
+    expect(
+      buildPrediction({ race: { ...race, startTime: null }, plan }).checkpoints[0],
+    ).toMatchObject({
       instant: null,
       isDark: null,
     });
@@ -194,9 +202,9 @@ describe('checkpoints', () => {
 
 describe('efforts', () => {
   it.each(['power', 'time'])('keep the finish when converted to %s', (effortType) => {
-    const original = predict({ plan: {} });
+    const original = buildPrediction({ plan: {} });
     const sportEfforts = [getEquivalentEffort(original, 'run', effortType)];
-    expect(predict({ plan: { sportEfforts } }).finishSec).toBeCloseTo(original.finishSec);
+    expect(buildPrediction({ plan: { sportEfforts } }).finishSec).toBeCloseTo(original.finishSec);
   });
 
   it('step a pace by one second a mile in imperial', () => {
@@ -211,5 +219,5 @@ describe('efforts', () => {
 });
 
 it('lists a marathon as 27 splits in imperial', () => {
-  expect(predict({ athlete: { units: 'imperial' } }).splits).toHaveLength(27);
+  expect(buildPrediction({ athlete: { units: 'imperial' } }).splits).toHaveLength(27);
 });

@@ -76,11 +76,15 @@ export function scaleLevel({ weekMin, longestMin }: TrainingLevel, factor: numbe
   };
 }
 
-export function takeLowerLevel(first: TrainingLevel, second: TrainingLevel): TrainingLevel {
-  const takeShorter = (sport: EnduranceSport): number =>
+export function getMinLevel(first: TrainingLevel, second: TrainingLevel): TrainingLevel {
+  const getMinDuration = (sport: EnduranceSport): number =>
     Math.min(first.longestMin[sport], second.longestMin[sport]);
   return {
     weekMin: Math.min(first.weekMin, second.weekMin),
-    longestMin: { swim: takeShorter('swim'), bike: takeShorter('bike'), run: takeShorter('run') },
+    longestMin: {
+      swim: getMinDuration('swim'),
+      bike: getMinDuration('bike'),
+      run: getMinDuration('run'),
+    },
   };
 }

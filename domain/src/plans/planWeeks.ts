@@ -2,10 +2,10 @@ import { addCalendarDays, type CalendarDate } from '../dates';
 import type { Phase, PlanBlock } from '../records';
 
 export interface PlanWeek {
-  /** Zero-based position in the plan. */
+  /** Zero-based index in the plan. */
   index: number;
   phase: Phase;
-  /** Zero-based position in the week's block. */
+  /** Zero-based index in the week's block. */
   indexInPhase: number;
   phaseWeekCount: number;
   startDate: CalendarDate;

@@ -17,7 +17,7 @@ interface StatusMessageProps {
   action?: Action;
 }
 
-/** Stands in for content that is absent: an icon, one sentence and what to do next. */
+/** Replaces absent content: an icon, one sentence and what to do next. */
 export function StatusMessage({
   icon,
   tone,

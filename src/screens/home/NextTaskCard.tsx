@@ -17,7 +17,7 @@ function NextTask({ race }: { race: PlannedRace }): ReactNode {
   const isTaskOverdue = useClockValue((now) => task !== undefined && isOverdue(task, now));
   if (!task) return null;
 
-  // The next task takes this one's row, so a mistaken tap needs a way back.
+  // The next task replaces this one in the row, so an accidental tap needs an undo.
   function completeTask(taskId: string): void {
     presentUndoToast({ message: t('raceWeek.tasks.completed') }, () => setItemDone(taskId, false));
     void setItemDone(taskId, true);

@@ -27,10 +27,10 @@ function listLabelledWeeks(
 ): WeekSummary[] {
   const labelledWeeks = selectedWeek ? [selectedWeek] : [];
   for (const week of weeks.filter(({ indexInPhase }) => indexInPhase === 0)) {
-    const hasRoom = labelledWeeks.every(
+    const fitsLabel = labelledWeeks.every(
       ({ index }) => Math.abs(index - week.index) >= MIN_TICK_SPACING * weeks.length,
     );
-    if (hasRoom) labelledWeeks.push(week);
+    if (fitsLabel) labelledWeeks.push(week);
   }
   return labelledWeeks;
 }

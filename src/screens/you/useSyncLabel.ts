@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSyncStatus } from '@/stores/syncStatus';
 
-/** Returns the most pressing fact about sync, in words. */
+/** Returns the label of the highest-priority sync state. */
 export function useSyncLabel(): string {
   const { t } = useTranslation();
   return useSyncStatus(({ refusedCount, pendingCount, isOnline, hasFailed, lastSyncedAt }) => {

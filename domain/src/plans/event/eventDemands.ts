@@ -14,7 +14,7 @@ export interface SportDemand {
   maxSessionMin: number;
 }
 
-/** What an event asks of an athlete with a given experience. */
+/** An event's training requirements at one experience level. */
 export interface EventDemands extends EventType {
   floorWeekMin: number;
   /** The range for the biggest week. */

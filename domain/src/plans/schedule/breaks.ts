@@ -42,7 +42,7 @@ export function getRestartFraction(trainingBreak: TrainingBreak): number {
 export function mergeBreaks(breaks: readonly TrainingBreak[]): TrainingBreak[] {
   const mergedBreaks: TrainingBreak[] = [];
   for (const next of [...breaks].sort((a, b) => a.from.localeCompare(b.from))) {
-    const previous = mergedBreaks[mergedBreaks.length - 1];
+    const previous = mergedBreaks.at(-1);
     if (!previous || next.from > addCalendarDays(previous.to, 1)) mergedBreaks.push({ ...next });
     else if (next.to > previous.to) previous.to = next.to;
   }

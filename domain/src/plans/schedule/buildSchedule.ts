@@ -39,7 +39,7 @@ function scheduleWeek(
       sum(sessions, (session) => session.durationMin) +
       sum(keptWorkouts, (workout) => workout.estDurationMin),
   };
-  const previousWeek = history.weeks[history.weeks.length - 1];
+  const previousWeek = history.weeks.at(-1);
   return { ...week, sessions: limitHardSessions(context, week, previousWeek) };
 }
 

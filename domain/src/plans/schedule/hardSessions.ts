@@ -48,7 +48,7 @@ function getMaxHardCount(request: PlanRequest, { calendar, emphasis }: Scheduled
   return limits[EXPERIENCE_INDEXES[request.profile.experience]] - keptHardCount;
 }
 
-/** Rotates the key sessions by week, so that each sport gets its turn at being hard. */
+/** Rotates the key sessions by week, so that the hard session alternates between sports. */
 function orderCandidates({ calendar, sessions }: ScheduledWeek): Session[] {
   const keySessions = sessions.filter((session) => session.role === 'key');
   const firstIndex = calendar.index % Math.max(keySessions.length, 1);
@@ -81,8 +81,8 @@ export function limitHardSessions(
     if (isTooLateForHardWork(day) || durationMin < getMinHardDuration(context.request))
       return false;
     if (sport !== 'run') return true;
-    const isBesideHardRun = hardRunOffsets.some((offset) => Math.abs(offset - day.offset) <= 1);
-    return canRunHard && !isBesideHardRun && !day.isBesideKeptHardRun;
+    const isAdjacentToHardRun = hardRunOffsets.some((offset) => Math.abs(offset - day.offset) <= 1);
+    return canRunHard && !isAdjacentToHardRun && !day.isAdjacentToKeptHardRun;
   }
 
   const hardSessions = new Set<Session>();

@@ -29,7 +29,7 @@ function restrictSession(
   return isKept ? [convertToEasySession(session, day.easyLimitMin)] : [];
 }
 
-/** Removes the sessions that a workout kept from an earlier plan already stands for. */
+/** Removes the sessions that a workout kept from an earlier plan replaces. */
 function omitKeptSessions(sessions: readonly Session[], week: CalendarWeek): Session[] {
   const replacedSessions = new Set<Session | undefined>();
   for (const { sport, offset, purpose } of week.keptWorkouts) {
@@ -49,8 +49,8 @@ function omitKeptSessions(sessions: readonly Session[], week: CalendarWeek): Ses
 }
 
 /**
- * Cuts a normal week down to what its days allow. Sessions are shortened or dropped, so missed
- * work is never piled onto other days. A week left empty keeps one short session if it can.
+ * Reduces a normal week to what its days allow. Sessions are shortened or dropped, so missed
+ * work is never moved to other days. A week left empty keeps one short session if it can.
  */
 export function applyInterruptions(sessions: readonly Session[], week: CalendarWeek): Session[] {
   const openSessions = omitKeptSessions(sessions, week);

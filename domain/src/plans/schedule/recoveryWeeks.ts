@@ -16,13 +16,13 @@ export function findRecoveryWeeks(
 ): Set<CalendarWeek | undefined> {
   const recoveryWeeks = new Set<CalendarWeek | undefined>();
   let loadWeekCount = 0;
-  for (const [position, week] of [...weeks.entries()].reverse()) {
+  for (const [index, week] of [...weeks.entries()].reverse()) {
     loadWeekCount = isAlreadyLight(week) ? 0 : loadWeekCount + 1;
     if (loadWeekCount < cycleWeekCount) continue;
     loadWeekCount = 0;
-    if (week.index === 0 || isAlreadyLight(weeks[position - 1])) continue;
+    if (week.index === 0 || isAlreadyLight(weeks[index - 1])) continue;
     // After a single week there is nothing to recover from yet.
-    recoveryWeeks.add(week.index === 1 ? weeks[position + 1] : week);
+    recoveryWeeks.add(week.index === 1 ? weeks[index + 1] : week);
   }
   return recoveryWeeks;
 }

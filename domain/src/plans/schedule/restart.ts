@@ -1,5 +1,5 @@
 import type { TrainingBreak } from '../../records';
-import { scaleLevel, takeLowerLevel, type TrainingLevel } from '../athlete';
+import { getMinLevel, scaleLevel, type TrainingLevel } from '../athlete';
 import { getRestartFraction, isLongBreak, type Restart } from './breaks';
 import { getRecentLevel, type TrainingHistory } from './growthLimits';
 import type { CalendarWeek } from './trainingDays';
@@ -18,7 +18,7 @@ function getLevelBeforeBreak({ from }: TrainingBreak, history: TrainingHistory):
  */
 export function resetBaselineAfterLongBreak(history: TrainingHistory, week: CalendarWeek): void {
   const trainingBreak = week.restart?.trainingBreak;
-  const previousBreak = history.weeks[history.weeks.length - 1]?.calendar.restart?.trainingBreak;
+  const previousBreak = history.weeks.at(-1)?.calendar.restart?.trainingBreak;
   if (!trainingBreak || trainingBreak === previousBreak || !isLongBreak(trainingBreak)) return;
 
   const earlierLevel = getLevelBeforeBreak(trainingBreak, history);
@@ -34,9 +34,9 @@ export function limitAfterBreak(
   history: TrainingHistory,
 ): TrainingLevel {
   if (isLongBreak(trainingBreak)) {
-    return weeksSinceReturn === 0 ? takeLowerLevel(target, history.baseline) : target;
+    return weeksSinceReturn === 0 ? getMinLevel(target, history.baseline) : target;
   }
   const fraction = getRestartFraction(trainingBreak) + WEEKLY_RETURN_FRACTION * weeksSinceReturn;
   if (fraction > 1) return target;
-  return takeLowerLevel(target, scaleLevel(getLevelBeforeBreak(trainingBreak, history), fraction));
+  return getMinLevel(target, scaleLevel(getLevelBeforeBreak(trainingBreak, history), fraction));
 }

@@ -12,7 +12,7 @@ interface Restriction {
 }
 
 const LIGHT_DAY_COUNTS = { A: 5, B: 4, C: 3 };
-const BESIDE_RACE_MAX_MIN = 20;
+const ADJACENT_DAY_MAX_MIN = 20;
 const VERY_LIGHT_DAY_MAX_MIN = 30;
 const LIGHT_DAY_MAX_MIN = 50;
 const MAX_EASY_DAYS_AFTER_BREAK = 7;
@@ -27,7 +27,7 @@ function listRaceRestrictions(race: OtherRace, offset: number): Restriction[] {
   return [
     restrictDays(LIGHT_DAY_COUNTS[race.priority], recoveryDayCount, LIGHT_DAY_MAX_MIN),
     restrictDays(2, Math.ceil(recoveryDayCount / 2), VERY_LIGHT_DAY_MAX_MIN),
-    restrictDays(1, 1, BESIDE_RACE_MAX_MIN),
+    restrictDays(1, 1, ADJACENT_DAY_MAX_MIN),
     restrictDays(0, 0, 0),
   ];
 }

@@ -63,7 +63,7 @@ function scoreSchedule(context: PlanContext, weeks: readonly ScheduledWeek[]): n
     computeEnduranceLoad(context.startingLevel.weekMin * 60, EASY_INTENSITY_FACTOR) / 7;
   const { fitness = 0, form = 0 } =
     computeDailyFitness(dailyLoads, { fitness: initialLoad, fatigue: initialLoad }).pop() ?? {};
-  const taperWeekCount = Math.min(weeks[weeks.length - 1]?.calendar.phaseWeekCount ?? 1, 2);
+  const taperWeekCount = Math.min(weeks.at(-1)?.calendar.phaseWeekCount ?? 1, 2);
   return (
     fitness + FORM_WEIGHT * Math.min(form, USEFUL_FORM_PER_TAPER_WEEK * taperWeekCount * fitness)
   );

@@ -6,7 +6,7 @@ import type { TrainingLevel } from '../athlete';
 import type { EventDemands } from '../event/eventDemands';
 import { computeSessionLimit, computeWeeklyRunLimit, type TrainingHistory } from './growthLimits';
 import type { Session } from './scheduledWeek';
-import { computeLongSessionShare, getWorthwhileDuration, ROLE_SIZES } from './sessionSizes';
+import { computeLongSessionShare, getMinUsefulDuration, ROLE_SIZES } from './sessionSizes';
 import { MIN_SESSION_MIN, type PlacedSlot } from './slotDays';
 import { WeekBudget } from './weekBudget';
 
@@ -25,7 +25,7 @@ function isEssential(slot: PlacedSlot, slots: readonly PlacedSlot[]): boolean {
 
 /**
  * Chooses among `slots` and shares `level.weekMin` between them: the long sessions first, then
- * each further session that can have a worthwhile duration, then whatever is left.
+ * each further session that can have its minimum useful duration, then whatever is left.
  */
 export function allocateDurations(
   slots: readonly PlacedSlot[],
@@ -58,17 +58,19 @@ export function allocateDurations(
     return Math.min(limitMin, longMin, supportMin);
   }
 
-  /** Extends `candidates` in turn, favouring the sport and then the session that is most behind. */
+  /** Extends `candidates` stepwise, the least utilized sport and then session first. */
   function distributeRemainder(candidates: readonly Session[]): void {
     const maxDurations = new Map(candidates.map((session) => [session, getMaxDuration(session)]));
-    const getSportFill = ({ sport }: Session): number =>
+    const getSportUtilization = ({ sport }: Session): number =>
       budget.getSportMinutes(sport) / (shares.get(sport) ?? 1);
-    const getSessionFill = ({ sport, role, durationMin }: Session): number =>
+    const getSessionUtilization = ({ sport, role, durationMin }: Session): number =>
       durationMin / (sport === 'swim' ? 1 : ROLE_SIZES[role].weight);
     const findNext = (): Session | undefined =>
       least(
         maxDurations.keys(),
-        (a, b) => getSportFill(a) - getSportFill(b) || getSessionFill(a) - getSessionFill(b),
+        (a, b) =>
+          getSportUtilization(a) - getSportUtilization(b) ||
+          getSessionUtilization(a) - getSessionUtilization(b),
       );
 
     for (let session = findNext(); session; session = findNext()) {
@@ -87,15 +89,15 @@ export function allocateDurations(
   }
   for (const session of longSessions.filter(isIncluded)) {
     const shareMin = computeLongSessionShare(session.sport, level.weekMin, demands);
-    const worthwhileMin = getWorthwhileDuration(session, level.weekMin);
-    budget.extendTo(session, clampValue(shareMin, worthwhileMin, getMaxDuration(session)));
+    const usefulDurationMin = getMinUsefulDuration(session, level.weekMin);
+    budget.extendTo(session, clampValue(shareMin, usefulDurationMin, getMaxDuration(session)));
   }
   for (const session of supportSessions) {
-    const worthwhileMin = getWorthwhileDuration(session, level.weekMin);
+    const usefulDurationMin = getMinUsefulDuration(session, level.weekMin);
     if (session.sport === 'strength') {
-      budget.tryExtend(session, worthwhileMin);
-    } else if (isIncluded(session) || budget.hasRoom(session, worthwhileMin)) {
-      budget.extendTo(session, Math.min(worthwhileMin, getMaxDuration(session)));
+      budget.tryExtend(session, usefulDurationMin);
+    } else if (isIncluded(session) || budget.hasCapacity(session, usefulDurationMin)) {
+      budget.extendTo(session, Math.min(usefulDurationMin, getMaxDuration(session)));
     }
   }
   distributeRemainder(supportSessions.filter(isIncluded));

@@ -38,8 +38,8 @@ export const ROLE_SIZES: Record<SessionRole, RoleSize> = {
   double: { weight: 0.5, maxFractionOfLong: 0.5, maxMin: { swim: 0, bike: 0, run: 40 } },
 };
 
-/** A session is worth adding at `baseMin` plus `weekFraction` of the week, up to `maxMin`. */
-const WORTHWHILE_SIZES = {
+/** A session has a minimum useful duration of `baseMin` plus `weekFraction` of the week, up to `maxMin`. */
+const MIN_USEFUL_SIZES = {
   swim: { baseMin: 20, weekFraction: 0.03, maxMin: 45 },
   bike: { baseMin: 25, weekFraction: 0.07, maxMin: 75 },
   run: { baseMin: 18, weekFraction: 0.07, maxMin: 45 },
@@ -55,7 +55,7 @@ const SINGLE_SPORT_LONG_SHARE_FACTOR = 1.1;
 const MAX_LONG_SHARE = 0.6;
 const TWO_SHORT_SESSIONS_MIN = 45;
 
-/** Returns the minutes of a week of `weekMin` that the long session of `sport` is entitled to. */
+/** Returns the minutes of a week of `weekMin` that the long session of `sport` is allocated. */
 export function computeLongSessionShare(
   sport: WorkoutSport,
   weekMin: number,
@@ -76,8 +76,8 @@ function getStrengthDuration(weekMin: number): number {
   return weekMin >= MIN_WEEK_FOR_FULL_STRENGTH_MIN ? 30 : 20;
 }
 
-/** Returns the spare minutes that a week of `weekMin` needs before it gains `slot`. */
-export function getWorthwhileDuration({ sport, role }: Slot, weekMin: number): number {
+/** Returns the unallocated minutes that a week of `weekMin` needs before it gains `slot`. */
+export function getMinUsefulDuration({ sport, role }: Slot, weekMin: number): number {
   if (sport === 'strength') {
     return weekMin >= MIN_WEEK_FOR_STRENGTH_MIN ? getStrengthDuration(weekMin) : Infinity;
   }
@@ -86,12 +86,12 @@ export function getWorthwhileDuration({ sport, role }: Slot, weekMin: number): n
     return roundDownToStep(
       clampValue(
         LONGEST_SWIM_WEEK_FRACTION * weekMin,
-        WORTHWHILE_SIZES.swim.baseMin,
+        MIN_USEFUL_SIZES.swim.baseMin,
         ROLE_SIZES[role].maxMin.swim,
       ),
     );
   }
   if (role === 'opener' || (role === 'brick' && sport === 'run')) return MIN_SESSION_MIN;
-  const { baseMin, weekFraction, maxMin } = WORTHWHILE_SIZES[sport];
+  const { baseMin, weekFraction, maxMin } = MIN_USEFUL_SIZES[sport];
   return roundDownToStep(Math.min(baseMin + weekFraction * weekMin, maxMin));
 }

@@ -27,7 +27,7 @@ function isDemanding({ sport, role }: Slot): boolean {
   return sport !== 'swim' && (role === 'long' || role === 'backToBack' || isQualityRole(role));
 }
 
-/** Returns how badly `slot` on `day` sits with `other`. */
+/** Returns the penalty for placing `slot` on `day` in the same week as `other`. */
 function computePairCost(slot: Slot, day: TrainingDay, other: PlacedSlot): number {
   // The pattern repeats, so the week's last day is next to its first.
   const daysApart = countDaysApart(day.offset, other.day.offset);
@@ -94,7 +94,7 @@ function findBestDay(
   );
 }
 
-/** Gives each slot in turn its best day. A slot that fits on no day is dropped. */
+/** Greedily assigns each slot to its lowest-cost day. A slot that fits on no day is dropped. */
 export function placeSlots(slots: readonly Slot[], week: CalendarWeek): PlacedSlot[] {
   const placedSlots: PlacedSlot[] = [];
   for (const slot of slots) {

@@ -13,7 +13,7 @@ export interface TrainingDay {
   isLongDay: boolean;
   /** Set when another race, a break or the past leaves the day only this much easy training. */
   easyLimitMin: number | undefined;
-  isBesideKeptHardRun: boolean;
+  isAdjacentToKeptHardRun: boolean;
 }
 
 export interface CalendarWeek extends PlanWeek {
@@ -97,7 +97,7 @@ export function buildCalendarWeeks(
       maxMin: LEAD_IN_MAX_MIN.get(offset) ?? maxDayMin,
       isLongDay: isOnWeekday(offset, longWeekday),
       easyLimitMin: findEasyLimit(restrictions, offset),
-      isBesideKeptHardRun: hardRunOffsets.has(offset - 1) || hardRunOffsets.has(offset + 1),
+      isAdjacentToKeptHardRun: hardRunOffsets.has(offset - 1) || hardRunOffsets.has(offset + 1),
     };
   }
 

@@ -1,6 +1,6 @@
 import { clampValue, interpolateValue } from '../../math';
 import { roundUpToStep } from '../arithmetic';
-import { computeSessionAim, scaleLevel, takeLowerLevel, type TrainingLevel } from '../athlete';
+import { computeSessionAim, getMinLevel, scaleLevel, type TrainingLevel } from '../athlete';
 import type { PlanContext, WeekOutline } from '../planContext';
 import { estimateRaceDuration } from '../verdict/finishTime';
 import { findRecoveryWeeks, isAlreadyLight } from './recoveryWeeks';
@@ -82,7 +82,7 @@ function interpolateLevel(
 
 /** Returns whether the last week before the taper is too late for a run as long as the peak's. */
 function needsEarlyPeak(weeks: readonly WeekOutline[], peak: TrainingLevel): boolean {
-  const longSlot = weeks[weeks.length - 1]?.slots[0];
+  const longSlot = weeks.at(-1)?.slots[0];
   return (
     longSlot?.sport === 'run' &&
     longSlot.day.offset > LAST_VERY_LONG_RUN_OFFSET &&
@@ -139,7 +139,7 @@ export function buildVolumeCurve(context: PlanContext, shape: CurveShape): WeekT
     while (topIndex < peakIndex && !isLightWeek(topIndex + 1)) topIndex += 1;
     const stepCount = Math.min(topIndex - index, shape.cycleWeekCount - 1);
     const stepLevel = scaleLevel(getRampLevel(index + stepCount), 1 - CYCLE_STEP * stepCount);
-    const level = takeLowerLevel(getRampLevel(index), stepLevel);
+    const level = getMinLevel(getRampLevel(index), stepLevel);
     return stepCount % 2 === 0
       ? { level, emphasis: 'longSession' }
       : { level: shortenVeryLongSessions(context, level), emphasis: 'volume' };

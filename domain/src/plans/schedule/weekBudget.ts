@@ -2,7 +2,7 @@ import type { WorkoutSport } from '../../records';
 import { roundDownToStep } from '../arithmetic';
 import type { Session } from './scheduledWeek';
 
-/** Hands out a week's minutes, so that neither the week, its running nor a day exceeds its limit. */
+/** Allocates a week's minutes, so that neither the week, its running nor a day exceeds its limit. */
 export class WeekBudget {
   private readonly minutesBySport = { swim: 0, bike: 0, run: 0, strength: 0 };
   private readonly minutesByDayOffset = new Map<number, number>();
@@ -16,13 +16,13 @@ export class WeekBudget {
     return this.minutesBySport[sport];
   }
 
-  hasRoom(session: Session, minutes: number): boolean {
-    return minutes <= this.getRoom(session);
+  hasCapacity(session: Session, minutes: number): boolean {
+    return minutes <= this.getCapacityMin(session);
   }
 
   /** Adds all of `minutes` to `session` and returns true, or adds nothing and returns false. */
   tryExtend(session: Session, minutes: number): boolean {
-    if (!this.hasRoom(session, minutes)) return false;
+    if (!this.hasCapacity(session, minutes)) return false;
     session.durationMin += minutes;
     this.remainingMin -= minutes;
     this.minutesBySport[session.sport] += minutes;
@@ -30,9 +30,9 @@ export class WeekBudget {
     return true;
   }
 
-  /** Extends `session` as close to `durationMin` as there is room for. */
+  /** Extends `session` towards `durationMin`, up to the remaining capacity. */
   extendTo(session: Session, durationMin: number): void {
-    const minutes = Math.min(durationMin - session.durationMin, this.getRoom(session));
+    const minutes = Math.min(durationMin - session.durationMin, this.getCapacityMin(session));
     if (minutes > 0) this.tryExtend(session, roundDownToStep(minutes));
   }
 
@@ -40,9 +40,10 @@ export class WeekBudget {
     return this.minutesByDayOffset.get(day.offset) ?? 0;
   }
 
-  private getRoom(session: Session): number {
-    const dayRoom = session.day.maxMin - this.getDayMinutes(session);
-    const runRoom = session.sport === 'run' ? this.runLimitMin - this.minutesBySport.run : Infinity;
-    return roundDownToStep(Math.min(this.remainingMin, dayRoom, runRoom));
+  private getCapacityMin(session: Session): number {
+    const dayCapacityMin = session.day.maxMin - this.getDayMinutes(session);
+    const runCapacityMin =
+      session.sport === 'run' ? this.runLimitMin - this.minutesBySport.run : Infinity;
+    return roundDownToStep(Math.min(this.remainingMin, dayCapacityMin, runCapacityMin));
   }
 }

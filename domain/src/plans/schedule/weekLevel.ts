@@ -1,5 +1,5 @@
 import { DURATION_STEP_MIN, roundDownToStep } from '../arithmetic';
-import { scaleLevel, takeLowerLevel, type TrainingLevel } from '../athlete';
+import { getMinLevel, scaleLevel, type TrainingLevel } from '../athlete';
 import type { PlanContext } from '../planContext';
 import {
   computeWeekLimit,
@@ -27,17 +27,17 @@ const FINAL_WEEKS_LONGEST_MIN: readonly TrainingLevel['longestMin'][] = [
   { swim: 75, bike: 180, run: 120 },
 ];
 
-/** Returns the level of a recovery week, from what the week before it really holds. */
+/** Returns the level of a recovery week, from the scheduled sessions of the previous week. */
 export function computeRecoveryLevel(
   { demands }: PlanContext,
   target: TrainingLevel,
   history: TrainingHistory,
 ): TrainingLevel {
-  const previousWeek = history.weeks[history.weeks.length - 1];
+  const previousWeek = history.weeks.at(-1);
   const previousLevel =
     previousWeek && !previousWeek.calendar.isInterrupted
       ? measureLevel([previousWeek])
-      : takeLowerLevel(getRecentLevel(history), target);
+      : getMinLevel(getRecentLevel(history), target);
   const level = scaleLevel(previousLevel, RECOVERY_FRACTION);
   const everySportMin = Math.min(
     demands.sports.length * MIN_SESSION_MIN,
@@ -88,7 +88,7 @@ function limitFinalWeeks(
 ): TrainingLevel {
   const maxLongestMin = FINAL_WEEKS_LONGEST_MIN[weeksToRace];
   if (!maxLongestMin) return level;
-  const { longestMin } = takeLowerLevel(level, { ...level, longestMin: maxLongestMin });
+  const { longestMin } = getMinLevel(level, { ...level, longestMin: maxLongestMin });
   const cutMin = level.longestMin.bike + level.longestMin.run - longestMin.bike - longestMin.run;
   const hasTaperLongSessions = phase === 'taper' && weeksToRace > 0;
   const weekCutMin = hasTaperLongSessions
@@ -109,7 +109,7 @@ export function limitWeekLevel(
   week: CalendarWeek,
   history: TrainingHistory,
 ): TrainingLevel {
-  const previousWeek = history.weeks[history.weeks.length - 1];
+  const previousWeek = history.weeks.at(-1);
   const mustDescend =
     !isShortNotice &&
     previousWeek?.calendar.phase === 'taper' &&

@@ -3,7 +3,7 @@ import type { EventDemands } from '../event/eventDemands';
 import type { EventFamily } from '../event/eventType';
 import type { CalendarWeek } from './trainingDays';
 
-/** The job of a session in its week. The session library is indexed by it. */
+/** The purpose of a session in its week. The session library is indexed by it. */
 export type SessionRole =
   | 'long'
   /** The week's main quality session in a sport, and its second. */

@@ -168,8 +168,9 @@ export function buildEnduranceSteps(
   const fittedSet = mainSet ? fitMainSet(mainSet, sport, size, settings) : null;
   const warmupSec = fittedSet ? getWarmupSec(durationMin) : MIN_EASY_STEP_SEC;
   const remainingSec = Math.round(durationMin * 60 - warmupSec - (fittedSet?.totalSec ?? 0));
-  const spareSec = remainingSec - (fittedSet ? getCooldownSec(durationMin) : MIN_EASY_STEP_SEC);
-  const easySec = spareSec >= MIN_EASY_STEP_SEC ? Math.floor(spareSec / 60) * 60 : 0;
+  const unallocatedSec =
+    remainingSec - (fittedSet ? getCooldownSec(durationMin) : MIN_EASY_STEP_SEC);
+  const easySec = unallocatedSec >= MIN_EASY_STEP_SEC ? Math.floor(unallocatedSec / 60) * 60 : 0;
 
   const easySegment = createEasySegment(template, durationMin, easySec);
   const lightSegment: Segment = easySegment.effort === 1 ? easySegment : { effort: 1 };

@@ -46,7 +46,7 @@ export function isPlanUndoable(
   return countDaysBetween(request.today, today) <= UNDO_DAY_COUNT;
 }
 
-/** Returns whether replanning must leave `workout` alone. */
+/** Returns whether replanning must preserve `workout`. */
 export function isWorkoutKept({ isEdited, status }: Workout): boolean {
   return isEdited || status === 'done';
 }

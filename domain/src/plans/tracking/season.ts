@@ -8,19 +8,19 @@ export function convertToPlanRace(race: PlannedRace): PlanRace {
   return { date, sport, disciplines, distanceKm, ascentM, cutoffMin };
 }
 
-/** A cancelled race still takes its days while the athlete follows its plan. */
-function needsRoom(race: PlannedRace): boolean {
+/** A cancelled race still constrains other plans while the athlete follows its plan. */
+function constrainsPlanning(race: PlannedRace): boolean {
   return race.activePlanId ? isTrainingContinued(race) : race.status !== 'cancelled';
 }
 
-/** Returns the races before `race` that a plan made on `today` has to make room for. */
+/** Returns the races before `race` that constrain a plan made on `today`. */
 export function listOtherRaces(
   race: PlannedRace,
   races: readonly PlannedRace[],
   today: CalendarDate,
 ): OtherRace[] {
   return races
-    .filter((other) => other.date < race.date && needsRoom(other))
+    .filter((other) => other.date < race.date && constrainsPlanning(other))
     .filter((other) => getRecoveryEndDate(other) >= today)
     .sort((a, b) => a.date.localeCompare(b.date) || a.id.localeCompare(b.id))
     .map(({ date, sport, disciplines, distanceKm, priority, activePlanId }) => ({

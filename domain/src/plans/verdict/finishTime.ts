@@ -27,7 +27,7 @@ const ITERATION_COUNT = 4;
 const RIEGEL_REFERENCE_KM = 10;
 const MAX_VDOT_DISTANCE_KM = 45;
 
-/** Predictions flatter long races, and first attempts most, so the range has a slow end. */
+/** Predictions are optimistic for long races, most of all for beginners. */
 const SLOWDOWN_PER_HOUR = { beginner: 0.025, intermediate: 0.015, advanced: 0.01 };
 const MIN_SLOWDOWN = 0.02;
 const MAX_SLOWDOWN = 0.12;

@@ -42,8 +42,8 @@ export function SplitsChart({
     figure: describeSpeed({ ...split, sport }, units),
   }));
   const [slowestMps = 0, fastestMps = 0] = extent(bars, ({ y }) => y);
-  const hasRoomForLabels = width >= bars.length * MIN_LABELLED_BAR_WIDTH;
-  const splitTicks = ticks(1, bars.length, hasRoomForLabels ? bars.length : 6)
+  const fitsAllLabels = width >= bars.length * MIN_LABELLED_BAR_WIDTH;
+  const splitTicks = ticks(1, bars.length, fitsAllLabels ? bars.length : 6)
     .filter(Number.isInteger)
     .map((number) => ({ value: number - 1, label: String(number) }));
 
@@ -59,7 +59,7 @@ export function SplitsChart({
         yAxis={{ domain: [slowestMps * BASELINE_SPEED_SHARE, fastestMps] }}
         insets={PLOT_INSETS}
         overlay={bars
-          .filter(({ x }) => hasRoomForLabels || x === fastestIndex)
+          .filter(({ x }) => fitsAllLabels || x === fastestIndex)
           .map(({ x, y, figure }) => (
             <ChartLabel
               key={x}

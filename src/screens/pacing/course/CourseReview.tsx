@@ -33,7 +33,8 @@ export function CourseReview({
   const { form, course, officialKm, canCoverRace, hasOtherCheckpoints, isTooLong } =
     useCourseReview(pacing, leg, candidate);
   const { isWholeRace } = form.values;
-  const asksTerrain = leg.sport === 'run' && isMountainous(course) && !isWholeRace && !isTooLong;
+  const showsTerrainField =
+    leg.sport === 'run' && isMountainous(course) && !isWholeRace && !isTooLong;
   usePreventRemove(!form.isSubmitting, onCancel);
 
   const footer = (
@@ -61,7 +62,7 @@ export function CourseReview({
               hint={t('courses.review.wholeRaceHint')}
             />
           )}
-          {asksTerrain && <TerrainField name="terrain" pacing={pacing} course={course} />}
+          {showsTerrainField && <TerrainField name="terrain" pacing={pacing} course={course} />}
           <NumberField name="lapCount" label={t('courses.review.laps')} />
           <CourseLengthNotice courseKm={course.totalKm} officialKm={officialKm} />
           <SwitchField

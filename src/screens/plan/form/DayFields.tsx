@@ -71,7 +71,7 @@ export function DayFields(): ReactNode {
     const nextDays = ISO_WEEKDAYS.filter(
       (day) => days.value.includes(day) !== (day === toggledDay),
     );
-    const lastDay = nextDays[nextDays.length - 1] ?? longDay.value;
+    const lastDay = nextDays.at(-1) ?? longDay.value;
     setDays(nextDays, nextDays.includes(longDay.value) ? longDay.value : lastDay);
   }
 

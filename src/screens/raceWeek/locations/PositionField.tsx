@@ -36,7 +36,7 @@ export function PositionField({
     setPickerReason(null);
   }
 
-  const [locatePhone, isLocating] = useAsyncAction(async () => {
+  const [applyCurrentPosition, isLocating] = useAsyncAction(async () => {
     const result = await geolocation.requestPosition();
     if (result.status === 'found') setValue(result.position);
     else openPicker(result.status);
@@ -60,7 +60,7 @@ export function PositionField({
           icon="locate-outline"
           label={t('raceWeek.locations.usePosition')}
           isBusy={isLocating}
-          onPress={() => locatePhone()}
+          onPress={() => applyCurrentPosition()}
         />
         <Button
           variant="surface"
