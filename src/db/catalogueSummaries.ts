@@ -1,7 +1,6 @@
 import {
   buildSearchText,
   findCountryCode,
-  foldWords,
   formatRaceCursor,
   parseRaceCursor,
   RACE_PAGE_SIZE,
@@ -9,6 +8,7 @@ import {
   type RaceSearch,
   type RaceSummary,
 } from '@taperline/domain/races';
+import { foldWords } from '@taperline/domain/text';
 import type { Database } from './database';
 import { upsertRows, type SqlValue } from './sql';
 

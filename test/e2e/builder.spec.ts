@@ -4,9 +4,8 @@ import { openTab } from './actions';
 import { expectAccessible, saveScreenshots } from './checks';
 import { startDrag } from './dragging';
 import { expect, test } from './fixtures';
+import { getButton } from './locators';
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 async function openNewWorkout(page: Page, title = '') {

@@ -6,7 +6,7 @@ import {
   THRESHOLD_RUN,
 } from '../support/trainingRecords';
 import { openTab, pickDate, readSharedText } from './actions';
-import { getDayCell, getDayRow } from './calendarLocators';
+import { getDayCell, getDayRow } from './locators';
 import { expectAccessible, saveScreenshots } from './checks';
 import { expect, test } from './fixtures';
 

@@ -4,9 +4,7 @@ import { buildClimbGpx, buildHillRace } from '../support/pacing';
 import { openRaceTab, pickFile } from './actions';
 import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+import { getButton } from './locators';
 
 async function saveSheetValue(page: Page, trigger: string | RegExp, label: string, text: string) {
   await getButton(page, trigger).click();

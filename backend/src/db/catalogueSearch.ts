@@ -1,10 +1,10 @@
 import {
   formatRaceCursor,
-  foldWords,
   parseRaceCursor,
   RACE_PAGE_SIZE,
   type RaceSearch,
 } from '@taperline/domain/races';
+import { foldWords } from '@taperline/domain/text';
 import type pg from 'pg';
 
 const TRIGRAM_LENGTH = 3;

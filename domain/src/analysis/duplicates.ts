@@ -1,4 +1,5 @@
 import { sort } from 'd3-array';
+import { computeSimilarity } from '../math';
 import type { Activity, ActivitySource } from '../records';
 import { getElapsedSec, getEndMs, getStartMs, type ActivitySpan } from './activityTime';
 
@@ -11,11 +12,6 @@ const MIN_OVERLAP_SHARE = 0.5;
 
 /** A device's own recording comes before a copy that passed through Strava, and estimates last. */
 const SOURCE_PRECEDENCE: ActivitySource[] = ['suunto', 'wahoo', 'file', 'strava', 'oura', 'manual'];
-
-/** Returns the smaller of two non-negative values as a share of the larger. */
-export function computeSimilarity(first: number, second: number): number {
-  return first === second ? 1 : Math.min(first, second) / Math.max(first, second);
-}
 
 /** Returns whether `a` and `b` are two records of one session. */
 export function isSameSession(a: ActivityIdentity, b: ActivityIdentity): boolean {

@@ -1,5 +1,5 @@
 import { max, range, sum } from 'd3-array';
-import { computeSimilarity } from './duplicates';
+import { computeSimilarity } from '../math';
 import { findWorkThreshold } from './intensityLevels';
 import type { Series } from './samples';
 import { computeMean, getSampleDuration, SMOOTHING_WINDOW_SEC } from './series';

@@ -1,6 +1,6 @@
 import { pairs } from 'd3-array';
+import { computeSimilarity } from '../math';
 import type { Activity, ActivitySport, Lap } from '../records';
-import { computeSimilarity } from './duplicates';
 import { detectEfforts } from './efforts';
 import { findWorkThreshold } from './intensityLevels';
 import type { Samples, Series } from './samples';

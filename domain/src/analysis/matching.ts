@@ -1,8 +1,8 @@
 import { cross, sort } from 'd3-array';
 import { countDaysBetween, getSurroundingRange, type DateRange } from '../dates';
+import { computeSimilarity } from '../math';
 import type { Activity, Workout } from '../records';
 import { getActivityDate } from './activityTime';
-import { computeSimilarity } from './duplicates';
 
 type MatchableActivity = Pick<Activity, 'id' | 'localDate' | 'sport' | 'durationSec'>;
 type MatchableWorkout = Pick<

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { getTrailingRange, listCalendarDates } from '../dates';
+import { computePercentages } from '../math';
 import {
   computeDailyFitness,
   computeDailyLoads,
   computeIntensitySplit,
-  computePercentages,
   listCompletedSessions,
   sumCompletedLoad,
   summarizeLoad,

@@ -1,1 +1,2 @@
+export * from './percentages';
 export * from './scalars';

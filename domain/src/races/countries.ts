@@ -1,6 +1,6 @@
 // English region names from Unicode CLDR. They are bundled because Hermes has no Intl.DisplayNames.
+import { foldText } from '../text';
 import countryNames from './countryNames.json';
-import { foldText } from './folding';
 
 const NAMES_BY_CODE: Record<string, string> = countryNames;
 

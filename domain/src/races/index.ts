@@ -2,7 +2,6 @@ export * from './catalogueCourses';
 export * from './catalogueRace';
 export * from './countries';
 export * from './durations';
-export * from './folding';
 export * from './legEntry';
 export * from './legKinds';
 export * from './legTracking';

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { buildSearchText, decodeOutline, encodeOutline, findCountryCode, foldText } from './index';
+import { foldText } from '../text';
+import { buildSearchText, decodeOutline, encodeOutline, findCountryCode } from './index';
 
 it.each([
   ['ÖTILLÖ', 'otillo'],

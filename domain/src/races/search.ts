@@ -9,9 +9,9 @@ import {
   MAX_NAME_LENGTH,
   RACE_SPORTS,
 } from '../records';
+import { foldText } from '../text';
 import { raceSummarySchema, type RaceSummary } from './catalogueRace';
 import { getCountryName } from './countries';
-import { foldText } from './folding';
 import type { RaceFormat } from './legs';
 
 export const RACE_PAGE_SIZE = 20;

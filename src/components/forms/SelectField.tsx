@@ -1,4 +1,4 @@
-import { foldText } from '@taperline/domain/races';
+import { foldText } from '@taperline/domain/text';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, Platform, StatusBar, View } from 'react-native';

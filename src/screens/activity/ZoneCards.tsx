@@ -1,5 +1,5 @@
 import { getZoneSport, listZoneDistributions, type Samples } from '@taperline/domain/analysis';
-import { computePercentages } from '@taperline/domain/load';
+import { computePercentages } from '@taperline/domain/math';
 import type { Activity, ActivitySport, ZoneDistribution } from '@taperline/domain/records';
 import { formatClockTime } from '@taperline/domain/units';
 import { getMetricQuantity } from '@taperline/domain/zones';

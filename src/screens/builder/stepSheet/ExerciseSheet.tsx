@@ -1,5 +1,5 @@
-import { foldText } from '@taperline/domain/races';
 import { strengthSetFields } from '@taperline/domain/records';
+import { foldText } from '@taperline/domain/text';
 import { getStep, isStrengthSet, setStep } from '@taperline/domain/workouts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

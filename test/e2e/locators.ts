@@ -12,3 +12,7 @@ export function getDayRow(page: Page, date: string) {
 export function getDayCell(page: Page, date: string) {
   return page.getByRole('button', { name: buildDatePattern(date) });
 }
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
