@@ -1,6 +1,6 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
-import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
-import { refreshRecordQueries } from './recordInvalidation';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { refetchStaleRecordQueries, refreshRecordQueries } from './recordInvalidation';
 
 let queryClient;
 
@@ -8,10 +8,11 @@ beforeEach(() => {
   queryClient = new QueryClient();
 });
 
-function observeQuery(kind, queryFn) {
+function observeQuery(kind, queryFn, enabled = () => true) {
   const observer = new QueryObserver(queryClient, {
     queryKey: [kind],
     queryFn,
+    enabled,
     staleTime: Infinity,
     meta: { recordKinds: [kind] },
   });
@@ -59,4 +60,32 @@ it('drops the result of an unmounted query', async () => {
   await refreshRecordQueries(queryClient, new Set(['workout']));
 
   expect(queryClient.getQueryData(['workout'])).toBeUndefined();
+});
+
+describe('a query that is disabled during a change', () => {
+  let isEnabled;
+  let observer;
+
+  beforeEach(async () => {
+    isEnabled = true;
+    const queryFn = vi.fn().mockResolvedValueOnce('old').mockResolvedValue('new');
+    observer = observeQuery('workout', queryFn, () => isEnabled);
+    await vi.waitUntil(() => observer.getCurrentResult().isSuccess);
+    isEnabled = false;
+    await refreshRecordQueries(queryClient, new Set(['workout']));
+  });
+
+  it('keeps its result while it stays disabled', async () => {
+    await refetchStaleRecordQueries(queryClient);
+
+    expect(queryClient.getQueryData(['workout'])).toBe('old');
+  });
+
+  it('is refetched once it is enabled', async () => {
+    isEnabled = true;
+
+    await refetchStaleRecordQueries(queryClient);
+
+    expect(observer.getCurrentResult().data).toBe('new');
+  });
 });

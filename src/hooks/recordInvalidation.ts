@@ -8,7 +8,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
-/** Refetches the mounted queries that depend on `changedKinds`. */
+/** Marks the queries that depend on `changedKinds` as stale, and refetches the enabled ones. */
 export async function refreshRecordQueries(
   queryClient: QueryClient,
   changedKinds: ReadonlySet<RecordKind>,
@@ -19,6 +19,15 @@ export async function refreshRecordQueries(
   // Invalidation alone would reuse a first fetch that began before the change.
   await queryClient.cancelQueries({ predicate });
   // Unmounted results are dropped, so that no form opens with outdated initial values.
-  queryClient.removeQueries({ predicate, type: 'inactive' });
+  queryClient.removeQueries({
+    predicate: (query) => predicate(query) && query.getObserversCount() === 0,
+  });
   await queryClient.invalidateQueries({ predicate });
+}
+
+/** Refetches the enabled record queries that became stale while they were disabled. */
+export function refetchStaleRecordQueries(queryClient: QueryClient): Promise<void> {
+  const predicate = (query: Query): boolean =>
+    query.meta?.recordKinds !== undefined && query.isStaleByTime(Infinity);
+  return queryClient.refetchQueries({ predicate, type: 'active' }, { cancelRefetch: false });
 }

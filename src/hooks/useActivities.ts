@@ -17,6 +17,7 @@ import {
 } from '@/db/activityQueries';
 import { loadSamples } from '@/services/activitySamples';
 import { useRecordQuery } from './useRecords';
+import { useEnabledWhileFocused } from './useScreenQuery';
 import { useAccount } from './useServices';
 
 const ACTIVITY_KINDS = ['activity', 'workout'] as const;
@@ -31,6 +32,7 @@ export function useActivityPages(
     queryFn: ({ pageParam }) => readActivityPage(store, sport, pageParam),
     initialPageParam: undefined as CalendarDate | undefined,
     getNextPageParam: (page) => page.nextEndDate,
+    enabled: useEnabledWhileFocused(),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
     meta: { recordKinds: ACTIVITY_KINDS },

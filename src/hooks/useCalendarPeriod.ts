@@ -2,7 +2,7 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { getPeriodRange, type CalendarDay, type CalendarView } from '@taperline/domain/calendar';
 import { extendToFullWeeks, type CalendarDate, type DateRange } from '@taperline/domain/dates';
 import { readCalendarDays } from '@/db/trainingQueries';
-import { useRecordQuery } from './useRecords';
+import { useScreenQuery } from './useScreenQuery';
 import { TRAINING_KINDS } from './useWorkouts';
 
 export interface CalendarPeriod {
@@ -18,7 +18,7 @@ export function useCalendarPeriod(
   date: CalendarDate,
 ): UseQueryResult<CalendarPeriod> {
   const range = getPeriodRange(view, date);
-  return useRecordQuery({
+  return useScreenQuery({
     queryKey: ['calendarPeriod', view, range],
     kinds: TRAINING_KINDS,
     read: async (store) => ({

@@ -6,14 +6,14 @@ import type { Loadable } from '@/components/common';
 import { readTrainingLog } from '@/db/trainingQueries';
 import { useToday } from './useClock';
 import { useZoneSettings } from './useProfile';
-import { useRecordQuery } from './useRecords';
+import { useScreenQuery } from './useScreenQuery';
 import { TRAINING_KINDS } from './useWorkouts';
 
 /** The report projects to `race`: the next one that has a plan, or else the next one. */
 export function useLoadReport(): Loadable<LoadReport & { race: PlannedRace | undefined }> {
   const today = useToday();
   const settings = useZoneSettings();
-  return useRecordQuery({
+  return useScreenQuery({
     queryKey: ['loadReport', today, settings],
     kinds: TRAINING_KINDS,
     async read(store) {

@@ -9,7 +9,7 @@ import { randomUUID } from 'expo-crypto';
 import type { RecordQuery, RecordStore } from '@/db';
 import { useAccount } from './useServices';
 
-interface RecordQueryOptions<Data> extends Pick<
+export interface RecordQueryOptions<Data> extends Pick<
   UseQueryOptions<Data>,
   'enabled' | 'placeholderData'
 > {

@@ -8,14 +8,14 @@ import {
   readTrainingLog,
   type StoredTrainingLog,
 } from '@/db/trainingQueries';
-import { useRecordQuery } from './useRecords';
+import { useScreenQuery } from './useScreenQuery';
 
 const WORKOUT_KINDS: RecordKind[] = ['workout', 'trainingPlan', 'plannedRace'];
 export const TRAINING_KINDS: RecordKind[] = [...WORKOUT_KINDS, 'activity'];
 
 /** The workouts that the calendar shows in `range`, in date order. */
 export function useWorkouts(range: DateRange): UseQueryResult<Workout[]> {
-  return useRecordQuery({
+  return useScreenQuery({
     queryKey: ['visibleWorkouts', range],
     kinds: WORKOUT_KINDS,
     read: (store) => listVisibleWorkouts(store, range),
@@ -24,7 +24,7 @@ export function useWorkouts(range: DateRange): UseQueryResult<Workout[]> {
 
 /** The visible workouts and the activities of `range`, for the functions of `domain/load`. */
 export function useTrainingLog(range: DateRange): UseQueryResult<StoredTrainingLog> {
-  return useRecordQuery({
+  return useScreenQuery({
     queryKey: ['trainingLog', range],
     kinds: TRAINING_KINDS,
     read: (store) => readTrainingLog(store, range),
@@ -32,7 +32,7 @@ export function useTrainingLog(range: DateRange): UseQueryResult<StoredTrainingL
 }
 
 export function useCalendarDays(range: DateRange): UseQueryResult<CalendarDay[]> {
-  return useRecordQuery({
+  return useScreenQuery({
     queryKey: ['calendarDays', range],
     kinds: TRAINING_KINDS,
     read: (store) => readCalendarDays(store, range),

@@ -4,7 +4,7 @@ import {
   type CalendarDay,
 } from '@taperline/domain/calendar';
 import type { CalendarDate } from '@taperline/domain/dates';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Column, Row, Text } from '@/components/common';
 import { useToday } from '@/hooks';
 import { formatCalendarDate } from '@/i18n/dates';
@@ -39,7 +39,7 @@ function DateLabel({ date }: { date: CalendarDate }): ReactNode {
   );
 }
 
-export function DayRow({ day }: { day: CalendarDay }): ReactNode {
+export const DayRow = memo(function DayRow({ day }: { day: CalendarDay }): ReactNode {
   const isRestDay = day.workouts.length === 0 && summarizeDay(day).state === 'rest';
   return (
     <Row gap="sm" align="flex-start" role="group" aria-label={formatCalendarDate(day.date, 'long')}>
@@ -58,7 +58,7 @@ export function DayRow({ day }: { day: CalendarDay }): ReactNode {
       </Column>
     </Row>
   );
-}
+});
 
 const useStyles = defineStyles((colors) => ({
   date: { width: 40, height: ENTRY_HEIGHT, borderRadius: RADIUS.input },

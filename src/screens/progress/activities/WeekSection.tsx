@@ -8,7 +8,7 @@ import {
 import type { Workout } from '@taperline/domain/records';
 import { formatMinutes } from '@taperline/domain/units';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CardHeader, Column, Row, RowGroup, SportIcon, Text } from '@/components/common';
@@ -49,7 +49,11 @@ interface WeekSectionProps {
   today: CalendarDate;
 }
 
-export function WeekSection({ week, matchedWorkouts, today }: WeekSectionProps): ReactNode {
+export const WeekSection = memo(function WeekSection({
+  week,
+  matchedWorkouts,
+  today,
+}: WeekSectionProps): ReactNode {
   const { t } = useTranslation();
   const volume = formatWorkoutVolume({ durationSec: week.durationSec, load: week.load });
   return (
@@ -71,6 +75,6 @@ export function WeekSection({ week, matchedWorkouts, today }: WeekSectionProps):
       </RowGroup>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({ sportTotals: { columnGap: SPACE.md } });
