@@ -55,6 +55,11 @@ const PRIVATE_IMPORT_PATTERNS = [
   { group: ['**/domain/src/**'], message: 'Import from @taperline/domain/<area>.' },
 ];
 
+const DATE_FNS_INDEX = {
+  name: 'date-fns',
+  message: 'Import from date-fns/<function>: Metro bundles every module that the index exports.',
+};
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
@@ -109,7 +114,10 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
-      'no-restricted-imports': ['error', { patterns: PRIVATE_IMPORT_PATTERNS }],
+      'no-restricted-imports': [
+        'error',
+        { paths: [DATE_FNS_INDEX], patterns: PRIVATE_IMPORT_PATTERNS },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
@@ -121,6 +129,7 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
+          paths: [DATE_FNS_INDEX],
           patterns: [
             {
               group: ['node:*', 'react*', 'expo*', '@taperline/*'],

@@ -1,5 +1,5 @@
 import { least, range } from 'd3-array';
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import * as yup from 'yup';
 import { addCalendarDays } from '../dates';
 import { getInstantAtRace, getRaceStart, type RaceSchedule } from '../races';

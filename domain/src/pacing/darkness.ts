@@ -1,5 +1,5 @@
 import { range } from 'd3-array';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { getPosition as getSunPosition } from 'suncalc';
 import type { Position } from '../records';
 

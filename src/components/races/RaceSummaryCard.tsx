@@ -6,7 +6,7 @@ import {
   type RaceFormat,
 } from '@taperline/domain/races';
 import type { Position } from '@taperline/domain/records';
-import { isThisYear } from 'date-fns';
+import { isThisYear } from 'date-fns/isThisYear';
 import type { ReactNode } from 'react';
 import { RouteThumbnail } from '@/components/charts';
 import { Card, Column, Row, SportIcon, Text } from '@/components/common';

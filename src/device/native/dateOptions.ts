@@ -1,5 +1,5 @@
 import { getLocalMidnight, type CalendarDate } from '@taperline/domain/dates';
-import { endOfDay } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
 import { clampDate, type DateLimits } from '../DatePickerSheet';
 
 interface DateOptions {

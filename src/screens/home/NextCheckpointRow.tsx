@@ -1,6 +1,6 @@
 import { getRaceStart } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider, ListRow } from '@/components/common';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getGoalTimeSec, getRaceStart } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
 import { formatClockTime, formatMinutes } from '@taperline/domain/units';
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {

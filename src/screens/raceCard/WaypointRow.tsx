@@ -4,7 +4,7 @@ import type { RaceCardRow } from '@taperline/domain/raceCard';
 import { getRaceStart } from '@taperline/domain/races';
 import type { PlannedRace } from '@taperline/domain/records';
 import { formatClockTime, formatMinutes } from '@taperline/domain/units';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Figure, Row, Text } from '@/components/common';

@@ -1,6 +1,6 @@
 import { summarizeRace } from '@taperline/domain/races';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { pickDate } from '../../../test/app/actions';
 import { buildErrorResponse } from '../../../test/app/fakeApi';
 import { renderApp } from '../../../test/app/renderApp';

@@ -11,7 +11,8 @@ import {
   MAX_DISTANCE_KM,
   type Activity,
 } from '@taperline/domain/records';
-import { startOfHour, subHours } from 'date-fns';
+import { startOfHour } from 'date-fns/startOfHour';
+import { subHours } from 'date-fns/subHours';
 import * as yup from 'yup';
 import { i18n } from '@/i18n';
 

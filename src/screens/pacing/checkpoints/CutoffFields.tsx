@@ -2,7 +2,7 @@ import { CUTOFF_TYPES } from '@taperline/domain/pacing';
 import { getRaceStart } from '@taperline/domain/races';
 import { MAX_DURATION_MIN, type PlannedRace } from '@taperline/domain/records';
 import { formatMinutes } from '@taperline/domain/units';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DurationField, SegmentedField, TimeOfDayField, useFormField } from '@/components/forms';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { findRacePosition, getKmAtElapsedSec, listDarkPeriods } from '@taperline/domain/pacing';
 import { getRaceStart } from '@taperline/domain/races';
 import { formatMinutes } from '@taperline/domain/units';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Notice, RowGroup } from '@/components/common';
