@@ -11,6 +11,7 @@ import {
   type SyncChange,
 } from '@taperline/domain/sync';
 import { group } from 'd3-array';
+import isEqual from 'fast-deep-equal';
 import {
   appendChanges,
   deleteEntries,
@@ -24,6 +25,7 @@ import {
 import { deleteServerCopies, findServerCopies, saveServerCopies } from './serverCopies';
 import type { OwnerScope } from './sql';
 import {
+  findStampedRecords,
   getRecordKey,
   indexByRecordKey,
   listStampedRecords,
@@ -33,7 +35,11 @@ import {
   type StampedRecord,
 } from './stampedRecords';
 
-// Each function here runs inside a transaction and returns the records whose rows it changed.
+// Each exported function runs inside a transaction and returns the records whose rows it changed.
+
+function hasSameState(record: StampedFields, other: StampedFields | undefined): boolean {
+  return isEqual(record.stamps, other?.stamps) && isEqual(record.fields, other?.fields);
+}
 
 /** Recomputes the rows of `refs` from their server copies and their outbox entries. */
 export async function rebuildRecords(
@@ -49,16 +55,19 @@ export async function rebuildRecords(
     records.set(key, { kind: entry.kind, id: entry.id, ...mergeChange(current, entry) });
   }
   const queuedKeys = new Set(entries.map(getRecordKey));
-  await saveStampedRecords(scope, [...records.values()]);
-  await purgeRecords(
-    scope,
-    refs.filter((ref) => !records.has(getRecordKey(ref))),
+  // Every local edit returns in the next pull, which then changes no row and refetches no query.
+  const storedRecords = indexByRecordKey(await findStampedRecords(scope, refs));
+  const changedRecords = [...records.values()].filter(
+    (record) => !hasSameState(record, storedRecords.get(getRecordKey(record))),
   );
+  const purgedRefs = refs.filter((ref) => !records.has(getRecordKey(ref)));
+  await saveStampedRecords(scope, changedRecords);
+  await purgeRecords(scope, purgedRefs);
   await deleteServerCopies(
     scope,
     refs.filter((ref) => !queuedKeys.has(getRecordKey(ref))),
   );
-  return refs;
+  return [...changedRecords, ...purgedRefs];
 }
 
 export async function storePulledRecords(
@@ -68,10 +77,10 @@ export async function storePulledRecords(
   const queuedKeys = new Set((await listEntriesOfRecords(scope, records)).map(getRecordKey));
   const byIsQueued = group(records, (record) => queuedKeys.has(getRecordKey(record)));
   const queuedRecords = byIsQueued.get(true) ?? [];
-  await saveStampedRecords(scope, byIsQueued.get(false) ?? []);
+  const unqueuedRecords = byIsQueued.get(false) ?? [];
+  await saveStampedRecords(scope, unqueuedRecords);
   await saveServerCopies(scope, queuedRecords);
-  await rebuildRecords(scope, queuedRecords);
-  return records;
+  return [...unqueuedRecords, ...(await rebuildRecords(scope, queuedRecords))];
 }
 
 /** True when `record` has the stamp of `change`, or a later one, on every field of `change`. */

@@ -87,9 +87,9 @@ async function storePage(
   scope: OwnerScope,
   { records, cursor, hasMore }: PullResponse,
 ): Promise<readonly RecordRef[]> {
-  await storePulledRecords(scope, records);
+  const changedRefs = await storePulledRecords(scope, records);
   await updateSyncState(scope, hasMore ? { cursor } : { cursor, hasCompletedPull: true });
-  return hasMore ? records : [...records, ...(await settleAnsweredEntries(scope))];
+  return hasMore ? changedRefs : [...changedRefs, ...(await settleAnsweredEntries(scope))];
 }
 
 export function createReplica({ database, ownerId, onChange }: ReplicaOptions): Replica {

@@ -35,15 +35,19 @@ export async function createTestPhone({
   const settings = { clockSkewMs, isPro };
   const transport = { ...(options.transport ?? createMemorySyncServer()) };
   const getNowMs = () => Date.now() + settings.clockSkewMs;
-  const ignoreChange = async () => undefined;
   const store = createRecordStore({
     database,
     ownerId,
     getNowMs,
     isPro: () => settings.isPro,
-    onWrite: ignoreChange,
+    onWrite: async () => undefined,
   });
-  const replica = createReplica({ database, ownerId, onChange: ignoreChange });
+  const kindsChangedBySync: RecordKind[] = [];
+  const replica = createReplica({
+    database,
+    ownerId,
+    onChange: async (kinds) => void kindsChangedBySync.push(...kinds),
+  });
   const pullProgress: PullProgress[] = [];
   const engine = createSyncEngine({
     replica,
@@ -59,6 +63,7 @@ export async function createTestPhone({
     settings,
     transport,
     pullProgress,
+    kindsChangedBySync,
     async createRecord<Kind extends RecordKind>(
       kind: Kind,
       fields: NewFieldsOf<Kind>,
