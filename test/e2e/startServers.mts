@@ -1,33 +1,7 @@
-// Serves the static export and the dev server on ephemeral ports, until SIGTERM.
-import fastifyStatic from '@fastify/static';
-import Fastify from 'fastify';
-import { existsSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
-import { startDevServer } from '../../dev/server/startDevServer';
-import { createTestDatabase } from '../server/testDatabase';
+// Playwright's `webServer` command. It runs until SIGTERM.
+import { startBrowserServers } from './servers.mjs';
 
-const EXPORT_DIRECTORY = fileURLToPath(new URL('../../dev/browser/dist', import.meta.url));
-
-if (!existsSync(EXPORT_DIRECTORY)) {
-  throw new Error(`${EXPORT_DIRECTORY} does not exist. Run \`npm run export:browser\` first.`);
-}
-
-const appServer = Fastify({ forceCloseConnections: true });
-await appServer.register(fastifyStatic, { root: EXPORT_DIRECTORY });
-appServer.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
-const appUrl = await appServer.listen({ host: '127.0.0.1', port: 0 });
-
-const database = await createTestDatabase();
-const apiServer = await startDevServer({
-  databaseUrl: database.url,
-  port: 0,
-  appOrigins: [appUrl],
-  adminDirectory: fileURLToPath(new URL('../../admin/dist', import.meta.url)),
-});
-
-process.once('SIGTERM', async () => {
-  await Promise.all([appServer.close(), apiServer.close()]);
-  await database.drop();
-});
+const { appUrl, apiServer, close } = await startBrowserServers();
+process.once('SIGTERM', close);
 
 console.log(`app=${appUrl} api=${apiServer.url}`);
