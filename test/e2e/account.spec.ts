@@ -67,6 +67,16 @@ test('a failed submission scrolls to the first invalid field', async ({ openApp 
   await expect(page.getByRole('alert')).toBeInViewport();
 });
 
+test('an imperial range error gives whole limits', async ({ openApp }) => {
+  const { page } = await openApp({ profile: null });
+  await page.getByRole('radio', { name: /Imperial/ }).click();
+  await page.getByRole('textbox', { name: 'Weight' }).fill('16');
+
+  await page.getByRole('button', { name: 'Continue' }).click();
+
+  await expect(page.getByText('Enter 67 to 440.')).toBeVisible();
+});
+
 test('signing in offline shows the retry message', async ({ openPhone }) => {
   const page = await openPhone();
   const signInButton = page.getByRole('button', { name: 'Sign in' });

@@ -16,6 +16,8 @@ export interface NumberCodec {
   /** Returns every value that `text` can mean. */
   parseText: (text: string) => number[];
   formatValue: (value: number) => string;
+  /** Formats a limit of the field's range, if not as `formatValue` does. */
+  formatLimit?: (value: number, roundInward: (value: number) => number) => string;
   /** Returns true when `text` means its first value even though a second is in range. */
   isUnambiguous?: (text: string) => boolean;
   malformedMessage: string;
@@ -67,12 +69,18 @@ export function NumericField({
 
   function describeError(schemaError: string): string {
     if (value !== null && (value < min || value > max)) {
-      return t('forms.errors.range', { min: codec.formatValue(min), max: codec.formatValue(max) });
+      const formatLimit: NumberCodec['formatLimit'] = codec.formatLimit ?? codec.formatValue;
+      return t('forms.errors.range', {
+        min: formatLimit(min, Math.ceil),
+        max: formatLimit(max, Math.floor),
+      });
     }
     return input?.error ?? schemaError;
   }
 
   const formattedValue = value === null || Number.isNaN(value) ? '' : codec.formatValue(value);
+  // A time typed without colons shows how it is read, in place of the unit.
+  const hasPreview = input && formattedValue.includes(':') && !input.text.includes(':');
   return (
     <TextBox
       keyboardType={min < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
@@ -82,6 +90,7 @@ export function NumericField({
       onChangeText={handleChange}
       onBlur={handleBlur}
       {...props}
+      unit={hasPreview ? `= ${formattedValue}` : props.unit}
     />
   );
 }

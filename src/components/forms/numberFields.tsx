@@ -14,6 +14,7 @@ import { useUnits } from '@/i18n/units';
 import { NumericField, type NumberCodec, type NumericFieldProps } from './NumericField';
 
 const MAX_EDITED_DECIMALS = 3;
+const MIN_ROUNDED_LIMIT = 10;
 
 function useDecimalCodec(): NumberCodec {
   const { t } = useTranslation();
@@ -43,6 +44,17 @@ export function QuantityField({
   const units = useUnits();
   const decimalCodec = useDecimalCodec();
   const parseText = (text: string): number[] => parseQuantity(text, quantity, units.system);
+
+  /** Shows a converted limit such as 66.139 lb as 67. */
+  function formatLimit(value: number, roundInward: (value: number) => number): string {
+    const limit = Number(
+      convertToDisplay(quantity, value, units.system).toFixed(MAX_EDITED_DECIMALS),
+    );
+    return decimalCodec.formatValue(
+      Math.abs(limit) < MIN_ROUNDED_LIMIT ? limit : roundInward(limit),
+    );
+  }
+
   const codec: NumberCodec = isPaceQuantity(quantity)
     ? {
         parseText,
@@ -52,6 +64,7 @@ export function QuantityField({
     : {
         ...decimalCodec,
         parseText,
+        formatLimit,
         formatValue: (value) =>
           decimalCodec.formatValue(convertToDisplay(quantity, value, units.system)),
       };
