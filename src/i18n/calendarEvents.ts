@@ -34,7 +34,8 @@ function describeStep(
     return [i18n.t('workouts.repeatCount', { repeats: step.repeats }), ...lines].join('\n');
   }
   const name = i18n.t(`workouts.stepTypes.${step.type}`);
-  return `${name} ${formatStepLength(step, sport, units)}, ${formatStepTarget(step, sport, settings, units)}`;
+  const text = `${name} ${formatStepLength(step, sport, units)}, ${formatStepTarget(step, sport, settings, units)}`;
+  return step.note ? `${text} (${step.note})` : text;
 }
 
 export function buildWorkoutEvent(

@@ -131,6 +131,28 @@ test('a workout starts from a session of the library', async ({ openApp }) => {
     .toMatchObject([{ title: expect.stringMatching(/^Threshold/), purpose: 'hard' }]);
 });
 
+test('a time typed without a colon shows how it is read', async ({ openApp }) => {
+  const { page } = await openApp();
+  await openNewWorkout(page);
+  await getButton(page, 'Add step').click();
+
+  await getField(page, 'Duration').fill('130');
+
+  await expect(page.getByText('= 1:30')).toBeVisible();
+});
+
+test('a new swim step is in yards for imperial units', async ({ openApp }) => {
+  const { page } = await openApp({ profile: { units: 'imperial' } });
+  await openNewWorkout(page);
+  await getButton(page, 'Sport, Run').click();
+  await page.getByRole('radio', { name: 'Swim' }).click();
+
+  await getButton(page, 'Add step').click();
+  await getButton(page, 'Done').click();
+
+  await expect(getButton(page, 'Interval Z2 · Endurance 200 yd')).toBeVisible();
+});
+
 test('leaving with unsaved changes asks first', async ({ openApp }) => {
   const { page } = await openApp();
   await openNewWorkout(page, 'Hills');

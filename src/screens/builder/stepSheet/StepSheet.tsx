@@ -3,14 +3,17 @@ import {
   type EnduranceSport,
   type EnduranceStep,
   type StepType,
+  type UnitSystem,
   type WorkoutStep,
 } from '@taperline/domain/records';
+import { convertToStored } from '@taperline/domain/units';
 import { getStep, isEnduranceStep, setStep, type StepPath } from '@taperline/domain/workouts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Row, type IconName } from '@/components/common';
 import { FormSheet, NumberField, TextField, useForm } from '@/components/forms';
+import { useUnits } from '@/i18n/units';
 import { LengthFields } from './LengthFields';
 import { LiveResult } from './LiveResult';
 import {
@@ -29,11 +32,13 @@ const TYPE_ICONS: Record<StepType, IconName> = {
   cooldown: 'trending-down',
 };
 
-const NEW_STEP: EnduranceStep = {
-  type: 'interval',
-  durationSec: 600,
-  target: { zone: DEFAULT_ZONE },
-};
+function buildNewStep(sport: EnduranceSport, system: UnitSystem): EnduranceStep {
+  const length =
+    sport === 'swim'
+      ? { distanceM: convertToStored('swimDistance', 200, system) }
+      : { durationSec: 600 };
+  return { type: 'interval', ...length, target: { zone: DEFAULT_ZONE } };
+}
 
 export interface StepSheetProps {
   steps: WorkoutStep[];
@@ -51,12 +56,13 @@ export function StepSheet({
   onClose,
 }: StepSheetProps & { sport: EnduranceSport }): ReactNode {
   const { t } = useTranslation();
+  const { system } = useUnits();
   const savedStep = getStep(steps, path);
   const schema = buildStepSchema(sport);
   const form = useForm({
     schema,
     initialValues: convertStepToValues(
-      savedStep && isEnduranceStep(savedStep) ? savedStep : NEW_STEP,
+      savedStep && isEnduranceStep(savedStep) ? savedStep : buildNewStep(sport, system),
       sport,
     ),
     onSubmit(values) {

@@ -3,7 +3,7 @@ import { estimateStep, isStrengthSet, type StepPath } from '@taperline/domain/wo
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Column, Text, Touchable } from '@/components/common';
+import { Column, Row, Text, Touchable } from '@/components/common';
 import { DropTarget, useDragSourceStyle } from '@/components/drag';
 import { useZoneSettings } from '@/hooks';
 import { useUnits } from '@/i18n/units';
@@ -62,19 +62,23 @@ export function StepRow({ editor, step, path }: StepRowProps): ReactNode {
       <Touchable onPress={() => editor.openSheet(path)} style={styles.content}>
         <View style={[styles.zoneBar, { backgroundColor: color }]} />
         <Column fill>
-          <Text variant="strong">{title}</Text>
-          <Text variant="caption" tone="secondary">
-            {target}
-          </Text>
+          <Row gap="sm">
+            <Column fill>
+              <Text variant="strong">{title}</Text>
+              <Text variant="caption" tone="secondary">
+                {target}
+              </Text>
+            </Column>
+            <Text variant="section" isTabular>
+              {length}
+            </Text>
+          </Row>
           {note ? (
             <Text variant="caption" tone="muted">
               {note}
             </Text>
           ) : null}
         </Column>
-        <Text variant="section" isTabular>
-          {length}
-        </Text>
       </Touchable>
       <StepHandle editor={editor} path={path} title={title} />
     </DropTarget>
