@@ -6,6 +6,7 @@ import {
   View,
   type ScrollView,
   type ScrollViewProps,
+  type ViewProps,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +20,10 @@ function useBottomInset(): number {
 }
 
 /** A screen's root. It keeps its header and `ScreenBody` clear of the status bar and keyboard. */
-export function Screen({ children }: { children: ReactNode }): ReactNode {
+export function Screen({
+  onLayout,
+  children,
+}: Pick<ViewProps, 'onLayout' | 'children'>): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
@@ -28,6 +32,7 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
+      onLayout={onLayout}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       {children}

@@ -9,6 +9,7 @@ export const calendar = {
   restDay: 'Rest day',
   addOnRestDay: 'Rest day. Add a workout on {{date}}',
   raceDay: 'Race day · {{distance}}',
+  raceResult: 'Finished in {{time}}',
   recorded: 'Recorded · {{volume}}',
   dragHint: 'Hold a workout to drag it',
   moveTo: 'Move to…',

@@ -20,6 +20,8 @@ import { PeriodHeader } from './PeriodHeader';
 import { WeekView } from './WeekView';
 
 const SKELETON_HEIGHTS = [76, 58, 58, 58, 58, 58, 58, 58];
+/** On a shorter screen the day panel covers most of the month, so it opens only on a press. */
+const MIN_HEIGHT_WITH_DAY_PANEL = 700;
 
 export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): ReactNode {
   const { t } = useTranslation();
@@ -27,11 +29,19 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): 
   const selectedDate = route.params?.date ?? today;
   const [view, setView] = useState<CalendarView>('week');
   const periodQuery = useCalendarPeriod(view, selectedDate);
+  const [openedDate, setOpenedDate] = useState<CalendarDate | null>(null);
+  const [screenHeight, setScreenHeight] = useState(Infinity);
+  const hasDayPanel = screenHeight >= MIN_HEIGHT_WITH_DAY_PANEL || openedDate === selectedDate;
 
   const selectDate = (date: CalendarDate | undefined): void => navigation.setParams({ date });
 
+  function toggleDay(date: CalendarDate): void {
+    selectDate(date);
+    setOpenedDate(date === openedDate ? null : date);
+  }
+
   return (
-    <Screen>
+    <Screen onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height || Infinity)}>
       <LargeTitleBar title={t('common.tabs.calendar')}>
         <SegmentedControl
           label={t('calendar.view')}
@@ -54,11 +64,12 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): 
         />
       )}
       <DragScreenBody
+        // Resets the scroll position when the view changes.
+        key={view}
         refresh={usePullToRefresh()}
         footer={
-          periodQuery.data?.view === 'month' && (
-            <SelectedDayPanel days={periodQuery.data.days} date={selectedDate} />
-          )
+          periodQuery.data?.view === 'month' &&
+          hasDayPanel && <SelectedDayPanel days={periodQuery.data.days} date={selectedDate} />
         }
       >
         <AsyncContent source={periodQuery} skeletonHeights={SKELETON_HEIGHTS}>
@@ -67,7 +78,7 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): 
               {period.view === 'week' ? (
                 <WeekView days={period.days} />
               ) : (
-                <MonthView period={period} selectedDate={selectedDate} onSelectDate={selectDate} />
+                <MonthView period={period} selectedDate={selectedDate} onSelectDate={toggleDay} />
               )}
               <ExportRow />
             </>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { CalendarDate } from '@taperline/domain/dates';
 import type { ActivitySummary } from '@taperline/domain/load';
 import type { PlannedRace } from '@taperline/domain/records';
+import { formatClockTime } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Icon, IconDisc, SportDisc, Text, Touchable } from '@/components/common';
@@ -16,13 +17,15 @@ export function RaceEntry({ race }: { race: PlannedRace }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const units = useUnits();
+  const detail =
+    race.status === 'finished' && race.resultTimeSec
+      ? t('calendar.raceResult', { time: formatClockTime(race.resultTimeSec) })
+      : t('calendar.raceDay', { distance: units.formatQuantity('distance', race.distanceKm) });
   return (
     <EntryCard
       leading={<IconDisc name="flag" size={34} />}
       title={race.name}
-      detail={t('calendar.raceDay', {
-        distance: units.formatQuantity('distance', race.distanceKm),
-      })}
+      detail={detail}
       style={useStyles().race}
       onPress={() => navigation.navigate('Race', { raceId: race.id })}
     />
