@@ -1,5 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { computeFitnessGain, getFitnessGainRange } from '@taperline/domain/plans';
+import {
+  computeFitnessGain,
+  findMissedTraining,
+  findPlanChange,
+  getFitnessGainRange,
+  type AdjustmentReason,
+} from '@taperline/domain/plans';
 import type { PlannedRace, TrainingPlan } from '@taperline/domain/records';
 import { useMemo } from 'react';
 import {
@@ -10,7 +16,7 @@ import {
   type PlanFormSource,
 } from '@/db/planQueries';
 import { useToday } from './useClock';
-import { useRecordQuery } from './useRecords';
+import { useRecordQuery, useRecords } from './useRecords';
 import { useTrainingLog } from './useWorkouts';
 
 export type { ActivePlan, PlanFormSource };
@@ -25,11 +31,15 @@ export function useActivePlan(raceId: string): UseQueryResult<ActivePlan | null>
   });
 }
 
-/** Returns the fitness gained since `plan` started; undefined while it loads. */
-export function useFitnessGain({ startDate }: TrainingPlan): number | undefined {
+/** Returns the fitness gained from the plan's start to today or race day; undefined while it loads. */
+export function useFitnessGain({ startDate, request }: TrainingPlan): number | undefined {
   const today = useToday();
-  const log = useTrainingLog(getFitnessGainRange(startDate, today)).data;
-  return useMemo(() => log && computeFitnessGain(log, startDate, today), [log, startDate, today]);
+  const endDate = request && request.race.date < today ? request.race.date : today;
+  const log = useTrainingLog(getFitnessGainRange(startDate, endDate)).data;
+  return useMemo(
+    () => log && computeFitnessGain(log, startDate, endDate),
+    [log, startDate, endDate],
+  );
 }
 
 /** `data` is null when the race no longer exists. */
@@ -54,4 +64,14 @@ export function useOverlappingPlanRace(race: PlannedRace): PlannedRace | null | 
     enabled: race.date >= useToday(),
   });
   return data && (data[0]?.race ?? null);
+}
+
+/** Returns why the plan of an upcoming race should be adjusted, or null. */
+export function useAdjustmentReason(race: PlannedRace): AdjustmentReason | null {
+  const today = useToday();
+  const races = useRecords('plannedRace').data;
+  const source = usePlanFormSource(race.id).data;
+  if (!races || !source?.plan?.request || race.date <= today) return null;
+  const change = findPlanChange(source.plan.request, source.race, races, today);
+  return change ?? (findMissedTraining(source.plan, source.log, today) && 'training_missed');
 }

@@ -93,6 +93,19 @@ test('ten missed days prompt a lighter restart on a small phone', async ({ openA
   await saveScreenshots(page, 'plan-restarted');
 });
 
+test('Home offers an adjustment after ten missed days', async ({ openApp }) => {
+  const records = buildPlanRecords({ lastDoneDay: -11 });
+  const { page } = await openApp({ isPro: true, profile: PROFILE, records });
+  await page.getByRole('button', { name: 'Adjust', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Remove Missed days' })).toBeVisible();
+});
+
+test('the verdict is hidden after ten missed days', async ({ openApp }) => {
+  const page = await openPlanTab(openApp, { lastDoneDay: -11 });
+  await expect(page.getByText('Workouts to go')).toBeVisible();
+  await expect(page.getByText('On track for 3:15:00')).toBeHidden();
+});
+
 test('a moved race gets a plan that ends on its new date', async ({ openApp }) => {
   const page = await openPlanTab(openApp, { raceDay: 114 });
   await expect(page.getByText(/^20 weeks/)).toBeVisible();

@@ -1,3 +1,4 @@
+export * from './AdjustmentNotice';
 export * from './CatalogueRaceCard';
 export * from './MarginBadge';
 export * from './PosterLink';

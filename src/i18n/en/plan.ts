@@ -122,7 +122,7 @@ export const plan = {
     missing: 'This block is no longer part of the plan.',
   },
   changes: {
-    race_changed: 'This race has changed since the plan was made.',
+    race_changed: 'Your race has changed since the plan was made.',
     goal_changed: 'Your goal has changed since the plan was made.',
     season_changed: 'Your other races have changed. Adjust the plan to fit around them.',
     training_missed:

@@ -4,9 +4,10 @@ import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Notice } from '@/components/common';
-import { PosterLink, RaceResult } from '@/components/races';
-import { useRecords, useToday } from '@/hooks';
+import { AdjustmentNotice, PosterLink, RaceResult } from '@/components/races';
+import { useIsPro, useRecords, useToday } from '@/hooks';
 import { useCatalogueUpdate } from '@/hooks/useCatalogue';
+import { useAdjustmentReason } from '@/hooks/usePlans';
 import { useOpenRaces, usePredictedFinishSec } from '@/hooks/useRaces';
 import { formatCalendarDate } from '@/i18n/dates';
 import { RaceLinkCard } from './RaceLinkCard';
@@ -27,6 +28,12 @@ function UpdateNotice({ race }: { race: PlannedRace }): ReactNode {
   );
 }
 
+function PlanPrompt({ race }: { race: PlannedRace }): ReactNode {
+  const isPro = useIsPro();
+  const reason = useAdjustmentReason(race);
+  return isPro && reason ? <AdjustmentNotice raceId={race.id} reason={reason} /> : null;
+}
+
 function RecentResultCard({ race }: { race: PlannedRace }): ReactNode {
   return (
     <>
@@ -40,7 +47,7 @@ function RecentResultCard({ race }: { race: PlannedRace }): ReactNode {
   );
 }
 
-/** Catalogue changes to review, past races without a result, and the past week's results. */
+/** Catalogue changes to review, a plan to adjust, past races without a result, and the past week's results. */
 export function RacePrompts(): ReactNode {
   const openRaces = useOpenRaces(['planned', 'racing', 'awaitingResult']).data;
   const startedRaces = useOpenRaces(['racing', 'awaitingResult']).data;
@@ -52,11 +59,13 @@ export function RacePrompts(): ReactNode {
     orderBy: 'date',
     descending: true,
   }).data;
+  const trainedRace = openRaces?.find((race) => race.activePlanId);
   return (
     <>
       {openRaces?.map((race) => (
         <UpdateNotice key={race.id} race={race} />
       ))}
+      {trainedRace && <PlanPrompt race={trainedRace} />}
       {startedRaces?.map((race) => (
         <ResultPrompt key={race.id} race={race} />
       ))}

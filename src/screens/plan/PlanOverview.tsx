@@ -3,13 +3,14 @@ import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ReadOnlyNotice, Row, ScreenBody } from '@/components/common';
+import { AdjustmentNotice } from '@/components/races';
 import { useIsPro, usePullToRefresh, useToday } from '@/hooks';
-import type { ActivePlan } from '@/hooks/usePlans';
+import { useAdjustmentReason, type ActivePlan } from '@/hooks/usePlans';
 import { buildCalendarParams } from '@/navigation/tabParams';
 import { BlockList } from './BlockList';
-import { PlanChangeNotice } from './PlanChangeNotice';
 import { PlanWarnings } from './PlanWarnings';
 import { ProgressFigures } from './ProgressFigures';
+import { UndoNotice } from './UndoNotice';
 import { VerdictCard } from './VerdictCard';
 import { VolumeCard } from './VolumeCard';
 
@@ -22,7 +23,11 @@ export function PlanOverview({
   const navigation = useNavigation();
   const isPro = useIsPro();
   const today = useToday();
-  const isAdjustable = isPro && race.date > today;
+  const isUpcoming = race.date > today;
+  const isAdjustable = isPro && isUpcoming;
+  const adjustmentReason = useAdjustmentReason(race);
+  // The verdict predicts a race that is still ahead, from a plan that is being followed.
+  const isVerdictCurrent = race.status === 'planned' && race.date >= today && !adjustmentReason;
 
   function openCalendar(): void {
     const workouts = progress.weeks.flatMap((week) => week.workouts);
@@ -46,11 +51,17 @@ export function PlanOverview({
 
   return (
     <ScreenBody footer={footer} refresh={usePullToRefresh()}>
-      {!isPro && <ReadOnlyNotice raceId={race.id} />}
-      {isAdjustable && <PlanChangeNotice race={race} plan={plan} />}
+      {!isPro && isUpcoming && <ReadOnlyNotice raceId={race.id} />}
+      {isAdjustable && adjustmentReason && (
+        <AdjustmentNotice raceId={race.id} reason={adjustmentReason} />
+      )}
+      {isAdjustable && !adjustmentReason && <UndoNotice plan={plan} />}
       <PlanWarnings warnings={plan.warnings} startDate={plan.startDate} />
-      <VerdictCard verdict={plan.verdict} goalTimeSec={plan.request?.goal.timeSec}>
-        <ProgressFigures plan={plan} progress={progress} />
+      <VerdictCard
+        verdict={isVerdictCurrent ? plan.verdict : null}
+        goalTimeSec={plan.request?.goal.timeSec}
+      >
+        <ProgressFigures plan={plan} progress={progress} hasPrediction={isVerdictCurrent} />
       </VerdictCard>
       <VolumeCard progress={progress} />
       <BlockList raceId={race.id} blocks={plan.blocks} weeks={progress.weeks} />

@@ -31,7 +31,7 @@ function WorkoutRow({
     <ListRow
       title={workout.title}
       hint={joinFacts(
-        formatCalendarDate(workout.date),
+        formatCalendarDate(workout.date, 'weekday'),
         formatMinutes(workout.estDurationMin),
         distance,
         statusLabel,

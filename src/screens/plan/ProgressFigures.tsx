@@ -5,13 +5,17 @@ import { useFitnessGain, type ActivePlan } from '@/hooks/usePlans';
 import { useUnits } from '@/i18n/units';
 import { formatPrediction } from './verdictText';
 
-export function ProgressFigures({ plan, progress }: ActivePlan): ReactNode {
+export function ProgressFigures({
+  plan,
+  progress,
+  hasPrediction,
+}: ActivePlan & { hasPrediction: boolean }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useUnits();
   const fitnessGain = useFitnessGain(plan);
   const formatGain = (gain: number): string => (gain >= 0.5 ? '+' : '') + formatNumber(gain);
   const { doneCount, dueCount, workoutCount } = progress;
-  const prediction = plan.verdict?.predictedFinish;
+  const prediction = hasPrediction && plan.verdict?.predictedFinish;
 
   const figures: LabelledFigure[] = [
     {

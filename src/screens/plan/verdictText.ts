@@ -1,5 +1,5 @@
 import type { PlanVerdict, VerdictReason, VerdictRemedy } from '@taperline/domain/records';
-import { formatClockTime, formatHoursAndMinutes, formatMinutes } from '@taperline/domain/units';
+import { formatClockTime, formatMinutes } from '@taperline/domain/units';
 import type { TFunction } from 'i18next';
 
 interface VerdictText {
@@ -10,7 +10,7 @@ interface VerdictText {
 
 /** From an hour on, a prediction is shown to the minute: its seconds would be false precision. */
 export function formatPrediction(timeSec: number): string {
-  return timeSec < 3600 ? formatClockTime(timeSec) : formatHoursAndMinutes(timeSec / 60);
+  return timeSec < 3600 ? formatClockTime(timeSec) : formatMinutes(timeSec / 60);
 }
 
 function describeReason(

@@ -91,6 +91,11 @@ describe('a break', () => {
     expect(restartMin).toBeLessThanOrEqual(fraction * 360);
   });
 
+  it('of the last 35 days restarts at no less than an hour a week', () => {
+    const plan = buildPlan({ recent: { weeklyHours: 1 }, breaks: [buildBreak('missed', -34, 0)] });
+    expect(sumMinutes(listWorkoutsBetween(plan, 1, 7))).toBe(60);
+  });
+
   it('of the next 35 days restarts at half of the volume', () => {
     const plan = buildPlan({ breaks: [buildBreak('travel', 1, 35)] });
     expect(sumMinutes(listWorkoutsBetween(plan, 36, 42))).toBe(180);

@@ -6,6 +6,7 @@ import type { CalendarWeek } from './trainingDays';
 
 /** The fraction of the earlier level that may return each week after a short break. */
 const WEEKLY_RETURN_FRACTION = 0.15;
+const MIN_RESTART_WEEK_MIN = 60;
 
 function getLevelBeforeBreak({ from }: TrainingBreak, history: TrainingHistory): TrainingLevel {
   const weeks = history.weeks.filter((week) => week.calendar.endDate < from);
@@ -22,7 +23,8 @@ export function resetBaselineAfterLongBreak(history: TrainingHistory, week: Cale
   if (!trainingBreak || trainingBreak === previousBreak || !isLongBreak(trainingBreak)) return;
 
   const earlierLevel = getLevelBeforeBreak(trainingBreak, history);
-  history.baseline = scaleLevel(earlierLevel, getRestartFraction(trainingBreak));
+  const { weekMin, longestMin } = scaleLevel(earlierLevel, getRestartFraction(trainingBreak));
+  history.baseline = { weekMin: Math.max(weekMin, MIN_RESTART_WEEK_MIN), longestMin };
   history.baselineOffset = week.startOffset - 1;
   history.firstWeekIndex = history.weeks.length;
 }

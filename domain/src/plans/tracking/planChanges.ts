@@ -9,7 +9,8 @@ import { getFirstCoveredDate, listCurrentBreaks, type PlanOrigin } from './adjus
 import { listCompletedTraining } from './recentTraining';
 import { listOtherRaces } from './season';
 
-export type PlanChange = 'race_changed' | 'goal_changed' | 'season_changed';
+type PlanChange = 'race_changed' | 'goal_changed' | 'season_changed';
+export type AdjustmentReason = PlanChange | 'training_missed';
 
 function serializeSeason(otherRaces: readonly OtherRace[]): string {
   return otherRaces.map((race) => [race.date, race.distanceKm, race.priority, race.hasPlan]).join();
