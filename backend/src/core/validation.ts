@@ -1,5 +1,7 @@
 import { isCalendarDate, isTimeZone } from '@taperline/domain/dates';
-import { Ajv, type ErrorObject, type Options } from 'ajv';
+import { Ajv, type ErrorObject, type Options, type ValidateFunction } from 'ajv';
+import type * as yup from 'yup';
+import { toJsonSchema } from './jsonSchema';
 
 // PostgreSQL can store neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\p{Surrogate}]/u;
@@ -50,6 +52,12 @@ export const jsonAjv = createAjv({ coerceTypes: false });
 
 /** For query strings and path parameters, whose values all arrive as strings. */
 export const urlAjv = createAjv({ coerceTypes: 'array' });
+
+export function compileValidator<Schema extends yup.AnySchema>(
+  schema: Schema,
+): ValidateFunction<yup.InferType<Schema>> {
+  return jsonAjv.compile(toJsonSchema(schema));
+}
 
 export interface ValidationFailure {
   field: string;

@@ -1,12 +1,11 @@
 import * as yup from 'yup';
 import {
-  compileParser,
-  readJson,
   sendProviderRequest,
   type FailureClassifier,
   type ProviderRequest,
   type ProviderResponse,
 } from './providerHttp';
+import { compileParser, readJson } from './providerParsing';
 import type { ProviderSettings } from './providerSettings';
 
 export interface ProviderTokens {

@@ -57,13 +57,13 @@ export type ProviderEvent =
   | { type: 'listChanged' }
   | { type: 'accessRevoked' };
 
+export interface WebhookDelivery {
+  externalUserId: string;
+  event: ProviderEvent;
+}
+
 export interface ProviderWebhook {
   isAuthentic(request: WebhookRequest): boolean;
   /** Returns undefined for an event that needs no action. */
-  parseEvent(body: Buffer): { externalUserId: string; event: ProviderEvent } | undefined;
-}
-
-/** Reads the id of a list entry that has not been validated. */
-export function readEntryId(entry: unknown, propertyName: string): string {
-  return String((entry as Record<string, unknown> | null)?.[propertyName] || 'unidentified');
+  parseEvent(body: Buffer): WebhookDelivery | undefined;
 }

@@ -1,8 +1,6 @@
 import type { ConnectionErrorCode } from '@taperline/domain/connections';
-import type * as yup from 'yup';
-import { toJsonSchema } from '../core/jsonSchema';
-import { describeValidationErrors, jsonAjv } from '../core/validation';
 import { ProviderError } from './providerError';
+import { readJson } from './providerParsing';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const MAX_RESPONSE_BYTES = 50 * 1024 * 1024;
@@ -88,27 +86,13 @@ export async function sendProviderRequest(
   );
 }
 
-export function readJson(body: Buffer | string): unknown {
-  try {
-    return JSON.parse(body.toString());
-  } catch {
-    throw new ProviderError('invalid_response', 'The body is not JSON');
-  }
-}
-
-/** Returns a function that validates a value against `schema` or throws `invalid_response`. */
-export function compileParser<Schema extends yup.AnySchema>(
-  schema: Schema,
-): (value: unknown) => yup.InferType<Schema> {
-  const validate = jsonAjv.compile<yup.InferType<Schema>>(toJsonSchema(schema));
-  return (value) => {
-    if (validate(value)) return value;
-    const { message } = describeValidationErrors(validate.errors, 'body');
-    throw new ProviderError('invalid_response', `Unexpected provider data: ${message}`);
+/** Returns a function that GETs the JSON at a path under `apiUrl`. */
+export function createJsonFetcher(
+  apiUrl: string,
+  classifyFailure: FailureClassifier,
+): (accessToken: string, path: string, query?: ProviderRequest['query']) => Promise<unknown> {
+  return async (accessToken, path, query) => {
+    const request = { url: apiUrl + path, query, accessToken };
+    return readJson((await sendProviderRequest(request, classifyFailure)).body);
   };
-}
-
-/** Parses a header such as `200,2000`. An absent or empty entry is NaN. */
-export function readNumberList(headers: Headers, name: string): number[] {
-  return (headers.get(name) ?? '').split(',').map(Number.parseFloat);
 }

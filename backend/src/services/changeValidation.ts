@@ -1,8 +1,8 @@
 import { defineEnum, defineId, defineInstant, RECORD_KINDS } from '@taperline/domain/records';
-import type { FieldValues, RefusalCode, SyncChange } from '@taperline/domain/sync';
+import type { RefusalCode, SyncChange } from '@taperline/domain/sync';
 import * as yup from 'yup';
 import { toJsonSchema } from '../core/jsonSchema';
-import { describeValidationErrors, jsonAjv } from '../core/validation';
+import { compileValidator, describeValidationErrors, jsonAjv } from '../core/validation';
 import { mapKinds, RECORD_COLUMNS, SYNCED_FIELDS } from '../db/recordColumns';
 
 export interface Refusal {
@@ -27,7 +27,7 @@ const FIELD_VALIDATORS = mapKinds((kind) => {
     fieldName,
     schema.optional().default(undefined),
   ]);
-  return jsonAjv.compile<FieldValues>(toJsonSchema(yup.object(Object.fromEntries(fields))));
+  return compileValidator(yup.object(Object.fromEntries(fields)));
 });
 
 export function isRefusal(value: SyncChange | Refusal): value is Refusal {
@@ -58,7 +58,7 @@ export function parseChange(input: unknown): SyncChange | Refusal {
   }
 
   const { kind, id, updatedAt } = input;
-  // The id comes from the envelope and the owner from the token, whatever `fields` says.
+  // The id comes from the envelope and the owner from the token, regardless of `fields`.
   const { id: _id, userId: _userId, ...fields } = input.fields;
   const unknownName = Object.keys(fields).find((name) => !Object.hasOwn(SYNCED_FIELDS[kind], name));
   if (unknownName !== undefined) {

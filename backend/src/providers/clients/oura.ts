@@ -2,15 +2,9 @@ import { addCalendarDays, getUtcDate } from '@taperline/domain/dates';
 import * as yup from 'yup';
 import { buildClientPost, createOAuthClient } from '../oauth';
 import { collectPages } from '../paging';
-import { readEntryId, type ProviderClient, type RunAuthorized } from '../providerClient';
-import { optionalText } from '../providerFields';
-import {
-  compileParser,
-  readJson,
-  sendProviderRequest,
-  type FailureClassifier,
-  type ProviderRequest,
-} from '../providerHttp';
+import type { ProviderClient, RunAuthorized } from '../providerClient';
+import { createJsonFetcher, sendProviderRequest, type FailureClassifier } from '../providerHttp';
+import { compileParser, optionalText, readEntryId } from '../providerParsing';
 import type { ProviderSettings } from '../providerSettings';
 import { convertOuraDays, convertOuraWorkout } from './ouraDocuments';
 
@@ -34,15 +28,7 @@ export function createOuraClient(settings: ProviderSettings): ProviderClient {
     clientAuthentication: 'fields',
     classifyFailure,
   });
-
-  async function fetchJson(
-    accessToken: string,
-    collection: string,
-    query?: ProviderRequest['query'],
-  ): Promise<unknown> {
-    const request = { url: `${settings.apiUrl}/${collection}`, query, accessToken };
-    return readJson((await sendProviderRequest(request, classifyFailure)).body);
-  }
+  const fetchJson = createJsonFetcher(settings.apiUrl, classifyFailure);
 
   function listCollection(
     runAuthorized: RunAuthorized,
@@ -56,7 +42,7 @@ export function createOuraClient(settings: ProviderSettings): ProviderClient {
     return collectPages('', async (nextToken: string) => {
       const query = { ...dateRange, ...(nextToken && { next_token: nextToken }) };
       const page = parsePage(
-        await runAuthorized((accessToken) => fetchJson(accessToken, collection, query)),
+        await runAuthorized((accessToken) => fetchJson(accessToken, `/${collection}`, query)),
       );
       return { entries: page.data, nextCursor: page.next_token || null };
     });
@@ -67,7 +53,7 @@ export function createOuraClient(settings: ProviderSettings): ProviderClient {
 
     async exchangeCode(code, redirectUri) {
       const { tokens } = await oauth.exchangeCode(code, redirectUri);
-      const { id } = parsePersonalInfo(await fetchJson(tokens.accessToken, 'personal_info'));
+      const { id } = parsePersonalInfo(await fetchJson(tokens.accessToken, '/personal_info'));
       return { tokens, externalUserId: id };
     },
 

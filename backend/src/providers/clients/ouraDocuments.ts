@@ -9,11 +9,15 @@ import { secondsInDay } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import * as yup from 'yup';
-import { toJsonSchema } from '../../core/jsonSchema';
-import { jsonAjv } from '../../core/validation';
+import { compileValidator } from '../../core/validation';
 import type { ProviderActivity } from '../providerClient';
-import { findSport, optionalNumber, optionalText, type SportCodes } from '../providerFields';
-import { compileParser } from '../providerHttp';
+import {
+  compileParser,
+  findSport,
+  optionalNumber,
+  optionalText,
+  type SportCodes,
+} from '../providerParsing';
 
 /** Oura publishes no list of activities, so they are compared in lower case without underscores. */
 const ACTIVITY_NAMES: SportCodes<string> = {
@@ -36,18 +40,15 @@ const parseWorkout = compileParser(
   }),
 );
 
-const scoreSchema = yup.object({
-  day: readinessFields.date,
-  score: readinessFields.readinessScore,
-});
-const sleepPeriodSchema = yup.object({
-  day: readinessFields.date,
-  type: optionalText,
-  total_sleep_duration: readinessFields.sleepSec,
-});
-const isScore = jsonAjv.compile<yup.InferType<typeof scoreSchema>>(toJsonSchema(scoreSchema));
-const isSleepPeriod = jsonAjv.compile<yup.InferType<typeof sleepPeriodSchema>>(
-  toJsonSchema(sleepPeriodSchema),
+const isScore = compileValidator(
+  yup.object({ day: readinessFields.date, score: readinessFields.readinessScore }),
+);
+const isSleepPeriod = compileValidator(
+  yup.object({
+    day: readinessFields.date,
+    type: optionalText,
+    total_sleep_duration: readinessFields.sleepSec,
+  }),
 );
 
 function readUtcOffsetMin(instant: string): number {

@@ -4,21 +4,14 @@ import * as yup from 'yup';
 import { isSameSecret } from '../../core/secrets';
 import { buildClientPost, createOAuthClient } from '../oauth';
 import { collectPages } from '../paging';
-import {
-  readEntryId,
-  type ProviderActivity,
-  type ProviderClient,
-  type ProviderWebhook,
-  type RunAuthorized,
+import type {
+  ProviderActivity,
+  ProviderClient,
+  ProviderWebhook,
+  RunAuthorized,
 } from '../providerClient';
-import {
-  compileParser,
-  readJson,
-  readNumberList,
-  sendProviderRequest,
-  type FailureClassifier,
-  type ProviderRequest,
-} from '../providerHttp';
+import { sendProviderRequest, type FailureClassifier, type ProviderRequest } from '../providerHttp';
+import { compileParser, readEntryId, readJson } from '../providerParsing';
 import type { ProviderSettings } from '../providerSettings';
 import { convertStravaActivity, STREAM_KEYS } from './stravaActivity';
 
@@ -40,6 +33,11 @@ const parseEvent = compileParser(
 /** Reads ids as strings, because they may exceed 2^53 and `JSON.parse` would round them. */
 function readJsonWithTextIds(body: Buffer): unknown {
   return readJson(body.toString().replace(/"(id|object_id|owner_id)"\s*:\s*(\d+)/g, '"$1":"$2"'));
+}
+
+/** Parses a header such as `200,2000`. An absent or empty entry is NaN. */
+function readNumberList(headers: Headers, name: string): number[] {
+  return (headers.get(name) ?? '').split(',').map(Number.parseFloat);
 }
 
 /** The headers hold the 15-minute figure, then the daily one. A day ends at midnight UTC. */
@@ -71,10 +69,12 @@ function createWebhook(secret: string): ProviderWebhook {
         owner_id: externalUserId,
         updates,
       } = parseEvent(readJsonWithTextIds(body));
-      if (objectType === 'activity')
+      if (objectType === 'activity') {
         return { externalUserId, event: { type: 'activityChanged', externalId } };
-      if (updates?.authorized === 'false')
+      }
+      if (updates?.authorized === 'false') {
         return { externalUserId, event: { type: 'accessRevoked' } };
+      }
       return undefined;
     },
   };
@@ -134,11 +134,11 @@ export function createStravaClient(settings: ProviderSettings): ProviderClient {
       ),
 
     async listActivities(runAuthorized, since) {
-      const allEntries = await collectPages(1, async (page: number) => {
-        const query = { after: getUnixTime(since), page, per_page: PAGE_SIZE };
+      const allEntries = await collectPages(1, async (pageNumber: number) => {
+        const query = { after: getUnixTime(since), page: pageNumber, per_page: PAGE_SIZE };
         const entries = parsePage(await fetchJson(runAuthorized, '/athlete/activities', { query }));
         // A short page need not be the last, so only an empty one ends the list.
-        return { entries, nextCursor: entries.length > 0 ? page + 1 : null };
+        return { entries, nextCursor: entries.length > 0 ? pageNumber + 1 : null };
       });
       return allEntries.map((entry) => {
         const externalId = readEntryId(entry, 'id');

@@ -1,8 +1,13 @@
 import type { RawLap, RawSample, Recording } from '@taperline/domain/analysis';
 import { defineInstant } from '@taperline/domain/records';
 import * as yup from 'yup';
-import { findSport, optionalNumber, optionalText, type SportCodes } from '../providerFields';
-import { compileParser } from '../providerHttp';
+import {
+  compileParser,
+  findSport,
+  optionalNumber,
+  optionalText,
+  type SportCodes,
+} from '../providerParsing';
 
 const SPORT_TYPES: SportCodes<string> = {
   swim: ['Swim'],

@@ -5,23 +5,28 @@ import * as yup from 'yup';
 import { isSameSecret } from '../../core/secrets';
 import { createOAuthClient } from '../oauth';
 import { collectPages } from '../paging';
-import {
-  readEntryId,
-  type ProviderActivity,
-  type ProviderClient,
-  type ProviderWebhook,
-  type RunAuthorized,
+import type {
+  ProviderActivity,
+  ProviderClient,
+  ProviderWebhook,
+  RunAuthorized,
 } from '../providerClient';
 import { ProviderError } from '../providerError';
-import { findSport, optionalNumber, optionalText, type SportCodes } from '../providerFields';
 import {
-  compileParser,
-  readJson,
   sendProviderRequest,
   type FailureClassifier,
   type ProviderRequest,
   type ProviderResponse,
 } from '../providerHttp';
+import {
+  compileParser,
+  findSport,
+  optionalNumber,
+  optionalText,
+  readEntryId,
+  readJson,
+  type SportCodes,
+} from '../providerParsing';
 import type { ProviderSettings } from '../providerSettings';
 
 const PAGE_SIZE = 50;
@@ -57,8 +62,9 @@ const parseWorkout = compileParser(
 
 const classifyFailure: FailureClassifier = ({ body }) => {
   // The quota is weekly and its reset time is not given, so this tries once a day.
-  if (body.includes('Out of call volume quota'))
+  if (body.includes('Out of call volume quota')) {
     return { code: 'rate_limited', retryAfterSec: secondsInDay };
+  }
   if (body.includes('RateLimitExceeded')) return { code: 'rate_limited' };
   if (body.includes('SubscriptionKey')) return { code: 'app_rejected' };
   return undefined;

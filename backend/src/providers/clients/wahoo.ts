@@ -4,16 +4,16 @@ import { defineInstant } from '@taperline/domain/records';
 import * as yup from 'yup';
 import { createOAuthClient } from '../oauth';
 import { collectPages } from '../paging';
-import { readEntryId, type ProviderActivity, type ProviderClient } from '../providerClient';
+import type { ProviderActivity, ProviderClient } from '../providerClient';
 import { ProviderError } from '../providerError';
-import { findSport, optionalText, type SportCodes } from '../providerFields';
+import { createJsonFetcher, sendProviderRequest, type FailureClassifier } from '../providerHttp';
 import {
   compileParser,
-  readJson,
-  sendProviderRequest,
-  type FailureClassifier,
-  type ProviderRequest,
-} from '../providerHttp';
+  findSport,
+  optionalText,
+  readEntryId,
+  type SportCodes,
+} from '../providerParsing';
 import type { ProviderSettings } from '../providerSettings';
 
 const PAGE_SIZE = 100;
@@ -52,8 +52,9 @@ const parseWorkout = compileParser(
 );
 
 const classifyFailure: FailureClassifier = ({ status, headers }) => {
-  if (status === 429)
+  if (status === 429) {
     return { code: 'rate_limited', retryAfterSec: Number(headers.get('x-ratelimit-reset')) };
+  }
   return status === 422 ? { code: 'app_rejected' } : undefined;
 };
 
@@ -107,15 +108,7 @@ export function createWahooClient(settings: ProviderSettings): ProviderClient {
     clientAuthentication: 'fields',
     classifyFailure,
   });
-
-  async function fetchJson(
-    accessToken: string,
-    path: string,
-    query?: ProviderRequest['query'],
-  ): Promise<unknown> {
-    const request = { url: settings.apiUrl + path, query, accessToken };
-    return readJson((await sendProviderRequest(request, classifyFailure)).body);
-  }
+  const fetchJson = createJsonFetcher(settings.apiUrl, classifyFailure);
 
   async function downloadWorkout(entry: unknown): Promise<ProviderActivity> {
     const workout = parseWorkout(entry);
@@ -141,8 +134,8 @@ export function createWahooClient(settings: ProviderSettings): ProviderClient {
       ),
 
     async listActivities(runAuthorized, since) {
-      const allEntries = await collectPages(1, async (page: number) => {
-        const query = { page, per_page: PAGE_SIZE };
+      const allEntries = await collectPages(1, async (pageNumber: number) => {
+        const query = { page: pageNumber, per_page: PAGE_SIZE };
         const { workouts } = parsePage(
           await runAuthorized((accessToken) => fetchJson(accessToken, '/v1/workouts', query)),
         );
@@ -151,7 +144,7 @@ export function createWahooClient(settings: ProviderSettings): ProviderClient {
           (entry) => Date.parse(entry?.starts) < since.getTime(),
         );
         if (olderIndex >= 0) return { entries: workouts.slice(0, olderIndex), nextCursor: null };
-        return { entries: workouts, nextCursor: workouts.length > 0 ? page + 1 : null };
+        return { entries: workouts, nextCursor: workouts.length > 0 ? pageNumber + 1 : null };
       });
       // A workout that is only scheduled has no summary.
       return allEntries

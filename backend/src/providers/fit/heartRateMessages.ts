@@ -35,12 +35,14 @@ export function readHeartBeats(parts: readonly ParsedFit[]): HeartBeat[] {
       const lowBits = packedTicks[index];
       if (hr === null) continue;
       if (counterSec != null) tickCount = Math.round(counterSec * TICKS_PER_SEC);
-      else if (lowBits !== undefined)
+      else if (lowBits !== undefined) {
         tickCount += (lowBits - tickCount) & (PACKED_TICK_MODULUS - 1);
+      }
 
       const counterMs = (tickCount / TICKS_PER_SEC) * 1000;
-      if (index === 0 && message.timestamp)
+      if (index === 0 && message.timestamp) {
         counterOriginMs = message.timestamp.getTime() - counterMs;
+      }
       if (counterOriginMs !== undefined) beats.push({ epochMs: counterOriginMs + counterMs, hr });
     }
   }

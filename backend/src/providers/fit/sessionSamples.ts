@@ -60,8 +60,9 @@ export function readPauses(part: ParsedFit, window: SessionWindow): Pause[] {
     const eventSec = (timestamp.getTime() - window.startMs) / 1000;
     if (String(eventType).startsWith('stop')) stopSec ??= eventSec;
     if (eventType !== 'start') continue;
-    if (stopSec !== null && eventSec > stopSec)
+    if (stopSec !== null && eventSec > stopSec) {
       pauses.push({ startSec: stopSec, endSec: eventSec });
+    }
     stopSec = null;
   }
   return pauses;
