@@ -16,7 +16,7 @@ export async function registerActivityRoutes(
   context: ServerContext,
 ): Promise<void> {
   await registerUploadParser(app);
-  // The thrown error goes on to the root handler.
+  // Rethrowing passes the error to the root error handler.
   app.setErrorHandler((error) => {
     throw error instanceof ActivityFileError
       ? new HttpError(400, error.code, error.message)

@@ -1,12 +1,10 @@
 import { defineEnum, defineText, PROVIDERS, type Provider } from '@taperline/domain/records';
 import type { FastifyInstance } from 'fastify';
 import * as yup from 'yup';
-import { HttpError } from '../core/errors';
 import { toJsonSchema } from '../core/jsonSchema';
-import { findStoredConnection } from '../db/connections';
 import { redeemTicket, startAuthorization } from '../services/connections/authorization';
 import { unlinkProvider } from '../services/connections/linking';
-import { requestImport } from '../services/connections/scheduling';
+import { requestProviderImport } from '../services/connections/scheduling';
 import { listConnections } from '../services/connections/status';
 import type { ServerContext } from '../services/context';
 
@@ -66,13 +64,7 @@ export function registerConnectionRoutes(app: FastifyInstance, context: ServerCo
     '/connections/:provider/sync',
     { config: { rateLimit: RATE_LIMIT }, schema: { summary: 'Request an import', params } },
     async ({ user, params: { provider } }, reply) => {
-      const connection = await findStoredConnection(context.database, {
-        userId: user.id,
-        provider,
-      });
-      if (!connection?.grantId)
-        throw new HttpError(409, 'not_connected', `${provider} is not connected.`);
-      await requestImport(context.database, { ...connection, grantId: connection.grantId });
+      await requestProviderImport(context, user.id, provider);
       return reply.code(202).send();
     },
   );

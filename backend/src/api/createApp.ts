@@ -22,7 +22,7 @@ async function registerHeaders(app: FastifyInstance, appOrigins: string[]): Prom
   });
   await app.register(cors, {
     origin: appOrigins,
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
     exposedHeaders: ['retry-after'],
     maxAge: PREFLIGHT_MAX_AGE_SEC,
   });

@@ -6,7 +6,7 @@ import { InvalidFieldError } from '../core/errors';
 import { toJsonSchema } from '../core/jsonSchema';
 
 export function registerPlanRoutes(app: FastifyInstance): void {
-  // The thrown error goes on to the root handler.
+  // Rethrowing passes the error to the root error handler.
   app.setErrorHandler((error) => {
     throw error instanceof ValidationError
       ? new InvalidFieldError(error.path ?? 'body', error.message)

@@ -27,7 +27,7 @@ export async function registerRaceEditorRoutes(
   { database }: ServerContext,
 ): Promise<void> {
   await registerUploadParser(app);
-  // The thrown error goes on to the root handler.
+  // Rethrowing passes the error to the root error handler.
   app.setErrorHandler((error) => {
     throw error instanceof CourseError ? new HttpError(400, error.code, error.message) : error;
   });

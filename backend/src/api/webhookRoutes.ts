@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as yup from 'yup';
 import { HttpError } from '../core/errors';
 import { toJsonSchema } from '../core/jsonSchema';
-import type { ProviderWebhook } from '../providers/providerClient';
+import type { ProviderWebhook, WebhookDelivery } from '../providers/providerClient';
 import { receiveProviderEvent } from '../services/connections/providerEvents';
 import type { ServerContext } from '../services/context';
 
@@ -35,7 +35,7 @@ function authenticateWebhook(
 function parseEvent(
   webhook: ProviderWebhook,
   body: Buffer = Buffer.of(),
-): ReturnType<ProviderWebhook['parseEvent']> {
+): WebhookDelivery | undefined {
   try {
     return webhook.parseEvent(body);
   } catch (error) {
@@ -70,14 +70,8 @@ export function registerWebhookRoutes(app: FastifyInstance, context: ServerConte
     WEBHOOK_PATH,
     { ...ROUTE_OPTIONS, schema: { summary: "Receive a provider's event", params } },
     async (request) => {
-      const parsed = parseEvent(authenticateWebhook(context, request), request.body);
-      if (parsed)
-        await receiveProviderEvent(
-          context.database,
-          request.params.provider,
-          parsed.externalUserId,
-          parsed.event,
-        );
+      const delivery = parseEvent(authenticateWebhook(context, request), request.body);
+      if (delivery) await receiveProviderEvent(context, request.params.provider, delivery);
       return {};
     },
   );

@@ -22,8 +22,9 @@ export const ACCOUNT_COMMANDS: Record<string, OperatorCommand> = {
     usage: '<email> <YYYY-MM-DD>',
     description: 'Grant Pro until the end of that day in UTC',
     async run(database, [email = '', lastDate = '']) {
-      if (!isCalendarDate(lastDate))
+      if (!isCalendarDate(lastDate)) {
         throw new Error(`Expected YYYY-MM-DD, received "${lastDate}".`);
+      }
       const grantedProExpiresAt = new Date(`${lastDate}T23:59:59.999Z`);
       return updateAccount(database, email, { grantedProExpiresAt });
     },

@@ -20,8 +20,9 @@ function buildSearchQuery(search: RaceSearch, rowLimit: number): pg.QueryConfig 
   const bindValue = (value: unknown): string => `$${values.push(value)}`;
 
   const conditions = ['deleted_at is null'];
-  for (const word of words)
+  for (const word of words) {
     conditions.push(`search_text like ${bindValue(buildContainsPattern(word))}`);
+  }
   if (sport) conditions.push(`sport = ${bindValue(sport)}`);
   if (from) conditions.push(`date >= ${bindValue(from)}`);
   if (to) conditions.push(`date <= ${bindValue(to)}`);

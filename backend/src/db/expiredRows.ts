@@ -8,20 +8,27 @@ export interface RetentionDays {
   releasedGrants: number;
 }
 
-export async function deleteExpiredRows(database: Database, days: RetentionDays): Promise<void> {
+export async function deleteExpiredRows(
+  database: Database,
+  retentionDays: RetentionDays,
+): Promise<void> {
   const now = new Date();
   const deletions = [
     database.deleteFrom('signInAttempts').where('expiresAt', '<', now),
     database.deleteFrom('rateLimits').where('expiresAt', '<', now),
-    database.deleteFrom('sessions').where('lastUsedAt', '<', subDays(now, days.idleSessions)),
-    database.deleteFrom('syncCommits').where('supersededAt', '<', subDays(now, days.syncCommits)),
+    database
+      .deleteFrom('sessions')
+      .where('lastUsedAt', '<', subDays(now, retentionDays.idleSessions)),
+    database
+      .deleteFrom('syncCommits')
+      .where('supersededAt', '<', subDays(now, retentionDays.syncCommits)),
     database
       .deleteFrom('deletedAccountTokens')
-      .where('deletedAt', '<', subDays(now, days.deletedAccountTokens)),
+      .where('deletedAt', '<', subDays(now, retentionDays.deletedAccountTokens)),
     database.deleteFrom('connectionAttempts').where('expiresAt', '<', now),
     database
       .deleteFrom('providerGrants')
-      .where('releasedAt', '<', subDays(now, days.releasedGrants)),
+      .where('releasedAt', '<', subDays(now, retentionDays.releasedGrants)),
   ];
   for (const deletion of deletions) await deletion.execute();
 }

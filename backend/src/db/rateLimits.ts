@@ -7,7 +7,7 @@ export function countRequest(
   keyHash: string,
   windowSec: number,
 ): Promise<{ requestCount: number; expiresAt: Date }> {
-  const isOpen = sql`rate_limits.expires_at > now()`;
+  const isWindowActive = sql`rate_limits.expires_at > now()`;
   return database
     .insertInto('rateLimits')
     .values({
@@ -17,8 +17,8 @@ export function countRequest(
     })
     .onConflict((conflict) =>
       conflict.column('keyHash').doUpdateSet({
-        requestCount: sql`case when ${isOpen} then rate_limits.request_count + 1 else 1 end`,
-        expiresAt: sql`case when ${isOpen} then rate_limits.expires_at else excluded.expires_at end`,
+        requestCount: sql`case when ${isWindowActive} then rate_limits.request_count + 1 else 1 end`,
+        expiresAt: sql`case when ${isWindowActive} then rate_limits.expires_at else excluded.expires_at end`,
       }),
     )
     .returning(['requestCount', 'expiresAt'])

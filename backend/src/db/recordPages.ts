@@ -1,8 +1,8 @@
 import { KIND_DEFINITIONS, RECORD_KINDS } from '@taperline/domain/records';
 import type { SyncRecord } from '@taperline/domain/sync';
 import type pg from 'pg';
-import type { SyncPosition } from './records';
 import { SELECT_RECORDS_SQL } from './recordSql';
+import type { SyncPosition } from './recordWrites';
 
 const MAX_PAGE_RECORD_COUNT = 1000;
 

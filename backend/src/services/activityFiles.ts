@@ -30,7 +30,7 @@ const MAX_RECORDING_COUNT = 500;
 const FIT_SIGNATURE_OFFSET = 8;
 const ARCHIVE_SIGNATURES = ['PK\x03\x04', '\x1f\x8b'];
 
-/** The content decides the format, and its hash is the `externalId`, whatever the file's name. */
+/** The content decides the format, and its hash is the `externalId`, regardless of the file name. */
 async function readUpload(bytes: Uint8Array): Promise<Recording[]> {
   const header = String.fromCharCode(...bytes.subarray(0, 12));
   if (ARCHIVE_SIGNATURES.some((signature) => header.startsWith(signature))) {

@@ -87,7 +87,7 @@ export async function deduplicateActivities(
   const nearbyActivities = await listNearbyActivities(transaction, savedActivities);
   const countedIds = await markDuplicates(
     transaction,
-    // On a tie, the copy that already counts goes on counting.
+    // On a tie, the copy that is already counted takes precedence.
     sort(nearbyActivities, ({ id, duplicateOfId }) => savedIds.has(id) || duplicateOfId !== null),
   );
   const knownSessionIds = new Set(
@@ -126,8 +126,9 @@ export async function finishRaces(
   const activities = await listNearbyActivities(transaction, newActivities);
   for (const race of races) {
     const result = findRecordedResult(race, activities);
-    if (!result?.isFinish || !newActivities.some(({ id }) => result.activityIds.includes(id)))
+    if (!result?.isFinish || !newActivities.some(({ id }) => result.activityIds.includes(id))) {
       continue;
+    }
     const fields = { status: 'finished', resultTimeSec: result.timeSec } as const;
     await transaction.writeInferredRecords([{ kind: 'plannedRace', id: race.id, fields }]);
   }

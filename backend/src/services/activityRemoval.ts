@@ -4,12 +4,6 @@ import { deleteSamples } from '../db/activitySamples';
 import { markDuplicates, reassignWorkouts } from './activityLinks';
 import type { RecordTransaction } from './recordTransaction';
 
-export interface RemovalResult {
-  removedCount: number;
-  /** The start of the oldest removed activity; null when there was none. */
-  earliestStartTime: string | null;
-}
-
 /** The row stays so that phones learn of the deletion, and it keeps none of the provider's data. */
 function buildErasedFields(provider: Provider): FieldsOf<'activity'> {
   return applyFieldDefaults('activity', {
@@ -30,7 +24,7 @@ function buildErasedFields(provider: Provider): FieldsOf<'activity'> {
 export async function removeActivities(
   transaction: RecordTransaction,
   { provider, externalId }: { provider: Provider; externalId?: string },
-): Promise<RemovalResult> {
+): Promise<{ earliestStartTime: string | undefined }> {
   const storedActivities = await transaction.listRecords('activity', {
     where: externalId === undefined ? { provider } : { provider, externalId },
     includeDeleted: true,
@@ -46,8 +40,5 @@ export async function removeActivities(
   await reassignWorkouts(transaction, new Map(ids.map((id) => [id, successorIds.get(id) ?? null])));
 
   const liveActivities = storedActivities.filter((activity) => activity.deletedAt === null);
-  return {
-    removedCount: liveActivities.length,
-    earliestStartTime: min(liveActivities, (activity) => activity.startTime) ?? null,
-  };
+  return { earliestStartTime: min(liveActivities, (activity) => activity.startTime) };
 }

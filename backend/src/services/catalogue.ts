@@ -36,8 +36,9 @@ export async function getLiveRace(
   options?: { forUpdate: boolean },
 ): Promise<CatalogueRace> {
   const stored = await findStoredRace(database, id, options);
-  if (!stored || stored.deletedAt)
+  if (!stored || stored.deletedAt) {
     throw new HttpError(404, RACE_NOT_FOUND_CODE, `No race has the id ${id}.`);
+  }
   return stored.race;
 }
 

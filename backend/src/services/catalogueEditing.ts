@@ -43,8 +43,9 @@ export async function updateRace(
   return database.transaction().execute(async (transaction) => {
     const current = await lockRace(transaction, id, version);
     const race = reviseRace(current, fields);
-    if (race !== current)
+    if (race !== current) {
       await updateStoredRace(transaction, { race, isEdited: true, deletedAt: null });
+    }
     return race;
   });
 }

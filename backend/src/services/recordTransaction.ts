@@ -2,15 +2,8 @@ import type { FieldsOf, RecordKind, RecordOf } from '@taperline/domain/records';
 import { getLatestStamp } from '@taperline/domain/sync';
 import { AccountDeletedError } from '../core/errors';
 import type { Database } from '../db/database';
-import {
-  findSyncRecords,
-  listRecords,
-  lockSyncPosition,
-  saveSyncRecords,
-  type RecordKey,
-  type RecordQuery,
-  type SyncPosition,
-} from '../db/records';
+import { findSyncRecords, listRecords, type RecordKey, type RecordQuery } from '../db/records';
+import { lockSyncPosition, saveSyncRecords, type SyncPosition } from '../db/recordWrites';
 import { isRefusal, parseChange } from './changeValidation';
 import { RecordBatch } from './recordBatch';
 

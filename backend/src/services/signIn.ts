@@ -109,8 +109,9 @@ export async function verifySignInCode(
     grantExpiresAt: addMinutes(new Date(), GRANT_LIFETIME_MIN),
     maxTryCount: MAX_TRY_COUNT,
   });
-  if (!attempt)
+  if (!attempt) {
     throw new HttpError(400, 'code_expired', 'This code no longer works. Send a new one.');
+  }
   if (!attempt.grantHash) {
     throw new HttpError(400, 'code_incorrect', 'That code is not right. Check the latest email.');
   }

@@ -1,7 +1,7 @@
 import { CURSOR_INVALID_CODE, type PullResponse } from '@taperline/domain/sync';
 import { AccountDeletedError, HttpError, InvalidFieldError } from '../core/errors';
 import { readRecordPage } from '../db/recordPages';
-import type { SyncPosition } from '../db/records';
+import type { SyncPosition } from '../db/recordWrites';
 import type { User } from '../db/users';
 import type { ServerContext } from './context';
 

@@ -20,6 +20,12 @@ import { getDurationSec } from './trainingLog';
 const API_PATH = '/v2/usercollection';
 const REVOKE_PATH = '/oauth/v2/ext/oauth-revoke';
 const PAGE_SIZE = 30;
+const ACTIVITY_NAMES = {
+  swim: 'swimming',
+  bike: 'cycling',
+  run: 'running',
+  strength: 'strengthTraining',
+};
 
 interface Collection {
   scope: string;
@@ -37,9 +43,7 @@ function listWorkouts(day: CalendarDate, { sessions }: StandInAthlete): object[]
     .filter((session) => getLocalDate(session.startTime) === day)
     .map((session) => ({
       id: `workout-${session.id}`,
-      activity: { swim: 'swimming', bike: 'cycling', run: 'running', strength: 'strengthTraining' }[
-        session.sport
-      ],
+      activity: ACTIVITY_NAMES[session.sport],
       start_datetime: formatISO(session.startTime),
       end_datetime: formatISO(addSeconds(session.startTime, getDurationSec(session))),
       intensity: session.blocks.length > 2 ? 'hard' : 'easy',

@@ -67,8 +67,9 @@ export function encodeSessionFit(session: TrainingSession): Buffer {
   }
 
   writeMessage('fileId', { fileType: ACTIVITY_FILE_TYPE });
-  for (const sample of recording.samples)
+  for (const sample of recording.samples) {
     writeMessage('record', describeSample(startTimestamp, sample));
+  }
   for (const lap of recording.laps) {
     writeMessage('lap', {
       ...describeTotals(startTimestamp, lap),

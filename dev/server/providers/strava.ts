@@ -15,6 +15,7 @@ import { getUtcOffsetMin, type TrainingSession } from './trainingLog';
 
 /** Below any requested `per_page`, because a short page need not be Strava's last. */
 const MAX_PAGE_SIZE = 30;
+const SPORT_TYPES = { swim: 'Swim', bike: 'Ride', run: 'Run', strength: 'WeightTraining' };
 const FIRST_ACTIVITY_ID = 2n ** 53n;
 
 const SAMPLE_KEYS_BY_STREAM: Record<string, keyof SensorSample> = {
@@ -71,9 +72,7 @@ function describeActivity(session: TrainingSession): object {
     id: getStravaActivityId(session),
     id_str: getStravaActivityId(session),
     name: session.name,
-    sport_type: { swim: 'Swim', bike: 'Ride', run: 'Run', strength: 'WeightTraining' }[
-      session.sport
-    ],
+    sport_type: SPORT_TYPES[session.sport],
     start_date_local: addMinutes(session.startTime, getUtcOffsetMin(session)),
     utc_offset: getUtcOffsetMin(session) * 60,
     manual: session.isManual,

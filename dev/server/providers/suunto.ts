@@ -4,6 +4,7 @@ import { STAND_IN_CREDENTIALS, type ProviderBehaviour, type StandInServer } from
 import { getUtcOffsetMin, type TrainingSession } from './trainingLog';
 
 const MAX_PAGE_SIZE = 30;
+const ACTIVITY_IDS = { swim: 21, bike: 2, run: 1, strength: 23 };
 
 function getWorkoutKey(session: TrainingSession): string {
   return session.id.toString(16).padStart(24, '0');
@@ -15,7 +16,7 @@ function describeWorkout(session: TrainingSession): object {
     workoutKey: getWorkoutKey(session),
     workoutId: 0,
     workoutName: session.name,
-    activityId: { swim: 21, bike: 2, run: 1, strength: 23 }[session.sport],
+    activityId: ACTIVITY_IDS[session.sport],
     startTime: session.startTime.getTime(),
     timeOffsetInMinutes: getUtcOffsetMin(session),
     totalTime: durationSec,

@@ -5,6 +5,7 @@ import type { ProviderBehaviour, StandInRequest, StandInServer } from './standIn
 import type { TrainingSession } from './trainingLog';
 
 const MAX_PAGE_SIZE = 30;
+const WORKOUT_TYPE_IDS = { swim: 25, bike: 0, run: 1, strength: 42 };
 
 function describeWorkout(session: TrainingSession, fileUrl: string): object {
   const { durationSec, distanceM, ascentM, meanHeartRate, meanPowerW } = recordSession(session);
@@ -13,7 +14,7 @@ function describeWorkout(session: TrainingSession, fileUrl: string): object {
     name: session.name,
     starts: session.startTime,
     minutes: Math.round(durationSec / 60),
-    workout_type_id: { swim: 25, bike: 0, run: 1, strength: 42 }[session.sport],
+    workout_type_id: WORKOUT_TYPE_IDS[session.sport],
     workout_summary: {
       id: session.id + 500_000,
       duration_active_accum: durationSec.toFixed(2),

@@ -64,8 +64,9 @@ export async function issueTicket(
     { stateHash: hashToken(state), provider },
     { ticketHash: hashToken(ticket), encryptedCode: encryptJson(settings.secretKey, { code }) },
   );
-  if (!attempt)
+  if (!attempt) {
     throw new HttpError(400, 'invalid_state', 'This link has expired or was already used.');
+  }
   return `${attempt.redirectUri}?${code ? `ticket=${ticket}` : 'error=access_denied'}`;
 }
 

@@ -3,7 +3,7 @@ import { updateConnection } from '../../db/connections';
 import type { Database } from '../../db/database';
 import { enqueueJob, type JobPayloads } from '../../db/jobs';
 import { listActiveGrantIds } from '../../db/providerGrants';
-import type { ProviderEvent } from '../../providers/providerClient';
+import type { ProviderEvent, WebhookDelivery } from '../../providers/providerClient';
 import { hasProviderErrorCode, ProviderError } from '../../providers/providerError';
 import { removeActivities } from '../activityRemoval';
 import type { ServerContext } from '../context';
@@ -23,12 +23,11 @@ function enqueueEvent(database: Database, job: EventJob, runAt?: Date): Promise<
   });
 }
 
-/** Only enqueues, because providers expect a webhook's answer within two seconds. */
+/** Only enqueues, because providers expect a webhook's response within two seconds. */
 export async function receiveProviderEvent(
-  database: Database,
+  { database }: ServerContext,
   provider: Provider,
-  externalUserId: string,
-  event: ProviderEvent,
+  { externalUserId, event }: WebhookDelivery,
 ): Promise<void> {
   for (const grantId of await listActiveGrantIds(database, { provider, externalUserId })) {
     await enqueueEvent(database, { grantId, event });
@@ -60,7 +59,7 @@ async function unlinkIfRevoked({
   }
 }
 
-/** An event is only a hint. What changes here follows from what the provider's API then answers. */
+/** `event` is not trusted: every change is based on a new request to the provider's API. */
 function applyEvent(session: ProviderSession, event: ProviderEvent): Promise<void> {
   switch (event.type) {
     case 'activityChanged':

@@ -34,7 +34,8 @@ export function runWhileConnected(
   operation: (transaction: RecordTransaction) => Promise<unknown>,
 ): Promise<void> {
   return runRecordTransaction(context.database, connection.userId, async (transaction) => {
-    if (await findConnectionByGrant(transaction.database, connection.grantId))
+    if (await findConnectionByGrant(transaction.database, connection.grantId)) {
       await operation(transaction);
+    }
   });
 }

@@ -1,6 +1,9 @@
+import type { Provider } from '@taperline/domain/records';
 import { isFuture } from 'date-fns/isFuture';
 import { subMinutes } from 'date-fns/subMinutes';
+import { HttpError } from '../../core/errors';
 import {
+  findStoredConnection,
   listDueConnections,
   updateConnection,
   type ActiveConnection,
@@ -8,8 +11,9 @@ import {
 } from '../../db/connections';
 import type { Database } from '../../db/database';
 import { enqueueJob } from '../../db/jobs';
+import type { ServerContext } from '../context';
 
-/** After this time, an unfinished import is taken to have ended with its process. */
+/** After this time, an unfinished import is assumed to have crashed. */
 const IMPORT_TIMEOUT_MIN = 20;
 
 export function isBackingOff(
@@ -28,7 +32,7 @@ export async function enqueueImport(database: Database, grantId: string): Promis
 }
 
 /**
- * Enqueues an import unless one is pending or the provider asked for a pause. The back-off is kept
+ * Enqueues an import unless one is pending or the connection is backing off. The back-off is kept
  * on the connection because enqueuing a job key again would erase a job's own delay.
  */
 export async function requestImport(
@@ -37,6 +41,19 @@ export async function requestImport(
 ): Promise<void> {
   if (isBackingOff(connection) || isImportPending(connection)) return;
   await enqueueImport(database, connection.grantId);
+}
+
+/** Throws a 409 unless the user has connected `provider`. */
+export async function requestProviderImport(
+  { database }: ServerContext,
+  userId: string,
+  provider: Provider,
+): Promise<void> {
+  const connection = await findStoredConnection(database, { userId, provider });
+  if (!connection?.grantId) {
+    throw new HttpError(409, 'not_connected', `${provider} is not connected.`);
+  }
+  await requestImport(database, { ...connection, grantId: connection.grantId });
 }
 
 export async function requestDueImports(database: Database): Promise<void> {
