@@ -28,3 +28,9 @@ it('revokes the editor role from an open session', async () => {
   await runCommand('revoke-editor', user.email);
   expect((await getAccount(user)).isEditor).toBe(false);
 });
+
+it('fails to revoke from an address that has no account', async () => {
+  await expect(
+    ACCOUNT_COMMANDS['revoke-editor'].run(server.context.database, ['typo@example.com']),
+  ).rejects.toThrow('No account');
+});

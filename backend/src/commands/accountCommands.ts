@@ -2,19 +2,29 @@ import { isCalendarDate } from '@taperline/domain/dates';
 import type { Updateable } from 'kysely';
 import type { Database } from '../db/database';
 import type { UsersTable } from '../db/tables';
-import { findOrCreateUser, updateUser } from '../db/users';
+import { findOrCreateUser, findUser, updateUser } from '../db/users';
 import { toAccount } from '../services/accounts';
 import { parseEmail } from '../services/signIn';
 import type { OperatorCommand } from './command';
 
-/** Creates the account if needed, so that access can be granted before the first sign-in. */
 async function updateAccount(
   database: Database,
   email: string,
   values: Updateable<UsersTable>,
 ): Promise<string> {
-  const { id } = await findOrCreateUser(database, parseEmail(email));
-  return JSON.stringify(toAccount(await updateUser(database, id, values)), null, 2);
+  const user = await findUser(database, parseEmail(email));
+  if (!user) throw new Error(`No account has the address "${email}".`);
+  return JSON.stringify(toAccount(await updateUser(database, user.id, values)), null, 2);
+}
+
+/** Creates the account if needed, so that access can be granted before the first sign-in. */
+async function grantAccess(
+  database: Database,
+  email: string,
+  values: Updateable<UsersTable>,
+): Promise<string> {
+  await findOrCreateUser(database, parseEmail(email));
+  return updateAccount(database, email, values);
 }
 
 export const ACCOUNT_COMMANDS: Record<string, OperatorCommand> = {
@@ -26,7 +36,7 @@ export const ACCOUNT_COMMANDS: Record<string, OperatorCommand> = {
         throw new Error(`Expected YYYY-MM-DD, received "${lastDate}".`);
       }
       const grantedProExpiresAt = new Date(`${lastDate}T23:59:59.999Z`);
-      return updateAccount(database, email, { grantedProExpiresAt });
+      return grantAccess(database, email, { grantedProExpiresAt });
     },
   },
   'revoke-pro': {
@@ -37,7 +47,7 @@ export const ACCOUNT_COMMANDS: Record<string, OperatorCommand> = {
   'grant-editor': {
     usage: '<email>',
     description: 'Allow the account to edit the race catalogue',
-    run: (database, [email = '']) => updateAccount(database, email, { isEditor: true }),
+    run: (database, [email = '']) => grantAccess(database, email, { isEditor: true }),
   },
   'revoke-editor': {
     usage: '<email>',

@@ -14,6 +14,15 @@ const USER_COLUMNS = [
 
 export type User = Pick<Selectable<UsersTable>, (typeof USER_COLUMNS)[number]>;
 
+export function findUser(database: Database, email: string): Promise<User | undefined> {
+  return database
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('email', '=', email)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+}
+
 export function findOrCreateUser(database: Database, email: string): Promise<User> {
   return database
     .insertInto('users')
