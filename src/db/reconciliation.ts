@@ -1,25 +1,16 @@
-import { RECORD_KINDS } from '@taperline/domain/records';
 import {
-  getNextStamp,
-  MAX_CLOCK_LEAD_MS,
-  isAthleteWritable,
   mergeChange,
-  OLDEST_STAMP,
   selectWinningFields,
-  splitByStamp,
   type StampedFields,
   type SyncChange,
 } from '@taperline/domain/sync';
 import { group } from 'd3-array';
 import isEqual from 'fast-deep-equal';
 import {
-  appendChanges,
   deleteEntries,
   listEntriesByStatus,
   listEntriesOfRecords,
   setEntryStatus,
-  updateEntry,
-  type LocalChange,
   type OutboxEntry,
 } from './outbox';
 import { deleteServerCopies, findServerCopies, saveServerCopies } from './serverCopies';
@@ -28,7 +19,6 @@ import {
   findStampedRecords,
   getRecordKey,
   indexByRecordKey,
-  listStampedRecords,
   purgeRecords,
   saveStampedRecords,
   type RecordRef,
@@ -121,69 +111,4 @@ export async function settleAnsweredEntries(scope: OwnerScope): Promise<readonly
   await setEntryStatus(scope, entriesBySettlement.get('resend') ?? [], 'pending');
   await deleteEntries(scope, removedEntries);
   return rebuildRecords(scope, removedEntries);
-}
-
-/**
- * Moves each stamp that is too far ahead for the server to the corrected time of its edit. Other
- * stamps stay: the server may have applied them in a push whose response was lost.
- */
-export async function correctFutureStamps(
-  scope: OwnerScope,
-  { serverTimeMs, clockOffsetMs }: { serverTimeMs: number; clockOffsetMs: number },
-): Promise<readonly RecordRef[]> {
-  const maxStamp = new Date(serverTimeMs + MAX_CLOCK_LEAD_MS).toISOString();
-  const unsentEntries = await listEntriesByStatus(scope, ['pending', 'refused']);
-  const futureEntries = unsentEntries.filter((entry) => entry.updatedAt > maxStamp);
-  const correctedStamps = new Map<string, string>();
-  for (const entry of futureEntries) {
-    const key = getRecordKey(entry);
-    const validPreviousStamp = entry.previousStamp > maxStamp ? OLDEST_STAMP : entry.previousStamp;
-    const previousStamp = correctedStamps.get(key) ?? validPreviousStamp;
-    // The clock may have been set back since the edit, which cannot have been later than now.
-    const editTimeMs = Math.min(entry.deviceTimeMs + clockOffsetMs, serverTimeMs);
-    const updatedAt = getNextStamp(previousStamp, editTimeMs);
-    correctedStamps.set(key, updatedAt);
-    await updateEntry(scope, { ...entry, updatedAt, previousStamp });
-  }
-  return rebuildRecords(scope, futureEntries);
-}
-
-/** False for an imported record, which the server must already have. */
-function isCreatable({ kind, fields }: StampedRecord): boolean {
-  return isAthleteWritable(kind, {}, fields);
-}
-
-/** Of an imported activity, only the athlete's later edits are returned. */
-function convertToChanges(record: StampedRecord): LocalChange[] {
-  return splitByStamp(record)
-    .filter((change) => isAthleteWritable(record.kind, record.fields, change.fields))
-    .map((change) => ({
-      ...change,
-      kind: record.kind,
-      id: record.id,
-      deviceTimeMs: Date.parse(change.updatedAt),
-      previousStamp: OLDEST_STAMP,
-    }));
-}
-
-/** Queues every writable field with its original stamp, ahead of the existing entries. */
-export async function requeueAllRecords(scope: OwnerScope): Promise<void> {
-  const entries = await listEntriesByStatus(scope, ['pending', 'acknowledged', 'refused']);
-  const queuedKeys = new Set(entries.map(getRecordKey));
-  const serverCopies = await findServerCopies(scope, entries);
-  await deleteServerCopies(scope, serverCopies.filter(isCreatable));
-  await deleteEntries(scope, entries);
-
-  for (const kind of RECORD_KINDS) {
-    const records = await listStampedRecords(scope, kind);
-    const syncedRecords = records.filter((record) => !queuedKeys.has(getRecordKey(record)));
-    await appendChanges(scope, syncedRecords.flatMap(convertToChanges));
-    // Their changes hold only some fields, so `rebuildRecords` needs a copy for the others.
-    const editedImports = syncedRecords.filter(
-      (record) => !isCreatable(record) && convertToChanges(record).length > 0,
-    );
-    await saveServerCopies(scope, editedImports);
-  }
-  await appendChanges(scope, serverCopies.flatMap(convertToChanges));
-  await appendChanges(scope, entries);
 }

@@ -2,6 +2,7 @@ import type { RecordKind } from '@taperline/domain/records';
 import type { PullResponse, PushResponse } from '@taperline/domain/sync';
 import { group } from 'd3-array';
 import type { Database } from './database';
+import { requeueAllRecords } from './fullResync';
 import { SCHEMA_VERSION } from './migrations';
 import {
   acknowledgeEntries,
@@ -13,14 +14,10 @@ import {
   type OutboxEntry,
   type OutboxStatus,
 } from './outbox';
-import {
-  correctFutureStamps,
-  requeueAllRecords,
-  settleAnsweredEntries,
-  storePulledRecords,
-} from './reconciliation';
+import { settleAnsweredEntries, storePulledRecords } from './reconciliation';
 import { discardRefusedEntries, requeueCorrectedEntries } from './refusals';
 import type { OwnerScope } from './sql';
+import { correctFutureStamps } from './stampCorrection';
 import type { RecordRef } from './stampedRecords';
 import { readSyncState, updateSyncState, type SyncState } from './syncState';
 

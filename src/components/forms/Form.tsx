@@ -1,11 +1,11 @@
-import { FormikProvider, getIn, setIn, useFormik, type FormikErrors } from 'formik';
-import type { TFunction } from 'i18next';
+import { FormikProvider, useFormik } from 'formik';
 import { createContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
+import type { AnyObjectSchema, InferType } from 'yup';
 import { presentToast } from '@/stores/toasts';
 import { reportActionFailure } from '../common';
 import { ErrorScroller } from './errorScrolling';
+import { validateValues } from './validation';
 
 /** `Value` while it is being edited: any number can be null (empty) or NaN (unparsable text). */
 export type Draft<Value> = Value extends number
@@ -36,51 +36,6 @@ export type FormHandle<Schema extends AnyObjectSchema> = ReturnType<
 };
 
 export const FormSchemaContext = createContext<AnyObjectSchema | null>(null);
-
-function describeViolation({ type, params = {}, message }: ValidationError, t: TFunction): string {
-  const { value, min, max } = params;
-  switch (type) {
-    case 'required':
-    case 'optionality':
-    case 'nullable':
-      return t('forms.errors.required');
-    case 'integer':
-      return t('forms.errors.integer');
-    case 'min':
-      return t('forms.errors.tooFew', { min });
-    case 'max':
-      return t(typeof value === 'string' ? 'forms.errors.tooLong' : 'forms.errors.tooMany', {
-        max,
-      });
-    case 'typeError':
-    case 'matches':
-    case 'oneOf':
-    case 'format':
-    case 'url':
-      return t(value === '' ? 'forms.errors.required' : 'forms.errors.invalid');
-    default:
-      return message;
-  }
-}
-
-function validateValues<Values>(
-  schema: AnyObjectSchema,
-  values: Values,
-  t: TFunction,
-): FormikErrors<Values> {
-  try {
-    schema.validateSync(values, { abortEarly: false });
-    return {};
-  } catch (error) {
-    if (!(error instanceof ValidationError)) throw error;
-    let errors: FormikErrors<Values> = {};
-    for (const violation of error.inner) {
-      const path = violation.path ?? '';
-      if (!getIn(errors, path)) errors = setIn(errors, path, describeViolation(violation, t));
-    }
-    return errors;
-  }
-}
 
 export function useForm<Schema extends AnyObjectSchema>({
   schema,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { TextBox, type TextBoxProps } from './TextField';
+import { TextBox, type TextBoxProps } from './TextBox';
 import { useFieldRange, useFormField, type FieldProps } from './useFormField';
 import { useTypedInput } from './useTypedInput';
 

@@ -9,7 +9,7 @@ import { CONTROL_HEIGHT, SPACE } from '@/theme';
 import { FieldFrame } from './FieldFrame';
 import type { Draft } from './Form';
 import { QuantityField } from './numberFields';
-import { Select } from './SelectField';
+import { Select } from './Select';
 import { useFormField } from './useFormField';
 
 export type LegDraft = Draft<RaceLeg>;

@@ -1,7 +1,7 @@
 import { parseTimeOfDay } from '@taperline/domain/units';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextBox } from './TextField';
+import { TextBox } from './TextBox';
 import { useFormField, type FieldProps } from './useFormField';
 
 /** Holds `HH:mm`, null when empty, or the typed text when malformed, which the schema rejects. */
