@@ -15,8 +15,8 @@ import {
 } from '../records';
 import { replaceLegCourse, type CourseLeg, type SourcedCourse } from './courseLegs';
 import { getEquivalentEffort } from './efforts';
+import type { PacingContext } from './pacingContext';
 import { planRace, type PacingSettings } from './planRace';
-import type { PacingContext } from './settings';
 
 /** A course that the athlete reviews before it replaces a leg's course. */
 export type CourseCandidate = BuiltCourse & Pick<SourcedCourse, 'source' | 'credit'>;

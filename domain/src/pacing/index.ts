@@ -6,6 +6,7 @@ export * from './efforts';
 export type { Athlete } from './endurance';
 export { computeTrailGradeFactor } from './gradeFactors';
 export * from './legTotals';
+export type * from './pacingContext';
 export * from './planPacing';
 export * from './planRace';
 export * from './power';

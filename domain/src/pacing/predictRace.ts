@@ -4,8 +4,8 @@ import type { Checkpoint, Position } from '../records';
 import { convertToStored } from '../units';
 import { isDarkAt } from './darkness';
 import { listUnsustainableEfforts, type UnsustainableEffort } from './endurance';
+import type { PacingContext } from './pacingContext';
 import { planRace, type PacingSettings } from './planRace';
-import type { PacingContext } from './settings';
 import { getArrivalSec, getElapsedSecAtKm, listLegSegments } from './timeline';
 import type { PacedLeg, PacingResult, PacingSegment } from './types';
 

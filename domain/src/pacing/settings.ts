@@ -1,5 +1,5 @@
 import { greatest, mode } from 'd3-array';
-import { getGoalTimeSec, isRaceOpen, listSports } from '../races';
+import { isRaceOpen, listSports } from '../races';
 import {
   MAX_DURATION_SEC,
   type FieldsOf,
@@ -8,19 +8,13 @@ import {
   type SportEffort,
 } from '../records';
 import type { CourseLeg } from './courseLegs';
-import { getEquivalentEffort, listEffortTypes, stepEffort } from './efforts';
-import { getExertionSec, getSportThreshold, suggestEffort, type Athlete } from './endurance';
-import { pacingSettingsSchema, planRace, type PacingSettings } from './planRace';
+import { getEquivalentEffort, listEffortTypes } from './efforts';
+import type { PacingContext } from './pacingContext';
+import { pacingSettingsSchema, type PacingSettings } from './planRace';
+import { suggestEfforts } from './suggestedEfforts';
 import type { PacingResult } from './types';
 
 export type SavedPacingPlan = Omit<FieldsOf<'pacingPlan'>, 'plannedRaceId'>;
-
-/** Everything but the athlete's settings that a prediction depends on. */
-export interface PacingContext {
-  race: FieldsOf<'plannedRace'>;
-  legs: CourseLeg[];
-  athlete: Athlete;
-}
 
 const DEFAULT_TRANSITION_SEC: Record<RaceSport, number> = {
   run: 0,
@@ -32,59 +26,13 @@ const DEFAULT_TRANSITION_SEC: Record<RaceSport, number> = {
 
 const DEFAULT_SETTINGS = pacingSettingsSchema.cast({});
 
-/** An effort depends on the race's duration, and the duration on the effort. */
-const SUGGESTION_ITERATION_COUNT = 3;
-
-/** Allows for a wetsuit, wet shoes and rough shores, none of which a course's profile shows. */
-const SWIMRUN_RUN_PACE_FACTOR = 1.25;
-
 function findMainSport(legs: readonly CourseLeg[]): LegSport | undefined {
   return greatest(legs, (leg) => leg.totalKm)?.sport;
-}
-
-/** The goal is the best evidence of an athlete's level when there is no threshold. */
-function getFallbackGoalSec({ race, legs, athlete }: PacingContext): number | null {
-  const hasThreshold = legs.some((leg) => getSportThreshold(athlete, leg.sport) !== null);
-  return hasThreshold ? null : getGoalTimeSec(race);
 }
 
 /** Returns the most frequent of `transitionSec`, or the sport's typical time when there is none. */
 export function getUsualTransitionSec(sport: RaceSport, transitionSec: readonly number[]): number {
   return transitionSec.length > 0 ? mode(transitionSec) : DEFAULT_TRANSITION_SEC[sport];
-}
-
-function suggestRaceEffort(
-  { race, athlete }: PacingContext,
-  sport: LegSport,
-  durationSec: number,
-): SportEffort {
-  const effort = suggestEffort(athlete, sport, durationSec);
-  if (race.sport !== 'swimrun' || sport !== 'run') return effort;
-  return { ...effort, effortValue: effort.effortValue * SWIMRUN_RUN_PACE_FACTOR };
-}
-
-/** Returns a starting effort for each sport, from the athlete's thresholds and the race's length. */
-function suggestEfforts(context: PacingContext, settings: PacingSettings): SportEffort[] {
-  const { legs, athlete } = context;
-  const planEfforts = (sportEfforts: SportEffort[], targetFinishSec: number | null): PacingResult =>
-    planRace(legs, { ...settings, sportEfforts, targetFinishSec }, athlete.weightKg);
-
-  let efforts = listSports(legs).map((sport) => suggestEffort(athlete, sport, 3600));
-  for (let iteration = 0; iteration < SUGGESTION_ITERATION_COUNT; iteration++) {
-    const result = planEfforts(efforts, null);
-    // A ride is paced for the whole race, so that something is left for the legs after it.
-    efforts = efforts.map(({ sport }) =>
-      suggestRaceEffort(
-        context,
-        sport,
-        sport === 'bike' ? result.finishSec : getExertionSec(result, sport),
-      ),
-    );
-  }
-  const result = planEfforts(efforts, getFallbackGoalSec(context));
-  return efforts.map(({ sport, effortType }) =>
-    stepEffort(getEquivalentEffort(result, sport, effortType), 0, athlete.units ?? 'metric'),
-  );
 }
 
 /** Reads a plan that has only `effortType` and `effortValue` as the main sport's effort or the finish time. */

@@ -88,8 +88,8 @@ function selectCheckpoints({ checkpoints }: RacePrediction): PredictedCheckpoint
   const majorCheckpoints = checkpoints.filter(
     ({ aid, stopSec, cutoffMin }) => aid || stopSec || cutoffMin,
   );
-  const isCrowded = checkpoints.length > MAX_SPLIT_COUNT && majorCheckpoints.length > 0;
-  return isCrowded ? majorCheckpoints : checkpoints;
+  const exceedsPage = checkpoints.length > MAX_SPLIT_COUNT && majorCheckpoints.length > 0;
+  return exceedsPage ? majorCheckpoints : checkpoints;
 }
 
 /** Returns the checkpoints, the leg ends, and as many round splits as fit on one page. */

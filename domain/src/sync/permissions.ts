@@ -1,5 +1,5 @@
 import { KIND_DEFINITIONS, type RecordKind } from '../records';
-import { serializeCanonically } from './equality';
+import { areValuesEqual } from './equality';
 import { selectWinningFields, type StampedFields } from './merge';
 import type { FieldValues, SyncChange } from './protocol';
 
@@ -34,8 +34,6 @@ export function isAthleteWritable(
 export function requiresPro(current: StampedFields, change: SyncChange): boolean {
   if (KIND_DEFINITIONS[change.kind].writer !== 'proAthlete') return false;
   return Object.entries(selectWinningFields(current, change)).some(
-    ([name, value]) =>
-      name !== 'deletedAt' &&
-      serializeCanonically(value) !== serializeCanonically(current.fields[name]),
+    ([name, value]) => name !== 'deletedAt' && !areValuesEqual(value, current.fields[name]),
   );
 }

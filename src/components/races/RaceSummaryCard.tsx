@@ -6,6 +6,7 @@ import {
   type RaceFormat,
 } from '@taperline/domain/races';
 import type { Position } from '@taperline/domain/records';
+import { preventLineBreaks } from '@taperline/domain/text';
 import { isThisYear } from 'date-fns/isThisYear';
 import type { ReactNode } from 'react';
 import { RouteThumbnail } from '@/components/charts';
@@ -54,8 +55,7 @@ export function RaceSummaryCard({
 }: RaceSummaryCardProps): ReactNode {
   const styles = useStyles();
   const units = useUnits();
-  // A no-break space keeps the figure and its unit on one line.
-  const distance = units.formatQuantity('distance', race.distanceKm).replace(' ', '\u00a0');
+  const distance = preventLineBreaks(units.formatQuantity('distance', race.distanceKm));
   const dateStyle = isThisYear(getLocalMidnight(race.date)) ? 'weekdayDate' : 'weekdayDateYear';
   return (
     <Card onPress={onPress} style={[styles.card, isSelected && styles.selected]}>

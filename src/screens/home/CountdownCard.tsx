@@ -10,7 +10,7 @@ import { formatRaceDate } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 import { CountdownLayout } from './CountdownLayout';
 import { PhaseStrip } from './PhaseStrip';
-import { RaceLinkCard } from './RaceLinkCard';
+import { TitledRaceCard } from './TitledRaceCard';
 
 function DayCount({ dayCount }: { dayCount: number }): ReactNode {
   const { t } = useTranslation();
@@ -55,7 +55,7 @@ export function CountdownCard({
   const { data: plan } = useRecord('trainingPlan', race.activePlanId);
   const dayCount = Math.max(countDaysBetween(today, race.date), 0);
   return (
-    <RaceLinkCard race={race} detail={formatRaceDate(race)}>
+    <TitledRaceCard race={race} detail={formatRaceDate(race)}>
       <CountdownLayout
         race={race}
         countdown={<DayCount dayCount={dayCount} />}
@@ -67,6 +67,6 @@ export function CountdownCard({
           {t('home.countdown.buildPlan')}
         </Text>
       )}
-    </RaceLinkCard>
+    </TitledRaceCard>
   );
 }

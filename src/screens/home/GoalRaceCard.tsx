@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord, useToday } from '@/hooks';
 import { PhaseStrip } from './PhaseStrip';
-import { RaceLinkCard } from './RaceLinkCard';
+import { TitledRaceCard } from './TitledRaceCard';
 
 /** A later race whose plan runs through the next one. */
 export function GoalRaceCard({ race }: { race: PlannedRace }): ReactNode {
@@ -12,11 +12,11 @@ export function GoalRaceCard({ race }: { race: PlannedRace }): ReactNode {
   const today = useToday();
   const { data: plan } = useRecord('trainingPlan', race.activePlanId);
   return (
-    <RaceLinkCard
+    <TitledRaceCard
       race={race}
       detail={t('common.daysToGo', { count: countDaysBetween(today, race.date) })}
     >
       {plan && <PhaseStrip blocks={plan.blocks} today={today} />}
-    </RaceLinkCard>
+    </TitledRaceCard>
   );
 }

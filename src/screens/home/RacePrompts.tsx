@@ -10,7 +10,7 @@ import { useCatalogueUpdate } from '@/hooks/useCatalogue';
 import { useAdjustmentReason } from '@/hooks/usePlans';
 import { useOpenRaces, usePredictedFinishSec } from '@/hooks/useRaces';
 import { formatCalendarDate } from '@/i18n/dates';
-import { RaceLinkCard } from './RaceLinkCard';
+import { TitledRaceCard } from './TitledRaceCard';
 import { ResultPrompt } from './ResultPrompt';
 
 const RECENT_RESULT_DAY_COUNT = 7;
@@ -37,9 +37,9 @@ function PlanPrompt({ race }: { race: PlannedRace }): ReactNode {
 function RecentResultCard({ race }: { race: PlannedRace }): ReactNode {
   return (
     <>
-      <RaceLinkCard race={race} detail={formatCalendarDate(race.date)}>
+      <TitledRaceCard race={race} detail={formatCalendarDate(race.date)}>
         <RaceResult race={race} predictedSec={usePredictedFinishSec(race)} />
-      </RaceLinkCard>
+      </TitledRaceCard>
       <Card isFlush>
         <PosterLink raceId={race.id} />
       </Card>

@@ -1,5 +1,6 @@
 import { NUTRIENT_NAMES, type FuelPlan } from '@taperline/domain/nutrition';
 import type { Nutrients, NutritionHour } from '@taperline/domain/records';
+import { preventLineBreaks } from '@taperline/domain/text';
 import { formatHoursAndMinutes } from '@taperline/domain/units';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,6 @@ import { SPACE } from '@/theme';
 import { formatNutrientValue, getNutrientUnit } from './formatting';
 import { HourSheet } from './HourSheet';
 
-const NO_BREAK_SPACE = '\u00A0';
 /** A longer table starts collapsed, so that the packing list stays within reach. */
 const MAX_EXPANDED_ROW_COUNT = 9;
 const COLLAPSED_ROW_COUNT = 5;
@@ -44,7 +44,7 @@ export function HourlyTable({
     { title: t('nutrition.hourly.hour'), flex: 1.35 },
     ...NUTRIENT_NAMES.map((name) => ({
       title: t(`nutrition.hourly.columns.${name}`, {
-        unit: getNutrientUnit(name, units).replace(' ', NO_BREAK_SPACE),
+        unit: preventLineBreaks(getNutrientUnit(name, units)),
       }),
       flex: COLUMN_FLEX[name],
     })),

@@ -53,7 +53,7 @@ function MissingAscentNotice({ editor: { race, legs } }: { editor: PacingEditor 
   );
 }
 
-/** Warns when the prediction is not for the race's real ground. */
+/** Warns when the prediction uses a missing or mismatched course. */
 export function CourseNotices({ editor }: { editor: PacingEditor }): ReactNode {
   return (
     <>

@@ -1,4 +1,5 @@
 import type { FieldsOf, UnitSystem, WorkoutPurpose, WorkoutStep } from '../../records';
+import { preventLineBreaks } from '../../text';
 import { estimateWorkout } from '../../workouts';
 import type { ZoneSettings } from '../../zones';
 import { buildEnduranceSteps, type SessionSize } from './enduranceSteps';
@@ -17,7 +18,6 @@ export interface LibrarySession extends SessionContent {
 
 const HARD_ROLES: EnduranceTemplate['roles'] = ['key', 'secondKey', 'steady'];
 const LABELLED_ROLES: EnduranceTemplate['roles'] = [...HARD_ROLES, 'runWalk'];
-const NO_BREAK_SPACE = '\u00a0';
 const STRENGTH_ROUND_MIN = 10;
 const LIBRARY_DURATIONS_MIN = { easy: 45, hard: 60, long: 120, strength: 30 };
 const MAX_LIBRARY_SWIM_MIN = 60;
@@ -52,7 +52,7 @@ export function buildSession(
     sport,
     title:
       setLabel && hasAnyRole(template, LABELLED_ROLES)
-        ? `${title} ${setLabel.replaceAll(' ', NO_BREAK_SPACE)}`
+        ? `${title} ${preventLineBreaks(setLabel)}`
         : title,
     steps,
     estDurationMin: size.durationMin,

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card, CardHeader, Icon } from '@/components/common';
 import { SPACE } from '@/theme';
 
-interface RaceLinkCardProps {
+interface TitledRaceCardProps {
   race: PlannedRace;
   /** Muted text after the race's name. */
   detail: string;
@@ -13,7 +13,7 @@ interface RaceLinkCardProps {
 }
 
 /** A card that is titled with `race` and opens its page. */
-export function RaceLinkCard({ race, detail, children }: RaceLinkCardProps): ReactNode {
+export function TitledRaceCard({ race, detail, children }: TitledRaceCardProps): ReactNode {
   const { navigate } = useNavigation();
   return (
     <Card onPress={() => navigate('Race', { raceId: race.id })} style={styles.card}>
