@@ -7,7 +7,6 @@ import { findOrCreateUser } from '../../../backend/src/db/users';
 import { linkProvider } from '../../../backend/src/services/connections/linking';
 import type { ServerContext } from '../../../backend/src/services/context';
 import { loadZoneSettings } from '../../../backend/src/services/athleteSettings';
-import { StandInAthlete } from '../providers/standInAthlete';
 import type { ProviderStandIns } from '../providers/startProviderStandIns';
 import { generateTrainingLog, type TrainingSession } from '../providers/trainingLog';
 import { DEMO_LOGINS } from './demoLogins';
@@ -39,7 +38,10 @@ async function listDemoSessions(
   const settings = await loadZoneSettings(database, userId);
   const races = await listRecords(database, userId, 'plannedRace');
   const planIds = races.flatMap((race) => race.activePlanId ?? []);
-  const workouts = await listRecords(database, userId, 'workout', { where: { planId: planIds } });
+  // Done workouts outlive a plan that was adjusted.
+  const workouts = (await listRecords(database, userId, 'workout')).filter(
+    ({ planId, status }) => planId !== null && (status === 'done' || planIds.includes(planId)),
+  );
   const firstWorkoutDate = min(workouts, (workout) => workout.date) ?? today;
   return [
     ...generateTrainingLog(getLocalMidnight(firstWorkoutDate)).map((session) =>
@@ -60,13 +62,15 @@ export async function connectDemoProviders(
   { servers }: ProviderStandIns,
 ): Promise<void> {
   const { id: userId } = await findOrCreateUser(context.database, DEMO_LOGINS.pro.email);
+  // Every stand-in serves the same sessions, so that a further connection adds only duplicates.
+  const sessions = await listDemoSessions(context, userId);
+  for (const server of Object.values(servers)) server.listInitialSessions = () => sessions;
+
   for (const { provider, scope } of CONNECTED_PROVIDERS) {
     const connection = await findStoredConnection(context.database, { userId, provider });
     if (connection?.grantId === null) continue;
 
-    const athlete = new StandInAthlete(scope);
-    athlete.sessions = provider === 'strava' ? await listDemoSessions(context, userId) : [];
-    servers[provider].athletes.push(athlete);
+    const athlete = servers[provider].addAthlete(scope);
     const tokens = athlete.issueTokens(servers[provider].behaviour.accessTokenLifetimeSec);
     await linkProvider(context, userId, provider, { tokens, externalUserId: String(athlete.id) });
   }

@@ -47,6 +47,12 @@ it('matches every past workout of the triathlete to an activity, except a skippe
   expect(unmatched).toMatchObject([{ status: 'skipped' }]);
 });
 
+it('counts a session that both providers report once', async () => {
+  const activities = await listAccountRecords('pro', 'activity');
+  const originals = activities.filter(({ duplicateOfId }) => duplicateOfId === null);
+  expect(new Set(originals.map(({ startTime }) => startTime)).size).toBe(originals.length);
+});
+
 it('gives the triathlete a plan that needs no adjustment', async () => {
   const [plan] = await listAccountRecords('pro', 'trainingPlan');
   const races = await listAccountRecords('pro', 'plannedRace');

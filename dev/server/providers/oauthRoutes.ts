@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import { renderPage, sendPage } from '../../../backend/src/api/pages/layout';
 import { html, type Html } from '../../../backend/src/core/html';
-import { StandInAthlete } from './standInAthlete';
+import type { StandInAthlete } from './standInAthlete';
 import {
   hasBasicCredentials,
   sendCannedResponse,
@@ -30,15 +30,12 @@ function hasFieldCredentials({ body }: FormRequest): boolean {
 }
 
 /** Adds the consent page and the token endpoint. Each consent without `athleteId` is a new account. */
-export function registerOAuthRoutes({ app, athletes, behaviour }: StandInServer): void {
+export function registerOAuthRoutes(server: StandInServer): void {
+  const { app, athletes, behaviour } = server;
   const athletesByCode = new Map<string, StandInAthlete>();
 
   function issueCode(scope: string, athleteId: string | undefined): string {
-    let athlete = athletes.find(({ id }) => String(id) === athleteId);
-    if (!athlete) {
-      athlete = new StandInAthlete(scope);
-      athletes.push(athlete);
-    }
+    const athlete = athletes.find(({ id }) => String(id) === athleteId) ?? server.addAthlete(scope);
     const code = randomUUID();
     athletesByCode.set(code, athlete);
     return code;

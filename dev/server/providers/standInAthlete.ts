@@ -1,5 +1,5 @@
 import { randomBytes, randomInt } from 'node:crypto';
-import { generateTrainingLog, type TrainingSession } from './trainingLog';
+import type { TrainingSession } from './trainingLog';
 
 export interface TokenPair {
   accessToken: string;
@@ -10,12 +10,14 @@ export interface TokenPair {
 /** An account at a provider's stand-in. Tests change its fields to set up a situation. */
 export class StandInAthlete {
   readonly id = randomInt(1_000_000, 1_000_000_000);
-  sessions: TrainingSession[] = generateTrainingLog(new Date());
   /** The valid pairs, oldest first. Emptying it revokes the app's access. */
   tokenPairs: TokenPair[] = [];
   isRateLimited = false;
 
-  constructor(public scope: string) {}
+  constructor(
+    public scope: string,
+    public sessions: TrainingSession[],
+  ) {}
 
   issueTokens(lifetimeSec: number): TokenPair {
     // Suunto's client reads the `user` claim of a JWT. The others treat the token as opaque.

@@ -1,7 +1,8 @@
 import formbody from '@fastify/formbody';
 import { fastify, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import type { ProviderSettings } from '../../../backend/src/providers/providerSettings';
-import type { StandInAthlete } from './standInAthlete';
+import { StandInAthlete } from './standInAthlete';
+import { generateTrainingLog, type TrainingSession } from './trainingLog';
 
 export const STAND_IN_CREDENTIALS = {
   clientId: 'local-client-id',
@@ -52,6 +53,8 @@ export class StandInServer {
   readonly athletes: StandInAthlete[] = [];
   /** Called with each request's URL. A returned response replaces the regular one. */
   interceptRequest?: (url: string) => CannedResponse | undefined | Promise<undefined>;
+  /** Returns the training log of a new account. */
+  listInitialSessions = (): TrainingSession[] => generateTrainingLog(new Date());
   url = '';
 
   constructor(readonly behaviour: ProviderBehaviour) {
@@ -60,6 +63,12 @@ export class StandInServer {
       const response = await this.interceptRequest?.(request.url);
       return response && sendCannedResponse(reply, response);
     });
+  }
+
+  addAthlete(scope: string): StandInAthlete {
+    const athlete = new StandInAthlete(scope, this.listInitialSessions());
+    this.athletes.push(athlete);
+    return athlete;
   }
 
   /** Adds a route that requires a valid access token and counts against the rate limit. */
