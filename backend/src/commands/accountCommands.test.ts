@@ -30,7 +30,5 @@ it('revokes the editor role from an open session', async () => {
 });
 
 it('fails to revoke from an address that has no account', async () => {
-  await expect(
-    ACCOUNT_COMMANDS['revoke-editor'].run(server.context.database, ['typo@example.com']),
-  ).rejects.toThrow('No account');
+  await expect(runCommand('revoke-editor', 'typo@example.com')).rejects.toThrow('No account');
 });
