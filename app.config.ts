@@ -1,3 +1,5 @@
+import path from 'node:path';
+import { env } from 'node:process';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import {
   withAndroidManifest,
@@ -5,8 +7,6 @@ import {
   withInfoPlist,
   type ConfigPlugin,
 } from 'expo/config-plugins';
-import path from 'node:path';
-import { env } from 'node:process';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.taperline';

@@ -1,6 +1,6 @@
 const { readdirSync } = require('node:fs');
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 /** Forbids each layer to import the layers listed before it. */
 function restrictLayers(layers) {
@@ -96,10 +96,22 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'test-results', 'playwright-report']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    settings: {
+      'import/internal-regex': '^@/',
+      'import/resolver': { typescript: { project: 'tsconfig.json' } },
+    },
     rules: {
       'no-empty': 'error',
       'no-nested-ternary': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          pathGroups: [{ pattern: '@taperline/**', group: 'external' }],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // The type checker covers these rules, which parse every imported package.
       'import/namespace': 'off',
       'import/named': 'off',

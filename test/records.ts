@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addCalendarDays, getLocalDate } from '@taperline/domain/dates';
 import {
   applyFieldDefaults,
@@ -7,7 +8,6 @@ import {
   type RecordKind,
 } from '@taperline/domain/records';
 import type { SyncChange } from '@taperline/domain/sync';
-import { randomUUID } from 'node:crypto';
 
 export interface TestRecord<Kind extends RecordKind = RecordKind> {
   kind: Kind;

@@ -1,6 +1,6 @@
+import { useMutation } from '@tanstack/react-query';
 import { listCurrentTemplateEntries } from '@taperline/domain/raceWeek';
 import type { ChecklistItem, PlannedRace } from '@taperline/domain/records';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction, type Loadable } from '@/components/common';

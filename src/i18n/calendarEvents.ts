@@ -10,8 +10,8 @@ import type {
 import type { UnitFormatter } from '@taperline/domain/units';
 import { isRepeatGroup, isStrengthSet } from '@taperline/domain/workouts';
 import type { ZoneSettings } from '@taperline/domain/zones';
-import { i18n } from './index';
 import { formatTimeOfDay } from './dates';
+import { i18n } from './index';
 import {
   formatExerciseLoad,
   formatStepLength,

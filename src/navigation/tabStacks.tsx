@@ -3,11 +3,11 @@ import { CalendarScreen } from '@/screens/calendar/CalendarScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { ZonesScreen } from '@/screens/profile/ZonesScreen';
 import { ProgressScreen } from '@/screens/progress/ProgressScreen';
+import { RacesScreen } from '@/screens/races/RacesScreen';
 import { SubscriptionScreen } from '@/screens/subscription/SubscriptionScreen';
 import { PrivacyScreen } from '@/screens/you/PrivacyScreen';
 import { SyncScreen } from '@/screens/you/SyncScreen';
 import { YouScreen } from '@/screens/you/YouScreen';
-import { RacesScreen } from '@/screens/races/RacesScreen';
 import { StackNavigator, StackScreen } from './stack';
 
 export function HomeTabStack(): ReactNode {

@@ -1,6 +1,6 @@
 // Replaces only the native side of libraries. The app's own adapters and services run unmocked.
-import { configure } from '@testing-library/react-native';
 import { format } from 'node:util';
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));

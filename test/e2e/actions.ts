@@ -1,5 +1,5 @@
-import { expect, type Locator, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { readMailedCode } from './api';
 
 /** Presses "Sign in" and completes the popup with the code that the server mails to `email`. */

@@ -1,6 +1,6 @@
+import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
-import path from 'node:path';
 
 /** Waits for transitions, during which text is translucent. Endless animations are ignored. */
 async function waitForAnimations(page: Page) {

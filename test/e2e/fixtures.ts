@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   test as base,
   expect,
@@ -5,7 +6,6 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 import { STORAGE_KEYS } from '../../dev/browser/storageKeys';
 import type { PurchaseOutcome } from '../../dev/common/localBilling';
 import { listSeedRecords, type AccountSeed } from '../records';

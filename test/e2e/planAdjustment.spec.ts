@@ -1,5 +1,5 @@
-import { generatePlan } from '@taperline/domain';
 import { randomUUID } from 'node:crypto';
+import { generatePlan } from '@taperline/domain';
 import { buildPlanRequest } from '../plans/requests';
 import { buildRecord, getRelativeDate } from '../records';
 import { expectAccessible, saveScreenshots } from './checks';

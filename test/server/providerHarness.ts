@@ -1,6 +1,6 @@
 import type { Provider } from '@taperline/domain/records';
-import { subDays } from 'date-fns/subDays';
 import { startOfHour } from 'date-fns/startOfHour';
+import { subDays } from 'date-fns/subDays';
 import { afterAll, afterEach } from 'vitest';
 import { createLogger } from '../../backend/src/core/logger';
 import { enqueueJob } from '../../backend/src/db/jobs';

@@ -1,5 +1,5 @@
-import type { FieldsOf, NewFieldsOf, RecordKind } from '@taperline/domain/records';
 import { randomUUID } from 'node:crypto';
+import type { FieldsOf, NewFieldsOf, RecordKind } from '@taperline/domain/records';
 import {
   createRecordStore,
   createReplica,

@@ -1,5 +1,5 @@
-import { decodeSamples, MAX_ACTIVITY_FILE_BYTES } from '@taperline/domain/analysis';
 import { gunzipSync, gzipSync } from 'node:zlib';
+import { decodeSamples, MAX_ACTIVITY_FILE_BYTES } from '@taperline/domain/analysis';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { importFile, listStoredRecords } from '../../../test/server/activityRequests';
 import { createChange, pushChanges } from '../../../test/server/syncRequests';

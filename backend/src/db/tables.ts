@@ -1,6 +1,6 @@
 import type { Generated, GeneratedAlways } from 'kysely';
-import type { ConnectionTables } from './connectionTables';
 import type { CatalogueRacesTable } from './catalogueRaces';
+import type { ConnectionTables } from './connectionTables';
 
 export interface UsersTable {
   id: Generated<string>;

@@ -9,8 +9,8 @@ import { iterateRecordPages } from '../db/records';
 import { listSessions } from '../db/sessions';
 import type { User } from '../db/users';
 import { toAccount } from './accounts';
-import { listConnections } from './connections/status';
 import { iterateSamplePages } from './activitySamples';
+import { listConnections } from './connections/status';
 import type { ServerContext } from './context';
 
 /**

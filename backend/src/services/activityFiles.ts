@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import {
   ActivityFileError,
   readXmlActivities,
@@ -5,7 +6,6 @@ import {
   type Recording,
 } from '@taperline/domain/analysis';
 import type { ActivitySource } from '@taperline/domain/records';
-import { createHash } from 'node:crypto';
 import { readFit } from '../providers/fit/readFit';
 import { readFitWorkout } from '../providers/fit/readFitWorkout';
 import {

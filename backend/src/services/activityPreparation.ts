@@ -1,3 +1,5 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import {
   encodeSamples,
   summarizeRecording,
@@ -7,8 +9,6 @@ import {
 import { getUtcOffsetMin } from '@taperline/domain/dates';
 import { deriveRecordId, type ActivitySource } from '@taperline/domain/records';
 import type { ZoneSettings } from '@taperline/domain/zones';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 
 /** A scored activity that is ready to store. */
 export interface PreparedActivity {

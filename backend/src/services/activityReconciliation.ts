@@ -4,9 +4,9 @@ import type { Thresholds } from '@taperline/domain/zones';
 import { enqueueJob } from '../db/jobs';
 import { completeWorkouts, deduplicateActivities, finishRaces } from './activityLinks';
 import { rescoreActivity } from './activityRescoring';
+import { loadZoneSettings } from './athleteSettings';
 import type { RecordBatch } from './recordBatch';
 import type { RecordTransaction } from './recordTransaction';
-import { loadZoneSettings } from './athleteSettings';
 
 const THRESHOLD_NAMES: (keyof Thresholds)[] = [
   'thresholdPaceSecPerKm',

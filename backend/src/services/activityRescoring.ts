@@ -3,9 +3,9 @@ import type { Activity } from '@taperline/domain/records';
 import type { ZoneSettings } from '@taperline/domain/zones';
 import { listRecords } from '../db/records';
 import { loadSamples } from './activitySamples';
+import { loadZoneSettings } from './athleteSettings';
 import type { ServerContext } from './context';
 import { runRecordTransaction, type RecordTransaction } from './recordTransaction';
-import { loadZoneSettings } from './athleteSettings';
 
 /** Scores `activity` from its stored samples, and writes the score if the load changes. */
 export async function rescoreActivity(

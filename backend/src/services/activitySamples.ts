@@ -1,6 +1,6 @@
-import { decodeSamples, listSampleRows, type Samples } from '@taperline/domain/analysis';
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
+import { decodeSamples, listSampleRows, type Samples } from '@taperline/domain/analysis';
 import { HttpError } from '../core/errors';
 import { findCompressedSamples, listSampledActivityIds } from '../db/activitySamples';
 import type { Database } from '../db/database';

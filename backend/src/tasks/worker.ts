@@ -2,11 +2,11 @@ import { run, type JobHelpers, type Runner, type TaskList } from 'graphile-worke
 import { deleteExpiredRows, type RetentionDays } from '../db/expiredRows';
 import { createJobLogger, type JobName, type JobPayloads } from '../db/jobs';
 import { purgeAccount } from '../services/accountDeletion';
+import { rescoreProvisionalActivities } from '../services/activityRescoring';
 import { importConnection } from '../services/connections/connectionImport';
 import { revokeGrant } from '../services/connections/grants';
 import { handleProviderEvent } from '../services/connections/providerEvents';
 import { requestDueImports } from '../services/connections/scheduling';
-import { rescoreProvisionalActivities } from '../services/activityRescoring';
 import type { ServerContext } from '../services/context';
 import { SESSION_IDLE_TIMEOUT_DAYS } from '../services/sessions';
 

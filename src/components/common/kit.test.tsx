@@ -7,8 +7,8 @@ import {
   ScrollView,
   TextInput,
 } from 'react-native';
-import { CrashBoundary, Overlay, OverlayHost, Text } from '.';
 import { Select } from '../forms';
+import { CrashBoundary, Overlay, OverlayHost, Text } from '.';
 import { ContentScrollView } from './ContentScrollView';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));

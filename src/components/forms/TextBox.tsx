@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { SPACE, useTheme } from '@/theme';
 import { Icon, Text, type IconName } from '@/components/common';
+import { SPACE, useTheme } from '@/theme';
 import { FieldFrame, useInputStyles, type FieldFrameProps } from './FieldFrame';
 
 export interface TextBoxProps

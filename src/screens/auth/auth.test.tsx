@@ -1,8 +1,8 @@
+import { createHash } from 'node:crypto';
 import { PROFILE_ID } from '@taperline/domain/records';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { createHash } from 'node:crypto';
 import { nativeDevice } from '@/device/native';
 import { openLink } from '../../../test/app/actions';
 import { buildErrorResponse, SESSION_TOKEN } from '../../../test/app/fakeApi';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Button, Card, Column, Text, TextButton } from '@/components/common';
-import { SPACE, useTheme } from '@/theme';
 import { RACE_FINDER_PARAMS } from '@/navigation/tabParams';
+import { SPACE, useTheme } from '@/theme';
 
 const LOOP_COURSE_PATH =
   'M34 92L16 78L22 58L44 54L50 36L72 40L80 22L104 8L122 16L118 34L138 40L160 24L184 30L192 52L172 62' +

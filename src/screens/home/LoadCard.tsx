@@ -8,8 +8,8 @@ import { DailyLoadChart } from '@/components/charts';
 import { Card, Column, Figure, Row, Text } from '@/components/common';
 import { formatCalendarDate } from '@/i18n/dates';
 import { useUnits } from '@/i18n/units';
-import { SPACE } from '@/theme';
 import { LOAD_VIEW_PARAMS } from '@/navigation/tabParams';
+import { SPACE } from '@/theme';
 
 interface LoadCardProps {
   /** The 7 days that end on `today`. */

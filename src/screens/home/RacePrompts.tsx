@@ -10,8 +10,8 @@ import { useCatalogueUpdate } from '@/hooks/useCatalogue';
 import { useAdjustmentReason } from '@/hooks/usePlans';
 import { useOpenRaces, usePredictedFinishSec } from '@/hooks/useRaces';
 import { formatCalendarDate } from '@/i18n/dates';
-import { TitledRaceCard } from './TitledRaceCard';
 import { ResultPrompt } from './ResultPrompt';
+import { TitledRaceCard } from './TitledRaceCard';
 
 const RECENT_RESULT_DAY_COUNT = 7;
 

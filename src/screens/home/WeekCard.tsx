@@ -13,8 +13,8 @@ import { Card, CardHeader, Icon, Row, SportIcon, Text, Touchable } from '@/compo
 import { WORKOUT_STATUS_ICONS } from '@/components/workouts';
 import { useToday } from '@/hooks';
 import { formatCalendarDate } from '@/i18n/dates';
-import { defineStyles, RADIUS, SPACE, useTheme } from '@/theme';
 import { buildCalendarParams } from '@/navigation/tabParams';
+import { defineStyles, RADIUS, SPACE, useTheme } from '@/theme';
 
 const STATE_ICONS = {
   race: { name: 'flag', tone: 'brand' },

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { updateSyncState } from '@/db/syncState';
 import { createMemorySyncServer } from '../../../test/support/memorySyncServer';
 import { SAMPLE_WORKOUT } from '../../../test/support/sampleFields';
 import { createTestPhone } from '../../../test/support/testPhone';
-import { updateSyncState } from '@/db/syncState';
 
 let server;
 let phone;

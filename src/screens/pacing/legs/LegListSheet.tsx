@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { FormSheet, TextField, useForm } from '@/components/forms';
-import { useUnits } from '@/i18n/units';
 import type { LegEntrySheetProps } from '@/components/races/EqualLegsSheet';
+import { useUnits } from '@/i18n/units';
 
 /** Reads every leg from a list that is typed, or pasted from the organiser's page. */
 export function LegListSheet({ legs, onSubmit, onClose }: LegEntrySheetProps): ReactNode {
