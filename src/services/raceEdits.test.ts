@@ -78,6 +78,34 @@ describe('accepting a catalogue change', () => {
     ]);
   });
 
+  async function acceptCheckpoints(ownCheckpoints, checkpoints) {
+    const store = await createStoreWithRace();
+    await store.updateRecord('course', courseId, { checkpoints: ownCheckpoints });
+    await acceptChanges(store, { courses: [{ ...hillyCourse, checkpoints }] });
+    return (await store.getRecord('course', courseId)).checkpoints;
+  }
+
+  it('keeps a separate cutoff for each pass of one checkpoint', async () => {
+    const outbound = { name: 'Hut', km: 10 };
+    const inbound = { name: 'Hut', km: 32 };
+    const checkpoints = await acceptCheckpoints(
+      [
+        { ...outbound, cutoffMin: 90 },
+        { ...inbound, cutoffMin: 300 },
+      ],
+      [outbound, inbound],
+    );
+    expect(checkpoints).toMatchObject([{ cutoffMin: 90 }, { cutoffMin: 300 }]);
+  });
+
+  it('keeps the stop of a renamed checkpoint', async () => {
+    const checkpoints = await acceptCheckpoints(
+      [{ name: 'Outward Bo', km: 10, stopSec: 60 }],
+      [{ name: 'Outward Bound', km: 10 }],
+    );
+    expect(checkpoints).toMatchObject([{ name: 'Outward Bound', stopSec: 60 }]);
+  });
+
   it('keeps a course that the athlete imported', async () => {
     const store = await createStoreWithRace();
     await store.updateRecord('course', courseId, { source: 'gpx' });

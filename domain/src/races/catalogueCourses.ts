@@ -1,4 +1,4 @@
-import { sort } from 'd3-array';
+import { least, sort } from 'd3-array';
 import { measurePoints, scaleCourse, type MeasuredCourse } from '../courses';
 import { MAX_CHECKPOINT_COUNT, type Checkpoint } from '../records';
 import type { CatalogueRace, CatalogueRaceFields, LegCourse, RaceSummary } from './catalogueRace';
@@ -48,19 +48,35 @@ export function summarizeRace(race: CatalogueRace): RaceSummary {
   };
 }
 
-/** Keeps the athlete's own checkpoints, and their stops and cutoffs at those that `course` names. */
-export function mergeCatalogueCheckpoints(
-  course: LegCourse,
+/** A renamed checkpoint is recognised within this distance. */
+const SAME_CHECKPOINT_KM = 0.05;
+
+function isSameCheckpoint(first: Checkpoint, second: Checkpoint): boolean {
+  return first.name === second.name || Math.abs(first.km - second.km) <= SAME_CHECKPOINT_KM;
+}
+
+/** A course can pass one name twice, so the nearest match in `previous` supplies the settings. */
+function copyCheckpointSettings(
+  checkpoint: Checkpoint,
   previous: readonly Checkpoint[],
-): Checkpoint[] {
-  const updated = course.checkpoints.map((checkpoint) => ({
-    ...checkpoint,
-    ...previous.find(({ name }) => name === checkpoint.name),
-    km: checkpoint.km,
-  }));
+): Checkpoint {
+  const { name, km, aid } = checkpoint;
+  const match = least(
+    previous.filter((other) => isSameCheckpoint(checkpoint, other)),
+    (other) => Math.abs(other.km - km),
+  );
+  return { ...checkpoint, ...match, name, km, ...(aid && { aid }) };
+}
+
+/** Keeps the athlete's own checkpoints, and their stops and cutoffs at those that `course` has. */
+export function mergeCatalogueCheckpoints(course: LegCourse, previous: readonly Checkpoint[]): Checkpoint[] {
+  const updated = course.checkpoints.map((checkpoint) =>
+    copyCheckpointSettings(checkpoint, previous),
+  );
   const retained = previous.filter(
-    ({ name, km }) =>
-      km <= course.totalKm && !updated.some((checkpoint) => checkpoint.name === name),
+    (checkpoint) =>
+      checkpoint.km <= course.totalKm &&
+      !updated.some((other) => isSameCheckpoint(checkpoint, other)),
   );
   return sort([...retained, ...updated].slice(0, MAX_CHECKPOINT_COUNT), ({ km }) => km);
 }
