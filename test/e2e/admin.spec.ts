@@ -62,7 +62,8 @@ test("an editor's new date reaches an athlete's copy only when they accept it", 
     await selectOption(page, 'Country', 'Switzerland');
     await pickFile(page.getByRole('button', { name: 'Upload GPX' }), 'summit.gpx', buildRaceGpx());
     await expect(page.getByRole('img', { name: /^Elevation profile over 10 km/ })).toBeVisible();
-    await expect(page.getByText('Summit Hut')).toBeVisible();
+    await page.getByRole('textbox', { name: 'Checkpoint at' }).fill('Summit Refuge');
+    await page.getByRole('checkbox', { name: 'Aid at' }).click();
     await expectAccessible(page);
     await saveScreenshots(page, 'admin-editor');
     await saveRace(page);
@@ -74,7 +75,7 @@ test("an editor's new date reaches an athlete's copy only when they accept it", 
     await athlete.page.getByRole('button', { name: 'Add to my plan' }).click();
     await expect
       .poll(() => athlete.api.listRecords('course'))
-      .toMatchObject([{ totalKm: 10, checkpoints: [{ name: 'Summit Hut' }] }]);
+      .toMatchObject([{ totalKm: 10, checkpoints: [{ name: 'Summit Refuge', aid: true }] }]);
   });
 
   await test.step('the editor moves its date', async () => {

@@ -5,22 +5,13 @@ import { useFormikContext } from 'formik';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CoursePreview } from '@/components/charts';
-import {
-  Button,
-  Card,
-  CardHeader,
-  ListRow,
-  Notice,
-  Row,
-  RowGroup,
-  useAsyncAction,
-} from '@/components/common';
+import { Button, Card, CardHeader, Notice, Row, useAsyncAction } from '@/components/common';
 import { TextBox } from '@/components/forms';
 import { useDevice } from '@/device';
 import { i18n } from '@/i18n';
-import { formatCheckpointName } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 import { RequestError } from '@/services/http';
+import { CheckpointList } from './CheckpointList';
 import { uploadGpx } from './editorApi';
 import type { RaceValues } from './raceValues';
 
@@ -55,17 +46,10 @@ function CourseDetails({
           })}
         />
       )}
-      {course.checkpoints.length > 0 && (
-        <RowGroup>
-          {course.checkpoints.map(({ name, km }, index) => (
-            <ListRow
-              key={index}
-              title={formatCheckpointName(name)}
-              value={formatQuantity('distance', km)}
-            />
-          ))}
-        </RowGroup>
-      )}
+      <CheckpointList
+        checkpoints={course.checkpoints}
+        onChange={(checkpoints) => onChange({ ...course, checkpoints })}
+      />
       <TextBox
         multiline
         label={t('admin.course.credit')}

@@ -1,8 +1,8 @@
 import type { CatalogueRace } from '@taperline/domain/races';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { Badge, Button, Column, Row, Text, useAsyncAction } from '@/components/common';
+import { ContentScrollView } from '@/components/common/ContentScrollView';
 import { Form } from '@/components/forms';
 import { requestConfirmation } from '@/stores/confirmations';
 import { defineStyles, SPACE } from '@/theme';
@@ -42,30 +42,32 @@ export function RaceEditor({ onCopy, ...options }: RaceEditorProps): ReactNode {
           </Text>
           {(form.dirty || !baseRace) && <Badge tone="warning" label={t('admin.editor.unsaved')} />}
         </Row>
-        {baseRace && (
-          <>
-            <Button
-              variant="ghost"
-              tone="error"
-              label={t('common.actions.delete')}
-              isBusy={isRemoving}
-              onPress={() => confirmRemoval(baseRace)}
-            />
-            <Button
-              variant="surface"
-              icon="copy-outline"
-              label={t('admin.editor.copy')}
-              onPress={() => onCopy(baseRace)}
-            />
-          </>
-        )}
-        <Button
-          label={t('admin.editor.save')}
-          isBusy={form.isSubmitting}
-          onPress={form.requestSubmit}
-        />
+        <Row gap="sm">
+          {baseRace && (
+            <>
+              <Button
+                variant="ghost"
+                tone="error"
+                label={t('common.actions.delete')}
+                isBusy={isRemoving}
+                onPress={() => confirmRemoval(baseRace)}
+              />
+              <Button
+                variant="surface"
+                icon="copy-outline"
+                label={t('admin.editor.copy')}
+                onPress={() => onCopy(baseRace)}
+              />
+            </>
+          )}
+          <Button
+            label={t('admin.editor.save')}
+            isBusy={form.isSubmitting}
+            onPress={form.requestSubmit}
+          />
+        </Row>
       </Row>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ContentScrollView contentContainerStyle={styles.content}>
         <Form form={form}>
           <Column gap="lg" style={styles.column}>
             <EventSection />
@@ -77,7 +79,7 @@ export function RaceEditor({ onCopy, ...options }: RaceEditorProps): ReactNode {
             <LegCourses />
           </Column>
         </Form>
-      </ScrollView>
+      </ContentScrollView>
       {conflict && (
         <ConflictSheet
           conflict={conflict}

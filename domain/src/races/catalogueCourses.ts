@@ -69,7 +69,10 @@ function copyCheckpointSettings(
 }
 
 /** Keeps the athlete's own checkpoints, and their stops and cutoffs at those that `course` has. */
-export function mergeCatalogueCheckpoints(course: LegCourse, previous: readonly Checkpoint[]): Checkpoint[] {
+export function mergeCatalogueCheckpoints(
+  course: LegCourse,
+  previous: readonly Checkpoint[],
+): Checkpoint[] {
   const updated = course.checkpoints.map((checkpoint) =>
     copyCheckpointSettings(checkpoint, previous),
   );

@@ -60,6 +60,9 @@ export const admin = {
     uploadFailed: 'We couldn’t upload that file. Please try again.',
     lengthMismatch:
       'This course measures {{course}}, but the leg is {{leg}}. Saving scales the course to the leg, so check both.',
+    checkpointName: 'Checkpoint at {{distance}}',
+    checkpointAid: 'Aid at {{distance}}',
+    removeCheckpoint: 'Remove the checkpoint at {{distance}}',
     credit: 'Course credit',
     creditHint: 'Source and licence. The first sentence is shown on maps.',
   },

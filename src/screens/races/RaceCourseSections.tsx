@@ -23,6 +23,7 @@ import {
   Text,
 } from '@/components/common';
 import { formatCheckpointName } from '@/i18n/races';
+import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 import { useTheme } from '@/theme';
 
@@ -122,11 +123,14 @@ export function CourseProfile({ race }: { race: CatalogueRace }): ReactNode {
       </ElevationCard>
       {course.checkpoints.length > 0 && (
         <RowGroup title={t('races.detail.checkpoints')}>
-          {course.checkpoints.map(({ name, km }, index) => (
+          {course.checkpoints.map(({ name, km, aid }, index) => (
             <ListRow
               key={index}
               title={formatCheckpointName(name)}
-              value={units.formatQuantity('distance', km)}
+              value={joinFacts(
+                aid && t('pacing.checkpoints.aid'),
+                units.formatQuantity('distance', km),
+              )}
             />
           ))}
         </RowGroup>
