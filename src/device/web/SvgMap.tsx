@@ -32,11 +32,20 @@ function formatPolylinePoints(camera: Camera, positions: readonly Position[]): s
     .join(' ');
 }
 
-function MapLayers({ size, ...props }: MapProps & { size: LayoutRectangle }): ReactNode {
+/** Without tiles the whole world is blank, so an empty map opens at street scale instead. */
+const DEFAULT_CENTER = { lat: 51.477, lon: 0 };
+
+function MapLayers({
+  size,
+  initialCenter = DEFAULT_CENTER,
+  ...props
+}: MapProps & { size: LayoutRectangle }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const [committedCamera, setCamera] = useState(() => fitCamera(computeContentRegion(props), size));
+  const [committedCamera, setCamera] = useState(() =>
+    fitCamera(computeContentRegion({ ...props, initialCenter }), size),
+  );
   const drag = usePointerDrag({
     onPress: (event) => props.onPress?.(unprojectOffset(committedCamera, getEventOffset(event))),
     onDragEnd: (delta) => setCamera(panCamera(committedCamera, delta)),
