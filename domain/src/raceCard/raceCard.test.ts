@@ -44,6 +44,11 @@ describe('rows', () => {
     expect(rows.filter(({ kind }) => kind === 'checkpoint')).toMatchObject([{ name: 'Bridge' }]);
   });
 
+  test('the end of a leg has the transition that follows it', () => {
+    const { rows } = buildRaceCard(predictFlatRace(TRIATHLON, { transitionSec: [240, 120] }));
+    expect(rows[0].transitionSec).toBeCloseTo(240);
+  });
+
   test('a swimrun of 41 legs lists every fifth leg and the finish', () => {
     const disciplines = range(41).map((index) => ({
       sport: index % 2 === 0 ? 'run' : 'swim',

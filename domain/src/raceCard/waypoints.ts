@@ -16,6 +16,8 @@ export interface Waypoint {
   /** Minutes from the start of the race. */
   cutoffMin?: number | null;
   cutoffMarginSec?: number | null;
+  /** The transition that follows a `legEnd`. */
+  transitionSec?: number;
   isDark?: boolean | null;
 }
 
@@ -67,7 +69,8 @@ function listSplits(
 function listLegEnds({ legs, finish }: RacePrediction, raceCutoffMin: number | null): Waypoint[] {
   const stride = Math.ceil(legs.length / MAX_SPLIT_COUNT);
   return legs.flatMap(({ legIndex, distanceKm: km, endSec: elapsedSec }): Waypoint[] => {
-    if (legIndex === legs.length - 1) {
+    const nextLeg = legs[legIndex + 1];
+    if (!nextLeg) {
       return [
         {
           kind: 'finish',
@@ -79,7 +82,9 @@ function listLegEnds({ legs, finish }: RacePrediction, raceCutoffMin: number | n
         },
       ];
     }
-    return (legIndex + 1) % stride === 0 ? [{ kind: 'legEnd', legIndex, km, elapsedSec }] : [];
+    if ((legIndex + 1) % stride !== 0) return [];
+    const transitionSec = nextLeg.startSec - elapsedSec;
+    return [{ kind: 'legEnd', legIndex, km, elapsedSec, transitionSec }];
   });
 }
 

@@ -11,6 +11,7 @@ export const raceCard = {
   beforeStart: 'Before the start: {{fuel}}',
   timeColumns: 'Time of day · Race time',
   cutoff: 'Cutoff {{time}}',
+  transition: 'Transition {{time}}',
   dark: 'dark',
   missed: 'too late',
   fuelKey: 'Take each line’s fuel on the way there',

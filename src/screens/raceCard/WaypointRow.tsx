@@ -80,6 +80,11 @@ export function WaypointRow({
           {formatProductCounts(fuel, units)}
         </Text>
       )}
+      {row.transitionSec ? (
+        <Text variant="label" weight={700}>
+          {t('raceCard.transition', { time: formatClockTime(row.transitionSec) })}
+        </Text>
+      ) : null}
     </Column>
   );
 }
