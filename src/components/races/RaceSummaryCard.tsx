@@ -98,5 +98,5 @@ const useStyles = defineStyles((colors) => ({
   },
   selected: { borderColor: colors.brandStroke },
   name: { flexShrink: 1 },
-  footer: { minHeight: 22, marginTop: SPACE.xs, columnGap: SPACE.sm },
+  footer: { minHeight: 22, marginTop: SPACE.xs, rowGap: SPACE.xs, columnGap: SPACE.sm },
 }));

@@ -143,6 +143,7 @@ export const nutrition = {
     aidSupplies: 'We assume aid stations have water, cola and bananas. Check your race guide.',
     noAidStations: 'Add aid stations as checkpoints in Pacing to see what you need between them.',
     empty: 'You have nothing to carry in this race.',
+    wholeLeg: 'Whole leg',
     wholeRace: 'Whole race',
     section: '{{from}} to {{to}}',
     transition: 'Transition',

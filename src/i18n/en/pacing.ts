@@ -30,8 +30,7 @@ export const pacing = {
       '{{sport}}: your threshold suggests {{limit}} at best for {{duration}}. This is harder.',
     finishName: 'the finish',
     missedCutoff: 'At this effort you miss the cutoff at {{name}} by {{time}}.',
-    ascentMissing:
-      'This time leaves out the race’s {{ascent}} of climbing. Add its course for a real prediction.',
+    ascentMissing: 'Without the course, this time leaves out {{ascent}} of climbing.',
     addCourse: 'Add it',
     targetUnreachable: 'That time can’t be reached with these stops, transitions and top speed.',
   },

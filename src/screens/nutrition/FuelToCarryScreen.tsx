@@ -3,7 +3,7 @@ import type { TimedLeg } from '@taperline/domain/records';
 import { formatMinutes } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup, ScreenBody, SportDisc, StatusMessage, Text } from '@/components/common';
+import { ListRow, RowGroup, ScreenBody, StatusMessage, Text } from '@/components/common';
 import { formatCheckpointName, formatLegName } from '@/i18n/races';
 import { joinFacts } from '@/i18n/text';
 import type { ScreenProps } from '@/navigation/routes';
@@ -12,7 +12,7 @@ import { ProductCountList } from './ProductCountList';
 
 function LegGroup({ legs, carry }: { legs: readonly TimedLeg[]; carry: LegCarry }): ReactNode {
   const { t } = useTranslation();
-  const { legIndex, sport, counts, sections } = carry;
+  const { legIndex, counts, sections } = carry;
   const legStart = t(legIndex === 0 ? 'nutrition.start' : 'nutrition.carry.transition');
   const legEnd = t(
     legIndex < legs.length - 1 ? 'nutrition.carry.transition' : 'nutrition.carry.finish',
@@ -26,10 +26,9 @@ function LegGroup({ legs, carry }: { legs: readonly TimedLeg[]; carry: LegCarry 
   }
 
   return (
-    <RowGroup>
+    <RowGroup title={legs.length > 1 ? formatLegName(legs, legIndex) : undefined}>
       <ListRow
-        leading={<SportDisc sport={sport} />}
-        title={legs.length > 1 ? formatLegName(legs, legIndex) : t('nutrition.carry.wholeRace')}
+        title={t(legs.length > 1 ? 'nutrition.carry.wholeLeg' : 'nutrition.carry.wholeRace')}
         hint={<ProductCountList counts={counts} />}
       />
       {sections.map((section, index) => (

@@ -41,6 +41,19 @@ describe('efforts', () => {
     await waitFor(() => expect(listSaved('pacingPlan')).toMatchObject([{ effortValue: 271 }]));
   });
 
+  it('keeps a chosen pace instead of following the suggestion', async () => {
+    const { pressButton, listSaved } = await openPacing(
+      [race, buildPacingPlan(race.id, { usesSuggestedEfforts: true })],
+      { profile: { thresholdPaceSecPerKm: 270 } },
+    );
+    await pressButton('Increase Run pace');
+    await waitFor(() =>
+      expect(listSaved('pacingPlan')).toMatchObject([
+        { effortValue: 272, usesSuggestedEfforts: false },
+      ]),
+    );
+  });
+
   it('steps the pace by a second', async () => {
     const { pressButton } = await openPacing([race, plan]);
     await pressButton('Decrease Run pace');
@@ -187,7 +200,29 @@ describe('drawing', () => {
   });
 });
 
+describe('course warnings', () => {
+  it('names the climbing that a race with no course leaves out', async () => {
+    await openPacing([{ ...buildHillRace({ ascentM: 900 }), id: race.id }, plan]);
+    expect(await screen.findByText(/leaves out 900 m of climbing/)).toBeOnTheScreen();
+  });
+
+  it('names a course that is far from the official distance', async () => {
+    await openPacing([{ ...buildHillRace({ distanceKm: 30 }), id: race.id }, course, plan]);
+    expect(await screen.findByText(/^This course is 10 km, not 30 km/)).toBeOnTheScreen();
+  });
+});
+
 describe('checkpoints', () => {
+  it('takes a cutoff after midnight as a time of day', async () => {
+    const nightRace = { ...buildHillRace({ startTime: '23:30', timeZone: 'UTC' }), id: race.id };
+    const { pressButton } = await openPacing([nightRace, plan]);
+    await pressButton(/Add checkpoint/);
+    await fillField('Distance', '6');
+    await fillField('Cutoff (optional)', '0015');
+    await pressButton('Save');
+    expect(await screen.findByText('15:00 before cutoff')).toBeOnTheScreen();
+  });
+
   it('shows the margin to a typed cutoff on a leg with no course', async () => {
     const { pressButton } = await openPacing([race, plan]);
     await pressButton(/Add checkpoint/);

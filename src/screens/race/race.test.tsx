@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { pickEventFields, reviseRace } from '@taperline/domain/races';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { resumeApp } from '../../../test/app/actions';
 import { renderApp } from '../../../test/app/renderApp';
 import { buildCatalogueRace } from '../../../test/catalogue';
 import { buildCreateChange, buildRecord, getRelativeDate } from '../../../test/records';
+import { buildPacingPlan } from '../../../test/support/pacing';
 
 const original = buildCatalogueRace();
 
@@ -24,7 +25,41 @@ function expectSyncedRace(server, fields) {
   return waitFor(() => expect(server.listRecords('plannedRace')).toMatchObject([{ fields }]));
 }
 
+it('marks an estimated date until the athlete has checked it', async () => {
+  const { user } = await renderRacePage(buildRace({ isDateConfirmed: false }));
+  await screen.findByText(/TBC/);
+
+  await user.press(screen.getByRole('button', { name: 'Race options' }));
+  await user.press(await screen.findByRole('button', { name: /^Edit race/ }));
+  const dateSwitch = await screen.findByRole('switch', { name: 'I’ve checked this date' });
+  await act(async () => fireEvent(dateSwitch, 'valueChange', true));
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  await screen.findByRole('button', { name: 'Race options' });
+  await waitFor(() => expect(screen.queryByText(/TBC/)).toBeNull());
+});
+
 describe('Home', () => {
+  it('shows the checkpoint that is due next during a race', async () => {
+    const race = buildRace({
+      date: getRelativeDate(-2),
+      startTime: '06:00',
+      distanceKm: 400,
+      disciplines: [],
+      cutoffMin: 120 * 60,
+    });
+    const plan = buildPacingPlan(race.id, {
+      effortValue: 900,
+      flatLegCheckpoints: [
+        { legIndex: 0, name: 'Bridge', km: 20 },
+        { legIndex: 0, name: 'Hut', km: 380 },
+      ],
+    });
+    await renderApp({ records: [race, plan], isPro: true });
+
+    expect(await screen.findByText('Hut · 380 km')).toBeOnTheScreen();
+  });
+
   it('shows the race-day view on race day', async () => {
     await renderApp({ records: [buildRace({ date: getRelativeDate(0) })] });
 
