@@ -66,7 +66,11 @@ test('changing a triathlon’s bike power moves the finish, the fuel and the pac
     sport: 'tri',
     distanceKm: 113,
   });
-  const sportEfforts = [{ sport: 'bike', effortType: 'power', effortValue: 220 }];
+  const sportEfforts = [
+    { sport: 'swim', effortType: 'pace', effortValue: 1210 },
+    { sport: 'bike', effortType: 'power', effortValue: 220 },
+    { sport: 'run', effortType: 'pace', effortValue: 352 },
+  ];
   const { page } = await openApp({
     isPro: true,
     profile: { weightKg: 70 },
