@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { Button, Text, useAsyncAction } from '@/components/common';
 import { FormSheet, TextField, useForm } from '@/components/forms';
-import { createRecordId, useRecordWriter } from '@/hooks';
+import { useRecordWriter } from '@/hooks';
+import { useRecordSaver } from '@/hooks/useRecordSaver';
 import { i18n } from '@/i18n';
 import { requestConfirmation } from '@/stores/confirmations';
 import { NutrientFields } from './NutrientFields';
@@ -33,6 +34,7 @@ interface ProductSheetProps {
 export function ProductSheet({ product, onCreated, onClose }: ProductSheetProps): ReactNode {
   const { t } = useTranslation();
   const writeRecords = useRecordWriter();
+  const saveProduct = useRecordSaver('fuelProduct', product);
 
   const form = useForm({
     schema: productSchema,
@@ -44,11 +46,8 @@ export function ProductSheet({ product, onCreated, onClose }: ProductSheetProps)
       caffeineMg: product?.caffeineMg ?? null,
     },
     onSubmit: async (values) => {
-      const id = product?.id ?? createRecordId();
       const fields = { name: values.name, ...buildNutrients((name) => values[name] ?? 0) };
-      await writeRecords([
-        { action: product ? 'update' : 'create', kind: 'fuelProduct', id, fields },
-      ]);
+      const id = await saveProduct(fields);
       if (!product) await onCreated(id);
       onClose();
     },

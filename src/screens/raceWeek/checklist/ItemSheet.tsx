@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { ChoiceField, FormSheet, TextField, useForm } from '@/components/forms';
-import { createRecordId, useRecordWriter } from '@/hooks';
+import { useRecordSaver } from '@/hooks/useRecordSaver';
 import { DeleteButton } from '../DeleteButton';
 
 const itemSchema = yup.object({
@@ -25,7 +25,7 @@ interface ItemSheetProps {
 
 export function ItemSheet({ raceId, item, sectionNames, onClose }: ItemSheetProps): ReactNode {
   const { t } = useTranslation();
-  const writeRecords = useRecordWriter();
+  const saveItem = useRecordSaver('checklistItem', item);
   const form = useForm({
     schema: itemSchema,
     initialValues: {
@@ -33,15 +33,7 @@ export function ItemSheet({ raceId, item, sectionNames, onClose }: ItemSheetProp
       section: item?.section ?? sectionNames[0] ?? 'essentials',
     },
     onSubmit: async (values) => {
-      const fields = { ...values, plannedRaceId: raceId };
-      await writeRecords([
-        {
-          action: item ? 'update' : 'create',
-          kind: 'checklistItem',
-          id: item?.id ?? createRecordId(),
-          fields,
-        },
-      ]);
+      await saveItem({ ...values, plannedRaceId: raceId });
       onClose();
     },
   });

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { ChoiceField, FormSheet, TextField, useForm } from '@/components/forms';
-import { createRecordId, useRecordWriter } from '@/hooks';
+import { useRecordSaver } from '@/hooks/useRecordSaver';
 import { DeleteButton } from '../DeleteButton';
 import { PositionField } from './PositionField';
 import { getRacePosition, listLocationMarkers, type RaceMapContent } from './raceMap';
@@ -32,7 +32,7 @@ export function LocationSheet({
   onClose,
 }: LocationSheetProps): ReactNode {
   const { t } = useTranslation();
-  const writeRecords = useRecordWriter();
+  const saveLocation = useRecordSaver('savedLocation', location);
 
   const form = useForm({
     schema: locationSchema,
@@ -42,15 +42,7 @@ export function LocationSheet({
       position: { lat: location?.lat ?? null, lon: location?.lon ?? null },
     },
     onSubmit: async ({ position, ...values }) => {
-      const fields = { ...values, ...position, plannedRaceId: race.id };
-      await writeRecords([
-        {
-          action: location ? 'update' : 'create',
-          kind: 'savedLocation',
-          id: location?.id ?? createRecordId(),
-          fields,
-        },
-      ]);
+      await saveLocation({ ...values, ...position, plannedRaceId: race.id });
       onClose();
     },
   });

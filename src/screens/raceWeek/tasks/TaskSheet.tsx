@@ -6,11 +6,11 @@ import {
   defineTimeOfDay,
   type ChecklistItem,
 } from '@taperline/domain/records';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { DateField, FormSheet, TextField, TimeOfDayField, useForm } from '@/components/forms';
-import { createRecordId, useRecordWriter } from '@/hooks';
+import { useRecordSaver } from '@/hooks/useRecordSaver';
 import { DeleteButton } from '../DeleteButton';
 
 const taskSchema = yup.object({
@@ -28,8 +28,9 @@ interface TaskSheetProps {
 
 export function TaskSheet({ raceId, task, onClose }: TaskSheetProps): ReactNode {
   const { t } = useTranslation();
-  const writeRecords = useRecordWriter();
-  const due = task?.dueAt ? new Date(task.dueAt) : null;
+  const saveTask = useRecordSaver('checklistItem', task);
+  const [initialDueAt] = useState(task?.dueAt);
+  const due = initialDueAt ? new Date(initialDueAt) : null;
 
   const form = useForm({
     schema: taskSchema,
@@ -41,16 +42,8 @@ export function TaskSheet({ raceId, task, onClose }: TaskSheetProps): ReactNode 
     onSubmit: async ({ text, dueDate, dueTime }) => {
       const dueAt = dueDate && buildDueInstant(dueDate, dueTime ?? DEFAULT_DUE_TIME);
       // A template task keeps following the race's date until its own is changed.
-      const dueFields = dueAt === task?.dueAt ? {} : { dueAt, daysBeforeRace: null };
-      const fields = { plannedRaceId: raceId, kind: 'task' as const, text, ...dueFields };
-      await writeRecords([
-        {
-          action: task ? 'update' : 'create',
-          kind: 'checklistItem',
-          id: task?.id ?? createRecordId(),
-          fields,
-        },
-      ]);
+      const dueFields = dueAt === initialDueAt ? {} : { dueAt, daysBeforeRace: null };
+      await saveTask({ plannedRaceId: raceId, kind: 'task', text, ...dueFields });
       onClose();
     },
   });
