@@ -167,10 +167,14 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...HERMES_MISSING_PROPERTIES] },
+  },
+  {
     files: ['src/**/*.{ts,tsx}', 'admin/**/*.tsx'],
     ignores: ['src/theme/**', ...TEST_FILES],
     rules: {
-      'no-restricted-properties': ['error', ...HERMES_MISSING_PROPERTIES],
       'no-restricted-syntax': [
         'error',
         {

@@ -68,8 +68,7 @@ export function NutritionTab({ race, onUnsavedChange }: RaceTabProps): ReactNode
   const source = useFuelPlan(race);
   const fuel = source.data;
 
-  if (fuel?.plan)
-    return <NutritionOverview race={race} fuel={fuel} plan={fuel.plan} />;
+  if (fuel?.plan) return <NutritionOverview race={race} fuel={fuel} plan={fuel.plan} />;
   if (fuel && isPro)
     return <NutritionSetup race={race} fuel={fuel} onUnsavedChange={onUnsavedChange} />;
   return (
