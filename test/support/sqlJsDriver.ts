@@ -2,9 +2,11 @@ import initSqlJs from 'sql.js';
 import type { SqlDriver, SqlValue } from '@/db';
 
 /** Opens a real in-memory SQLite database behind the expo-sqlite methods that the app uses. */
-export async function openSqlJsDriver(): Promise<SqlDriver & { closeAsync(): Promise<void> }> {
+export async function openSqlJsDriver(
+  fileBytes?: Uint8Array,
+): Promise<SqlDriver & { serializeAsync(): Promise<Uint8Array>; closeAsync(): Promise<void> }> {
   const { Database } = await initSqlJs();
-  const database = new Database();
+  const database = new Database(fileBytes);
   return {
     async execAsync(sql) {
       database.exec(sql);
@@ -31,6 +33,9 @@ export async function openSqlJsDriver(): Promise<SqlDriver & { closeAsync(): Pro
         database.exec('ROLLBACK');
         throw error;
       }
+    },
+    async serializeAsync() {
+      return database.export();
     },
     async closeAsync() {
       database.close();
