@@ -10,7 +10,7 @@ const EXPORT_DIRECTORY = fileURLToPath(new URL('../../dev/browser/dist', import.
 export type BrowserServers = Awaited<ReturnType<typeof startBrowserServers>>;
 
 /** Serves the static export, and the dev server on a database of its own, on ephemeral ports. */
-export async function startBrowserServers() {
+export async function startBrowserServers(adminDirectory?: string) {
   if (!existsSync(EXPORT_DIRECTORY)) {
     throw new Error(`${EXPORT_DIRECTORY} does not exist. Run \`npm run export:browser\` first.`);
   }
@@ -25,7 +25,7 @@ export async function startBrowserServers() {
     databaseUrl: database.url,
     port: 0,
     appOrigins: [appUrl],
-    adminDirectory: fileURLToPath(new URL('../../admin/dist', import.meta.url)),
+    adminDirectory,
   });
 
   async function close() {

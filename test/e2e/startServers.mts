@@ -1,7 +1,9 @@
 // Playwright's `webServer` command. It runs until SIGTERM.
+import { fileURLToPath } from 'node:url';
 import { startBrowserServers } from './servers.mjs';
 
-const { appUrl, apiServer, close } = await startBrowserServers();
+const adminDirectory = fileURLToPath(new URL('../../admin/dist', import.meta.url));
+const { appUrl, apiServer, close } = await startBrowserServers(adminDirectory);
 process.once('SIGTERM', close);
 
 console.log(`app=${appUrl} api=${apiServer.url}`);
