@@ -31,7 +31,7 @@ it('marks an estimated date until the athlete has checked it', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Race options' }));
   await user.press(await screen.findByRole('button', { name: /^Edit race/ }));
-  const dateSwitch = await screen.findByRole('switch', { name: 'I’ve checked this date' });
+  const dateSwitch = await screen.findByLabelText('I’ve checked this date');
   await act(async () => fireEvent(dateSwitch, 'valueChange', true));
   await user.press(screen.getByRole('button', { name: 'Save' }));
 
