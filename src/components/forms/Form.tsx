@@ -1,5 +1,6 @@
+import { selectEditedValues } from '@taperline/domain/sync';
 import { FormikProvider, useFormik } from 'formik';
-import { createContext, type ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AnyObjectSchema, InferType } from 'yup';
 import { presentToast } from '@/stores/toasts';
@@ -22,8 +23,14 @@ interface FormOptions<Schema extends AnyObjectSchema> {
   /** Built from the record's own fields. The message of a custom test is shown as it is. */
   schema: Schema;
   initialValues: FormValues<Schema>;
-  /** Receives valid values in stored units. A rejection shows a toast and keeps the input. */
-  onSubmit: (values: InferType<Schema>) => Promise<unknown> | void;
+  /**
+   * Receives the valid values in stored units, and those of them that changed since the form
+   * opened. A rejection shows a toast and keeps the input.
+   */
+  onSubmit: (
+    values: InferType<Schema>,
+    editedValues: Partial<InferType<Schema>>,
+  ) => Promise<unknown> | void;
 }
 
 export type FormHandle<Schema extends AnyObjectSchema> = ReturnType<
@@ -43,10 +50,14 @@ export function useForm<Schema extends AnyObjectSchema>({
   onSubmit,
 }: FormOptions<Schema>): FormHandle<Schema> {
   const { t } = useTranslation();
+  const [valuesAtOpen] = useState(initialValues);
   const formik = useFormik<FormValues<Schema>>({
     initialValues,
     validate: (values) => validateValues(schema, values, t),
-    onSubmit: async (values) => onSubmit(schema.cast(values)),
+    onSubmit: async (draft) => {
+      const values = schema.cast(draft);
+      return onSubmit(values, selectEditedValues(values, valuesAtOpen));
+    },
   });
 
   async function requestSubmit(): Promise<void> {

@@ -49,7 +49,10 @@ export function useSettingsForm(
       carbGramsPerHour: saved?.carbGramsPerHour ?? null,
       usesCaffeine: saved?.usesCaffeine ?? true,
     },
-    onSubmit: async (settings) => {
+    onSubmit: async (values, editedValues) => {
+      const settings = saved
+        ? { ...saved, ...editedValues, durationSource: values.durationSource }
+        : values;
       const changes = { ...settings, ...selectTimeline(timing, settings) };
       const base =
         saved ??

@@ -33,7 +33,7 @@ function AllowancesSheet({
   const form = useForm({
     schema: allowancesSchema,
     initialValues: { steepGroundPct, fadePct, includesStops, topSpeedMps },
-    onSubmit: (values) => editor.saveSettings(values).then(onClose),
+    onSubmit: (_values, editedValues) => editor.saveSettings(editedValues).then(onClose),
   });
   return (
     <FormSheet title={t('pacing.allowances.title')} form={form} onClose={onClose}>

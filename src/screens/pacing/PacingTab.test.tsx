@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { nativeDevice } from '@/device/native';
-import { mockPickedFile, pressMap } from '../../../test/app/actions';
+import { mockPickedFile, pressMap, resumeApp } from '../../../test/app/actions';
 import { renderApp } from '../../../test/app/renderApp';
+import { buildCreateChange } from '../../../test/records';
 import {
   buildClimbCourse,
   buildClimbGpx,
@@ -18,6 +19,7 @@ async function openPacing(records, options = {}) {
   const route = { name: 'Race', params: { raceId: race.id, tab: 'pacing' } } as const;
   const { server, user } = await renderApp({ isPro: true, records, route, ...options });
   return {
+    server,
     user,
     pressButton: async (name) => user.press(await screen.findByRole('button', { name })),
     listSaved: (kind) =>
@@ -79,6 +81,20 @@ describe('efforts', () => {
     await fillField('Fading', '10');
     await pressButton('Save');
     expect(await screen.findByText('Fading +2:30')).toBeOnTheScreen();
+  });
+
+  it('keeps an allowance that another phone changed while the sheet was open', async () => {
+    const { server, pressButton, listSaved } = await openPacing([race, plan]);
+    await pressButton('Allowances');
+    fireEvent(await screen.findByRole('switch'), 'valueChange', !plan.fields.includesStops);
+    server.writeRecord({ ...buildCreateChange(plan), fields: { fadePct: 10 } });
+    await resumeApp();
+    await screen.findByText('Fading +2:30', { includeHiddenElements: true });
+
+    await pressButton('Save');
+
+    const expected = { fadePct: 10, includesStops: !plan.fields.includesStops };
+    await waitFor(() => expect(listSaved('pacingPlan')).toMatchObject([expected]));
   });
 
   it('solves a triathlon for a target finish', async () => {

@@ -37,7 +37,7 @@ export function OnboardingScreen(): ReactNode {
   const form = useForm({
     schema: profileSchema,
     initialValues: INITIAL_VALUES,
-    onSubmit: (values) => saveAnswers(selectEditedValues(values, INITIAL_VALUES)),
+    onSubmit: (_values, editedValues) => saveAnswers(editedValues),
   });
 
   const [skipQuestions] = useAsyncAction(async () => {

@@ -1,6 +1,5 @@
 import { applyFieldDefaults, PROFILE_ID } from '@taperline/domain/records';
-import { selectEditedValues } from '@taperline/domain/sync';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, useForm } from '@/components/forms';
 import { useProfile, useRecordWriter } from '@/hooks';
@@ -13,10 +12,12 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
   const { t } = useTranslation();
   const profile = useProfile();
   const writeRecords = useRecordWriter();
-  const [initialValues] = useState(() => applyFieldDefaults('profile', profile));
+  const initialValues = applyFieldDefaults('profile', profile);
 
-  async function saveProfile(values: ProfileValues): Promise<void> {
-    const fields = selectEditedValues(values, initialValues);
+  async function saveProfile(
+    _values: ProfileValues,
+    fields: Partial<ProfileValues>,
+  ): Promise<void> {
     await writeRecords([{ action: 'update', kind: 'profile', id: PROFILE_ID, fields }]);
     presentToast({ tone: 'success', message: t('profile.saved') });
     navigation.goBack();

@@ -22,8 +22,8 @@ function ImportedActivityForm({ activity }: { activity: Activity }): ReactNode {
   const form = useForm({
     schema: importedActivitySchema,
     initialValues: { title: activity.title, sport: activity.sport },
-    async onSubmit({ title, sport }) {
-      const fields = { title: title.trim(), sport };
+    async onSubmit(_values, { title, sport }) {
+      const fields = { title: title?.trim(), sport };
       await writeRecords([{ action: 'update', kind: 'activity', id: activity.id, fields }]);
       navigation.goBack();
     },

@@ -42,8 +42,12 @@ function useManualActivityForm(
     initialValues: storedActivity
       ? convertToFormValues(storedActivity)
       : buildBlankValues(new Date()),
-    async onSubmit(values) {
-      const entry = convertToEntry(values, storedActivity);
+    async onSubmit(values, editedValues) {
+      const currentValues = storedActivity ? convertToFormValues(storedActivity) : values;
+      const entry = convertToEntry(
+        manualEntrySchema.cast({ ...currentValues, ...editedValues }),
+        storedActivity,
+      );
       const activity = storedActivity
         ? { ...storedActivity, ...reviseManualActivity(storedActivity, entry, settings) }
         : { id: createRecordId(), ...buildManualActivity(entry, settings) };
