@@ -1,4 +1,6 @@
+import { listSeedRecords } from '../records';
 import { openTab, signInByMail } from './actions';
+import { createAccountApi } from './api';
 import { expectAccessible, saveScreenshots } from './checks';
 import { createEmailAddress, expect, test } from './fixtures';
 
@@ -14,6 +16,9 @@ test('a phone-sized window shows the app without the dev panel', async ({ openAp
 });
 
 test('a demo login in the dev panel signs in', async ({ openPhone }) => {
+  // The test server has no demo data, and an account without a profile opens on Onboarding.
+  const api = await createAccountApi({ email: 'pro@example.com' });
+  await api.createRecords(listSeedRecords({}));
   const page = await openPhone({ contextOptions: DESKTOP });
 
   await page.getByRole('complementary').getByRole('button', { name: /Pro/ }).click();
