@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import {
-  test as base,
-  expect,
-  type BrowserContext,
-  type BrowserContextOptions,
-  type Page,
-} from '@playwright/test';
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { STORAGE_KEYS } from '../../dev/browser/storageKeys';
 import type { PurchaseOutcome } from '../../dev/common/localBilling';
 import { listSeedRecords, type AccountSeed } from '../records';
 import { API_URL, APP_URL, createAccountApi, type AccountApi } from './api';
+import { expectAccessible } from './checks';
 
 interface PhoneOptions {
   /** The link to open. */
@@ -50,8 +45,8 @@ function buildStorageState({ token, purchaseOutcome }: PhoneOptions) {
 }
 
 export const test = base.extend<Fixtures>({
-  openPhone: async ({ browser }, provideFixture) => {
-    const contexts: BrowserContext[] = [];
+  openPhone: async ({ browser }, provideFixture, testInfo) => {
+    const pages: Page[] = [];
     const errors: string[] = [];
 
     await provideFixture(async (options = {}) => {
@@ -60,18 +55,23 @@ export const test = base.extend<Fixtures>({
         permissions: [],
         ...options.contextOptions,
       });
-      contexts.push(context);
       context.on('weberror', (event) => errors.push(event.error().stack || event.error().message));
       context.on('console', (message) => {
         if (message.type() === 'error' && !message.text().startsWith(NETWORK_LOG_PREFIX))
           errors.push(message.text());
       });
       const page = await context.newPage();
+      pages.push(page);
       await page.goto(new URL(options.path ?? '/', APP_URL).href);
       return page;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    try {
+      if (testInfo.status === 'passed')
+        await Promise.all(pages.filter((page) => !page.isClosed()).map(expectAccessible));
+    } finally {
+      await Promise.all(pages.map((page) => page.context().close()));
+    }
     expect(errors, 'console errors and uncaught exceptions').toEqual([]);
   },
 
