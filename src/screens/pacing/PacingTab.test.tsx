@@ -86,7 +86,7 @@ describe('efforts', () => {
   it('keeps an allowance that another phone changed while the sheet was open', async () => {
     const { server, pressButton, listSaved } = await openPacing([race, plan]);
     await pressButton('Allowances');
-    fireEvent(await screen.findByRole('switch'), 'valueChange', !plan.fields.includesStops);
+    fireEvent(await screen.findByLabelText('Stops'), 'valueChange', !plan.fields.includesStops);
     server.writeRecord({ ...buildCreateChange(plan), fields: { fadePct: 10 } });
     await resumeApp();
     await screen.findByText('Fading +2:30', { includeHiddenElements: true });
