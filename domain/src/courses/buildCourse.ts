@@ -60,35 +60,38 @@ function listGapWarnings(segments: MeasuredPoint[][]): CourseWarning[] {
  * segments adds neither distance nor ascent.
  */
 export class CourseBuilder {
-  /** The length of the segments that have ended. */
+  /** The distance to the last point that was added. */
   totalKm = 0;
   private readonly segments: MeasuredPoint[][] = [];
   private segment: MeasuredPoint[] = [];
-  private previous: MeasuredPoint | undefined;
+  private lastPoint: RawPoint | undefined;
   private keptCount = 0;
   private nextKeptKm = 0;
 
   /** Drops a 0,0 position and a repeated one, so that `km` increases strictly in a segment. */
   addPoint(point: RawPoint): void {
-    const { previous } = this;
-    const { lat, lon, eleM } = point;
-    if (lat === 0 && lon === 0) return;
-    const km = previous ? previous.km + computeDistanceKm(previous, point) : this.totalKm;
-    if (km === previous?.km) return;
-    const isKnown = eleM != null && eleM >= MIN_ELEVATION_M && eleM <= MAX_ELEVATION_M;
-    this.previous = { lat, lon, eleM: isKnown ? eleM : NaN, km };
-    if (km < this.nextKeptKm) return;
-    this.segment.push(this.previous);
-    if (++this.keptCount > STORED_POINT_LIMIT) this.nextKeptKm = km + DENSE_SPACING_KM;
+    if (point.lat === 0 && point.lon === 0) return;
+    if (this.lastPoint) {
+      const km = this.totalKm + computeDistanceKm(this.lastPoint, point);
+      if (km === this.totalKm) return;
+      this.totalKm = km;
+    }
+    this.lastPoint = point;
+    if (this.totalKm >= this.nextKeptKm) this.keepPoint(point);
   }
 
   endSegment(): void {
-    if (this.previous && this.previous !== this.segment.at(-1)) this.segment.push(this.previous);
+    if (this.lastPoint && this.segment.at(-1)?.km !== this.totalKm) this.keepPoint(this.lastPoint);
     if (this.segment.length > 1) this.segments.push(this.segment);
-    this.totalKm = this.previous?.km ?? this.totalKm;
     this.segment = [];
-    this.previous = undefined;
+    this.lastPoint = undefined;
     this.nextKeptKm = 0;
+  }
+
+  private keepPoint({ lat, lon, eleM }: RawPoint): void {
+    const isKnown = eleM != null && eleM >= MIN_ELEVATION_M && eleM <= MAX_ELEVATION_M;
+    this.segment.push({ lat, lon, eleM: isKnown ? eleM : NaN, km: this.totalKm });
+    if (++this.keptCount > STORED_POINT_LIMIT) this.nextKeptKm = this.totalKm + DENSE_SPACING_KM;
   }
 
   /** Cleans and downsamples the ended segments. Throws a `CourseError` when they have no length. */
