@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildRecord } from '../../test/records';
+import { buildRecord } from '../../test/support/records';
 import { createTestPhone } from '../../test/support/testPhone';
 import {
   buildMarathonSeason,

@@ -5,7 +5,7 @@ import {
 } from 'expo-notifications';
 import { openLink } from '../../test/app/actions';
 import { renderApp } from '../../test/app/renderApp';
-import { buildRecord, getRelativeDate } from '../../test/records';
+import { buildRecord, getRelativeDate } from '../../test/support/records';
 
 const race = buildRecord('plannedRace', {
   name: 'City Marathon',

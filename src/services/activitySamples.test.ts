@@ -1,9 +1,9 @@
 import { expect, it, vi } from 'vitest';
 import { readStoredSamples } from '@/db/activitySamples';
-import { buildCreateChange, getRelativeDate } from '../../test/records';
 import { buildImportedActivity } from '../../test/support/activityRecords';
 import { createMemorySyncServer } from '../../test/support/memorySyncServer';
 import { buildRawSamples } from '../../test/support/recordings';
+import { buildCreateChange, getRelativeDate } from '../../test/support/records';
 import { createTestPhone } from '../../test/support/testPhone';
 import { loadSamples, refreshStoredSamples } from './activitySamples';
 

@@ -1,7 +1,7 @@
 import { fitCoursesToLegs, reviseRace } from '@taperline/domain/races';
 import { deriveRecordId } from '@taperline/domain/records';
 import { describe, expect, it } from 'vitest';
-import { buildCatalogueRace, buildLegCourse } from '../../test/catalogue';
+import { buildCatalogueRace, buildLegCourse } from '../../test/support/catalogue';
 import { createTestPhone } from '../../test/support/testPhone';
 import { buildAcceptEdits, buildAddRaceEdits, getRaceCopyId } from './raceEdits';
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { listVisibleWorkouts } from '@/db/trainingQueries';
-import { getRelativeDate } from '../../test/records';
+import { getRelativeDate } from '../../test/support/records';
 import { createTestPhone } from '../../test/support/testPhone';
 import { buildMarathonSeason, buildWorkout } from '../../test/support/trainingRecords';
 import { listFutureWorkouts, withdrawRace } from './raceWithdrawal';

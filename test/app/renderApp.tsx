@@ -7,7 +7,7 @@ import { Tabs } from '@/navigation/Tabs';
 import { resolveConfirmation } from '@/stores/confirmations';
 import { dismissToast } from '@/stores/toasts';
 import { App } from '../../App';
-import { buildCreateChange, listSeedRecords, type AccountSeed } from '../records';
+import { buildCreateChange, listSeedRecords, type AccountSeed } from '../support/records';
 import { API_URL, createFakeApi, SESSION_TOKEN, type ApiHandlers } from './fakeApi';
 
 type Route = {

@@ -1,4 +1,4 @@
-import { buildRecord } from '../records';
+import { buildRecord } from '../support/records';
 import { SAMPLE_WORKOUT } from '../support/sampleFields';
 import { openTab, signInByMail } from './actions';
 import { API_URL, createAccountApi } from './api';

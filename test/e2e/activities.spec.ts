@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { getRelativeDate } from '../records';
 import { buildActivityGpx, buildTcx } from '../support/activityFiles';
 import { buildLoggedActivity, buildTempoWorkout, THRESHOLDS } from '../support/activityRecords';
 import { addNoise, buildRawSamples, buildTempoSamples } from '../support/recordings';
+import { getRelativeDate } from '../support/records';
 import { buildWorkout } from '../support/trainingRecords';
 import { openTab, pickDate, pickFile } from './actions';
 import { expectAccessible, saveScreenshots } from './checks';

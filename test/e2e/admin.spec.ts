@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { buildRaceFields, buildRaceGpx } from '../catalogue';
-import { getRelativeDate } from '../records';
+import { buildRaceFields, buildRaceGpx } from '../support/catalogue';
+import { getRelativeDate } from '../support/records';
 import { openTab, pickDate, pickFile, signInByMail } from './actions';
 import { API_URL, createAccountApi, type AccountApi } from './api';
 import { expectAccessible, saveScreenshots } from './checks';

@@ -1,7 +1,7 @@
 import type { RecordKind } from '@taperline/domain/records';
 import type { PullResponse, PushResponse, SyncRecord } from '@taperline/domain/sync';
 import { requestDevJson } from '../../dev/common/requestDevJson';
-import { buildCreateChange, type TestRecord } from '../records';
+import { buildCreateChange, type TestRecord } from '../support/records';
 
 export const APP_URL = process.env.E2E_APP_URL!;
 export const API_URL = process.env.E2E_API_URL!;

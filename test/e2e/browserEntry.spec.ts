@@ -1,4 +1,4 @@
-import { listSeedRecords } from '../records';
+import { listSeedRecords } from '../support/records';
 import { openTab, signInByMail } from './actions';
 import { createAccountApi } from './api';
 import { expectAccessible, saveScreenshots } from './checks';

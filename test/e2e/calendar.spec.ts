@@ -1,4 +1,4 @@
-import { buildRecord, getRelativeDate } from '../records';
+import { buildRecord, getRelativeDate } from '../support/records';
 import {
   buildMarathonSeason,
   buildWorkout,

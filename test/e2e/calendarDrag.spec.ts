@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getMonthRange, listRangeDates } from '@taperline/domain/dates';
-import { getRelativeDate } from '../records';
+import { getRelativeDate } from '../support/records';
 import { buildWorkout, getWeekdayDate, THRESHOLD_RUN } from '../support/trainingRecords';
 import { openTab } from './actions';
 import { saveScreenshots } from './checks';

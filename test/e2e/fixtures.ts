@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { STORAGE_KEYS } from '../../dev/browser/storageKeys';
 import type { PurchaseOutcome } from '../../dev/common/localBilling';
-import { listSeedRecords, type AccountSeed } from '../records';
+import { listSeedRecords, type AccountSeed } from '../support/records';
 import { API_URL, APP_URL, createAccountApi, type AccountApi } from './api';
 import { expectAccessible } from './checks';
 

@@ -1,5 +1,5 @@
 import { countDaysBetween } from '@taperline/domain/dates';
-import { buildRecord, getRelativeDate } from '../records';
+import { buildRecord, getRelativeDate } from '../support/records';
 import { buildMarathonSeason, buildWorkout, THRESHOLD_RUN } from '../support/trainingRecords';
 import { expectAccessible, saveScreenshots } from './checks';
 import { expect, test } from './fixtures';

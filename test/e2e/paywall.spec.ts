@@ -1,4 +1,4 @@
-import { buildRecord, getRelativeDate } from '../records';
+import { buildRecord, getRelativeDate } from '../support/records';
 import { SAMPLE_RACE } from '../support/sampleFields';
 import { expectAccessible, saveScreenshots } from './checks';
 import { expect, test } from './fixtures';

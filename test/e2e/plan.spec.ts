@@ -1,5 +1,5 @@
 import { addCalendarDays } from '@taperline/domain/dates';
-import { buildRecord, getRelativeDate } from '../records';
+import { buildRecord, getRelativeDate } from '../support/records';
 import { expectAccessible, saveScreenshots } from './checks';
 import { expect, test } from './fixtures';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { generatePlan } from '@taperline/domain';
 import { buildPlanRequest } from '../plans/requests';
-import { buildRecord, getRelativeDate } from '../records';
+import { buildRecord, getRelativeDate } from '../support/records';
 import { expectAccessible, saveScreenshots } from './checks';
 import { expect, test } from './fixtures';
 

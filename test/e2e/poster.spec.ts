@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { getRelativeDate } from '../records';
 import { buildFinishedMarathon } from '../support/posters';
+import { getRelativeDate } from '../support/records';
 import { buildWorkout } from '../support/trainingRecords';
 import { openTab } from './actions';
 import { expectAccessible, saveScreenshots } from './checks';

@@ -5,9 +5,9 @@ import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { expect, test } from '@playwright/test';
 import { startMailInbox } from '../../dev/server/mailInbox';
-import { buildCreateChange, buildRecord } from '../records';
 import { createSignInFlow } from '../server/signInFlow';
 import { createTestDatabase } from '../server/testDatabase';
+import { buildCreateChange, buildRecord } from '../support/records';
 import { buildMarathonSeason } from '../support/trainingRecords';
 
 // These tests run the output of `npm run build`, configured by environment variables alone.

@@ -1,5 +1,5 @@
 import { deriveRecordId } from '@taperline/domain/records';
-import { buildRecord, getRelativeDate } from '../records';
+import { buildRecord, getRelativeDate } from '../support/records';
 import { buildMarathonSeason } from '../support/trainingRecords';
 import { openTab, pickDate } from './actions';
 import { expectAccessible, saveScreenshots } from './checks';

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { buildRecord, getRelativeDate } from '../records';
 import { buildNutritionRecord } from '../support/nutrition';
 import { buildPacingPlan } from '../support/pacing';
+import { buildRecord, getRelativeDate } from '../support/records';
 import { openRaceTab } from './actions';
 import { expectAccessible, saveScreenshots } from './checks';
 import { expect, test } from './fixtures';

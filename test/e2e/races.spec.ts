@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getRelativeDate } from '../records';
+import { getRelativeDate } from '../support/records';
 import { openTab, pickDate } from './actions';
 import { expectAccessible, saveScreenshots } from './checks';
 import { expect, test } from './fixtures';

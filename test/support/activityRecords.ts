@@ -1,7 +1,7 @@
 import { encodeSamples, type Recording } from '@taperline/domain/analysis';
 import type { ActivitySource, NewFieldsOf } from '@taperline/domain/records';
-import { buildRecord, getRelativeDate } from '../records';
 import { analyzeRecording } from './recordings';
+import { buildRecord, getRelativeDate } from './records';
 import { buildWorkout } from './trainingRecords';
 
 export const THRESHOLDS = { thresholdPaceSecPerKm: 270, thresholdHr: 170, ftpW: 250 };

@@ -12,7 +12,7 @@ import {
   type FieldsOf,
   type LegSport,
 } from '@taperline/domain/records';
-import { buildRecord } from '../records';
+import { buildRecord } from './records';
 
 export const GENERIC_PRODUCTS = listGenericProducts((id) => id);
 

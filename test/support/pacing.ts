@@ -1,6 +1,6 @@
 import { KM_PER_DEGREE } from '@taperline/domain/courses';
 import { deriveRecordId, type NewFieldsOf } from '@taperline/domain/records';
-import { buildRecord, getRelativeDate } from '../records';
+import { buildRecord, getRelativeDate } from './records';
 
 /** Returns a point every 100 m of a straight climb that heads north. */
 function listClimbPoints(distanceKm: number, gradePct: number) {

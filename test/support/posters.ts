@@ -1,4 +1,4 @@
-import { buildRecord, getRelativeDate } from '../records';
+import { buildRecord, getRelativeDate } from './records';
 
 export function buildFinishedMarathon() {
   return buildRecord('plannedRace', {

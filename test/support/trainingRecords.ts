@@ -1,7 +1,7 @@
 import { addCalendarDays, getWeekStart } from '@taperline/domain/dates';
 import type { NewFieldsOf } from '@taperline/domain/records';
 import { estimateWorkout } from '@taperline/domain/workouts';
-import { buildRecord, getRelativeDate } from '../records';
+import { buildRecord, getRelativeDate } from './records';
 
 type WorkoutFields = Partial<NewFieldsOf<'workout'>>;
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildLegCourse, buildRaceFields } from '../../../test/catalogue';
+import { buildLegCourse, buildRaceFields } from '../../../test/support/catalogue';
 import {
   convertToRaceFields,
   convertToRaceValues,

@@ -3,9 +3,9 @@ import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { MAX_GPX_BYTES } from '@taperline/domain/courses';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { buildLegCourse, buildRaceFields, buildRaceGpx } from '../../../test/catalogue';
-import { buildCreateChange, buildRecord } from '../../../test/records';
 import { startTestServer, type TestServer, type TestUser } from '../../../test/server/testServer';
+import { buildLegCourse, buildRaceFields, buildRaceGpx } from '../../../test/support/catalogue';
+import { buildCreateChange, buildRecord } from '../../../test/support/records';
 import { importRaces } from '../services/catalogueImport';
 
 const FILE_PART_HEADER = '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n';

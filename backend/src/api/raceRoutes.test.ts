@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { buildLegCourse, buildRaceFields } from '../../../test/catalogue';
-import { getRelativeDate } from '../../../test/records';
 import { startTestServer, type TestServer, type TestUser } from '../../../test/server/testServer';
+import { buildLegCourse, buildRaceFields } from '../../../test/support/catalogue';
+import { getRelativeDate } from '../../../test/support/records';
 import { importRaces } from '../services/catalogueImport';
 
 const upcomingRace = { id: randomUUID(), fields: buildRaceFields({ courses: [buildLegCourse()] }) };

@@ -7,13 +7,13 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { mockPickedFile, pickDate } from '../../../test/app/actions';
 import { buildErrorResponse } from '../../../test/app/fakeApi';
 import { renderApp } from '../../../test/app/renderApp';
-import { buildCreateChange, getRelativeDate } from '../../../test/records';
 import {
   buildImportedActivity,
   buildLoggedActivity,
   THRESHOLDS,
 } from '../../../test/support/activityRecords';
 import { buildTempoSamples } from '../../../test/support/recordings';
+import { buildCreateChange, getRelativeDate } from '../../../test/support/records';
 import { buildWorkout } from '../../../test/support/trainingRecords';
 
 const YESTERDAY = getRelativeDate(-1);

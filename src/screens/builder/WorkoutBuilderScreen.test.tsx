@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/app/renderApp';
-import { getRelativeDate } from '../../../test/records';
+import { getRelativeDate } from '../../../test/support/records';
 import {
   buildWorkout,
   STRENGTH_SESSION,

@@ -4,8 +4,8 @@ import { shareAsync } from 'expo-sharing';
 import { pickDate } from '../../../test/app/actions';
 import { dragItem } from '../../../test/app/dragItem';
 import { renderApp } from '../../../test/app/renderApp';
-import { getRelativeDate } from '../../../test/records';
 import { buildLoggedActivity } from '../../../test/support/activityRecords';
+import { getRelativeDate } from '../../../test/support/records';
 import {
   buildMarathonSeason,
   buildWorkout,

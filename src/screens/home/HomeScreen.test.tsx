@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/app/renderApp';
-import { buildRecord, getRelativeDate } from '../../../test/records';
+import { buildRecord, getRelativeDate } from '../../../test/support/records';
 import {
   buildMarathonSeason,
   buildWorkout,

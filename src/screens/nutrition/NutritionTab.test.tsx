@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/app/renderApp';
-import { buildRecord, getRelativeDate } from '../../../test/records';
 import { buildNutritionRecord, TRIATHLON_TIMELINE } from '../../../test/support/nutrition';
 import { buildPacingPlan } from '../../../test/support/pacing';
+import { buildRecord, getRelativeDate } from '../../../test/support/records';
 
 const race = buildRecord('plannedRace', {
   name: 'City Marathon',

@@ -2,13 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { nativeDevice } from '@/device/native';
 import { mockPickedFile, pressMap, resumeApp } from '../../../test/app/actions';
 import { renderApp } from '../../../test/app/renderApp';
-import { buildCreateChange } from '../../../test/records';
 import {
   buildClimbCourse,
   buildClimbGpx,
   buildHillRace,
   buildPacingPlan,
 } from '../../../test/support/pacing';
+import { buildCreateChange } from '../../../test/support/records';
 
 const race = buildHillRace();
 const triathlon = { ...buildHillRace({ sport: 'tri', distanceKm: 51.5 }), id: race.id };

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../test/app/fakeApi';
 import { renderApp } from '../../../test/app/renderApp';
-import { buildRecord, getRelativeDate } from '../../../test/records';
 import { handlePlanRequest } from '../../../test/support/planService';
+import { buildRecord, getRelativeDate } from '../../../test/support/records';
 
 const RACE = buildRecord('plannedRace', {
   name: 'City Marathon',

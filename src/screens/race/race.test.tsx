@@ -3,9 +3,9 @@ import { pickEventFields, reviseRace } from '@taperline/domain/races';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { resumeApp } from '../../../test/app/actions';
 import { renderApp } from '../../../test/app/renderApp';
-import { buildCatalogueRace } from '../../../test/catalogue';
-import { buildCreateChange, buildRecord, getRelativeDate } from '../../../test/records';
+import { buildCatalogueRace } from '../../../test/support/catalogue';
 import { buildPacingPlan } from '../../../test/support/pacing';
+import { buildCreateChange, buildRecord, getRelativeDate } from '../../../test/support/records';
 
 const original = buildCatalogueRace();
 

@@ -10,8 +10,8 @@ import { shareAsync } from 'expo-sharing';
 import { DeviceEventEmitter, Platform, Switch } from 'react-native';
 import { pickDate, pressMap } from '../../../test/app/actions';
 import { renderApp } from '../../../test/app/renderApp';
-import { buildRecord, getRelativeDate } from '../../../test/records';
 import { buildPacingPlan } from '../../../test/support/pacing';
+import { buildRecord, getRelativeDate } from '../../../test/support/records';
 
 function buildRace(dayCount) {
   return buildRecord('plannedRace', {

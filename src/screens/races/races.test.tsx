@@ -4,8 +4,8 @@ import { addDays } from 'date-fns/addDays';
 import { pickDate } from '../../../test/app/actions';
 import { buildErrorResponse } from '../../../test/app/fakeApi';
 import { renderApp } from '../../../test/app/renderApp';
-import { buildCatalogueRace, buildLegCourse } from '../../../test/catalogue';
-import { buildRecord, getRelativeDate } from '../../../test/records';
+import { buildCatalogueRace, buildLegCourse } from '../../../test/support/catalogue';
+import { buildRecord, getRelativeDate } from '../../../test/support/records';
 
 const marathon = buildCatalogueRace({ courses: [buildLegCourse()] });
 const ride = buildCatalogueRace({ name: 'Coastal Ride', sport: 'bike' });
