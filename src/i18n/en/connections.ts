@@ -15,6 +15,8 @@ export const connections = {
     wahoo:
       'Workouts from your Wahoo devices. Wahoo may use the data that reaches it through this connection.',
   },
+  wahooAccount: 'Your Wahoo account',
+  support: 'Contact support',
   actions: {
     connect: 'Connect',
     reconnect: 'Reconnect',

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser';
 import { openLink } from '../../../../test/app/actions';
 import { renderApp } from '../../../../test/app/renderApp';
 
@@ -98,4 +98,11 @@ it('shows the last known status when offline', async () => {
   await user.press(screen.getByText('Manage connections'));
   await screen.findByText(/the last status that we saw/);
   expect(screen.getByText('42 activities imported')).toBeOnTheScreen();
+});
+
+it('links a Wahoo connection to the athlete’s Wahoo account', async () => {
+  const { user } = await renderConnections({ provider: 'wahoo' });
+  await user.press(await screen.findByText('Your Wahoo account'));
+
+  expect(openBrowserAsync).toHaveBeenCalledWith('https://www.wahooligan.com/profile');
 });

@@ -13,6 +13,7 @@ import {
 import { useConnections } from '@/hooks/useConnections';
 import type { ScreenProps } from '@/navigation/routes';
 import { ConnectionCard } from './ConnectionCard';
+import { HelpLinks } from './HelpLinks';
 
 export function ConnectionsScreen({ navigation }: ScreenProps<'Connections'>): ReactNode {
   const { t } = useTranslation();
@@ -38,6 +39,11 @@ export function ConnectionsScreen({ navigation }: ScreenProps<'Connections'>): R
               {connections.map((connection) => (
                 <ConnectionCard key={connection.provider} connection={connection} />
               ))}
+              <HelpLinks
+                hasWahooConnection={connections.some(
+                  ({ provider, status }) => provider === 'wahoo' && status !== 'disconnected',
+                )}
+              />
             </>
           )}
         </AsyncContent>
