@@ -39,8 +39,9 @@ it('generatePlan treats null like an absent value', () => {
   expect(generatePlan(requestWithNulls)).toEqual(generatePlan(request));
 });
 
-it('courseFromGpx rejects a course that is too long to store', async () => {
-  const gpx = '<gpx><rte><rtept lat="1" lon="1"/><rtept lat="1" lon="120"/></rte></gpx>';
+it('courseFromGpx rejects a course over 40,000 km', async () => {
+  const lap = '<rtept lat="1" lon="1"/><rtept lat="1" lon="120"/>';
+  const gpx = `<gpx><rte>${lap.repeat(3)}</rte></gpx>`;
   await expect(courseFromGpx(new TextEncoder().encode(gpx))).rejects.toMatchObject({
     code: 'tooLong',
   });

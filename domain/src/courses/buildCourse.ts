@@ -1,5 +1,5 @@
 import { max, merge, pairs, sum } from 'd3-array';
-import { MAX_DISTANCE_KM, type Checkpoint, type CoursePoint, type Position } from '../records';
+import type { Checkpoint, CoursePoint, Position } from '../records';
 import { computeAscentM } from './ascent';
 import { cleanElevations } from './cleanElevations';
 import { CourseError } from './courseError';
@@ -7,6 +7,8 @@ import { downsamplePoints, STORED_POINT_LIMIT } from './downsample';
 import { computeDistanceKm, type MeasuredPoint } from './geometry';
 
 export const MIN_COURSE_KM = 0.001;
+/** Above what a record stores, because the athlete can scale a course down before saving it. */
+const MAX_COURSE_KM = 40_000;
 const LONG_GAP_KM = 0.2;
 /** Past `STORED_POINT_LIMIT`, every point is still measured, but one is kept for each 20 m. */
 const DENSE_SPACING_KM = 0.02;
@@ -98,8 +100,8 @@ export class CourseBuilder {
   build(): BuiltCourse {
     const { segments, totalKm } = this;
     if (totalKm < MIN_COURSE_KM) throw new CourseError('zeroLength', `totalKm is ${totalKm}`);
-    if (totalKm > MAX_DISTANCE_KM) {
-      throw new CourseError('tooLong', `totalKm is ${totalKm}, above ${MAX_DISTANCE_KM}`);
+    if (totalKm > MAX_COURSE_KM) {
+      throw new CourseError('tooLong', `totalKm is ${totalKm}, above ${MAX_COURSE_KM}`);
     }
 
     segments.forEach(cleanElevations);
