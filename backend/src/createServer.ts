@@ -1,10 +1,12 @@
 import type { FastifyInstance } from 'fastify';
 import type { Runner } from 'graphile-worker';
 import { createApp } from './api/createApp';
+import { getCatalogueRevision } from './db/catalogueChanges';
 import { createDatabase, createPool } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { createActivityFileReader } from './services/activityFileReader';
 import type { ServerContext, ServerDependencies } from './services/context';
+import { createRaceIndexLoader } from './services/raceSearch/raceIndexLoader';
 import { startWorker } from './tasks/worker';
 
 export interface Server {
@@ -21,6 +23,7 @@ interface ServerOptions {
 function registerLifecycle(app: FastifyInstance, context: ServerContext, hasWorker: boolean): void {
   let worker: Runner | undefined;
   app.addHook('onReady', async () => {
+    await context.getRaceIndex(await getCatalogueRevision(context.database));
     if (hasWorker) worker = await startWorker(context);
   });
   app.addHook('onClose', async () => {
@@ -39,11 +42,13 @@ export async function createServer(
   const pool = createPool(settings.databaseUrl, logger);
   try {
     await migrateDatabase(pool, logger);
+    const database = createDatabase(pool);
     const context = {
       ...dependencies,
       pool,
-      database: createDatabase(pool),
+      database,
       activityFileReader: createActivityFileReader(dependencies.activityFileWorkerPath),
+      getRaceIndex: createRaceIndexLoader(database),
     };
     const app = await createApp(context);
     registerLifecycle(app, context, hasWorker);

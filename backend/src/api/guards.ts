@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { HttpError } from '../core/errors';
-import type { User } from '../db/users';
+import type { SessionUser } from '../db/sessions';
 import { isProUser } from '../services/accounts';
 import type { ServerContext } from '../services/context';
 import { createAccountRateLimiter, enforceRateLimit, type RateLimit } from '../services/rateLimits';
@@ -18,7 +18,7 @@ declare module 'fastify' {
 
   interface FastifyRequest {
     /** The owner of the bearer token. Not set on `public` routes. */
-    user: User;
+    user: SessionUser;
   }
 }
 

@@ -8,8 +8,9 @@ import { defineId, defineList, type CoursePoint } from '@taperline/domain/record
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as yup from 'yup';
 import { toJsonSchema } from '../core/jsonSchema';
-import { getLiveRace, getRaceVersions, searchRaces } from '../services/catalogue';
+import { getLiveRace, getRaceVersions } from '../services/catalogue';
 import type { ServerContext } from '../services/context';
+import { searchRaces } from '../services/raceSearch/searchRaces';
 
 export const RACE_PARAMS_SCHEMA = toJsonSchema(yup.object({ id: defineId() }));
 
@@ -42,8 +43,10 @@ export function registerRaceRoutes(app: FastifyInstance, context: ServerContext)
         querystring: toJsonSchema(raceSearchSchema),
       },
     },
-    async (request, reply) =>
-      reply.type('application/json').send(await searchRaces(context, request.query)),
+    async ({ user, query }, reply) => {
+      const index = await context.getRaceIndex(user.catalogueRevision);
+      return reply.type('application/json').send(searchRaces(index, query));
+    },
   );
 
   app.get<{ Querystring: { id: string[] } }>(

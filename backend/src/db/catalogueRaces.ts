@@ -80,6 +80,21 @@ export async function updateStoredRace(database: Database, stored: StoredRace): 
     .execute();
 }
 
+const SEARCH_COLUMNS = ['id', 'date', 'sport', 'country', 'searchText', 'summary'] as const;
+
+export type SearchableRace = Pick<Selectable<CatalogueRacesTable>, (typeof SEARCH_COLUMNS)[number]>;
+
+/** Lists the races in `ids`, or all without `ids`, in search order. Deleted races are omitted. */
+export function listSearchableRaces(database: Database, ids?: string[]): Promise<SearchableRace[]> {
+  const query = database
+    .selectFrom('catalogueRaces')
+    .select(SEARCH_COLUMNS)
+    .where('deletedAt', 'is', null)
+    .orderBy('date')
+    .orderBy('id');
+  return (ids ? query.where('id', 'in', ids) : query).execute();
+}
+
 export function listRaceVersions(database: Database, ids: string[]): Promise<RaceVersion[]> {
   return database
     .selectFrom('catalogueRaces')

@@ -1,9 +1,12 @@
 import type pg from 'pg';
+import { CATALOGUE_REVISION_SQL, type CatalogueRevision } from './catalogueChanges';
 import type { Database } from './database';
 import type { User } from './users';
 
 export interface SessionUser extends User {
   lastUsedAt: Date;
+  /** Read with the session, so that a search needs no second query. */
+  catalogueRevision: CatalogueRevision;
 }
 
 export async function findSessionUser(
@@ -16,7 +19,8 @@ export async function findSessionUser(
     text: `
       select users.id, email, users.created_at as "createdAt", is_editor as "isEditor",
         pro_expires_at as "proExpiresAt", sync_version as "syncVersion",
-        sync_commit_id as "syncCommitId", last_used_at as "lastUsedAt"
+        sync_commit_id as "syncCommitId", last_used_at as "lastUsedAt",
+        (${CATALOGUE_REVISION_SQL}) as "catalogueRevision"
       from sessions join users on users.id = sessions.user_id
       where token_hash = $1 and deleted_at is null`,
     values: [tokenHash],

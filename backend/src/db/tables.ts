@@ -1,4 +1,5 @@
 import type { Generated, GeneratedAlways } from 'kysely';
+import type { CatalogueChangesTable } from './catalogueChanges';
 import type { CatalogueRacesTable } from './catalogueRaces';
 import type { ConnectionTables } from './connectionTables';
 
@@ -75,6 +76,7 @@ export interface Tables extends ConnectionTables {
   signInAttempts: SignInAttemptsTable;
   rateLimits: RateLimitsTable;
   catalogueRaces: CatalogueRacesTable;
+  catalogueChanges: CatalogueChangesTable;
   syncCommits: SyncCommitsTable;
   activitySamples: ActivitySamplesTable;
 }

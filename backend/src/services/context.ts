@@ -6,6 +6,7 @@ import type { EntitlementSource } from '../providers/entitlementSource';
 import type { Mailer } from '../providers/mailer';
 import type { ProviderClients } from '../providers/providerClient';
 import type { ActivityFileReader } from './activityFileReader';
+import type { RaceIndexLoader } from './raceSearch/raceIndexLoader';
 
 /** What an entry point passes to `createServer`. */
 export interface ServerDependencies {
@@ -27,4 +28,5 @@ export interface ServerContext extends ServerDependencies {
   /** The pool under `database`, for named statements and the job queue. */
   pool: pg.Pool;
   activityFileReader: ActivityFileReader;
+  getRaceIndex: RaceIndexLoader;
 }

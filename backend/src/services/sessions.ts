@@ -8,6 +8,7 @@ import {
   insertSession,
   isDeletedAccountToken,
   touchSession,
+  type SessionUser,
 } from '../db/sessions';
 import type { User } from '../db/users';
 import { toAccount } from './accounts';
@@ -28,7 +29,7 @@ export async function createSession(context: ServerContext, user: User): Promise
 export async function authenticateToken(
   { database, pool }: ServerContext,
   token: string,
-): Promise<User> {
+): Promise<SessionUser> {
   if (!token) throw new HttpError(401, 'unauthenticated', 'A bearer token is required.');
 
   const tokenHash = hashToken(token);

@@ -1,7 +1,7 @@
 import { deriveCatalogueRaceId } from '@taperline/domain/records';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { startTestServer, type TestServer } from '../../../test/server/testServer';
-import { getLiveRace, searchRaces } from './catalogue';
+import { getLiveRace } from './catalogue';
 import { loadStarterCatalogue } from './starterCatalogue';
 
 let server: TestServer;
@@ -13,7 +13,8 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 async function listAllRaces() {
-  return JSON.parse(await searchRaces(server.context, { from: '2027-01-01', limit: 200 })).races;
+  const athlete = await server.createUser();
+  return (await athlete.request('GET', '/races?from=2027-01-01&limit=200')).json().races;
 }
 
 it('loads 92 races, each with an unconfirmed date', async () => {
