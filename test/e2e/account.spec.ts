@@ -2,8 +2,9 @@ import { buildRecord } from '../support/records';
 import { SAMPLE_WORKOUT } from '../support/sampleFields';
 import { openTab, signInByMail } from './actions';
 import { API_URL, createAccountApi } from './api';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { createEmailAddress, expect, test } from './fixtures';
+import { saveScreenshots } from './screenshots';
 
 async function saveWeight(page, weight) {
   await openTab(page, 'You');

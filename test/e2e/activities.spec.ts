@@ -5,8 +5,9 @@ import { addNoise, buildRawSamples, buildTempoSamples } from '../support/recordi
 import { getRelativeDate } from '../support/records';
 import { buildWorkout } from '../support/trainingRecords';
 import { openTab, pickDate, pickFile } from './actions';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
+import { saveScreenshots } from './screenshots';
 
 const YESTERDAY = getRelativeDate(-1);
 const START = { startTime: new Date(`${YESTERDAY}T06:42`).toISOString() };

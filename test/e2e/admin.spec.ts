@@ -4,8 +4,9 @@ import { buildRaceFields, buildRaceGpx } from '../support/catalogue';
 import { getRelativeDate } from '../support/records';
 import { openTab, pickDate, pickFile, signInByMail } from './actions';
 import { API_URL, createAccountApi, type AccountApi } from './api';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { test as base, createEmailAddress, expect } from './fixtures';
+import { saveScreenshots } from './screenshots';
 
 const ADMIN_OPTIONS = {
   path: `${API_URL}/admin`,

@@ -1,8 +1,9 @@
 import { listSeedRecords } from '../support/records';
 import { openTab, signInByMail } from './actions';
 import { createAccountApi } from './api';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { createEmailAddress, expect, test } from './fixtures';
+import { saveScreenshots } from './screenshots';
 
 const DESKTOP = { viewport: { width: 1280, height: 900 } };
 

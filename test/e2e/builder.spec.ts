@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 import { buildWorkout, THRESHOLD_RUN } from '../support/trainingRecords';
 import { openTab } from './actions';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { startDrag } from './dragging';
 import { expect, test } from './fixtures';
 import { getButton } from './locators';
+import { saveScreenshots } from './screenshots';
 
 const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 

@@ -6,9 +6,10 @@ import {
   THRESHOLD_RUN,
 } from '../support/trainingRecords';
 import { openTab, pickDate, readSharedText } from './actions';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
 import { getDayCell, getDayRow } from './locators';
+import { saveScreenshots } from './screenshots';
 
 test('the week view follows the plan from week to week', async ({ openApp }) => {
   const { page } = await openApp({ isPro: true, records: buildMarathonSeason().records });

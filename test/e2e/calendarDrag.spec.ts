@@ -3,10 +3,10 @@ import { getMonthRange, listRangeDates } from '@taperline/domain/dates';
 import { getRelativeDate } from '../support/records';
 import { buildWorkout, getWeekdayDate, THRESHOLD_RUN } from '../support/trainingRecords';
 import { openTab } from './actions';
-import { saveScreenshots } from './checks';
 import { POINTER_TYPES, startDrag } from './dragging';
 import { expect, test } from './fixtures';
 import { getDayCell, getDayRow } from './locators';
+import { saveScreenshots } from './screenshots';
 
 const MONDAY = getWeekdayDate(1);
 const THURSDAY = getWeekdayDate(4);

@@ -1,17 +1,9 @@
-import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
+import { listLayoutDefects } from './layoutDefects';
+import { PHONE_VIEWPORTS, resizeViewport, saveScreenshots, waitForAnimations } from './screenshots';
 
-/** Waits for transitions, during which text is translucent. Endless animations are ignored. */
-async function waitForAnimations(page: Page) {
-  await page.evaluate(async () => {
-    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-    const finiteAnimations = document
-      .getAnimations()
-      .filter((animation) => animation.effect?.getTiming().iterations !== Infinity);
-    await Promise.allSettled(finiteAnimations.map((animation) => animation.finished));
-  });
-}
+const LAYOUT_TIMEOUT_MS = 3000;
 
 /** Asserts that axe finds no violation of WCAG 2.1 A or AA on the current screen. */
 export async function expectAccessible(page: Page) {
@@ -29,13 +21,18 @@ export async function expectAccessible(page: Page) {
   expect(descriptions, 'axe violations').toEqual([]);
 }
 
-/** Writes `<name>-dark.png` and `<name>-light.png` to `SCREENSHOT_DIRECTORY`, if it is set. */
-export async function saveScreenshots(page: Page, name: string) {
-  const outputDirectory = process.env.SCREENSHOT_DIRECTORY;
-  if (!outputDirectory) return;
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await waitForAnimations(page);
-    await page.screenshot({ path: path.join(outputDirectory, `${name}-${colorScheme}.png`) });
+/** Saves the screenshots of the current screen, and checks its layout and accessibility. */
+export async function checkScreen(page: Page, name: string, viewports = PHONE_VIEWPORTS) {
+  await saveScreenshots(page, name, viewports);
+
+  const originalViewport = page.viewportSize()!;
+  for (const viewport of viewports) {
+    await resizeViewport(page, viewport);
+    await expect
+      .configure({ soft: true, timeout: LAYOUT_TIMEOUT_MS })
+      .poll(() => page.evaluate(listLayoutDefects), `layout of ${name} at ${viewport.width}`)
+      .toEqual([]);
   }
+  await resizeViewport(page, originalViewport);
+  await expectAccessible(page);
 }

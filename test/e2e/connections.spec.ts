@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { openTab } from './actions';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
+import { saveScreenshots } from './screenshots';
 
 const IMPORT_TIMEOUT = { timeout: 60_000 };
 

@@ -1,8 +1,9 @@
 import { countDaysBetween } from '@taperline/domain/dates';
 import { buildRecord, getRelativeDate } from '../support/records';
 import { buildMarathonSeason, buildWorkout, THRESHOLD_RUN } from '../support/trainingRecords';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
+import { saveScreenshots } from './screenshots';
 
 test('Home without a race leads to the Race Finder', async ({ openApp }) => {
   const { page } = await openApp();

@@ -1,7 +1,8 @@
 import { buildMarathonSeason, buildWorkout } from '../support/trainingRecords';
 import { openTab } from './actions';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
+import { saveScreenshots } from './screenshots';
 
 test('a workout marked as done adds its estimate to the load', async ({ openApp }) => {
   const { page } = await openApp({ records: [buildWorkout()] });

@@ -3,8 +3,9 @@ import { buildNutritionRecord } from '../support/nutrition';
 import { buildPacingPlan } from '../support/pacing';
 import { buildRecord, getRelativeDate } from '../support/records';
 import { openRaceTab, openTab } from './actions';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
+import { saveScreenshots } from './screenshots';
 
 const marathon = buildRecord('plannedRace', {
   name: 'City Marathon',

@@ -1,7 +1,8 @@
 import { buildRecord, getRelativeDate } from '../support/records';
 import { SAMPLE_RACE } from '../support/sampleFields';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
+import { saveScreenshots } from './screenshots';
 
 async function openPaywall(openApp, options = {}) {
   const race = buildRecord('plannedRace', {

@@ -1,7 +1,8 @@
 import { addCalendarDays } from '@taperline/domain/dates';
 import { buildRecord, getRelativeDate } from '../support/records';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
+import { saveScreenshots } from './screenshots';
 
 function buildMarathon() {
   return buildRecord('plannedRace', {

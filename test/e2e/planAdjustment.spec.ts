@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { generatePlan } from '@taperline/domain';
 import { buildPlanRequest } from '../plans/requests';
 import { buildRecord, getRelativeDate } from '../support/records';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
+import { saveScreenshots } from './screenshots';
 
 const PROFILE = { experience: 'intermediate', weeklyHours: 9, thresholdPaceSecPerKm: 255 };
 

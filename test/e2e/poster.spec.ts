@@ -3,8 +3,9 @@ import { buildFinishedMarathon } from '../support/posters';
 import { getRelativeDate } from '../support/records';
 import { buildWorkout } from '../support/trainingRecords';
 import { openTab } from './actions';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
+import { saveScreenshots } from './screenshots';
 
 async function openPosters(page, subjectType) {
   await openTab(page, 'You');

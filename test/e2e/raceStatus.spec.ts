@@ -2,8 +2,9 @@ import { deriveRecordId } from '@taperline/domain/records';
 import { buildRecord, getRelativeDate } from '../support/records';
 import { buildMarathonSeason } from '../support/trainingRecords';
 import { openTab, pickDate } from './actions';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
+import { saveScreenshots } from './screenshots';
 
 /** Builds a marathon with a goal of 3:15:00 and a prediction of 3:13:35. */
 function buildPacedMarathon(date: string) {

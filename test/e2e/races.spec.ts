@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { getRelativeDate } from '../support/records';
 import { openTab, pickDate } from './actions';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
+import { saveScreenshots } from './screenshots';
 
 // Demo races are always upcoming, whatever today's date is.
 const MARATHON_NAME = 'Three Bridges Marathon';

@@ -1,7 +1,8 @@
 import { json } from 'node:stream/consumers';
 import { openTab } from './actions';
-import { expectAccessible, saveScreenshots } from './checks';
+import { expectAccessible } from './checks';
 import { expect, test } from './fixtures';
+import { saveScreenshots } from './screenshots';
 
 const PROFILE = {
   experience: 'intermediate',

@@ -1,0 +1,5 @@
+/** A sponsored title with a word that is wider than a small phone's card. */
+export const LONG_NAME =
+  'Internationaler Großglockner-Hochalpenstraßenmarathon presented by Nationalparkverwaltung Hohe Tauern';
+
+export const LONG_CITY = 'Llanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch';
