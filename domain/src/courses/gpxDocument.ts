@@ -31,9 +31,7 @@ export function readGpxDocument(bytes: Uint8Array): string {
   if (text === '') throw new CourseError('emptyFile', 'The file is empty');
   if (!text.startsWith('<')) throw new CourseError('notXml', 'The file does not start with a tag');
 
-  const markup = removeDeclarations(text);
-  const hasUnprefixedPoints = markup.includes('<trkpt') || markup.includes('<rtept');
-  const xml = hasUnprefixedPoints ? markup : removeNamespacePrefixes(markup);
+  const xml = removeNamespacePrefixes(removeDeclarations(text), ['trkpt', 'rtept']);
   assertCompleteGpx(xml);
   return xml;
 }

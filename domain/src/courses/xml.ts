@@ -54,7 +54,9 @@ export function removeDeclarations(xml: string): string {
   return parts.join('') + xml.slice(endIndex);
 }
 
-export function removeNamespacePrefixes(xml: string): string {
+/** Leaves `xml` as it is if one of `pointTagNames` has no prefix, since then only extensions have one. */
+export function removeNamespacePrefixes(xml: string, pointTagNames: string[]): string {
+  if (new RegExp(`<(?:${pointTagNames.join('|')})`).test(xml)) return xml;
   return xml.replace(/<[\w.-]+:/g, '<').replace(/<\/[\w.-]+:/g, '</');
 }
 
@@ -71,7 +73,8 @@ export function decodeEntities(text: string): string {
 }
 
 /** Accepts a decimal comma. Returns `NaN` for absent or blank `text`. */
-export function parseDecimal(text = ''): number {
+export function parseDecimal(text?: string): number {
+  if (!text) return NaN;
   return Number(text) || (text.trim() === '' ? NaN : Number(text.replace(',', '.')));
 }
 
@@ -81,22 +84,35 @@ function findEndTag(source: string, tagName: string): number {
   return index >= 0 ? index : source.search(`</${tagName}\\s`);
 }
 
+/** Cuts `source` at the end of its first tag, if that tag closes itself. */
+function sliceSelfClosing(source: string): string {
+  const tagEndIndex = source.indexOf('>');
+  return source[tagEndIndex - 1] === '/' ? source.slice(0, tagEndIndex) : source;
+}
+
 /** Cuts `source` at the end of its element, so that no later sibling's child is read as its own. */
 export function sliceElement(source: string, tagName: string): string {
-  const tagEndIndex = source.indexOf('>');
-  const isSelfClosing = source[tagEndIndex - 1] === '/';
-  const endIndex = isSelfClosing ? tagEndIndex : findEndTag(source, tagName);
-  return endIndex < 0 ? source : source.slice(0, endIndex);
+  const element = sliceSelfClosing(source);
+  const endIndex = findEndTag(element, tagName);
+  return endIndex < 0 ? element : element.slice(0, endIndex);
 }
 
 /** Returns the source of each `tagName` element, from its attributes up to its end tag. */
 export function listElements(xml: string, tagName: string): string[] {
-  const sources = xml.split(new RegExp(`<${tagName}(?=[\\s/>])`)).slice(1);
-  return sources.map((source) => sliceElement(source, tagName));
+  const pattern = new RegExp(`</?${tagName}(?=[\\s/>])`, 'g');
+  const sources: string[] = [];
+  let tag = pattern.exec(xml);
+  while (tag) {
+    const isStartTag = tag[0][1] !== '/';
+    const startIndex = pattern.lastIndex;
+    tag = pattern.exec(xml);
+    if (isStartTag) sources.push(sliceSelfClosing(xml.slice(startIndex, tag?.index)));
+  }
+  return sources;
 }
 
-/** Returns a function that reads the text of the first element named one of `tagNames`. */
+/** Returns a function that reads the text of the first element named one of `tagNames`, with any prefix. */
 export function createTextReader(...tagNames: string[]): (xml: string) => string | undefined {
-  const pattern = new RegExp(`<(?:${tagNames.join('|')})(?:\\s[^<>]*)?>([^<]*)`, 'i');
+  const pattern = new RegExp(`[<:](?:${tagNames.join('|')})(?:\\s[^<>]*)?>([^<]*)`, 'i');
   return (xml) => pattern.exec(xml)?.[1];
 }

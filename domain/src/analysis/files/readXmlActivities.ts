@@ -18,7 +18,7 @@ function decodeDocument(bytes: Uint8Array): string {
   if (!text.startsWith('<'))
     throw new ActivityFileError('unknown_format', 'The file is not FIT or XML');
   try {
-    return removeNamespacePrefixes(removeDeclarations(text));
+    return removeNamespacePrefixes(removeDeclarations(text), ['Trackpoint', 'trkpt']);
   } catch (error) {
     throw error instanceof CourseError
       ? new ActivityFileError('damaged_file', error.message)
