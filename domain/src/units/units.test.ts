@@ -17,9 +17,9 @@ describe('formatting', () => {
     [metric, 'pace', 299.6, '5:00/km'],
     [metric, 'swimPace', 950, '1:35/100 m'],
     [imperial, 'pace', 300, '8:03/mi'],
-    [imperial, 'speed', 10, '22.4 mph'],
-    [imperial, 'distance', 42.195, '26.2 mi'],
-    [createUnitFormatter('metric', 'de-DE'), 'distance', 42.195, '42,2 km'],
+    [imperial, 'speed', 10, '22.4\u00a0mph'],
+    [imperial, 'distance', 42.195, '26.2\u00a0mi'],
+    [createUnitFormatter('metric', 'de-DE'), 'distance', 42.195, '42,2\u00a0km'],
   ])('formats a quantity (%#)', (formatter, quantity, value, expected) => {
     expect(formatter.formatQuantity(quantity, value)).toBe(expected);
   });
@@ -34,9 +34,9 @@ describe('formatting', () => {
   });
 
   it.each([
-    [60, '60 min'],
-    [65, '1 h 05'],
-    [119.7, '2 h'],
+    [60, '60\u00a0min'],
+    [65, '1\u00a0h\u00a005'],
+    [119.7, '2\u00a0h'],
   ])('formats %d minutes as %s', (minutes, expected) => {
     expect(formatMinutes(minutes)).toBe(expected);
   });

@@ -6,7 +6,7 @@ export const workouts = {
     recovery: 'Recovery',
     cooldown: 'Cool-down',
   },
-  volume: '{{duration}} · Load {{load}}',
+  volume: '{{duration}} · Load\u00a0{{load}}',
   estimatedDistance: '~{{distance}}',
   zoneTime: 'Z{{index}} · {{duration}}',
   shape: 'Workout shape: {{zones}}',
