@@ -3,13 +3,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { SPACE, useTheme } from '@/theme';
-import type { Axis } from './axes';
-import { ChartLabel, LABEL_HEIGHT, ValueAxisLabel } from './ChartLabel';
+import { omitOverlappingTicks, type Axis } from './axes';
+import {
+  ChartLabel,
+  estimateLabelWidth,
+  getHorizontalLabelRange,
+  getVerticalLabelRange,
+  LABEL_GAP,
+  LABEL_HEIGHT,
+  ValueAxisLabel,
+} from './ChartLabel';
 import { ChartScalesContext } from './scales';
 import { ScrubArea } from './ScrubArea';
 import { useMeasuredWidth } from './useMeasuredWidth';
 
-const VALUE_LABEL_WIDTH = 34;
 /** Keeps a stroke on the edge of an unlabelled plot area from being clipped. */
 const STROKE_INSET = 2;
 
@@ -20,7 +27,7 @@ export interface ChartFrameProps {
   xAxis: Axis;
   /** Each of its ticks has a grid line. */
   yAxis: Axis;
-  /** Space around the plot area in dp, for long axis labels or labels above the marks. */
+  /** Space around the plot area in dp, to align stacked charts or fit labels above the marks. */
   insets?: { left?: number; top?: number; right?: number };
   /** Called with the x value under the finger, on a tap and during a horizontal drag. */
   onScrub?: (x: number) => void;
@@ -30,6 +37,10 @@ export interface ChartFrameProps {
   overlay?: ReactNode;
   /** SVG marks, which get their scales from `useChartScales`. */
   children: ReactNode;
+}
+
+function getValueAxisWidth({ ticks = [] }: Axis): number {
+  return Math.max(0, ...ticks.map(({ label }) => estimateLabelWidth(label) + LABEL_GAP));
 }
 
 /** Fills its parent's width and draws the grid lines and axis labels around its marks. */
@@ -48,12 +59,16 @@ export function ChartFrame({
   const [width, onLayout] = useMeasuredWidth();
 
   const verticalInset = yAxis.ticks ? LABEL_HEIGHT / 2 : STROKE_INSET;
-  const left = insets?.left ?? (yAxis.ticks ? VALUE_LABEL_WIDTH : 0);
+  const left = insets?.left ?? getValueAxisWidth(yAxis);
   const right = width - (insets?.right ?? 0);
   const top = insets?.top ?? verticalInset;
   const bottom = height - (xAxis.ticks ? LABEL_HEIGHT + SPACE.xs : verticalInset);
   const scaleX = scaleLinear(xAxis.domain, [left, right]).clamp(true);
   const scaleY = scaleLinear(yAxis.domain, [bottom, top]).clamp(true);
+  const xTicks = omitOverlappingTicks(xAxis, (tick) =>
+    getHorizontalLabelRange(tick.label, scaleX(tick.value), width),
+  );
+  const yTicks = omitOverlappingTicks(yAxis, (tick) => getVerticalLabelRange(scaleY(tick.value)));
 
   return (
     <View
@@ -62,14 +77,13 @@ export function ChartFrame({
       aria-label={label}
       style={{ height }}
       onLayout={onLayout}
-
       onResponderTerminate={onScrubCancel}
     >
       {width > 0 && (
-        <ChartScalesContext value={{ scaleX, scaleY, left, right, top, bottom }}>
+        <ChartScalesContext value={{ scaleX, scaleY, width, left, right, top, bottom }}>
           <View style={styles.canvas}>
             <Svg width={width} height={height}>
-              {yAxis.ticks?.map(({ value, isEmphasized }) => (
+              {yTicks.map(({ value, isEmphasized }) => (
                 <Line
                   key={value}
                   x1={left}
@@ -81,10 +95,10 @@ export function ChartFrame({
               ))}
               {children}
             </Svg>
-            {yAxis.ticks?.map((tick) => (
+            {yTicks.map((tick) => (
               <ValueAxisLabel key={tick.value} {...tick} />
             ))}
-            {xAxis.ticks?.map((tick) => (
+            {xTicks.map((tick) => (
               <ChartLabel
                 key={tick.value}
                 x={tick.value}

@@ -1,14 +1,42 @@
+import { clampValue } from '@taperline/domain/math';
+import { sum } from 'd3-array';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { PixelRatio, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text, type TextProps } from '@/components/common';
 import { SPACE } from '@/theme';
-import type { AxisTick } from './axes';
+import type { AxisTick, LabelRange } from './axes';
 import { useChartScales } from './scales';
 
 export const LABEL_HEIGHT = 18;
+export const LABEL_GAP = 6;
 const LABEL_WIDTH = 150;
-/** The approximate width of one character of the `micro` text variant. */
-const CHARACTER_WIDTH = 6;
+const LINE_HEIGHT = 14;
+const MAX_FONT_SCALE = 1.2;
+
+/** Returns the approximate width of `character` in the `micro` text variant. */
+function estimateCharacterWidth(character: string): number {
+  if (/[\s.,:1fijlrt]/.test(character)) return 4;
+  return /[MWmw]/.test(character) ? 10 : 7;
+}
+
+export function estimateLabelWidth(text: string): number {
+  return sum(text, estimateCharacterWidth) * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+}
+
+/** Returns the range of a `ChartLabel` centred on `center`, with half a gap on each side. */
+export function getHorizontalLabelRange(
+  text: string,
+  center: number,
+  chartWidth: number,
+): LabelRange {
+  const width = estimateLabelWidth(text);
+  const start = clampValue(center - width / 2, 0, chartWidth - width);
+  return [start - LABEL_GAP / 2, start + width + LABEL_GAP / 2];
+}
+
+export function getVerticalLabelRange(center: number): LabelRange {
+  return [center - LINE_HEIGHT / 2, center + LINE_HEIGHT / 2];
+}
 
 function LabelText({ isEmphasized, ...props }: TextProps & { isEmphasized?: boolean }): ReactNode {
   return (
@@ -17,7 +45,7 @@ function LabelText({ isEmphasized, ...props }: TextProps & { isEmphasized?: bool
       tone={isEmphasized ? 'default' : 'muted'}
       weight={isEmphasized ? 700 : 400}
       numberOfLines={1}
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
     />
   );
@@ -33,12 +61,12 @@ interface ChartLabelProps extends Pick<TextProps, 'tone'> {
 
 /** Text centred on `x` and kept inside the chart. It belongs in a `ChartFrame`'s `overlay`. */
 export function ChartLabel({ text, x, y, ...textProps }: ChartLabelProps): ReactNode {
-  const { scaleX, scaleY, right, bottom } = useChartScales();
+  const { scaleX, scaleY, width, bottom } = useChartScales();
   const center = scaleX(x);
-  const halfWidth = (text.length * CHARACTER_WIDTH) / 2;
+  const halfWidth = estimateLabelWidth(text) / 2;
 
   function getAlignment(): ViewStyle {
-    if (center + halfWidth > right) return { right: 0, alignItems: 'flex-end' };
+    if (center + halfWidth > width) return { right: 0, alignItems: 'flex-end' };
     if (center < halfWidth) return { left: 0, alignItems: 'flex-start' };
     return { left: center - LABEL_WIDTH / 2, alignItems: 'center' };
   }

@@ -8,8 +8,6 @@ import { ChartFrame } from './ChartFrame';
 import { ChartLine } from './ChartLine';
 import { buildElevationPlot, type ElevationPoint } from './elevationPlot';
 
-const ELEVATION_LABEL_WIDTH = 38;
-
 interface ElevationChartProps {
   points: readonly ElevationPoint[];
   height?: number;
@@ -48,13 +46,7 @@ export function ElevationChart({
   }, [points, units]);
 
   return (
-    <ChartFrame
-      label={label}
-      height={height}
-      xAxis={xAxis}
-      yAxis={yAxis}
-      insets={{ left: ELEVATION_LABEL_WIDTH }}
-    >
+    <ChartFrame label={label} height={height} xAxis={xAxis} yAxis={yAxis}>
       <ChartLine points={series} color={color ?? colors.brandStroke} />
       {markers.map((marker, index) => (
         <ChartDot key={index} {...convertPoint(marker)} />

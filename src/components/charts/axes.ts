@@ -9,6 +9,7 @@ export interface AxisTick {
 export interface Axis {
   /** From left to right, or from bottom to top. A descending domain inverts the axis. */
   domain: readonly [number, number];
+  /** `ChartFrame` omits those whose labels would overlap. */
   ticks?: readonly AxisTick[];
 }
 
@@ -41,9 +42,6 @@ export function buildValueAxis(
   };
 }
 
-/** The fraction of a horizontal axis that is kept free for its end label. */
-const END_LABEL_FRACTION = 0.22;
-
 /** Returns a horizontal axis from 0 to `end`, with round ticks and then `endLabel`. */
 export function buildSpanAxis(
   end: number,
@@ -51,7 +49,7 @@ export function buildSpanAxis(
   endLabel: string,
 ): Axis {
   const roundTicks = ticks(0, end, 4)
-    .filter((value) => value < end * (1 - END_LABEL_FRACTION))
+    .filter((value) => value < end)
     .map((value) => ({ value, label: formatLabel(value) }));
   return { domain: [0, end], ticks: [...roundTicks, { value: end, label: endLabel }] };
 }
@@ -59,4 +57,28 @@ export function buildSpanAxis(
 /** Returns a horizontal axis for `barCount` bars whose `x` is their index. */
 export function buildIndexAxis(barCount: number, indexTicks?: readonly AxisTick[]): Axis {
   return { domain: [-0.5, barCount - 0.5], ticks: indexTicks };
+}
+
+/** The start and end of a label along its axis, in dp. */
+export type LabelRange = readonly [start: number, end: number];
+
+/**
+ * Returns the ticks whose labels do not overlap. An emphasized tick has priority, then the last,
+ * then the others in order.
+ */
+export function omitOverlappingTicks(
+  { ticks: axisTicks = [] }: Axis,
+  getLabelRange: (tick: AxisTick) => LabelRange,
+): AxisTick[] {
+  const emphasizedTicks = axisTicks.filter((tick) => tick.isEmphasized);
+  const ticksByPriority = new Set([...emphasizedTicks, ...axisTicks.slice(-1), ...axisTicks]);
+  const keptTicks: AxisTick[] = [];
+  for (const tick of ticksByPriority) {
+    const [start, end] = getLabelRange(tick);
+    const hasOverlap = keptTicks
+      .map(getLabelRange)
+      .some(([keptStart, keptEnd]) => start < keptEnd && keptStart < end);
+    if (!hasOverlap) keptTicks.push(tick);
+  }
+  return axisTicks.filter((tick) => keptTicks.includes(tick));
 }

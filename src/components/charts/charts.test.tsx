@@ -42,6 +42,13 @@ test('bars diverge from their baseline', () => {
   ]);
 });
 
+test.each(['xAxis', 'yAxis'])('%s omits a label that would overlap another', (axisName) => {
+  const ticks = [0, 98, 100].map((value) => ({ value, label: String(value) }));
+  renderMarks(null, { [axisName]: { domain: [0, 100], ticks } });
+
+  expect(screen.getAllByText(/\d/).map(({ props }) => props.children)).toEqual(['0', '100']);
+});
+
 test.each([
   ['a tap', 'chart-tap'],
   ['a horizontal drag', 'chart-scrub'],

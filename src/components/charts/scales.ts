@@ -1,10 +1,11 @@
 import type { ScaleLinear } from 'd3-scale';
 import { createContext, useContext } from 'react';
 
-/** The scales from data values to dp, and the edges of the plot area in dp. */
+/** The scales from data values to dp, the chart's width and the edges of its plot area in dp. */
 export interface ChartScales {
   scaleX: ScaleLinear<number, number>;
   scaleY: ScaleLinear<number, number>;
+  width: number;
   left: number;
   right: number;
   top: number;

@@ -22,8 +22,6 @@ import { usePaceColors } from './usePaceColors';
 const INSETS = { left: 54 };
 /** The least that the pace axis shows on each side of the flat pace, as a fraction of it. */
 const MIN_PACE_SPAN = 0.03;
-/** Each side of the pace axis is at least this fraction of the other, so that labels stay apart. */
-const MIN_SIDE_RATIO = 0.35;
 const EVEN_PACE_TOLERANCE_SEC = 0.05;
 
 interface PaceChartProps {
@@ -84,23 +82,16 @@ function PacePanel({
     segments,
     (segment) => segment.paceSecPerKm,
   );
-  const minSide = Math.max(
-    flatPace * MIN_PACE_SPAN,
-    Math.max(slowest - flatPace, flatPace - fastest) * MIN_SIDE_RATIO,
-  );
-  const domain = [
-    Math.min(fastest, flatPace - minSide),
-    Math.max(slowest, flatPace + minSide),
-  ] as const;
   const yAxis: Axis = {
-    domain,
-    ticks: [...new Set([fastest, flatPace, slowest])]
-      .filter((pace) => pace === flatPace || Math.abs(pace - flatPace) >= minSide)
-      .map((pace) => ({
-        value: pace,
-        label: formatPaceFigure(sport, pace, units),
-        isEmphasized: pace === flatPace,
-      })),
+    domain: [
+      Math.min(fastest, flatPace * (1 - MIN_PACE_SPAN)),
+      Math.max(slowest, flatPace * (1 + MIN_PACE_SPAN)),
+    ],
+    ticks: [fastest, flatPace, slowest].map((pace) => ({
+      value: pace,
+      label: formatPaceFigure(sport, pace, units),
+      isEmphasized: pace === flatPace,
+    })),
   };
   const displayDistance = convertToDisplay('distance', distanceKm, units.system);
   const { ticks } = buildSpanAxis(
