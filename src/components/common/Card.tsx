@@ -23,9 +23,9 @@ export function Card({ isFlush, onPress, style, ...props }: CardProps): ReactNod
 
 interface CardHeaderProps {
   title: string;
-  /** Muted text at the end of the line. */
-  detail?: string;
-  /** A legend or a `TextButton`. */
+  /** Muted text or a legend. It ends the title's line, or wraps below the title. */
+  detail?: ReactNode;
+  /** A `TextButton`. */
   children?: ReactNode;
 }
 
@@ -37,11 +37,13 @@ export function CardHeader({ title, detail, children }: CardHeaderProps): ReactN
         <Text variant="section" weight={700} role="heading">
           {title}
         </Text>
-        {detail ? (
+        {typeof detail === 'string' ? (
           <Text variant="caption" tone="secondary">
             {detail}
           </Text>
-        ) : null}
+        ) : (
+          detail
+        )}
       </Row>
       {children}
     </Row>

@@ -56,14 +56,17 @@ function LegDetail({ editor, leg }: { editor: PacingEditor; leg: PacedLeg }): Re
     <>
       {hasCourse ? (
         <Card>
-          <CardHeader title={t(`pacing.chart.titles.${getPaceTerm(sport)}.${units.system}`)}>
-            <Legend
-              items={[
-                { label: t('pacing.chart.slower'), color: colors.slower },
-                { label: t('pacing.chart.faster'), color: colors.faster },
-              ]}
-            />
-          </CardHeader>
+          <CardHeader
+            title={t(`pacing.chart.titles.${getPaceTerm(sport)}.${units.system}`)}
+            detail={
+              <Legend
+                items={[
+                  { label: t('pacing.chart.slower'), color: colors.slower },
+                  { label: t('pacing.chart.faster'), color: colors.faster },
+                ]}
+              />
+            }
+          />
           <PaceChart
             leg={leg}
             segments={segments}
