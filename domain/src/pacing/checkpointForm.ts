@@ -2,7 +2,7 @@ import { least, range } from 'd3-array';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import * as yup from 'yup';
 import { addCalendarDays } from '../dates';
-import { getInstantAtRace, getRaceStart, type RaceSchedule } from '../races';
+import { getInstantAtRace, getRaceStart, getRaceTimeRange, type RaceSchedule } from '../races';
 import {
   defineEnum,
   defineInteger,
@@ -15,7 +15,6 @@ import {
   MAX_NAME_LENGTH,
   stopSecField,
 } from '../records';
-import { getTimeRange } from './efforts';
 import { getArrivalSec } from './timeline';
 import type { PacedLeg, PacingResult } from './types';
 
@@ -47,10 +46,11 @@ const baseSchema = yup.object({
 function getMinCutoffMin(legs: readonly PacedLeg[], legIndex: number, km: number): number {
   const coveredLegs = legs
     .slice(0, legIndex + 1)
-    .map((leg) =>
-      leg.legIndex === legIndex ? { ...leg, distanceKm: Math.min(km, leg.distanceKm) } : leg,
-    );
-  return Math.max(1, Math.floor(getTimeRange(coveredLegs).min / 60));
+    .map((leg) => ({
+      sport: leg.sport,
+      km: leg.legIndex === legIndex ? Math.min(km, leg.distanceKm) : leg.distanceKm,
+    }));
+  return Math.ceil(getRaceTimeRange(coveredLegs).minSec / 60);
 }
 
 /** A checkpoint lies on its leg. Its cutoff's lower bound decides whether `3:30` can mean minutes. */

@@ -1,4 +1,5 @@
-import { sum } from 'd3-array';
+import { clampValue } from '../math';
+import { getRaceTimeRange } from '../races';
 import {
   MAX_DURATION_SEC,
   type EffortType,
@@ -31,22 +32,20 @@ export function listEffortTypes(sport: LegSport): EffortType[] {
   return supportsPower(sport) ? ['pace', 'power', 'time'] : ['pace', 'time'];
 }
 
-/** Returns the times in which a person could cover `legs`. */
-export function getTimeRange(legs: readonly PacedLeg[]): ValueRange {
-  const sumTimeSec = (bound: keyof ValueRange): number =>
-    sum(legs, (leg) => leg.distanceKm * PACE_RANGES[leg.sport][bound]);
+/** Returns `getRaceTimeRange`, extended for a prediction with long stops, such as a stage race's. */
+export function getTargetTimeRange(legs: readonly PacedLeg[]): ValueRange {
+  const { minSec, maxSec } = getRaceTimeRange(
+    legs.map(({ sport, distanceKm }) => ({ sport, km: distanceKm })),
+  );
   const predictedSec = (legs.at(-1)?.endSec ?? 0) - (legs[0]?.startSec ?? 0);
-  return {
-    min: Math.ceil(sumTimeSec('min')),
-    max: Math.ceil(Math.min(Math.max(sumTimeSec('max'), 2 * predictedSec), MAX_DURATION_SEC)),
-  };
+  return { min: minSec, max: clampValue(Math.ceil(2 * predictedSec), maxSec, MAX_DURATION_SEC) };
 }
 
 export function getEffortRange(
   { sport, effortType }: SportEffort,
   legs: readonly PacedLeg[],
 ): ValueRange {
-  if (effortType === 'time') return getTimeRange(legs.filter((leg) => leg.sport === sport));
+  if (effortType === 'time') return getTargetTimeRange(legs.filter((leg) => leg.sport === sport));
   return effortType === 'power' ? POWER_RANGE_W : PACE_RANGES[sport];
 }
 

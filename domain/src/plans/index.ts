@@ -16,4 +16,3 @@ export {
 } from './tracking/recentTraining';
 export * from './tracking/season';
 export { MAX_PLAN_DAY_COUNT } from './validateRequest';
-export { getGoalTimeRange } from './verdict/goalTimeRange';

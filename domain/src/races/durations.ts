@@ -1,22 +1,32 @@
+import { sum } from 'd3-array';
 import type { NumberSchema } from 'yup';
-import { defineInteger, MAX_DURATION_SEC } from '../records';
+import { clampValue } from '../math';
+import { defineInteger, MAX_DURATION_SEC, type LegSport, type RaceLeg } from '../records';
 import { sumLegDistances } from './legs';
 
-const FASTEST_SEC_PER_KM = 45;
-const SLOWEST_SEC_PER_KM = 3600;
-const MIN_UPPER_BOUND_SEC = 6 * 3600;
+/** Faster than any record, also downhill or with a current. */
+const FASTEST_SEC_PER_KM: Record<LegSport, number> = { swim: 300, bike: 45, run: 90, other: 45 };
+/** Allows for a very short race that is steep or has a generous cutoff. */
+const MIN_UPPER_BOUND_SEC = 2 * 3600;
 
 /**
- * Returns a duration field whose range contains any real time over `distanceKm`. The range decides
- * whether a typed `3:30` means hours or minutes.
+ * Returns a range that contains any real time over `legs`. Except for a very short race, `maxSec` is
+ * just under 60 times `minSec`, so a typed `3:30` is in range as hours or as minutes, never as both.
  */
-export function defineRaceDuration(distanceKm: number, unit: 'sec' | 'min'): NumberSchema<number> {
-  const secPerUnit = unit === 'min' ? 60 : 1;
-  const minSec = Math.max(distanceKm * FASTEST_SEC_PER_KM, 1);
-  const maxSec = Math.min(
-    Math.max(distanceKm * SLOWEST_SEC_PER_KM, MIN_UPPER_BOUND_SEC),
-    MAX_DURATION_SEC,
+export function getRaceTimeRange(legs: readonly RaceLeg[]): { minSec: number; maxSec: number } {
+  const minSec = Math.max(
+    Math.floor(sum(legs, (leg) => leg.km * FASTEST_SEC_PER_KM[leg.sport])),
+    1,
   );
+  return { minSec, maxSec: clampValue((minSec - 1) * 60, MIN_UPPER_BOUND_SEC, MAX_DURATION_SEC) };
+}
+
+export function defineRaceDuration(
+  legs: readonly RaceLeg[],
+  unit: 'sec' | 'min',
+): NumberSchema<number> {
+  const secPerUnit = unit === 'min' ? 60 : 1;
+  const { minSec, maxSec } = getRaceTimeRange(legs);
   return defineInteger(Math.ceil(minSec / secPerUnit), Math.floor(maxSec / secPerUnit));
 }
 
@@ -24,8 +34,7 @@ export function defineRaceDuration(distanceKm: number, unit: 'sec' | 'min'): Num
 export function defineDurationForLegs(unit: 'sec' | 'min'): NumberSchema<number | null> {
   return defineInteger(1, MAX_DURATION_SEC)
     .nullable()
-    .when('disciplines', ([legs], schema) => {
-      const distanceKm = sumLegDistances(legs ?? []);
-      return distanceKm > 0 ? defineRaceDuration(distanceKm, unit).nullable() : schema;
-    });
+    .when('disciplines', ([legs], schema) =>
+      sumLegDistances(legs ?? []) > 0 ? defineRaceDuration(legs, unit).nullable() : schema,
+    );
 }

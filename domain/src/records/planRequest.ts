@@ -14,6 +14,7 @@ import { workoutFields } from './workout';
 export const BREAK_REASONS = ['illness', 'travel', 'missed'] as const;
 export type BreakReason = (typeof BREAK_REASONS)[number];
 
+export const MIN_GOAL_TIME_SEC = 60;
 const MAX_OTHER_RACE_COUNT = 200;
 export const MAX_BREAK_COUNT = 50;
 const MAX_KEPT_WORKOUT_COUNT = 3000;
@@ -23,7 +24,7 @@ export const planInputFields = {
   experience: defineEnum(EXPERIENCE_LEVELS),
   weeklyHours: defineNumber(1, 25),
   goalType: defineEnum(GOAL_TYPES),
-  goalTimeSec: defineNumber(60, MAX_DURATION_SEC),
+  goalTimeSec: defineNumber(MIN_GOAL_TIME_SEC, MAX_DURATION_SEC),
   /** ISO weekdays: Monday is 1. */
   availableDays: defineList(defineInteger(1, 7), 7).min(1),
   longSessionDay: defineInteger(1, 7),

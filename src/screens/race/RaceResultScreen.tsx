@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { defineRaceDuration } from '@taperline/domain/races';
+import { defineRaceDuration, getRaceLegs } from '@taperline/domain/races';
 import { defineEnum, type PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ function ResultForm({ race }: { race: PlannedRace }): ReactNode {
   const form = useForm({
     schema: yup.object({
       status: defineEnum(OUTCOMES),
-      resultTimeSec: defineRaceDuration(race.distanceKm, 'sec').when('status', {
+      resultTimeSec: defineRaceDuration(getRaceLegs(race), 'sec').when('status', {
         is: 'finished',
         otherwise: (schema) => schema.nullable().transform(() => null),
       }),

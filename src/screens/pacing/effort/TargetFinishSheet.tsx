@@ -1,4 +1,4 @@
-import { getTimeRange } from '@taperline/domain/pacing';
+import { getTargetTimeRange } from '@taperline/domain/pacing';
 import { getGoalTimeSec } from '@taperline/domain/races';
 import { defineNumber } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
@@ -15,7 +15,7 @@ export function TargetFinishSheet({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { min, max } = getTimeRange(editor.prediction.legs);
+  const { min, max } = getTargetTimeRange(editor.prediction.legs);
   const form = useForm({
     schema: yup.object({ targetFinishSec: defineNumber(min, max).nullable() }),
     initialValues: {

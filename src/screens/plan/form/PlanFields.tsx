@@ -1,4 +1,5 @@
-import { classifyEvent, getGoalTimeRange, type RecentTraining } from '@taperline/domain/plans';
+import { classifyEvent, type RecentTraining } from '@taperline/domain/plans';
+import { getRaceLegs, getRaceTimeRange } from '@taperline/domain/races';
 import { EXPERIENCE_LEVELS, GOAL_TYPES, type PlannedRace } from '@taperline/domain/records';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
@@ -10,7 +11,7 @@ import { useUnits } from '@/i18n/units';
 import type { PlanValues } from './planForm';
 
 /** A race that nobody finishes faster than this has its goal typed in hours. */
-const MIN_SEC_FOR_HOURS_SCALE = 15 * 60;
+const MIN_SEC_FOR_HOURS_SCALE = 10 * 60;
 
 export function SectionHeading({ title, hint }: { title: string; hint: string }): ReactNode {
   return (
@@ -28,7 +29,8 @@ export function SectionHeading({ title, hint }: { title: string; hint: string })
 export function GoalFields({ race }: { race: PlannedRace }): ReactNode {
   const { t } = useTranslation();
   const { goalType } = useFormikContext<PlanValues>().values;
-  const scale = getGoalTimeRange(race).minSec >= MIN_SEC_FOR_HOURS_SCALE ? 'hours' : 'minutes';
+  const { minSec } = getRaceTimeRange(getRaceLegs(race));
+  const scale = minSec >= MIN_SEC_FOR_HOURS_SCALE ? 'hours' : 'minutes';
   return (
     <>
       <SegmentedField

@@ -1,16 +1,16 @@
 import type { CalendarDate } from '@taperline/domain/dates';
 import {
   assumeRecentHours,
-  getGoalTimeRange,
   listCurrentBreaks,
   suggestWeeklyHours,
   type RecentTraining,
 } from '@taperline/domain/plans';
-import { isSingleSport } from '@taperline/domain/races';
+import { getRaceLegs, getRaceTimeRange, isSingleSport } from '@taperline/domain/races';
 import {
   defineCalendarDate,
   defineList,
   MAX_BREAK_COUNT,
+  MIN_GOAL_TIME_SEC,
   planInputFields,
   trainingBreakSchema,
   type FieldsOf,
@@ -52,11 +52,11 @@ export type PlanFormSchema = typeof planFormSchema;
 export type PlanValues = yup.InferType<PlanFormSchema>;
 
 export function buildPlanFormSchema(race: PlannedRace): PlanFormSchema {
-  const { minSec, maxSec } = getGoalTimeRange(race);
+  const { minSec, maxSec } = getRaceTimeRange(getRaceLegs(race));
   return planFormSchema.shape({
     goalTimeSec: planInputFields.goalTimeSec.nullable().when('goalType', {
       is: 'time',
-      then: (schema) => schema.min(minSec).max(maxSec).required(),
+      then: (schema) => schema.min(Math.max(minSec, MIN_GOAL_TIME_SEC)).max(maxSec).required(),
       // The field is hidden, so whatever was typed in it must not block the form.
       otherwise: () => yup.mixed().nullable(),
     }),
