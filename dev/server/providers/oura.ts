@@ -3,9 +3,9 @@ import {
   countDaysBetween,
   getLocalDate,
   listCalendarDates,
-  MS_PER_DAY,
   type CalendarDate,
 } from '@taperline/domain/dates';
+import { millisecondsInDay } from 'date-fns/constants';
 import { addSeconds } from 'date-fns/addSeconds';
 import { formatISO } from 'date-fns/formatISO';
 import type { StandInAthlete } from './standInAthlete';
@@ -34,7 +34,7 @@ interface Collection {
 
 /** A repeatable score from 58 to 94. */
 function computeScore(day: CalendarDate, phase: number): number {
-  const dayIndex = Date.parse(day) / MS_PER_DAY;
+  const dayIndex = Date.parse(day) / millisecondsInDay;
   return Math.round(76 + 12 * Math.sin(dayIndex * 0.9) + 6 * Math.sin(dayIndex * 2.3 + phase));
 }
 

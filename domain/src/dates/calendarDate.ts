@@ -1,7 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 /** A day with no time or zone, as `YYYY-MM-DD`. String order is chronological order. */
 export type CalendarDate = string;
-
-export const MS_PER_DAY = 86_400_000;
 
 /** Monday to Sunday. */
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -17,12 +17,12 @@ export function isCalendarDate(text: string): boolean {
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return getUtcDate(Date.parse(date) + dayCount * MS_PER_DAY);
+  return getUtcDate(Date.parse(date) + dayCount * millisecondsInDay);
 }
 
 /** Returns `to - from` in days; negative when `to` is earlier. */
 export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
-  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
 
 export function listCalendarDates(startDate: CalendarDate, dayCount: number): CalendarDate[] {
