@@ -46,6 +46,15 @@ describe.each(listReleaseVersions())('the databases of version %s', (version) =>
     expect(await exportAccount()).toMatchObject(expected.serverExport);
   });
 
+  it('keep the catalogue searchable', async () => {
+    const { plannedRace } = expected.serverExport.records;
+    const { catalogueRaceId } = plannedRace.find((race) => race.catalogueRaceId);
+
+    const { races } = (await user.request('GET', '/races?from=2000-01-01')).json();
+
+    expect(races).toContainEqual(expect.objectContaining({ id: catalogueRaceId }));
+  });
+
   it('keep every record on the phone', async () => {
     expect(await listRecordsByKind(phone)).toMatchObject(expected.phoneRecords);
   });
