@@ -5,8 +5,8 @@ import {
   listCalendarDates,
   type CalendarDate,
 } from '@taperline/domain/dates';
-import { millisecondsInDay } from 'date-fns/constants';
 import { addSeconds } from 'date-fns/addSeconds';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import type { StandInAthlete } from './standInAthlete';
 import {
