@@ -61,6 +61,7 @@ describe('files with no course', () => {
     ['htmlPage', '<!DOCTYPE html><html><body>Sign in</body></html>'],
     ['notGpx', '<?xml version="1.0"?><kml></kml>'],
     ['truncatedFile', CLEAN_GPX.slice(0, -25)],
+    ['truncatedFile', `${CLEAN_GPX.slice(0, -25)}<extensions><gpxtpx:hr>140</gpxtpx:hr>`],
     ['waypointsOnly', createGpx(createWaypoint(46, 'A') + createWaypoint(47, 'B'))],
     ['noPoints', '<gpx version="1.1"/>'],
     ['singlePoint', createGpx(createTrack([createPoint(46, 1)]))],

@@ -1,10 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CourseError } from './courseError';
-import { removeDeclarations, removeNamespacePrefixes } from './xml';
+import { readRootElement, removeDeclarations, removeNamespacePrefixes } from './xml';
 
 export const MAX_GPX_BYTES = 20 * 1024 * 1024;
 
-export const ROOT_TAG_PATTERN = /<(?:[\w.-]+:)?([\w.-]+)([^<>]*)/;
 const HTML_ROOT_PATTERN = /^(html|head|body|meta|title|script|div)$/i;
 
 /** Lets a caller refuse a file by its size, before reading it. */
@@ -15,13 +14,11 @@ export function assertGpxSize(byteCount: number): void {
 }
 
 function assertCompleteGpx(xml: string): void {
-  const [, rootName, attributes] = ROOT_TAG_PATTERN.exec(xml) ?? [];
+  const { name: rootName, isClosed } = readRootElement(xml);
   if (!rootName) throw new CourseError('truncatedFile', 'The document has no root element');
   if (HTML_ROOT_PATTERN.test(rootName)) throw new CourseError('htmlPage', 'The document is HTML');
   if (rootName !== 'gpx') throw new CourseError('notGpx', 'The root element is not <gpx>');
-  if (!attributes?.endsWith('/') && xml.lastIndexOf('</gpx') < 0) {
-    throw new CourseError('truncatedFile', 'The <gpx> element is not closed');
-  }
+  if (!isClosed) throw new CourseError('truncatedFile', 'The <gpx> element is not closed');
 }
 
 /** Returns the text of a complete GPX document, with no comments, CDATA or prefixed GPX tags. */

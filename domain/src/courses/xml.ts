@@ -4,6 +4,7 @@ const COMMENT_START = '<!--';
 const CDATA_START = '<![CDATA[';
 const CDATA_END = ']]>';
 const MAX_CODE_POINT = 0x10ffff;
+const ROOT_TAG_PATTERN = /<((?:[\w.-]+:)?([\w.-]+))([^<>]*)/;
 
 const PREDEFINED_ENTITIES: Record<string, string> = {
   '&amp;': '&',
@@ -58,6 +59,16 @@ export function removeDeclarations(xml: string): string {
 export function removeNamespacePrefixes(xml: string, pointTagNames: string[]): string {
   if (new RegExp(`<(?:${pointTagNames.join('|')})`).test(xml)) return xml;
   return xml.replace(/<[\w.-]+:/g, '<').replace(/<\/[\w.-]+:/g, '</');
+}
+
+/** `name` has no prefix, and is empty without a root. `isClosed` is false for a truncated document. */
+export function readRootElement(xml: string): { name: string; isClosed: boolean } {
+  const [, qualifiedName = '', name = '', attributes = ''] = ROOT_TAG_PATTERN.exec(xml) ?? [];
+  const endTag = `</${qualifiedName}`;
+  const index = xml.lastIndexOf(endTag);
+  // `</gpx` also starts the end tags of extensions, such as `</gpxtpx:hr>`.
+  const hasEndTag = index >= 0 && /^\s*>/.test(xml.slice(index + endTag.length));
+  return { name, isClosed: hasEndTag || attributes.endsWith('/') };
 }
 
 function decodeEntity(entity: string, numericReference?: string): string {

@@ -1,7 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CourseError } from '../../courses';
-import { ROOT_TAG_PATTERN } from '../../courses/gpxDocument';
-import { removeDeclarations, removeNamespacePrefixes } from '../../courses/xml';
+import { readRootElement, removeDeclarations, removeNamespacePrefixes } from '../../courses/xml';
 import { ActivityFileError } from '../activityFileError';
 import { identifyRecordings, type FileRecording, type Recording } from '../recording';
 import { readGpx } from './readGpx';
@@ -29,12 +28,12 @@ function decodeDocument(bytes: Uint8Array): string {
 /** Reads the activities of a TCX or GPX file. Throws an `ActivityFileError`. */
 export function readXmlActivities(bytes: Uint8Array, externalId: string): Recording[] {
   const xml = decodeDocument(bytes);
-  const [, rootName = '', attributes = ''] = ROOT_TAG_PATTERN.exec(xml) ?? [];
+  const { name: rootName, isClosed } = readRootElement(xml);
   const readDocument = READERS_BY_ROOT_NAME.get(rootName);
   if (!readDocument) {
     throw new ActivityFileError('unknown_format', 'The root element is not that of TCX or GPX');
   }
-  if (!attributes.endsWith('/') && xml.lastIndexOf(`</${rootName}`) < 0) {
+  if (!isClosed) {
     throw new ActivityFileError('damaged_file', `The <${rootName}> element is not closed`);
   }
   return identifyRecordings(readDocument(xml), externalId);
