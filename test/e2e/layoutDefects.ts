@@ -40,22 +40,28 @@ export function listLayoutDefects(): string[] {
     return new DOMRect(left, top, right - left, bottom - top);
   }
 
-  /** Lists the lines of a text node, as far as `numberOfLines` shows them. */
-  function listLines(node: Node) {
-    const box = findBox(node.parentElement!);
-    const clamp = findAncestor(node.parentElement, (style) => style.textOverflow === 'ellipsis');
+  /** Whole lines would include the space that hangs past the end of a wrapped line. */
+  function listWordRects(node: Node) {
     const range = document.createRange();
-    range.selectNode(node);
-    return [...range.getClientRects()]
-      .map((fullRect) => {
-        const rect = intersectRects(fullRect, clamp?.getBoundingClientRect() ?? fullRect);
-        const isCutShort = rect.width < fullRect.width - TOLERANCE;
-        return { text: (clamp ?? node).textContent!, rect, box, isCutShort };
-      })
-      .filter(({ rect }) => rect.width > 0 && rect.height > TOLERANCE);
+    return [...node.textContent!.matchAll(/\S+/g)].flatMap((match) => {
+      range.setStart(node, match.index);
+      range.setEnd(node, match.index + match[0].length);
+      return [...range.getClientRects()];
+    });
   }
 
-  /** A line's rectangle is taller than its glyphs, so only its middle counts vertically. */
+  /** Lists the words of a text node, as far as `numberOfLines` shows them. */
+  function listWords(node: Node) {
+    const box = findBox(node.parentElement!);
+    const clamp = findAncestor(node.parentElement, (style) => style.textOverflow === 'ellipsis');
+    const isCutShort = clamp && clamp.scrollWidth > clamp.clientWidth;
+    return listWordRects(node)
+      .map((rect) => intersectRects(rect, clamp?.getBoundingClientRect() ?? rect))
+      .filter((rect) => rect.width > 0 && rect.height > TOLERANCE)
+      .map((rect) => ({ text: (clamp ?? node).textContent!, rect, box, isCutShort }));
+  }
+
+  /** A word's rectangle is taller than its glyphs, so only its middle counts vertically. */
   function areOverlapping(first: DOMRect, second: DOMRect) {
     const { width, height } = intersectRects(first, second);
     return width > TOLERANCE && height > Math.min(first.height, second.height) / 2;
@@ -66,19 +72,19 @@ export function listLayoutDefects(): string[] {
     return visibleWidth < rect.width - TOLERANCE && getComputedStyle(box).overflowX !== 'auto';
   }
 
-  const defects: string[] = [];
+  const defects = new Set<string>();
   const elements = [...document.body.querySelectorAll('*')].filter(isShown);
-  const lines = elements
+  const words = elements
     .flatMap((element) => [...element.childNodes])
     .filter((node) => node.nodeType === Node.TEXT_NODE && node.textContent!.trim())
-    .flatMap(listLines);
+    .flatMap(listWords);
 
-  for (const [index, { text, rect, box, isCutShort }] of lines.entries()) {
-    if (isOverflowing(rect, box)) defects.push(`"${text}" overflows its box`);
-    if (isCutShort && text.length <= MAX_LABEL_LENGTH) defects.push(`"${text}" is cut short`);
-    for (const other of lines.slice(index + 1)) {
+  for (const [index, { text, rect, box, isCutShort }] of words.entries()) {
+    if (isOverflowing(rect, box)) defects.add(`"${text}" overflows its box`);
+    if (isCutShort && text.length <= MAX_LABEL_LENGTH) defects.add(`"${text}" is cut short`);
+    for (const other of words.slice(index + 1)) {
       if (other.box === box && other.text !== text && areOverlapping(rect, other.rect)) {
-        defects.push(`"${text}" overlaps "${other.text}"`);
+        defects.add(`"${text}" overlaps "${other.text}"`);
       }
     }
   }
@@ -87,8 +93,8 @@ export function listLayoutDefects(): string[] {
     const { width, height } = control.getBoundingClientRect();
     if (Math.min(width, height) < MIN_TARGET_SIZE - TOLERANCE) {
       const name = control.ariaLabel ?? control.textContent;
-      defects.push(`"${name}" is ${Math.round(width)} × ${Math.round(height)}`);
+      defects.add(`"${name}" is ${Math.round(width)} × ${Math.round(height)}`);
     }
   }
-  return defects;
+  return [...defects];
 }
