@@ -2,9 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { Icon, Text, Touchable, type IconName } from '../common';
 import { useInputStyles } from './FieldFrame';
 
-/** A narrower button with an icon omits its chevron, and then the icon, to leave room for its value. */
-const MIN_WIDTH_WITH_CHEVRON = 170;
+/** A narrower button omits its chevron, and then its icon, to leave room for its value. */
+const MIN_WIDTH_WITH_ICON_AND_CHEVRON = 170;
 const MIN_WIDTH_WITH_ICON = 150;
+const MIN_WIDTH_WITH_CHEVRON = 122;
 
 interface PickerButtonProps {
   label: string;
@@ -27,7 +28,7 @@ export function PickerButton({
   const styles = useInputStyles();
   const [width, setWidth] = useState(Infinity);
   const hasIcon = icon && width >= MIN_WIDTH_WITH_ICON;
-  const hasChevron = !icon || width >= MIN_WIDTH_WITH_CHEVRON;
+  const hasChevron = width >= (icon ? MIN_WIDTH_WITH_ICON_AND_CHEVRON : MIN_WIDTH_WITH_CHEVRON);
   const text = valueText ?? placeholder;
   return (
     <Touchable

@@ -15,6 +15,7 @@ import { useFormField } from './useFormField';
 export type LegDraft = Draft<RaceLeg>;
 
 const LEG_KIND_NAMES = Object.keys(LEG_KINDS) as LegKind[];
+const NUMBER_WIDTH = 18;
 
 /** The distance and terrain of a race that has one leg. */
 export function SingleLegField({ name }: { name: string }): ReactNode {
@@ -55,28 +56,34 @@ function LegRow({ name, number, note, action }: LegRowProps): ReactNode {
   const { t } = useTranslation();
   const { value: leg, setValue: setLeg } = useFormField<LegDraft>(name);
   return (
-    <Row gap="xs" align="flex-start" style={styles.row}>
-      <Text variant="label" tone="muted" isTabular style={styles.number}>
-        {number}
-      </Text>
-      <Select
-        fill
-        isLabelHidden
-        label={t('races.form.legKind', { number })}
-        options={LEG_KIND_NAMES.map((value) => ({ value, label: t(`races.legKinds.${value}`) }))}
-        value={getLegKind(leg)}
-        onChange={(kind) => setLeg({ ...leg, terrain: undefined, ...LEG_KINDS[kind] })}
-      />
-      <QuantityField
-        fill
-        isLabelHidden
-        name={`${name}.km`}
-        quantity="distance"
-        label={t('races.form.legDistance', { number })}
-        hint={note}
-      />
-      {action}
-    </Row>
+    <>
+      <Row gap="xs" align="flex-start" style={styles.row}>
+        <Text variant="label" tone="muted" isTabular style={styles.number}>
+          {number}
+        </Text>
+        <Select
+          fill
+          isLabelHidden
+          label={t('races.form.legKind', { number })}
+          options={LEG_KIND_NAMES.map((value) => ({ value, label: t(`races.legKinds.${value}`) }))}
+          value={getLegKind(leg)}
+          onChange={(kind) => setLeg({ ...leg, terrain: undefined, ...LEG_KINDS[kind] })}
+        />
+        <QuantityField
+          fill
+          isLabelHidden
+          name={`${name}.km`}
+          quantity="distance"
+          label={t('races.form.legDistance', { number })}
+        />
+        {action}
+      </Row>
+      {note ? (
+        <Text variant="caption" tone="muted" style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
+    </>
   );
 }
 
@@ -132,5 +139,6 @@ export function RaceLegsField({
 const styles = StyleSheet.create({
   // The action's touch target reaches into the gutter, which leaves the inputs room at 320 dp.
   row: { marginRight: -SPACE.md },
-  number: { minWidth: 18, lineHeight: CONTROL_HEIGHT },
+  number: { minWidth: NUMBER_WIDTH, lineHeight: CONTROL_HEIGHT },
+  note: { marginLeft: NUMBER_WIDTH + SPACE.xs, marginBottom: SPACE.xs },
 });
