@@ -34,7 +34,7 @@ export function CardHeader({ title, detail, children }: CardHeaderProps): ReactN
   return (
     <Row gap="sm" style={styles.header}>
       <Row fill wrap justify="space-between" style={styles.headerText}>
-        <Text variant="section" weight={700} role="heading">
+        <Text variant="section" weight={700} role="heading" numberOfLines={2}>
           {title}
         </Text>
         {typeof detail === 'string' ? (
