@@ -8,6 +8,9 @@ import { ChartFrame } from './ChartFrame';
 import { ChartLine } from './ChartLine';
 import { buildElevationPlot, type ElevationPoint } from './elevationPlot';
 
+/** Keeps a marker at the finish from being clipped. */
+const PLOT_INSETS = { right: 5 };
+
 interface ElevationChartProps {
   points: readonly ElevationPoint[];
   height?: number;
@@ -46,7 +49,7 @@ export function ElevationChart({
   }, [points, units]);
 
   return (
-    <ChartFrame label={label} height={height} xAxis={xAxis} yAxis={yAxis}>
+    <ChartFrame label={label} height={height} xAxis={xAxis} yAxis={yAxis} insets={PLOT_INSETS}>
       <ChartLine points={series} color={color ?? colors.brandStroke} />
       {markers.map((marker, index) => (
         <ChartDot key={index} {...convertPoint(marker)} />
