@@ -10,10 +10,14 @@ export async function expectAccessible(page: Page) {
   await waitForAnimations(page);
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() =>
-    (window as unknown as { axe: typeof axe }).axe.run({
-      runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
-      resultTypes: ['violations'],
-    }),
+    (window as unknown as { axe: typeof axe }).axe.run(
+      // The simulated status bar is not part of the app.
+      { exclude: '#system-bars' },
+      {
+        runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+        resultTypes: ['violations'],
+      },
+    ),
   );
   const descriptions = violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
