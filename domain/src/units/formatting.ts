@@ -1,12 +1,8 @@
 import type { UnitSystem } from '../records';
+import { preventLineBreaks } from '../text';
 import { convertToDisplay, getUnit, isPaceQuantity, type Quantity } from './conversion';
 
 const padTwoDigits = (value: number): string => String(value).padStart(2, '0');
-
-/** Joins a figure and its units with no-break spaces, so that they stay on one line. */
-function joinUnbreakable(...parts: (string | number)[]): string {
-  return parts.join('\u00a0');
-}
 
 /** Formats seconds as `m:ss` or `h:mm:ss`. With `decimals`, a non-zero fraction is appended. */
 export function formatClockTime(totalSec: number, decimals = 0): string {
@@ -24,10 +20,10 @@ export function formatClockTime(totalSec: number, decimals = 0): string {
 /** Formats minutes as `55 min`, `2 h` or `1 h 51`. */
 export function formatMinutes(totalMin: number): string {
   const rounded = Math.round(totalMin);
-  if (rounded <= 60) return joinUnbreakable(rounded, 'min');
-  const hoursText = joinUnbreakable(Math.floor(rounded / 60), 'h');
+  if (rounded <= 60) return preventLineBreaks(`${rounded} min`);
+  const hours = Math.floor(rounded / 60);
   const minutes = rounded % 60;
-  return minutes === 0 ? hoursText : joinUnbreakable(hoursText, padTwoDigits(minutes));
+  return preventLineBreaks(minutes === 0 ? `${hours} h` : `${hours} h ${padTwoDigits(minutes)}`);
 }
 
 /** Formats minutes from a start as `2:05`, or as `−0:45` when before it. */
@@ -84,7 +80,7 @@ export function createUnitFormatter(system: UnitSystem, locale: string): UnitFor
 
   function formatQuantity(quantity: Quantity, storedValue: number, decimals?: number): string {
     const { value, unit } = formatParts(quantity, storedValue, decimals);
-    return isPaceQuantity(quantity) ? value + unit : joinUnbreakable(value, unit);
+    return preventLineBreaks(isPaceQuantity(quantity) ? value + unit : `${value} ${unit}`);
   }
 
   function formatParts(quantity: Quantity, storedValue: number, decimals?: number): FigureText {

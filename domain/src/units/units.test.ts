@@ -15,7 +15,7 @@ const imperial = createUnitFormatter('imperial', 'en-US');
 describe('formatting', () => {
   it.each([
     [metric, 'pace', 299.6, '5:00/km'],
-    [metric, 'swimPace', 950, '1:35/100 m'],
+    [metric, 'swimPace', 950, '1:35/100\u00a0m'],
     [imperial, 'pace', 300, '8:03/mi'],
     [imperial, 'speed', 10, '22.4\u00a0mph'],
     [imperial, 'distance', 42.195, '26.2\u00a0mi'],
