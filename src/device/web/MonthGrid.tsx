@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, IconButton, Row, Text, Touchable } from '@/components/common';
 import { formatCalendarDate } from '@/i18n/dates';
-import { defineStyles, RADIUS } from '@/theme';
+import { defineStyles, MIN_TOUCH_SIZE, RADIUS } from '@/theme';
 import { clampDate, type DateLimits } from '../DatePickerSheet';
 
 const GRID_DAY_COUNT = 6 * 7;
@@ -32,7 +32,7 @@ export function MonthGrid({ selectedDate, limits, onSelect }: MonthGridProps): R
   }
 
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={styles.grid}>
       <Row justify="space-between">
         <IconButton
           icon="chevron-back"
@@ -80,6 +80,8 @@ export function MonthGrid({ selectedDate, limits, onSelect }: MonthGridProps): R
 }
 
 const useStyles = defineStyles((colors) => ({
+  // On a 320 dp screen the grid reaches into the gutters, so that each day keeps its size.
+  grid: { alignSelf: 'center', width: '100%', minWidth: 7 * MIN_TOUCH_SIZE },
   cell: { width: '14.28%', minWidth: 0, borderRadius: RADIUS.input },
   selectedCell: { backgroundColor: colors.brand },
   selectedLabel: { color: colors.onBrand },
