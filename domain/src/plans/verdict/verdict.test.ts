@@ -28,6 +28,13 @@ it('suggests a slower time that is realistic', () => {
   );
 });
 
+it('names no slower time when the plan cannot prepare for the distance', () => {
+  const profile = { ...PROFILE, weeklyHours: 2 };
+  expect(getVerdict({ profile, goal: buildTimeGoal(165) }).remedies).toContainEqual({
+    code: 'slower_time',
+  });
+});
+
 it('suggests more hours when they are below the floor', () => {
   expect(getVerdict({ profile: { weeklyHours: 4 } }).remedies).toEqual([
     { code: 'more_hours', value: 6 },

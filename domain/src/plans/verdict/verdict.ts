@@ -27,12 +27,12 @@ function assessPreparation(context: PlanContext, shortfalls: Shortfall[]): Findi
   };
 }
 
-function assessTime(context: PlanContext): Finding | null {
+function assessTime(context: PlanContext, isPrepared: boolean): Finding | null {
   const { goal } = context.request;
   if (goal.type !== 'time' || !goal.timeSec) return null;
   const { rating, realisticSec } = assessGoalTime(context, goal.timeSec);
   if (!rating) return { rating: 'realistic', reasons: [{ code: 'time_unchecked' }], remedies: [] };
-  const slowerTime = realisticSec ? { value: Math.ceil(realisticSec / 60) * 60 } : {};
+  const slowerTime = isPrepared && realisticSec ? { value: Math.ceil(realisticSec / 60) * 60 } : {};
   return {
     rating,
     reasons: [{ code: TIME_REASON_CODES[rating] }],
@@ -66,11 +66,12 @@ function predictRaceDayFinish(context: PlanContext): FinishRange | null {
 
 /** Rates the goal by the worst of the preparation, the target time and the cutoff. */
 export function buildVerdict(context: PlanContext, shortfalls: Shortfall[]): PlanVerdict {
-  // A prediction assumes an athlete who is prepared for the distance.
-  const predictedFinish = shortfalls.length === 0 ? predictRaceDayFinish(context) : null;
+  // A predicted or suggested time assumes an athlete who is prepared for the distance.
+  const isPrepared = shortfalls.length === 0;
+  const predictedFinish = isPrepared ? predictRaceDayFinish(context) : null;
   const findings = [
     assessPreparation(context, shortfalls),
-    assessTime(context),
+    assessTime(context, isPrepared),
     assessCutoff(context, predictedFinish),
   ].filter((finding) => finding !== null);
   return {
