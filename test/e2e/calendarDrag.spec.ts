@@ -47,6 +47,23 @@ for (const pointerType of POINTER_TYPES) {
   });
 }
 
+test('each workout of a day has a 44 dp drag area in a small phone’s month', async ({
+  openApp,
+}) => {
+  const workouts = [buildWorkout(), buildWorkout(), buildWorkout()];
+  const { page } = await openApp({
+    records: workouts,
+    contextOptions: { viewport: { width: 320, height: 568 } },
+  });
+  await openTab(page, 'Calendar');
+  await openTab(page, 'Month');
+
+  for (const { id } of workouts) {
+    const { width, height } = await page.getByTestId(`draggable-${id}`).boundingBox();
+    expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
+  }
+});
+
 test('Undo reverts a drag', async ({ openApp }) => {
   const { page } = await openApp({ records: [buildWorkout({ date: MONDAY })] });
   await openTab(page, 'Calendar');

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '@/components/common';
-import { useDragContext, useDragSourceStyle } from './dragContext';
+import { useDragContext } from './dragContext';
 import type { DragItem } from './dragController';
 import { useDragGesture } from './useDragGesture';
 
@@ -43,19 +43,11 @@ export function DragHandle({ item, label, onPress }: DragHandleProps): ReactNode
 }
 
 /** Drags `item` after a long press, so that a swipe over it still scrolls. */
-export function LongPressDraggable({
-  item,
-  children,
-}: {
-  item: DragItem;
-  children: ReactNode;
-}): ReactNode {
+export function LongPressDraggable({ item, ...props }: ViewProps & { item: DragItem }): ReactNode {
   const gesture = useDragGesture(item).activateAfterLongPress(LONG_PRESS_MS);
   return (
     <GestureDetector gesture={gesture}>
-      <View testID={`draggable-${item.id}`} collapsable={false} style={useDragSourceStyle(item.id)}>
-        {children}
-      </View>
+      <View testID={`draggable-${item.id}`} collapsable={false} {...props} />
     </GestureDetector>
   );
 }

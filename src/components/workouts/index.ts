@@ -1,2 +1,3 @@
 export * from './menuItems';
 export * from './statusIcons';
+export * from './WorkoutStatusLabel';

@@ -43,6 +43,14 @@ test('shows the workouts of a day pressed in the month view', async () => {
   expect(await screen.findByRole('checkbox', { name: 'Easy run: Planned' })).toBeOnTheScreen();
 });
 
+test('names an unplanned activity in its day of the month view', async () => {
+  const { user } = await renderCalendar([buildLoggedActivity(0, { title: 'Lunch jog' })]);
+
+  await user.press(await screen.findByRole('tab', { name: 'Month' }));
+
+  expect(await findButton(/\d{4}, Lunch jog$/)).toBeOnTheScreen();
+});
+
 test('marks a dragged workout of a plan as edited', async () => {
   const { race, plan } = buildMarathonSeason();
   const workout = buildWorkout({ planId: plan.id, date: getWeekdayDate(1) });

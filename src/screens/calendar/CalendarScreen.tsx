@@ -1,4 +1,9 @@
-import { CALENDAR_VIEWS, shiftDate, type CalendarView } from '@taperline/domain/calendar';
+import {
+  CALENDAR_VIEWS,
+  getPeriodRange,
+  shiftDate,
+  type CalendarView,
+} from '@taperline/domain/calendar';
 import type { CalendarDate } from '@taperline/domain/dates';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,13 +61,11 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): 
           onPress={() => navigation.navigate('WorkoutBuilder', { date: selectedDate })}
         />
       </LargeTitleBar>
-      {periodQuery.data && (
-        <PeriodHeader
-          period={periodQuery.data}
-          onShift={(offset) => selectDate(shiftDate(view, selectedDate, offset, today))}
-          onSelectToday={() => selectDate(undefined)}
-        />
-      )}
+      <PeriodHeader
+        period={periodQuery.data ?? { view, range: getPeriodRange(view, selectedDate), days: [] }}
+        onShift={(offset) => selectDate(shiftDate(view, selectedDate, offset, today))}
+        onSelectToday={() => selectDate(undefined)}
+      />
       <DragScreenBody
         // Resets the scroll position when the view changes.
         key={view}

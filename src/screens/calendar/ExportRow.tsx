@@ -12,6 +12,7 @@ export function ExportRow(): ReactNode {
         icon="share-outline"
         title={t('calendar.export.title')}
         hint={t('calendar.export.hint')}
+        trailing={false}
         onPress={exportCalendar}
       />
     </Card>

@@ -34,7 +34,7 @@ export function EntryCard({
   const isNarrow = width > 0 && width < MIN_WIDTH_WITH_LEADING;
   return (
     <View collapsable={false} style={[styles.card, style]} onLayout={onLayout}>
-      <Touchable onPress={onPress} style={styles.content}>
+      <Touchable onPress={onPress} style={[styles.content, !children && styles.fullWidthContent]}>
         {!isNarrow && leading}
         <Column fill>
           <Text
@@ -72,5 +72,6 @@ const useStyles = defineStyles((colors) => ({
     paddingLeft: SPACE.sm,
     paddingVertical: SPACE.sm,
   },
+  fullWidthContent: { paddingRight: SPACE.md },
   struckThrough: { textDecorationLine: 'line-through' },
 }));

@@ -3,9 +3,9 @@ import { getWorkoutVolume, type CalendarDay } from '@taperline/domain/calendar';
 import type { Workout } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, SportDisc, Text, Touchable } from '@/components/common';
+import { SportDisc, Touchable } from '@/components/common';
 import { useDragSourceStyle } from '@/components/drag';
-import { WORKOUT_STATUS_ICONS } from '@/components/workouts';
+import { WorkoutStatusLabel } from '@/components/workouts';
 import { useToday } from '@/hooks';
 import { useWorkoutActions } from '@/hooks/useWorkoutActions';
 import { formatWorkoutVolume } from '@/i18n/workouts';
@@ -18,7 +18,6 @@ function StatusCheckbox({ workout }: { workout: Workout }): ReactNode {
   const styles = useStyles();
   const { setStatus } = useWorkoutActions();
   const isDone = workout.status === 'done';
-  const tone = isDone ? 'success' : 'secondary';
   const statusText = t(`workouts.status.${workout.status}`);
   return (
     <Touchable
@@ -28,10 +27,7 @@ function StatusCheckbox({ workout }: { workout: Workout }): ReactNode {
       onPress={() => setStatus(workout, isDone ? 'planned' : 'done')}
       style={styles.status}
     >
-      <Icon name={WORKOUT_STATUS_ICONS[workout.status]} size={22} tone={tone} />
-      <Text variant="micro" weight={600} tone={tone} maxFontSizeMultiplier={1.2}>
-        {statusText}
-      </Text>
+      <WorkoutStatusLabel status={workout.status} />
     </Touchable>
   );
 }
@@ -56,6 +52,6 @@ export function WorkoutEntry({ workout, day }: { workout: Workout; day: Calendar
 }
 
 const useStyles = defineStyles((colors) => ({
-  status: { minWidth: 48, alignItems: 'center' },
+  status: { minWidth: 48 },
   dueToday: { borderColor: colors.brandStroke },
 }));

@@ -4,15 +4,46 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, Touchable } from '@/components/common';
 import { DropTarget } from '@/components/drag';
+import { formatActivityTitle } from '@/i18n/activities';
 import { formatCalendarDate } from '@/i18n/dates';
 import { defineStyles, RADIUS, SPACE, useTheme } from '@/theme';
-import { RaceMarker, SessionMarker, WorkoutMarker } from './markers';
+import { RaceMarker, SessionMarker, WorkoutDragArea } from './markers';
 
-interface DayCellProps {
+interface DayHeaderProps {
   day: CalendarDay;
   isInMonth: boolean;
-  isSelected: boolean;
   isToday: boolean;
+}
+
+/** The day's number, and the markers that cannot be dragged. */
+function DayHeader({ day, isInMonth, isToday }: DayHeaderProps): ReactNode {
+  const styles = useStyles();
+  const numberTone = isInMonth ? 'default' : 'secondary';
+  return (
+    <>
+      <View style={[styles.number, isToday && styles.today]}>
+        <Text
+          variant="label"
+          weight={isInMonth ? 700 : 400}
+          tone={isToday ? 'onBrand' : numberTone}
+          align="center"
+          maxFontSizeMultiplier={1.2}
+        >
+          {formatCalendarDate(day.date, 'day')}
+        </Text>
+      </View>
+      {day.races.map((race) => (
+        <RaceMarker key={race.id} />
+      ))}
+      {listUnplannedActivities(day).map((activity) => (
+        <SessionMarker key={activity.id} sport={activity.sport} status="done" />
+      ))}
+    </>
+  );
+}
+
+interface DayCellProps extends DayHeaderProps {
+  isSelected: boolean;
   onPress: () => void;
 }
 
@@ -21,11 +52,13 @@ export function DayCell({ day, isInMonth, isSelected, isToday, onPress }: DayCel
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const numberTone = isInMonth ? 'default' : 'secondary';
+  const { workouts } = day;
+  const header = <DayHeader day={day} isInMonth={isInMonth} isToday={isToday} />;
   const label = [
     formatCalendarDate(day.date, 'long'),
     ...day.races.map((race) => race.name),
-    ...day.workouts.map(({ title, status }) => `${title}: ${t(`workouts.status.${status}`)}`),
+    ...listUnplannedActivities(day).map((activity) => formatActivityTitle(activity)),
+    ...workouts.map(({ title, status }) => `${title}: ${t(`workouts.status.${status}`)}`),
   ].join(', ');
 
   return (
@@ -38,25 +71,11 @@ export function DayCell({ day, isInMonth, isSelected, isToday, onPress }: DayCel
         onPress={onPress}
         style={[styles.button, isSelected && styles.selected]}
       >
-        <View style={[styles.number, isToday && styles.today]}>
-          <Text
-            variant="label"
-            weight={isInMonth ? 700 : 400}
-            tone={isToday ? 'onBrand' : numberTone}
-            align="center"
-            maxFontSizeMultiplier={1.2}
-          >
-            {formatCalendarDate(day.date, 'day')}
-          </Text>
-        </View>
-        {day.races.map((race) => (
-          <RaceMarker key={race.id} />
-        ))}
-        {day.workouts.map((workout) => (
-          <WorkoutMarker key={workout.id} workout={workout} />
-        ))}
-        {listUnplannedActivities(day).map((activity) => (
-          <SessionMarker key={activity.id} sport={activity.sport} status="done" />
+        {workouts.length === 0 && header}
+        {workouts.map((workout, index) => (
+          <WorkoutDragArea key={workout.id} workout={workout} isLast={workout === workouts.at(-1)}>
+            {index === 0 && header}
+          </WorkoutDragArea>
         ))}
       </Touchable>
     </DropTarget>
@@ -68,11 +87,9 @@ const useStyles = defineStyles((colors) => ({
   button: {
     flexGrow: 1,
     justifyContent: 'flex-start',
-    gap: 2,
-    // Seven 44 dp columns do not fit a 320 dp screen.
-    minWidth: 0,
     minHeight: 56,
-    padding: SPACE.xs,
+    paddingTop: SPACE.xs,
+    paddingBottom: 2,
     borderRadius: RADIUS.thumbnail,
   },
   selected: { backgroundColor: colors.input },

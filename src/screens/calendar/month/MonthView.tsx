@@ -15,9 +15,12 @@ import { Card, Column, Row, Text } from '@/components/common';
 import { useToday } from '@/hooks';
 import type { CalendarPeriod } from '@/hooks/useCalendarPeriod';
 import { formatWeekday } from '@/i18n/dates';
-import { SPACE, useTheme } from '@/theme';
+import { MIN_TOUCH_SIZE, SPACE, useTheme } from '@/theme';
 import { PeriodTotals } from '../PeriodTotals';
 import { DayCell } from './DayCell';
+
+/** Seven targets and the card's borders. On a 320 dp screen, the grid reaches into the gutters. */
+const MIN_GRID_WIDTH = 7 * MIN_TOUCH_SIZE + 2;
 
 function WeekdayHeader(): ReactNode {
   return (
@@ -87,7 +90,7 @@ export function MonthView({ period, selectedDate, onSelectDate }: MonthViewProps
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: 0, padding: SPACE.xs },
+  grid: { alignSelf: 'center', width: '100%', minWidth: MIN_GRID_WIDTH, gap: 0, padding: 0 },
   weekdays: { paddingVertical: SPACE.sm },
-  footer: { padding: SPACE.sm, columnGap: SPACE.sm, rowGap: SPACE.xs },
+  footer: { padding: SPACE.md, columnGap: SPACE.sm, rowGap: SPACE.xs },
 });

@@ -1,8 +1,9 @@
 import type { ActivitySport, Workout, WorkoutStatus } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Icon, Row, SportIcon } from '@/components/common';
-import { LongPressDraggable } from '@/components/drag';
-import { applyOpacity, defineStyles, RADIUS, useTheme } from '@/theme';
+import { LongPressDraggable, useDragSourceStyle } from '@/components/drag';
+import { applyOpacity, defineStyles, MIN_TOUCH_SIZE, RADIUS, SPACE, useTheme } from '@/theme';
 import { useWorkoutDragItem } from '../useWorkoutDragItem';
 
 export function RaceMarker(): ReactNode {
@@ -35,15 +36,39 @@ export function SessionMarker({
   );
 }
 
-export function WorkoutMarker({ workout }: { workout: Workout }): ReactNode {
+interface WorkoutDragAreaProps {
+  workout: Workout;
+  /** Extends the area to the bottom of the cell. */
+  isLast: boolean;
+  /** Shown above the marker. */
+  children: ReactNode;
+}
+
+/** A workout's marker, in the larger part of a day's cell where a long press drags the workout. */
+export function WorkoutDragArea({ workout, isLast, children }: WorkoutDragAreaProps): ReactNode {
+  const styles = useStyles();
   return (
-    <LongPressDraggable item={useWorkoutDragItem(workout)}>
-      <SessionMarker sport={workout.sport} status={workout.status} />
+    <LongPressDraggable
+      item={useWorkoutDragItem(workout)}
+      style={[styles.dragArea, isLast && styles.lastDragArea]}
+    >
+      {children}
+      <View collapsable={false} style={useDragSourceStyle(workout.id)}>
+        <SessionMarker sport={workout.sport} status={workout.status} />
+      </View>
     </LongPressDraggable>
   );
 }
 
 const useStyles = defineStyles((colors) => ({
-  marker: { height: 24, gap: 1, borderRadius: RADIUS.badge },
+  dragArea: { minHeight: MIN_TOUCH_SIZE },
+  lastDragArea: { flexGrow: 1 },
+  marker: {
+    height: 24,
+    gap: 1,
+    marginTop: 2,
+    marginHorizontal: SPACE.xs,
+    borderRadius: RADIUS.badge,
+  },
   race: { backgroundColor: colors.brand },
 }));
