@@ -51,8 +51,12 @@ export function formatCalendarDate(date: CalendarDate, style: DateStyle = 'weekd
   return formatUtc(date, style);
 }
 
-export function formatDateRange(from: CalendarDate, to: CalendarDate): string {
-  return `${formatUtc(from, 'dayMonth')} – ${formatUtc(to, 'dayMonth')}`;
+export function formatDateRange(
+  from: CalendarDate,
+  to: CalendarDate,
+  style: DateStyle = 'dayMonth',
+): string {
+  return `${formatUtc(from, style)} – ${formatUtc(to, style)}`;
 }
 
 /** Formats an ISO weekday, where Monday is 1. */

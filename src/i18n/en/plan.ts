@@ -9,9 +9,9 @@ export const plan = {
     coveredTitle: 'Already in your plan',
     openCovering: 'Open that plan',
     createSeparate: 'Give it its own plan',
-    pastRace: 'This race has passed, so there is nothing left to plan.',
+    pastRace: 'There are no days left to train for this race.',
     distantRace: 'Plans cover up to three years. Come back when this race is closer.',
-    cancelledRace: 'This race is cancelled, so its workouts are off your calendar.',
+    cancelledRace: 'A cancelled race has no workouts on your calendar.',
   },
   form: {
     title: 'Plan generator',
@@ -60,7 +60,7 @@ export const plan = {
     },
     why: 'Why',
     reasons: {
-      week_below_floor: 'Your biggest week reaches {{planned}}; this race asks for {{floor}}.',
+      week_below_floor: 'The weeks ahead stay under the {{floor}} that this race asks for.',
       run_below_floor: 'Your longest run reaches {{planned}}; this race asks for {{floor}}.',
       ride_below_floor: 'Your longest ride reaches {{planned}}; this race asks for {{floor}}.',
       time_within_reach: 'Your thresholds support this time once you have the endurance.',
@@ -70,7 +70,7 @@ export const plan = {
         'Your target time isn’t rated: that takes a road course and, in your profile, a threshold for each sport.',
       cutoff_at_risk: 'Your predicted finish may be slower than the cutoff.',
     },
-    range: 'Likely range: {{fast}} to {{slow}}',
+    range: 'Likely after training: {{fast}} to {{slow}}',
     whatWouldChangeIt: 'What would change it',
     remedies: {
       more_hours: 'Make room for {{value}} hours in your biggest weeks.',
@@ -83,7 +83,7 @@ export const plan = {
     workoutsDone: 'Workouts done',
     doneOf: 'of {{count}}',
     fitnessGained: 'Fitness gained',
-    likelyFinish: 'Likely finish',
+    pacedFinish: 'At your pacing',
     workoutsLeft: 'Workouts to go',
   },
   warnings: {

@@ -5,16 +5,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Column, Figure, Icon, Row, RowGroup, Text, Touchable } from '@/components/common';
-import { formatDateRange } from '@/i18n/dates';
+import { formatDateRange, type DateStyle } from '@/i18n/dates';
 import { RADIUS, SPACE, useTheme } from '@/theme';
+
+const WEEKS_PER_YEAR = 52;
 
 interface BlockRowProps {
   block: PlanBlock;
   currentWeek: WeekSummary | undefined;
+  dateStyle: DateStyle;
   onPress: () => void;
 }
 
-function BlockRow({ block, currentWeek, onPress }: BlockRowProps): ReactNode {
+function BlockRow({ block, currentWeek, dateStyle, onPress }: BlockRowProps): ReactNode {
   const { t } = useTranslation();
   const color = useTheme().colors.phases[block.phase];
   const position =
@@ -33,8 +36,8 @@ function BlockRow({ block, currentWeek, onPress }: BlockRowProps): ReactNode {
           {position && <Badge label={position} tint={color} />}
         </Row>
         <Row wrap style={styles.details}>
-          <Text variant="caption" tone="secondary">
-            {formatDateRange(block.startDate, getBlockEndDate(block))}
+          <Text variant="caption" tone="secondary" style={styles.dates}>
+            {formatDateRange(block.startDate, getBlockEndDate(block), dateStyle)}
           </Text>
           <Text variant="caption" tone="muted">
             {t(`plan.blocks.focus.${block.phase}`)}
@@ -63,6 +66,7 @@ export function BlockList({ raceId, blocks, weeks }: BlockListProps): ReactNode 
           key={block.startDate}
           block={block}
           currentWeek={currentWeek}
+          dateStyle={weeks.length > WEEKS_PER_YEAR ? 'dayMonthYear' : 'dayMonth'}
           onPress={() => navigation.navigate('PlanBlock', { raceId, phase: block.phase })}
         />
       ))}
@@ -80,5 +84,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
   },
   details: { columnGap: SPACE.sm },
+  // Aligns the focus of every block, and makes them all wrap at the same width.
+  dates: { minWidth: 108 },
   marker: { width: 4, height: 32, marginRight: SPACE.xs, borderRadius: RADIUS.round },
 });

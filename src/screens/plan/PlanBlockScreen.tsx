@@ -1,17 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 import {
   Button,
-  PendingContent,
+  PAGE_CONTENT_STYLE,
   Screen,
   ScreenBody,
-  StatusMessage,
   TitleBar,
+  UnavailableScreen,
 } from '@/components/common';
 import { useActivePlan } from '@/hooks/usePlans';
 import type { ScreenProps } from '@/navigation/routes';
-import { SPACE } from '@/theme';
 import { PlanWeekCard } from './PlanWeekCard';
 
 export function PlanBlockScreen({ navigation, route }: ScreenProps<'PlanBlock'>): ReactNode {
@@ -22,11 +21,21 @@ export function PlanBlockScreen({ navigation, route }: ScreenProps<'PlanBlock'>)
   const [arePastWeeksShown, setArePastWeeksShown] = useState(false);
   const currentWeek = weeks.find((week) => week.isCurrent);
   const hiddenWeekCount = currentWeek && !arePastWeeksShown ? currentWeek.indexInPhase : 0;
+  const title = t(`common.phases.${phase}`);
 
+  if (weeks.length === 0) {
+    return (
+      <UnavailableScreen
+        title={title}
+        source={source.isSuccess ? undefined : source}
+        missingMessage={t('plan.blocks.missing')}
+      />
+    );
+  }
   return (
     <Screen>
       <TitleBar
-        title={t(`common.phases.${phase}`)}
+        title={title}
         subtitle={t(`plan.blocks.focus.${phase}`)}
         onBack={navigation.goBack}
       />
@@ -36,7 +45,7 @@ export function PlanBlockScreen({ navigation, route }: ScreenProps<'PlanBlock'>)
           keyExtractor={(week) => week.startDate}
           renderItem={({ item }) => <PlanWeekCard week={item} />}
           initialNumToRender={3}
-          contentContainerStyle={styles.list}
+          contentContainerStyle={PAGE_CONTENT_STYLE}
           ListHeaderComponent={
             hiddenWeekCount > 0 ? (
               <Button
@@ -46,19 +55,8 @@ export function PlanBlockScreen({ navigation, route }: ScreenProps<'PlanBlock'>)
               />
             ) : null
           }
-          ListEmptyComponent={
-            source.data === undefined ? (
-              <PendingContent source={source} skeletonHeights={[280, 280]} />
-            ) : (
-              <StatusMessage icon="calendar-outline" message={t('plan.blocks.missing')} />
-            )
-          }
         />
       </ScreenBody>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: SPACE.gutter, padding: SPACE.gutter, paddingTop: SPACE.sm },
-});

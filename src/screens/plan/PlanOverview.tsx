@@ -61,7 +61,7 @@ export function PlanOverview({
         verdict={isVerdictCurrent ? plan.verdict : null}
         goalTimeSec={plan.request?.goal.timeSec}
       >
-        <ProgressFigures plan={plan} progress={progress} hasPrediction={isVerdictCurrent} />
+        <ProgressFigures race={race} plan={plan} progress={progress} />
       </VerdictCard>
       <VolumeCard progress={progress} />
       <BlockList raceId={race.id} blocks={plan.blocks} weeks={progress.weeks} />

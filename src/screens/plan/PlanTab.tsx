@@ -18,7 +18,8 @@ function PlanInvitation({ race }: { race: PlannedRace }): ReactNode {
   const dayCount = countDaysBetween(useToday(), race.date);
   const text = { title: t('plan.empty.title'), message: t('plan.empty.message') };
 
-  if (dayCount < 0) return <StatusMessage icon="flag-outline" message={t('plan.empty.pastRace')} />;
+  if (dayCount <= 0)
+    return <StatusMessage icon="flag-outline" message={t('plan.empty.pastRace')} />;
   if (dayCount > MAX_PLAN_DAY_COUNT) {
     return <StatusMessage icon="hourglass-outline" message={t('plan.empty.distantRace')} />;
   }

@@ -4,12 +4,15 @@ import type { Workout } from '@taperline/domain/records';
 import { formatMinutes } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Column, Icon, ListRow, Row, RowGroup, SportDisc, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Badge, Column, ListRow, Row, RowGroup, SportDisc, Text } from '@/components/common';
+import { WorkoutStatusLabel } from '@/components/workouts';
 import { useZoneSettings } from '@/hooks';
 import { formatCalendarDate, formatDateRange } from '@/i18n/dates';
 import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 import { formatWorkoutDistance } from '@/i18n/workouts';
+import { SPACE } from '@/theme';
 
 /** A stored workout, or one of a draft, which has no id or status yet. */
 export type ListedWorkout = GeneratedPlan['workouts'][number] &
@@ -22,22 +25,20 @@ function WorkoutRow({
   workout: ListedWorkout;
   isPressable: boolean;
 }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const distance = formatWorkoutDistance(workout, useZoneSettings(), useUnits());
   const { id, status = 'planned' } = workout;
-  const statusLabel = status === 'planned' ? null : t(`workouts.status.${status}`);
   return (
     <ListRow
       title={workout.title}
+      maxTitleLineCount={2}
       hint={joinFacts(
         formatCalendarDate(workout.date, 'weekday'),
         formatMinutes(workout.estDurationMin),
         distance,
-        statusLabel,
       )}
       leading={<SportDisc sport={workout.sport} />}
-      trailing={status === 'done' ? <Icon name="checkmark-circle" tone="success" /> : undefined}
+      trailing={status === 'planned' ? undefined : <WorkoutStatusLabel status={status} />}
       onPress={
         isPressable ? () => navigation.navigate('WorkoutBuilder', { workoutId: id }) : undefined
       }
@@ -58,7 +59,7 @@ export function PlanWeekCard({
   const doneLabel =
     doneCount > 0 ? t('plan.blocks.done', { done: doneCount, count: workouts.length }) : null;
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.week}>
       <Row gap="sm" align="center">
         <Column fill>
           <Row gap="sm" align="center" wrap>
@@ -87,3 +88,5 @@ export function PlanWeekCard({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ week: { marginTop: SPACE.sm } });

@@ -17,23 +17,6 @@ import { useTheme } from '@/theme';
 
 const CHART_HEIGHT = 144;
 const CHART_INSETS = { top: 20 };
-/** Axis labels stay at least this fraction of the chart's width apart. */
-const MIN_TICK_SPACING = 0.12;
-
-/** Returns the selected week, and the first week of each phase that has room for a label. */
-function listLabelledWeeks(
-  weeks: readonly WeekSummary[],
-  selectedWeek?: WeekSummary,
-): WeekSummary[] {
-  const labelledWeeks = selectedWeek ? [selectedWeek] : [];
-  for (const week of weeks.filter(({ indexInPhase }) => indexInPhase === 0)) {
-    const fitsLabel = labelledWeeks.every(
-      ({ index }) => Math.abs(index - week.index) >= MIN_TICK_SPACING * weeks.length,
-    );
-    if (fitsLabel) labelledWeeks.push(week);
-  }
-  return labelledWeeks;
-}
 
 export function VolumeCard({ progress }: { progress: PlanProgress }): ReactNode {
   const { t } = useTranslation();
@@ -51,7 +34,8 @@ export function VolumeCard({ progress }: { progress: PlanProgress }): ReactNode 
     color: week.isCurrent ? colors.text : colors.phases[week.phase],
     isOutlined: week.isRecovery,
   }));
-  const ticks = listLabelledWeeks(weeks, selectedWeek).map((week) => ({
+  const labelledWeeks = weeks.filter((week) => week.indexInPhase === 0 || week === selectedWeek);
+  const ticks = labelledWeeks.map((week) => ({
     value: week.index,
     label: formatWeekTick(week),
     isEmphasized: week === selectedWeek,
@@ -61,6 +45,11 @@ export function VolumeCard({ progress }: { progress: PlanProgress }): ReactNode 
     (hours) => t('plan.volume.hours', { hours: formatNumber(hours) }),
     { includesZero: true },
   );
+  const recoveryItem = {
+    label: t('plan.volume.recovery'),
+    color: colors.textSecondary,
+    isOutlined: true,
+  };
   const callout = selectedWeek && (
     <ChartLabel
       isEmphasized
@@ -89,11 +78,7 @@ export function VolumeCard({ progress }: { progress: PlanProgress }): ReactNode 
         <ChartBars bars={bars} />
       </ChartFrame>
       <Row justify="space-between" wrap>
-        <Legend
-          items={[
-            { label: t('plan.volume.recovery'), color: colors.textSecondary, isOutlined: true },
-          ]}
-        />
+        <Legend items={weeks.some((week) => week.isRecovery) ? [recoveryItem] : []} />
         <Text variant="micro" tone="secondary">
           {t('plan.volume.biggest', { duration: formatMinutes(biggestWeekMin) })}
         </Text>

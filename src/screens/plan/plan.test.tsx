@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../test/app/fakeApi';
 import { renderApp } from '../../../test/app/renderApp';
+import { buildHillRace, buildPacingPlan } from '../../../test/support/pacing';
 import { handlePlanRequest } from '../../../test/support/planService';
 import { buildRecord, getRelativeDate } from '../../../test/support/records';
 
@@ -75,6 +76,24 @@ it('sends the last four weeks of activities as the recent training', async () =>
   await screen.findByText('On track to finish');
 
   expect(getLastPlanRequest(server).recent).toMatchObject({ weeklyHours: 1, longestRunMin: 120 });
+});
+
+it('shows the finish that the Pacing tab predicts', async () => {
+  const { user } = await renderPlanTab({
+    records: [buildPacingPlan(RACE.id, { effortValue: 280 })],
+  });
+  await submitGenerator(user);
+
+  expect(await screen.findByText('3:16:55')).toBeOnTheScreen();
+});
+
+it('offers no plan on race day', async () => {
+  const race = buildHillRace({ date: getRelativeDate(0) });
+  await renderPlanTab({ records: [race], route: { name: 'Race', params: { raceId: race.id } } });
+
+  expect(
+    await screen.findByText('There are no days left to train for this race.'),
+  ).toBeOnTheScreen();
 });
 
 it('opens a block to its weeks', async () => {

@@ -9,7 +9,7 @@ interface VerdictText {
 }
 
 /** From an hour on, a prediction is shown to the minute: its seconds would be false precision. */
-export function formatPrediction(timeSec: number): string {
+function formatPrediction(timeSec: number): string {
   return timeSec < 3600 ? formatClockTime(timeSec) : formatMinutes(timeSec / 60);
 }
 

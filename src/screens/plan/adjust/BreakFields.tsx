@@ -3,9 +3,10 @@ import { BREAK_REASONS, type BreakReason, type TrainingBreak } from '@taperline/
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Chip, IconButton, Row, Text } from '@/components/common';
+import { Card, CardHeader, Chip, IconButton, Row, Text } from '@/components/common';
 import { DateField, useFormField } from '@/components/forms';
 import { useToday } from '@/hooks';
+import { SPACE } from '@/theme';
 import { SectionHeading } from '../form/PlanFields';
 
 /** The first and last day that a new break starts with, in days from today. */
@@ -26,14 +27,14 @@ function BreakCard({ name, reason, onRemove }: BreakCardProps): ReactNode {
   const title = t(`plan.adjust.breaks.reasons.${reason}`);
   return (
     <Card>
-      <Row align="center" justify="space-between">
-        <Text variant="strong">{title}</Text>
+      <CardHeader title={title}>
         <IconButton
           icon="close"
+          tone="secondary"
           label={t('plan.adjust.breaks.remove', { reason: title })}
           onPress={onRemove}
         />
-      </Row>
+      </CardHeader>
       <Row gap="sm" align="flex-start" wrap>
         {(['from', 'to'] as const).map((end) => (
           <View key={end} style={styles.date}>
@@ -78,7 +79,7 @@ export function BreakFields(): ReactNode {
           onRemove={() => setBreaks(breaks.filter((other) => other !== item))}
         />
       ))}
-      <Row gap="sm" wrap>
+      <Row wrap style={styles.reasons}>
         {BREAK_REASONS.map((reason) => (
           <Chip
             key={reason}
@@ -95,4 +96,5 @@ export function BreakFields(): ReactNode {
 const styles = StyleSheet.create({
   // Two dates share a row where both fit unabbreviated.
   date: { flexGrow: 1, flexBasis: 140 },
+  reasons: { columnGap: SPACE.sm },
 });

@@ -4,10 +4,11 @@ import { EXPERIENCE_LEVELS, GOAL_TYPES, type PlannedRace } from '@taperline/doma
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Column, Row, Text } from '@/components/common';
 import { DurationField, NumberField, SegmentedField } from '@/components/forms';
-
 import { useUnits } from '@/i18n/units';
+import { SPACE } from '@/theme';
 import type { PlanValues } from './planForm';
 
 /** A race that nobody finishes faster than this has its goal typed in hours. */
@@ -15,7 +16,7 @@ const MIN_SEC_FOR_HOURS_SCALE = 10 * 60;
 
 export function SectionHeading({ title, hint }: { title: string; hint: string }): ReactNode {
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={styles.heading}>
       <Text variant="section" role="heading">
         {title}
       </Text>
@@ -122,3 +123,5 @@ export function RecentTrainingFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({ heading: { marginTop: SPACE.md } });

@@ -12,7 +12,6 @@ interface PlanDrafting {
   failureMessage: string | null;
   /** Resolves with null when the plan service fails. */
   requestDrafts: (values: PlanValues) => Promise<PlanDrafts | null>;
-
   saveDrafts: (drafts: PlanDrafts) => Promise<void>;
 }
 
@@ -24,7 +23,6 @@ function getFailureKey(error: RequestError): 'offline' | 'proRequired' | 'failed
 export function usePlanDrafting(race: PlannedRace): PlanDrafting {
   const { t } = useTranslation();
   const account = useAccount();
-
   const today = useToday();
   const { weightKg, units } = useProfile();
   const athlete = { ...useZoneSettings(), weightKg, units };
