@@ -5,13 +5,21 @@ import type {
   StrengthSet,
   Workout,
 } from '@taperline/domain/records';
-import { formatClockTime, formatMinutes, type UnitFormatter } from '@taperline/domain/units';
+import { preventLineBreaks } from '@taperline/domain/text';
+import {
+  convertToStored,
+  formatClockTime,
+  formatMinutes,
+  type UnitFormatter,
+} from '@taperline/domain/units';
 import { estimateDistance, findTargetZone, getTargetRange } from '@taperline/domain/workouts';
 import { getMetricQuantity, type ZoneSettings } from '@taperline/domain/zones';
 import { i18n } from './index';
 import { joinFacts } from './text';
 
 const STEP_DISTANCE_DECIMALS = 3;
+/** In metres or yards. */
+const POOL_LENGTH = 25;
 
 /** Returns text such as `60 min · Load 62`. */
 export function formatWorkoutVolume({ durationSec, load }: WorkoutVolume): string {
@@ -19,6 +27,11 @@ export function formatWorkoutVolume({ durationSec, load }: WorkoutVolume): strin
     duration: formatMinutes(durationSec / 60),
     load: Math.round(load),
   });
+}
+
+function roundToPoolLengths(distanceM: number, { system }: UnitFormatter): number {
+  const lengthM = convertToStored('swimDistance', POOL_LENGTH, system);
+  return Math.max(1, Math.round(distanceM / lengthM)) * lengthM;
 }
 
 /** Returns text such as `~6.2 mi`, or null when the workout's distance cannot be estimated. */
@@ -31,7 +44,7 @@ export function formatWorkoutDistance(
   if (!distanceM) return null;
   const distance =
     workout.sport === 'swim'
-      ? units.formatQuantity('swimDistance', distanceM)
+      ? units.formatQuantity('swimDistance', roundToPoolLengths(distanceM, units))
       : units.formatQuantity('distance', distanceM / 1000);
   return i18n.t('workouts.estimatedDistance', { distance });
 }
@@ -73,7 +86,7 @@ export function formatStepTarget(
   if (range) {
     const quantity = getMetricQuantity(sport, range.metric);
     const ends = new Set([range.lower, range.upper].map((end) => units.formatValue(quantity, end)));
-    parts.push(`${[...ends].join('–')} ${units.getSymbol(quantity)}`);
+    parts.push(preventLineBreaks(`${[...ends].join('–')} ${units.getSymbol(quantity)}`));
   } else if (zoneIndex) {
     parts.push(i18n.t('zones.names', { returnObjects: true })[zoneIndex - 1] ?? '');
   }

@@ -6,17 +6,15 @@ import {
   THRESHOLD_RUN,
 } from '../support/trainingRecords';
 import { openTab, pickDate, readSharedText } from './actions';
-import { expectAccessible } from './checks';
+import { checkScreen } from './checks';
 import { expect, test } from './fixtures';
 import { getDayCell, getDayRow } from './locators';
-import { saveScreenshots } from './screenshots';
 
 test('the week view follows the plan from week to week', async ({ openApp }) => {
   const { page } = await openApp({ isPro: true, records: buildMarathonSeason().records });
   await openTab(page, 'Calendar');
   await expect(page.getByText('Base · Week 6')).toBeVisible();
-  await saveScreenshots(page, 'calendar-week');
-  await expectAccessible(page);
+  await checkScreen(page, 'calendar-week');
 
   await page.getByRole('button', { name: 'Next week' }).click();
 
@@ -52,8 +50,7 @@ test('the month view shows races and the phase', async ({ openApp }) => {
 
   await expect(getDayCell(page, today)).toHaveAccessibleName(/Harbour 10K/);
   await expect(page.getByText('Base', { exact: true })).toBeVisible();
-  await saveScreenshots(page, 'calendar-month');
-  await expectAccessible(page);
+  await checkScreen(page, 'calendar-month');
 });
 
 test('"Move to…" changes the date without dragging', async ({ openApp }) => {
@@ -76,7 +73,7 @@ test('the export describes the steps of a workout', async ({ openApp }) => {
   await page.getByRole('button', { name: /^Export/ }).click();
 
   const unfoldedText = (await readSharedText(page)).replaceAll('\r\n ', '');
-  expect(unfoldedText).toContain('5 ×\\n– Interval 5:00\\, Z4 · 4:12–4:31 /km');
+  expect(unfoldedText).toContain('5 ×\\n– Interval 5:00\\, Z4 · 4:12–4:31\u00a0/km');
 });
 
 for (const timezoneId of ['Europe/London', 'America/Denver', 'Pacific/Auckland']) {

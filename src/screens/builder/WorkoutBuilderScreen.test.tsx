@@ -72,6 +72,15 @@ test('updates the duration with the repeat count', async () => {
   expect(await screen.findByLabelText('Est. duration: 67 min')).toBeOnTheScreen();
 });
 
+test('rounds the estimated distance of a swim to pool lengths', async () => {
+  const target = { metric: 'pace', lower: 1100, upper: 1100 };
+  const steps = [{ type: 'interval', durationSec: 1800, target }];
+
+  await renderSavedWorkout(buildWorkout({ sport: 'swim', steps }));
+
+  expect(await screen.findByText('~1,625 m')).toBeOnTheScreen();
+});
+
 test.each([
   ['Duplicate', 75],
   ['Remove', 45],

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnavailableScreen } from '@/components/common';
@@ -8,6 +9,7 @@ import { WorkoutEditor } from './WorkoutEditor';
 export function WorkoutBuilderScreen({ route }: ScreenProps<'WorkoutBuilder'>): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const isFocused = useIsFocused();
   const { workoutId = null, date = today } = route.params;
   const workoutQuery = useRecord('workout', workoutId);
   const workout = workoutQuery.data ?? null;
@@ -15,7 +17,11 @@ export function WorkoutBuilderScreen({ route }: ScreenProps<'WorkoutBuilder'>): 
   // Once open, the editor keeps its input even if another device deletes the workout.
   const [isEditorOpen, setIsEditorOpen] = useState(workoutId === null);
   if (workout && !isEditorOpen) setIsEditorOpen(true);
-  if (isEditorOpen) return <WorkoutEditor workout={workout} defaultDate={date} />;
+  if (isEditorOpen) {
+    // Deleting the workout here closes the screen, which then needs no notice.
+    const isDeleted = workoutId !== null && !workout && isFocused;
+    return <WorkoutEditor workout={workout} isDeleted={isDeleted} defaultDate={date} />;
+  }
 
   return (
     <UnavailableScreen

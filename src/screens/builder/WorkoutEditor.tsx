@@ -4,7 +4,7 @@ import type { Workout } from '@taperline/domain/records';
 import { estimateDraft } from '@taperline/domain/workouts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, Screen, Text, TitleBar } from '@/components/common';
+import { Notice, Row, Screen, Text, TitleBar } from '@/components/common';
 import { DragScreenBody } from '@/components/drag';
 import { DateField, Form, TextField, useDiscardGuard } from '@/components/forms';
 import { useZoneSettings } from '@/hooks';
@@ -20,12 +20,13 @@ import { TemplateSourceRows, type TemplateSource } from './templates/templateSou
 import { useWorkoutForm } from './useWorkoutForm';
 
 interface WorkoutEditorProps {
-  /** Null for a new workout. */
+  /** Null for a new or deleted workout. */
   workout: Workout | null;
+  isDeleted: boolean;
   defaultDate: CalendarDate;
 }
 
-export function WorkoutEditor({ workout, defaultDate }: WorkoutEditorProps): ReactNode {
+export function WorkoutEditor({ workout, isDeleted, defaultDate }: WorkoutEditorProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useWorkoutForm(workout, defaultDate);
@@ -46,6 +47,7 @@ export function WorkoutEditor({ workout, defaultDate }: WorkoutEditorProps): Rea
         <EditorMenuButton workout={workout} form={form} onOpenTemplates={setTemplateSource} />
       </TitleBar>
       <DragScreenBody footer={<EditorFooter estimate={estimate} form={form} />}>
+        {isDeleted && <Notice tone="warning" message={t('builder.deletedElsewhere')} />}
         {workout?.activityId ? <MatchedActivityRow activityId={workout.activityId} /> : null}
         <Form form={form}>
           <TextField
@@ -78,7 +80,7 @@ export function WorkoutEditor({ workout, defaultDate }: WorkoutEditorProps): Rea
       </DragScreenBody>
       {templateSource && (
         <TemplateSheet
-          source={templateSource}
+          initialSource={templateSource}
           form={form}
           onClose={() => setTemplateSource(null)}
         />

@@ -3,6 +3,7 @@ import { foldText } from '@taperline/domain/text';
 import { getStep, isStrengthSet, setStep } from '@taperline/domain/workouts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import * as yup from 'yup';
 import { Row, Text } from '@/components/common';
 import { FormSheet, NumberField, QuantityField, TextField, useForm } from '@/components/forms';
@@ -50,7 +51,9 @@ export function ExerciseSheet({ steps, path, onSave, onClose }: StepSheetProps):
       <Row gap="sm" align="flex-start">
         <NumberField fill name="sets" label={t('builder.strength.sets')} />
         <NumberField fill name="reps" label={t('builder.strength.reps')} />
-        <QuantityField fill name="loadKg" quantity="weight" label={t('builder.strength.load')} />
+        <View style={styles.load}>
+          <QuantityField name="loadKg" quantity="weight" label={t('builder.strength.load')} />
+        </View>
       </Row>
       <Text variant="caption" tone="muted">
         {t('builder.strength.loadHint')}
@@ -58,3 +61,5 @@ export function ExerciseSheet({ steps, path, onSave, onClose }: StepSheetProps):
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({ load: { flex: 1.5 } });

@@ -64,7 +64,9 @@ export function StepRow({ editor, step, path }: StepRowProps): ReactNode {
         <Column fill>
           <Row gap="sm">
             <Column fill>
-              <Text variant="strong">{title}</Text>
+              <Text variant="strong" numberOfLines={3}>
+                {title}
+              </Text>
               <Text variant="caption" tone="secondary">
                 {target}
               </Text>

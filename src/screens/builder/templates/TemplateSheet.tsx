@@ -29,6 +29,7 @@ function TemplateRow({ draft, onPress }: { draft: WorkoutDraft; onPress: () => v
   return (
     <ListRow
       title={draft.title}
+      maxTitleLineCount={3}
       hint={formatWorkoutVolume(estimate)}
       trailing={draft.sport === 'strength' ? undefined : shape}
       onPress={onPress}
@@ -37,14 +38,15 @@ function TemplateRow({ draft, onPress }: { draft: WorkoutDraft; onPress: () => v
 }
 
 interface TemplateSheetProps {
-  source: TemplateSource;
+  initialSource: TemplateSource;
   form: WorkoutForm;
   onClose: () => void;
 }
 
-/** Lists the sessions of `source` by sport. Choosing one fills in everything but the date. */
-export function TemplateSheet({ source, form, onClose }: TemplateSheetProps): ReactNode {
+/** Lists the sessions of a source by sport. Choosing one fills in everything but the date. */
+export function TemplateSheet({ initialSource, form, onClose }: TemplateSheetProps): ReactNode {
   const { t } = useTranslation();
+  const [source, setSource] = useState(initialSource);
   const [sport, setSport] = useState(form.draft.sport);
   const templatesSource = useTemplates(source);
 
@@ -76,8 +78,18 @@ export function TemplateSheet({ source, form, onClose }: TemplateSheetProps): Re
           const drafts = templates
             .filter((template) => template.sport === sport)
             .map((template) => createDraft(template, form.draft.date));
-          if (drafts.length === 0)
-            return <StatusMessage icon="time-outline" message={t('builder.templates.noEarlier')} />;
+          if (drafts.length === 0) {
+            return (
+              <StatusMessage
+                icon="time-outline"
+                message={t('builder.templates.noEarlier')}
+                action={{
+                  label: t('builder.templates.openLibrary'),
+                  onPress: () => setSource('library'),
+                }}
+              />
+            );
+          }
           return (
             <RowGroup>
               {drafts.map((draft, index) => (
