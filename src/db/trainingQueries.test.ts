@@ -46,3 +46,13 @@ it('reads the plan week of each calendar day', async () => {
 
   expect(monday.planWeek).toMatchObject({ phase: 'build', index: 6 });
 });
+
+it('lists an overnight race that started before the range', async () => {
+  const { store, race } = await createSeasonStore();
+  const schedule = { date: getWeekdayDate(7), startTime: '18:00', cutoffMin: 24 * 60 };
+  await store.updateRecord('plannedRace', race.id, schedule);
+
+  const days = await readCalendarDays(store, NEXT_WEEK);
+
+  expect(days.map((day) => day.races.length)).toEqual([1, 0, 0, 0, 0, 0, 0]);
+});

@@ -8,13 +8,17 @@ import {
 import { addCalendarDays, type DateRange } from '@taperline/domain/dates';
 import { MAX_PLAN_DAY_COUNT } from '@taperline/domain/plans';
 import {
+  MAX_DURATION_SEC,
   WORKOUT_SPORTS,
   type Activity,
   type TrainingPlan,
   type Workout,
 } from '@taperline/domain/records';
 import { sort } from 'd3-array';
+import { secondsInDay } from 'date-fns/constants';
 import type { RecordStore } from './recordStore';
+
+const MAX_RACE_DAY_COUNT = MAX_DURATION_SEC / secondsInDay;
 
 export interface StoredTrainingLog {
   workouts: Workout[];
@@ -91,7 +95,9 @@ export async function readCalendarDays(
   range: DateRange,
 ): Promise<CalendarDay[]> {
   const log = await readTrainingLog(store, range);
-  const races = await store.listRecords('plannedRace', { where: { date: range } });
+  const races = await store.listRecords('plannedRace', {
+    where: { date: { from: addCalendarDays(range.from, -MAX_RACE_DAY_COUNT), to: range.to } },
+  });
   const plans = await listActivePlans(store, range);
   return listCalendarDays({ ...log, races, plans }, range);
 }

@@ -7,11 +7,13 @@ import {
   type TrainingLog,
 } from '../load';
 import { listPlanWeeks, type PlanWeek } from '../plans';
+import { getRaceEndDate } from '../races';
 import type { PlannedRace, TrainingPlan, Workout } from '../records';
 
 export interface CalendarDay {
   date: CalendarDate;
   planWeek: PlanWeek | undefined;
+  /** An overnight race is listed on each of its days. */
   races: PlannedRace[];
   workouts: Workout[];
   sessions: CompletedSession<Workout>[];
@@ -32,17 +34,14 @@ export interface TrainingTotals {
 const getDate = (item: { date: CalendarDate }): CalendarDate => item.date;
 
 export function listCalendarDays(records: CalendarRecords, range: DateRange): CalendarDay[] {
-  const racesByDate = group(
-    records.races.filter(({ status }) => status !== 'cancelled'),
-    getDate,
-  );
+  const races = records.races.filter(({ status }) => status !== 'cancelled');
   const workoutsByDate = group(records.workouts, getDate);
   const sessionsByDate = group(listCompletedSessions(records), getDate);
   const planWeeks = records.plans.flatMap((plan) => listPlanWeeks(plan.blocks));
   return listRangeDates(range).map((date) => ({
     date,
     planWeek: planWeeks.find((week) => week.startDate <= date && date <= week.endDate),
-    races: racesByDate.get(date) ?? [],
+    races: races.filter((race) => race.date <= date && date <= getRaceEndDate(race)),
     workouts: workoutsByDate.get(date) ?? [],
     sessions: sessionsByDate.get(date) ?? [],
   }));

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { getRaceStart, getRaceStatus } from './status';
+import { getRaceEndDate, getRaceStart, getRaceStatus } from './status';
 
 const marathon = {
   date: '2027-03-07',
@@ -43,5 +43,18 @@ describe('getRaceStart', () => {
 
   it('returns null without a start time', () => {
     expect(getRaceStart({ ...marathon, startTime: null })).toBeNull();
+  });
+});
+
+describe('getRaceEndDate', () => {
+  it.each([
+    ['a 7-hour cutoff', {}, '2027-03-07'],
+    ['a cutoff at 00:10', { cutoffMin: 15 * 60 }, '2027-03-07'],
+    ['a 46-hour cutoff', { cutoffMin: 46 * 60 }, '2027-03-09'],
+    ['a 30-hour goal', { cutoffMin: null, goalType: 'time', goalTimeSec: 30 * 3600 }, '2027-03-08'],
+    ['a 30-hour result', { status: 'finished', resultTimeSec: 30 * 3600 }, '2027-03-08'],
+    ['a DNF', { status: 'dnf', cutoffMin: 46 * 60 }, '2027-03-07'],
+  ])('follows %s', (_, fields, expectedDate) => {
+    expect(getRaceEndDate({ ...marathon, ...fields })).toBe(expectedDate);
   });
 });

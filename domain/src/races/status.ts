@@ -4,6 +4,7 @@ import {
   getInstantInZone,
   getLocalDate,
   getLocalInstant,
+  getUtcDate,
   type CalendarDate,
 } from '../dates';
 import type { PlannedRace, RaceStatus } from '../records';
@@ -14,6 +15,9 @@ export type RaceSchedule = Pick<PlannedRace, 'date' | 'startTime' | 'timeZone' |
 export type DerivedRaceStatus = RaceStatus | 'awaitingResult';
 
 const MIDNIGHT = '00:00';
+
+/** A race that ends sooner than this after midnight, as a long triathlon can, adds no day. */
+const MIN_EXTRA_DAY_SEC = 2 * 3600;
 
 /** A null `timeZone` means the process's time zone. */
 export function getInstantAtRace(
@@ -55,6 +59,19 @@ export function getRaceStatus(
   const { startMs, endMs } = getRacingInterval(race);
   if (now.getTime() < startMs) return 'planned';
   return now.getTime() < endMs ? 'racing' : 'awaitingResult';
+}
+
+/** Returns the result, else the cutoff, else the goal. The duration of a DNF is unknown. */
+function getLongestDurationSec(race: PlannedRace): number {
+  if (!isRaceOpen(race)) return race.resultTimeSec ?? 0;
+  return race.cutoffMin ? race.cutoffMin * 60 : (getGoalTimeSec(race) ?? 0);
+}
+
+/** Returns the last date on which the calendar shows `race`. */
+export function getRaceEndDate(race: PlannedRace): CalendarDate {
+  const startMs = Date.parse(`${race.date}T${race.startTime ?? MIDNIGHT}:00Z`);
+  const durationSec = Math.max(getLongestDurationSec(race) - MIN_EXTRA_DAY_SEC, 0);
+  return getUtcDate(startMs + durationSec * 1000);
 }
 
 /** Returns the goal time, or null when the goal is to finish. */

@@ -29,7 +29,7 @@ export function TodaySection({ weekDays, nextWorkout }: TodaySectionProps): Reac
     ));
   }
 
-  // The second day of an overnight race has nothing on the calendar, but is not a rest day.
+  // Race day follows the race's time zone, so it can begin before the phone's date has changed.
   if (isRacing) return null;
 
   const hint = nextWorkout
