@@ -16,8 +16,6 @@ import {
   type NewFieldsOf,
   type PlannedRace,
 } from '@taperline/domain/records';
-import { selectEditedValues } from '@taperline/domain/sync';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { useForm, useRaceFormatShape, type FormHandle } from '@/components/forms';
@@ -96,7 +94,6 @@ export function useRaceForm(race: PlannedRace | null): FormHandle<RaceFormSchema
   const writeLegs = useLegWriter();
   const offerPlanAdjustment = usePlanAdjustmentOffer();
   const handleRaceAdded = useRaceAddedHandler();
-  const [initialValues] = useState(() => getInitialValues(race ?? BLANK_RACE));
 
   async function addRace(values: RaceFormValues): Promise<void> {
     const id = createRecordId();
@@ -105,11 +102,11 @@ export function useRaceForm(race: PlannedRace | null): FormHandle<RaceFormSchema
     handleRaceAdded(id, fields.name);
   }
 
-  async function updateRace(current: PlannedRace, formValues: RaceFormValues): Promise<void> {
-    const values = {
-      ...getInitialValues(current),
-      ...selectEditedValues(formValues, initialValues),
-    };
+  async function updateRace(
+    current: PlannedRace,
+    editedValues: Partial<RaceFormValues>,
+  ): Promise<void> {
+    const values = { ...getInitialValues(current), ...editedValues };
     if (!(await writeLegs({ race: current, fields: buildRaceFields(values) }))) return;
     navigation.goBack();
     await offerPlanAdjustment(current, values.date);
@@ -117,7 +114,7 @@ export function useRaceForm(race: PlannedRace | null): FormHandle<RaceFormSchema
 
   return useForm({
     schema: useRaceFormSchema(race === null),
-    initialValues,
-    onSubmit: (values) => (race ? updateRace(race, values) : addRace(values)),
+    initialValues: getInitialValues(race ?? BLANK_RACE),
+    onSubmit: (values, editedValues) => (race ? updateRace(race, editedValues) : addRace(values)),
   });
 }
