@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { defineStyles, SPACE } from '@/theme';
 import { Column, Row } from './Stack';
 import { Text, type TextProps } from './Text';
@@ -49,7 +49,9 @@ export interface LabelledFigure extends Pick<FigureProps, 'value' | 'unit' | 'to
   label: string;
 }
 
-/** Two to four labelled figures side by side, with dividers between them. */
+const MIN_FOUR_COLUMN_WIDTH = 300;
+
+/** Two to four labelled figures with dividers between them. On a narrow phone, four form a grid. */
 export function FigureRow({
   figures,
   variant,
@@ -58,15 +60,29 @@ export function FigureRow({
   variant?: TextProps['variant'];
 }): ReactNode {
   const styles = useStyles();
+  const [isNarrow, setIsNarrow] = useState(false);
+  const isGrid = figures.length > 3 && isNarrow;
+  const columnCount = isGrid ? 2 : figures.length;
   const defaultVariant = figures.length > 3 ? 'section' : 'title';
   return (
-    <Row align="stretch" style={styles.row}>
+    <Row
+      wrap={isGrid}
+      align="stretch"
+      style={styles.row}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setIsNarrow(layout.width > 0 && layout.width < MIN_FOUR_COLUMN_WIDTH)
+      }
+    >
       {figures.map(({ label, ...figure }, index) => (
         <Column
           key={label}
           accessible
           align="center"
-          style={[styles.cell, index > 0 && styles.divided]}
+          style={[
+            styles.cell,
+            isGrid && styles.gridCell,
+            index % columnCount > 0 && styles.divided,
+          ]}
         >
           <Figure variant={variant ?? defaultVariant} {...figure} />
           <Text variant="micro" tone="secondary" align="center">
@@ -79,7 +95,8 @@ export function FigureRow({
 }
 
 const useStyles = defineStyles((colors) => ({
-  row: { marginHorizontal: -SPACE.md },
+  row: { marginHorizontal: -SPACE.md, rowGap: SPACE.md },
   cell: { flexGrow: 1, flexShrink: 1, gap: 2, paddingHorizontal: SPACE.xs },
+  gridCell: { width: '50%' },
   divided: { borderLeftWidth: 1, borderColor: colors.cardBorder },
 }));
