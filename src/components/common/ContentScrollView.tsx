@@ -39,6 +39,8 @@ export function ContentScrollView({
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
+      // Lets a hardware keyboard scroll content that has no control.
+      tabIndex={0}
       onLayout={handleLayout}
       {...props}
     >

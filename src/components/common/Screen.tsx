@@ -83,8 +83,6 @@ export function ScreenBody({
           ref={scrollRef}
           onScroll={onScroll}
           scrollEventThrottle={16}
-          // Lets a hardware keyboard scroll a page that has no control.
-          tabIndex={0}
           contentContainerStyle={PAGE_CONTENT_STYLE}
           refreshControl={
             refresh && (

@@ -52,7 +52,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
             />
           </Row>
           <ContentScrollView contentContainerStyle={styles.content}>{children}</ContentScrollView>
-          {footer ? <View style={styles.content}>{footer}</View> : null}
+          {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Animated.View>
@@ -104,4 +104,5 @@ const useStyles = defineStyles((colors) => ({
   header: { paddingLeft: SPACE.gutter, paddingRight: SPACE.sm, paddingVertical: SPACE.xs },
   title: { flex: 1 },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.lg },
+  footer: { paddingTop: SPACE.md, borderTopWidth: 1, borderColor: colors.divider },
 }));
