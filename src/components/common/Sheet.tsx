@@ -102,7 +102,7 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.inputBorder,
   },
   header: { paddingLeft: SPACE.gutter, paddingRight: SPACE.sm, paddingVertical: SPACE.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.lg },
   footer: { paddingTop: SPACE.md, borderTopWidth: 1, borderColor: colors.divider },
 }));
