@@ -34,12 +34,14 @@ interface RaceSearchResult {
   isFromCache: boolean;
 }
 
+export type RaceSearchQuery = UseInfiniteQueryResult<RaceSearchResult>;
+
 function selectSearchResult({ pages }: { pages: RacePageResult[] }): RaceSearchResult {
   return { races: mergeRacePages(pages), isFromCache: pages.some((page) => page.isFromCache) };
 }
 
 /** Each filter is its own query, so a late answer cannot replace the answer to a newer filter. */
-export function useRaceSearch(filter: RaceFilter): UseInfiniteQueryResult<RaceSearchResult> {
+export function useRaceSearch(filter: RaceFilter): RaceSearchQuery {
   const services = useAccount();
   const today = useToday();
   const search = applyUpcomingDefault(filter, today);

@@ -6,14 +6,12 @@ import {
   type RaceFormat,
 } from '@taperline/domain/races';
 import type { Position } from '@taperline/domain/records';
-import { preventLineBreaks } from '@taperline/domain/text';
 import { isThisYear } from 'date-fns/isThisYear';
 import type { ReactNode } from 'react';
 import { RouteThumbnail } from '@/components/charts';
 import { Card, Column, Row, SportIcon, Text } from '@/components/common';
 import { formatCalendarDate } from '@/i18n/dates';
 import { formatRaceLocation } from '@/i18n/races';
-import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 import { defineStyles, RADIUS, SPACE } from '@/theme';
 
@@ -55,7 +53,8 @@ export function RaceSummaryCard({
 }: RaceSummaryCardProps): ReactNode {
   const styles = useStyles();
   const units = useUnits();
-  const distance = preventLineBreaks(units.formatQuantity('distance', race.distanceKm));
+  const location = formatRaceLocation(race.city, race.country);
+  const distance = units.formatQuantity('distance', race.distanceKm);
   const dateStyle = isThisYear(getLocalMidnight(race.date)) ? 'weekdayDate' : 'weekdayDateYear';
   return (
     <Card onPress={onPress} style={[styles.card, isSelected && styles.selected]}>
@@ -71,9 +70,16 @@ export function RaceSummaryCard({
           </Text>
           {badge}
         </Row>
-        <Text variant="caption" tone="secondary" numberOfLines={2}>
-          {joinFacts(formatRaceLocation(race.city, race.country), distance)}
-        </Text>
+        <Row wrap style={styles.facts}>
+          {location ? (
+            <Text variant="caption" tone="secondary" numberOfLines={1}>
+              {location} ·
+            </Text>
+          ) : null}
+          <Text variant="caption" tone="secondary">
+            {distance}
+          </Text>
+        </Row>
         <Row wrap justify="space-between" style={styles.footer}>
           <Text variant="label">{formatCalendarDate(race.date, dateStyle)}</Text>
           {children}
@@ -98,5 +104,6 @@ const useStyles = defineStyles((colors) => ({
   },
   selected: { borderColor: colors.brandStroke },
   name: { flexShrink: 1 },
+  facts: { columnGap: SPACE.xs },
   footer: { minHeight: 22, marginTop: SPACE.xs, rowGap: SPACE.xs, columnGap: SPACE.sm },
 }));

@@ -6,7 +6,6 @@ import {
   Badge,
   Column,
   IconButton,
-  Notice,
   PendingContent,
   Row,
   Screen,
@@ -26,10 +25,12 @@ import { joinFacts } from '@/i18n/text';
 import type { ScreenProps } from '@/navigation/routes';
 import type { CatalogueRaceResult } from '@/services/catalogue';
 import { AddRaceButton } from './AddRaceButton';
+import { CacheNotice } from './CacheNotice';
 import { CourseCredits, CourseMapSection, CourseProfile } from './RaceCourseSections';
 import { RaceFigures, RaceInformation } from './RaceFactSections';
 
 const SKELETON_HEIGHTS = [200, 56, 64, 176];
+const MAX_HEADLINE_LENGTH = 40;
 
 function formatDateAndLocation(race: CatalogueRace): string {
   return joinFacts(
@@ -57,7 +58,11 @@ function RaceHeading({ race }: { race: CatalogueRace }): ReactNode {
   return (
     <Column gap="xs">
       <Row wrap gap="xs" justify="space-between">
-        <Text variant="headline" role="heading" style={styles.name}>
+        <Text
+          variant={race.name.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+          role="heading"
+          style={styles.name}
+        >
           {race.name}
         </Text>
         <Badge
@@ -114,9 +119,7 @@ function RaceDetailBody({
   }
   return (
     <ScreenBody footer={<AddRaceButton race={race} />}>
-      {isFromCache && (
-        <Notice tone="warning" icon="cloud-offline-outline" message={t('races.detail.offline')} />
-      )}
+      {isFromCache && <CacheNotice screen="detail" onRetry={() => void source.refetch()} />}
       <CourseMapSection race={race} />
       <RaceHeading race={race} />
       <RaceFigures race={race} />
@@ -141,4 +144,4 @@ export function RaceDetailScreen({ route, navigation }: ScreenProps<'RaceDetail'
   );
 }
 
-const styles = StyleSheet.create({ name: { flexShrink: 1 } });
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });

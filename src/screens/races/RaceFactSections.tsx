@@ -9,10 +9,11 @@ import {
   CardHeader,
   Column,
   FigureRow,
+  Icon,
   Row,
   RowGroup,
   Text,
-  TextButton,
+  Touchable,
   useAsyncAction,
 } from '@/components/common';
 import { formatTimeOfDay } from '@/i18n/dates';
@@ -70,13 +71,12 @@ function WebsiteLink({ url }: { url: string }): ReactNode {
   const [openWebsite] = useAsyncAction(() => openBrowserAsync(url));
   const hostname = url.replace(/^https?:\/\/(www\.)?|[/?#].*$/g, '');
   return (
-    <TextButton
-      role="link"
-      icon="open-outline"
-      label={hostname}
-      onPress={() => openWebsite()}
-      style={styles.link}
-    />
+    <Touchable role="link" aria-label={hostname} onPress={() => openWebsite()} style={styles.link}>
+      <Text variant="label" weight={700} tone="brand" numberOfLines={1} style={styles.hostname}>
+        {hostname}
+      </Text>
+      <Icon name="open-outline" size={16} tone="brand" />
+    </Touchable>
   );
 }
 
@@ -117,5 +117,6 @@ export function RaceInformation({ race }: { race: CatalogueRace }): ReactNode {
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACE.lg },
   legs: { paddingVertical: SPACE.md },
-  link: { maxWidth: '100%', flexDirection: 'row-reverse' },
+  link: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  hostname: { flexShrink: 1 },
 });

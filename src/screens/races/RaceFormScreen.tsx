@@ -46,6 +46,7 @@ function RaceForm({ race }: { race: PlannedRace | null }): ReactNode {
           scale="hours"
           valueUnit="min"
           label={t('races.form.cutoff')}
+          hint={t('races.form.cutoffHint')}
         />
       </Row>
       <DurationField

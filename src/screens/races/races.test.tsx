@@ -51,10 +51,27 @@ describe('Race Finder', () => {
     expect(screen.queryByText('Harbour Marathon')).toBeNull();
   });
 
-  it('loads the races on a retry after a server error', async () => {
+  it('lists the cached races during an outage, without calling the phone offline', async () => {
     const { server, user } = await renderApp({
       route: FINDER_ROUTE,
-      handlers: { 'GET /races': () => buildErrorResponse(500, 'internal_error') },
+      handlers: { 'GET /races': () => buildPage(marathon, ride) },
+    });
+    await screen.findByText('Coastal Ride');
+    server.handlers['GET /races'] = () => buildErrorResponse(503, 'unavailable');
+
+    await user.press(screen.getByRole('radio', { name: 'Bike' }));
+
+    expect(await screen.findByText(/^The catalogue isn’t answering/)).toBeOnTheScreen();
+    expect(screen.getByText('Coastal Ride')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [500, 'internal_error'],
+    [503, 'unavailable'],
+  ])('loads the races on a retry after a %i', async (status, code) => {
+    const { server, user } = await renderApp({
+      route: FINDER_ROUTE,
+      handlers: { 'GET /races': () => buildErrorResponse(status, code) },
     });
     await screen.findByText('We couldn’t load the races.');
     server.handlers['GET /races'] = () => buildPage(marathon);
