@@ -24,12 +24,6 @@ function TheirChanges({
 }): ReactNode {
   const { t } = useTranslation();
   const aspects = listPendingAspects({ ...before, catalogueVersion: before.version }, after);
-
-  function formatListingValue(value: string | boolean | null): string {
-    if (typeof value === 'boolean') return t(value ? 'admin.conflict.yes' : 'admin.conflict.no');
-    return value || t('races.changes.notSet');
-  }
-
   return (
     <RowGroup>
       {aspects.map((aspect) => (
@@ -39,7 +33,7 @@ function TheirChanges({
         <ListRow
           key={name}
           title={t(`admin.fields.${name}`)}
-          hint={formatListingValue(after[name])}
+          hint={after[name] || t('races.changes.notSet')}
         />
       ))}
     </RowGroup>

@@ -1,7 +1,16 @@
 import type { CatalogueRace } from '@taperline/domain/races';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Column, Row, Text, useAsyncAction } from '@/components/common';
+import {
+  Badge,
+  Button,
+  Column,
+  IconButton,
+  Row,
+  Text,
+  TextButton,
+  useAsyncAction,
+} from '@/components/common';
 import { ContentScrollView } from '@/components/common/ContentScrollView';
 import { Form } from '@/components/forms';
 import { requestConfirmation } from '@/stores/confirmations';
@@ -14,9 +23,11 @@ import { useRaceEditor, type RaceEditorOptions } from './useRaceEditor';
 
 interface RaceEditorProps extends RaceEditorOptions {
   onCopy: (race: CatalogueRace) => void;
+  /** Omit when the list is beside the form. */
+  onBack?: () => void;
 }
 
-export function RaceEditor({ onCopy, ...options }: RaceEditorProps): ReactNode {
+export function RaceEditor({ onCopy, onBack, ...options }: RaceEditorProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { form, baseRace, conflict, removeRace, rebaseForm, dismissConflict } =
@@ -37,24 +48,30 @@ export function RaceEditor({ onCopy, ...options }: RaceEditorProps): ReactNode {
     <Column fill>
       <Row wrap gap="sm" style={styles.toolbar}>
         <Row fill gap="md" style={styles.title}>
+          {onBack && (
+            <IconButton
+              icon="chevron-back"
+              variant="surface"
+              label={t('common.actions.back')}
+              onPress={onBack}
+            />
+          )}
           <Text variant="figure" role="heading" numberOfLines={1}>
             {baseRace?.name ?? t('admin.editor.newRace')}
           </Text>
           {(form.dirty || !baseRace) && <Badge tone="warning" label={t('admin.editor.unsaved')} />}
         </Row>
-        <Row gap="sm">
+        <Row wrap gap="md" justify="flex-end" style={styles.actions}>
           {baseRace && (
             <>
-              <Button
-                variant="ghost"
+              <TextButton
                 tone="error"
                 label={t('common.actions.delete')}
-                isBusy={isRemoving}
+                disabled={isRemoving}
                 onPress={() => confirmRemoval(baseRace)}
               />
               <Button
                 variant="surface"
-                icon="copy-outline"
                 label={t('admin.editor.copy')}
                 onPress={() => onCopy(baseRace)}
               />
@@ -99,7 +116,8 @@ const useStyles = defineStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.cardBorder,
   },
-  title: { minWidth: 240 },
+  title: { minWidth: 232 },
+  actions: { flexShrink: 1, marginLeft: 'auto' },
   content: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.lg, padding: SPACE.gutter },
   column: { flexGrow: 1, flexShrink: 1, flexBasis: 380 },
 }));

@@ -30,7 +30,10 @@ function TimeZoneField(): ReactNode {
       name="timeZone"
       label={t('admin.fields.timeZone')}
       hint={t('admin.editor.timeZoneHint')}
-      options={names.map((name) => ({ value: name, label: name.replaceAll('_', ' ') }))}
+      options={[
+        { value: null, label: t('admin.editor.noTimeZone') },
+        ...names.map((name) => ({ value: name, label: name.replaceAll('_', ' ') })),
+      ]}
     />
   );
 }
@@ -55,6 +58,7 @@ export function EventSection(): ReactNode {
           scale="hours"
           valueUnit="min"
           label={t('admin.fields.cutoffMin')}
+          hint={t('races.form.cutoffHint')}
         />
       </Row>
       <TimeZoneField />

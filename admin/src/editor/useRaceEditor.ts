@@ -65,6 +65,7 @@ function useRaceSchema(): RaceSchema {
   return yup.object({
     ...fields,
     ...useRaceFormatShape(),
+    name: fields.name.trim(),
     city: fields.city.transform(convertBlankToNull),
     website: fields.website.transform(convertBlankToNull).transform(normalizeWebsite),
     cutoffMin: defineDurationForLegs('min'),

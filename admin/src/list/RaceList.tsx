@@ -8,7 +8,7 @@ import {
 import { MAX_NAME_LENGTH } from '@taperline/domain/records';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import {
   Badge,
   Button,
@@ -23,7 +23,7 @@ import {
 import { TextBox } from '@/components/forms';
 import { RACE_LIST_SKELETON, RaceListHeader, RaceSummaryCard } from '@/components/races';
 import { fetchRacePage } from '@/services/racesApi';
-import { defineStyles, SPACE } from '@/theme';
+import { SPACE } from '@/theme';
 import { http } from '../session/session';
 
 const EARLIEST_DATE = '1900-01-01';
@@ -36,7 +36,6 @@ interface RaceListProps {
 
 export function RaceList({ selectedId, onSelect, onCreate }: RaceListProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [searchText, setSearchText] = useState('');
   const [includesPast, setIncludesPast] = useState(false);
   const filter: RaceFilter = {
@@ -83,7 +82,7 @@ export function RaceList({ selectedId, onSelect, onCreate }: RaceListProps): Rea
   }
 
   return (
-    <Column style={styles.panel}>
+    <Column fill>
       <Column gap="sm" style={styles.controls}>
         <TextBox
           isLabelHidden
@@ -94,7 +93,7 @@ export function RaceList({ selectedId, onSelect, onCreate }: RaceListProps): Rea
           value={searchText}
           onChangeText={setSearchText}
         />
-        <Row justify="space-between">
+        <Row wrap gap="sm" justify="space-between">
           <Chip
             label={t('admin.list.includePast')}
             isSelected={includesPast}
@@ -116,8 +115,7 @@ export function RaceList({ selectedId, onSelect, onCreate }: RaceListProps): Rea
   );
 }
 
-const useStyles = defineStyles((colors) => ({
-  panel: { width: 420, maxWidth: '40%', borderRightWidth: 1, borderColor: colors.cardBorder },
+const styles = StyleSheet.create({
   controls: { padding: SPACE.gutter, paddingBottom: SPACE.sm },
   list: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
-}));
+});

@@ -19,10 +19,11 @@ import { restoreAccount, signIn, signOut, useIsSessionExpired } from './session'
 
 function PageHeader({ email, onSignOut }: { email?: string; onSignOut: () => void }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
-    <Row gap="md" role="banner" style={useStyles().header}>
-      <Logo width={36} />
-      <Row fill gap="sm" align="baseline">
+    <Row gap="md" justify="space-between" role="banner" style={styles.header}>
+      <Row gap="sm">
+        <Logo width={36} />
         <Text variant="title" weight={900}>
           {t('common.appName')}
         </Text>
@@ -31,12 +32,12 @@ function PageHeader({ email, onSignOut }: { email?: string; onSignOut: () => voi
         </Text>
       </Row>
       {email ? (
-        <>
-          <Text variant="caption" tone="secondary">
+        <Row gap="md" style={styles.account}>
+          <Text variant="caption" tone="secondary" numberOfLines={1}>
             {email}
           </Text>
           <TextButton label={t('admin.session.signOut')} onPress={onSignOut} />
-        </>
+        </Row>
       ) : null}
     </Row>
   );
@@ -88,7 +89,9 @@ export function EditorGate({ children }: { children: ReactNode }): ReactNode {
       {account.data?.isEditor ? (
         <Column fill role="main">
           {isExpired && (
-            <Notice tone="error" message={t('admin.session.expired')} action={signInAction} />
+            <Column style={styles.notice}>
+              <Notice tone="error" message={t('admin.session.expired')} action={signInAction} />
+            </Column>
           )}
           {children}
         </Column>
@@ -108,5 +111,7 @@ const useStyles = defineStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.cardBorder,
   },
+  account: { flexShrink: 1 },
+  notice: { marginHorizontal: SPACE.gutter, marginVertical: SPACE.sm },
   fallback: { alignSelf: 'center', width: '100%', maxWidth: 420 },
 }));

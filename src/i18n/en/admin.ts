@@ -14,7 +14,7 @@ export const admin = {
     includePast: 'Include past races',
     more: 'Show more',
     empty: 'No race matches. Try fewer words, or include past races.',
-    openFailed: 'We couldn’t open that race. It may have been deleted.',
+    openFailed: 'We couldn’t open that race. You may be offline, or it may have been deleted.',
   },
   sections: {
     event: 'Event',
@@ -49,6 +49,7 @@ export const admin = {
     deleteConfirm: 'Delete race',
     deleted: 'Race deleted',
     dateConfirmedHint: 'Until then, athletes see “Date to be confirmed”.',
+    noTimeZone: 'None',
     timeZoneHint: 'Without one, race day follows each athlete’s phone.',
     ascentHint: 'Leave empty to show the ascent measured on the course.',
     partialPosition: 'Give both latitude and longitude, or neither.',
@@ -79,7 +80,5 @@ export const admin = {
       keepMine: 'Keep as a new race',
     },
     discardMine: 'Discard my changes',
-    yes: 'Yes',
-    no: 'No',
   },
 };
