@@ -41,10 +41,6 @@ export function useOpenRaces(statuses: readonly DerivedRaceStatus[]): Loadable<P
   return { data, isError, refetch };
 }
 
-export function useUpcomingRaces(): Loadable<PlannedRace[]> {
-  return useOpenRaces(['planned', 'racing']);
-}
-
 /** `data` is the course of the race's longest leg, or null when no leg has a course. */
 export function useMainCourse(race: Pick<PlannedRace, 'id'>): UseQueryResult<Course | null> {
   return useRecordQuery({

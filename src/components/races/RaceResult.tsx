@@ -6,29 +6,33 @@ import { useTranslation } from 'react-i18next';
 import { Column, Figure, Row, Text } from '@/components/common';
 import { MarginBadge } from './MarginBadge';
 
-/** A finished race's time, compared with its goal and with `predictedSec`. */
-export function RaceResult({
-  race,
-  predictedSec,
-}: {
+interface RaceResultProps {
   race: PlannedRace;
   predictedSec: number | null;
-}): ReactNode {
+  /** An action beside the time. */
+  children?: ReactNode;
+}
+
+/** A finished race's time, compared with its goal and with `predictedSec`. */
+export function RaceResult({ race, predictedSec, children }: RaceResultProps): ReactNode {
   const { t } = useTranslation();
   const { resultTimeSec } = race;
   const goalSec = getGoalTimeSec(race);
   return (
-    <Row wrap gap="sm" justify="space-between">
-      <Column>
-        <Text variant="eyebrow" tone="success">
-          {t('races.statuses.finished')}
-        </Text>
-        {resultTimeSec !== null && (
-          <Figure variant="display" value={formatClockTime(resultTimeSec)} />
-        )}
-      </Column>
+    <Column gap="xs">
+      <Row wrap justify="space-between">
+        <Column>
+          <Text variant="eyebrow" tone="success">
+            {t('races.statuses.finished')}
+          </Text>
+          {resultTimeSec !== null && (
+            <Figure variant="display" value={formatClockTime(resultTimeSec)} />
+          )}
+        </Column>
+        {children}
+      </Row>
       {resultTimeSec !== null && (
-        <Column gap="xs" align="flex-start">
+        <Row wrap gap="xs">
           {goalSec !== null && <MarginBadge reference="goal" marginSec={goalSec - resultTimeSec} />}
           {predictedSec !== null && (
             <MarginBadge
@@ -36,8 +40,8 @@ export function RaceResult({
               marginSec={Math.round(predictedSec) - resultTimeSec}
             />
           )}
-        </Column>
+        </Row>
       )}
-    </Row>
+    </Column>
   );
 }

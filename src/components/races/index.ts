@@ -1,7 +1,6 @@
 export * from './AdjustmentNotice';
 export * from './CatalogueRaceCard';
 export * from './MarginBadge';
-export * from './PosterLink';
 export * from './RaceCardLink';
 export * from './RaceChangeRow';
 export * from './RaceListHeader';

@@ -42,7 +42,6 @@ export const race = {
   },
   result: {
     title: 'Result',
-    prompt: 'How did {{name}} go?',
     add: 'Add result',
     edit: 'Edit result',
     save: 'Save result',
@@ -73,7 +72,8 @@ export const race = {
     review: 'Review',
     title: 'What changed',
     explanation: 'Your copy stays as it is unless you accept.',
-    ownCourse: 'Your checkpoints stay, and so does a course that you imported or drew.',
+    courseRemoved: 'The course’s checkpoints go with it. A course that you imported or drew stays.',
+    courseUpdated: 'Your checkpoints stay, and so does a course that you imported or drew.',
     keep: 'Keep my copy',
     accept: 'Accept changes',
     accepted: 'Race updated',

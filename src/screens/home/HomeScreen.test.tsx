@@ -72,6 +72,25 @@ test('shows the target of today’s workout in the athlete’s units', async () 
   expect(await screen.findByText('Z4 · 7:58–8:34 /mi')).toBeOnTheScreen();
 });
 
+test('puts the race-day card above the prompt for an earlier result', async () => {
+  const records = [
+    buildRecord('plannedRace', { ...RACE_FIELDS, name: 'Park 10K', date: getRelativeDate(-7) }),
+    buildRecord('plannedRace', { ...RACE_FIELDS, date: getRelativeDate(0) }),
+  ];
+  await renderApp({ records });
+  await screen.findByText('How did it go?');
+
+  expect(screen.getAllByRole('heading', { name: /10K/ })[0]).toHaveTextContent('Harbour 10K');
+});
+
+test('opens the calendar from this week', async () => {
+  const { user } = await renderApp({ records: [buildWorkout()] });
+
+  await user.press(await screen.findByRole('button', { name: /^This week/ }));
+
+  expect(await screen.findByRole('heading', { name: 'Calendar' })).toBeOnTheScreen();
+});
+
 test('opens the Load view from the 7-day load', async () => {
   const records = [-6, -7].map((dayOffset) =>
     buildWorkout({ date: getRelativeDate(dayOffset), status: 'done' }),

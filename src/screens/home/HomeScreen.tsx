@@ -9,12 +9,53 @@ import { FindRaceCard } from './FindRaceCard';
 import { LoadCard } from './LoadCard';
 import { NextRaceCard } from './NextRaceCard';
 import { NextTaskCard } from './NextTaskCard';
+import { RaceDayCard } from './RaceDayCard';
 import { RacePrompts } from './RacePrompts';
 import { RaceSuggestions } from './RaceSuggestions';
 import { ReadinessCard } from './ReadinessCard';
 import { TodaySection } from './TodaySection';
-import { useHomeData } from './useHomeData';
+import { useHomeData, type HomeData } from './useHomeData';
 import { WeekCard } from './WeekCard';
+
+function RaceCards({ currentRace, nextRace, hasAnyRace, hasTraining }: HomeData): ReactNode {
+  return (
+    <>
+      {currentRace && <RaceDayCard race={currentRace} />}
+      <RacePrompts />
+      {!currentRace && nextRace && (
+        <>
+          <NextRaceCard race={nextRace} />
+          <NextTaskCard key={nextRace.id} race={nextRace} />
+        </>
+      )}
+      {!currentRace && !nextRace && (
+        <FindRaceCard isFirstRace={!hasAnyRace} isCompact={hasTraining} />
+      )}
+    </>
+  );
+}
+
+function TrainingCards({ currentRace, weekDays, nextWorkout, dailyLoads }: HomeData): ReactNode {
+  const today = useToday();
+  return (
+    <>
+      <TodaySection weekDays={weekDays} nextWorkout={nextWorkout} isRacing={!!currentRace} />
+      <ReadinessCard today={today} />
+      <WeekCard days={weekDays} />
+      <LoadCard dailyLoads={dailyLoads} today={today} />
+    </>
+  );
+}
+
+function GettingStartedCards(): ReactNode {
+  return (
+    <>
+      <ReadinessCard today={useToday()} />
+      <RaceSuggestions />
+      <ConnectDeviceCard />
+    </>
+  );
+}
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -27,28 +68,13 @@ export function HomeScreen(): ReactNode {
       </LargeTitleBar>
       <ScreenBody refresh={usePullToRefresh()}>
         <AsyncContent source={homeData} skeletonHeights={[250, 146, 126, 84]}>
-          {({ nextRace, hasAnyRace, hasTraining, weekDays, nextWorkout, dailyLoads }) => (
+          {(data) => (
             <>
-              <RacePrompts />
-              {nextRace ? (
-                <NextRaceCard race={nextRace} />
+              <RaceCards {...data} />
+              {data.currentRace || data.nextRace || data.hasTraining ? (
+                <TrainingCards {...data} />
               ) : (
-                <FindRaceCard isFirstRace={!hasAnyRace} isCompact={hasTraining} />
-              )}
-              {nextRace && <NextTaskCard key={nextRace.id} race={nextRace} />}
-              {nextRace || hasTraining ? (
-                <>
-                  <TodaySection weekDays={weekDays} nextWorkout={nextWorkout} />
-                  <ReadinessCard today={today} />
-                  <WeekCard days={weekDays} />
-                  <LoadCard dailyLoads={dailyLoads} today={today} />
-                </>
-              ) : (
-                <>
-                  <ReadinessCard today={today} />
-                  <RaceSuggestions />
-                  <ConnectDeviceCard />
-                </>
+                <GettingStartedCards />
               )}
             </>
           )}

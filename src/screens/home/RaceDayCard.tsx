@@ -71,7 +71,7 @@ export function RaceDayCard({ race }: { race: PlannedRace }): ReactNode {
   return (
     <Card style={styles.card}>
       <Column gap="xs">
-        <Text variant="section" weight={700} role="heading">
+        <Text variant="section" weight={700} role="heading" numberOfLines={2}>
           {race.name}
         </Text>
         <Text variant="hero" tone="brand" numberOfLines={1} adjustsFontSizeToFit>

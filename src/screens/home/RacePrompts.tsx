@@ -3,8 +3,8 @@ import { addCalendarDays } from '@taperline/domain/dates';
 import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Notice } from '@/components/common';
-import { AdjustmentNotice, PosterLink, RaceResult } from '@/components/races';
+import { Card, ListRow, Notice } from '@/components/common';
+import { AdjustmentNotice, RaceResult } from '@/components/races';
 import { useIsPro, useRecords, useToday } from '@/hooks';
 import { useCatalogueUpdate } from '@/hooks/useCatalogue';
 import { useAdjustmentReason } from '@/hooks/usePlans';
@@ -35,13 +35,19 @@ function PlanPrompt({ race }: { race: PlannedRace }): ReactNode {
 }
 
 function RecentResultCard({ race }: { race: PlannedRace }): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
   return (
     <>
       <TitledRaceCard race={race} detail={formatCalendarDate(race.date)}>
         <RaceResult race={race} predictedSec={usePredictedFinishSec(race)} />
       </TitledRaceCard>
       <Card isFlush>
-        <PosterLink raceId={race.id} />
+        <ListRow
+          icon="image-outline"
+          title={t('poster.shareResult')}
+          onPress={() => navigate('Poster', { raceId: race.id })}
+        />
       </Card>
     </>
   );

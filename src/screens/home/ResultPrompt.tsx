@@ -4,7 +4,7 @@ import type { PlannedRace } from '@taperline/domain/records';
 import { formatClockTime } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, CardHeader, Text, useAsyncAction } from '@/components/common';
+import { Button, Card, CardHeader, Column, Text, useAsyncAction } from '@/components/common';
 import { useRecordWriter } from '@/hooks';
 import { useRaceStatus, useRecordedResult } from '@/hooks/useRaces';
 import { formatCalendarDate } from '@/i18n/dates';
@@ -46,10 +46,10 @@ export function ResultPrompt({ race }: { race: PlannedRace }): ReactNode {
   if (status !== 'awaitingResult' && !recorded) return null;
   return (
     <Card>
-      <CardHeader
-        title={t('race.result.prompt', { name: race.name })}
-        detail={formatCalendarDate(race.date)}
-      />
+      <Column gap="xs">
+        <CardHeader title={race.name} detail={formatCalendarDate(race.date)} />
+        <Text variant="headline">{t('race.result.question')}</Text>
+      </Column>
       {recorded && <FinishQuestion race={race} recorded={recorded} />}
       <Button
         variant={recorded ? 'surface' : 'brand'}

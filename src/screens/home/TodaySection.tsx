@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconDisc, ListRow } from '@/components/common';
 import { useToday } from '@/hooks';
-import { useOpenRaces } from '@/hooks/useRaces';
 import { formatCalendarDate } from '@/i18n/dates';
 import { buildCalendarParams } from '@/navigation/tabParams';
 import { WorkoutCard } from './WorkoutCard';
@@ -13,14 +12,14 @@ import { WorkoutCard } from './WorkoutCard';
 interface TodaySectionProps {
   weekDays: readonly CalendarDay[];
   nextWorkout: Workout | undefined;
+  isRacing: boolean;
 }
 
 /** Today's workouts or, on a rest day, the next one. */
-export function TodaySection({ weekDays, nextWorkout }: TodaySectionProps): ReactNode {
+export function TodaySection({ weekDays, nextWorkout, isRacing }: TodaySectionProps): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const today = useToday();
-  const isRacing = Boolean(useOpenRaces(['racing']).data?.length);
   const day = weekDays.find(({ date }) => date === today);
 
   if (day && summarizeDay(day).state !== 'rest') {

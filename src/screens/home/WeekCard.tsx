@@ -9,7 +9,8 @@ import {
 import { formatMinutes } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, CardHeader, Icon, Row, SportIcon, Text, Touchable } from '@/components/common';
+import { View } from 'react-native';
+import { Card, CardHeader, Column, Icon, Row, SportIcon, Text } from '@/components/common';
 import { WORKOUT_STATUS_ICONS } from '@/components/workouts';
 import { useToday } from '@/hooks';
 import { formatCalendarDate } from '@/i18n/dates';
@@ -29,25 +30,25 @@ function DayIcon({ summary, color }: { summary: DaySummary; color?: string }): R
   return <Icon {...STATE_ICONS[summary.state]} size={22} color={color} />;
 }
 
-function DayButton({ day }: { day: CalendarDay }): ReactNode {
+function DayColumn({ day }: { day: CalendarDay }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const navigation = useNavigation();
   const today = useToday();
   const isToday = day.date === today;
   const summary = summarizeDay(day);
   const missedColor =
     summary.state === 'planned' && day.date < today ? colors.textMuted : undefined;
-  const weekday = formatCalendarDate(day.date, 'weekday');
   const stateText = t(`home.week.states.${summary.state}`);
   const durationText = 'durationMin' in summary ? formatMinutes(summary.durationMin) : null;
   const captionTone = durationText ? 'default' : 'muted';
 
   return (
-    <Touchable
-      aria-label={[weekday, durationText, stateText].filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Tabs', buildCalendarParams(day.date))}
+    <Column
+      fill
+      gap="xs"
+      align="center"
+      justify="space-between"
       style={[styles.day, isToday && styles.today]}
     >
       <Text
@@ -56,9 +57,11 @@ function DayButton({ day }: { day: CalendarDay }): ReactNode {
         tone={isToday ? 'onBrand' : 'secondary'}
         maxFontSizeMultiplier={1.2}
       >
-        {weekday}
+        {formatCalendarDate(day.date, 'weekday')}
       </Text>
-      <DayIcon summary={summary} color={isToday ? colors.onBrand : missedColor} />
+      <View role="img" aria-label={stateText} aria-hidden={!durationText}>
+        <DayIcon summary={summary} color={isToday ? colors.onBrand : missedColor} />
+      </View>
       <Text
         variant="micro"
         weight={durationText ? 600 : 400}
@@ -69,13 +72,16 @@ function DayButton({ day }: { day: CalendarDay }): ReactNode {
       >
         {durationText ?? stateText}
       </Text>
-    </Touchable>
+    </Column>
   );
 }
 
+/** The whole card is one control, because seven 44 dp targets do not fit a 320 dp screen. */
 export function WeekCard({ days }: { days: readonly CalendarDay[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
+  const today = useToday();
   const plannedMin = sumPlannedTraining(days).durationMin;
   const completed = formatMinutes(sumCompletedTraining(days).durationMin);
   const progress =
@@ -83,11 +89,14 @@ export function WeekCard({ days }: { days: readonly CalendarDay[] }): ReactNode 
       ? t('home.week.progress', { completed, planned: formatMinutes(plannedMin) })
       : completed;
   return (
-    <Card style={styles.card}>
+    <Card
+      onPress={() => navigation.navigate('Tabs', buildCalendarParams(today))}
+      style={styles.card}
+    >
       <CardHeader title={t('home.week.title')} detail={progress} />
-      <Row align="stretch" justify="center" style={styles.days}>
+      <Row align="stretch" style={styles.days}>
         {days.map((day) => (
-          <DayButton key={day.date} day={day} />
+          <DayColumn key={day.date} day={day} />
         ))}
       </Row>
     </Card>
@@ -98,15 +107,6 @@ const useStyles = defineStyles((colors) => ({
   card: { gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
   days: { marginHorizontal: -SPACE.md },
   caption: { letterSpacing: -0.5 },
-  day: {
-    flex: 1,
-    // Seven 44 dp columns do not fit a 320 dp screen.
-    minWidth: 0,
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACE.xs,
-    paddingVertical: SPACE.sm,
-    borderRadius: RADIUS.input,
-  },
+  day: { paddingVertical: SPACE.sm, borderRadius: RADIUS.input },
   today: { backgroundColor: colors.brand },
 }));

@@ -9,12 +9,14 @@ import { computeDailyLoads, type DailyLoad } from '@taperline/domain/load';
 import type { PlannedRace, Workout } from '@taperline/domain/records';
 import { combineLoadables, type Loadable } from '@/components/common';
 import { useRecords } from '@/hooks';
-import { useUpcomingRaces } from '@/hooks/useRaces';
+import { useOpenRaces } from '@/hooks/useRaces';
 import { useCalendarDays, useTrainingLog } from '@/hooks/useWorkouts';
 
 const LOOKAHEAD_DAY_COUNT = 14;
 
-interface HomeData {
+export interface HomeData {
+  /** The race whose status is `racing`. */
+  currentRace: PlannedRace | undefined;
   nextRace: PlannedRace | undefined;
   hasAnyRace: boolean;
   /** Whether the days around today have a workout or an activity. */
@@ -27,15 +29,17 @@ interface HomeData {
 export function useHomeData(today: CalendarDate): Loadable<HomeData> {
   const loadRange = getTrailingRange(today, 7);
   const sources = combineLoadables({
-    upcomingRaces: useUpcomingRaces(),
+    currentRaces: useOpenRaces(['racing']),
+    upcomingRaces: useOpenRaces(['planned']),
     anyRaces: useRecords('plannedRace', { limit: 1 }),
     weekDays: useCalendarDays(getWeekRange(today)),
     log: useTrainingLog({ from: loadRange.from, to: addCalendarDays(today, LOOKAHEAD_DAY_COUNT) }),
   });
   if (!sources.data) return { ...sources, data: undefined };
 
-  const { upcomingRaces, anyRaces, weekDays, log } = sources.data;
+  const { currentRaces, upcomingRaces, anyRaces, weekDays, log } = sources.data;
   const data = {
+    currentRace: currentRaces[0],
     nextRace: upcomingRaces[0],
     hasAnyRace: anyRaces.length > 0,
     hasTraining: log.workouts.length > 0 || log.activities.length > 0,

@@ -61,7 +61,15 @@ function ReviewSheet({
           <RaceChangeRow key={aspect} aspect={aspect} before={race} after={updatedRace} />
         ))}
       </RowGroup>
-      {aspects.includes('course') && <Notice message={t('race.update.ownCourse')} />}
+      {aspects.includes('course') && (
+        <Notice
+          message={t(
+            updatedRace.courses.length > 0
+              ? 'race.update.courseUpdated'
+              : 'race.update.courseRemoved',
+          )}
+        />
+      )}
     </Sheet>
   );
 }

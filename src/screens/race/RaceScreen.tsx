@@ -13,6 +13,8 @@ import { RaceMenuButton } from './RaceMenuButton';
 import { RaceStatusBanner } from './RaceStatusBanner';
 import { RaceTabs, type RaceTab } from './RaceTabs';
 
+const SKELETON_HEIGHTS = [44, 120, 200];
+
 function RaceTitleBar({ race, onBack }: { race: PlannedRace; onBack: () => void }): ReactNode {
   const { t } = useTranslation();
   const dayCount = countDaysBetween(useToday(), race.date);
@@ -37,7 +39,14 @@ export function RaceScreen({
   const raceQuery = useRecord('plannedRace', raceId);
   const race = raceQuery.data;
 
-  if (!race) return <UnavailableScreen title={t('race.title')} source={raceQuery} />;
+  if (!race)
+    return (
+      <UnavailableScreen
+        title={t('race.title')}
+        source={raceQuery}
+        skeletonHeights={SKELETON_HEIGHTS}
+      />
+    );
   return (
     <Screen>
       <RaceTitleBar race={race} onBack={navigation.goBack} />

@@ -3,8 +3,8 @@ import type { PlannedRace } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Notice, RowGroup, useAsyncAction } from '@/components/common';
-import { PosterLink, RaceResult } from '@/components/races';
+import { Button, Card, Column, Notice, useAsyncAction } from '@/components/common';
+import { RaceResult } from '@/components/races';
 import { useRecordWriter } from '@/hooks';
 import { useCatalogueUpdate } from '@/hooks/useCatalogue';
 import { usePredictedFinishSec, useRaceStatus } from '@/hooks/useRaces';
@@ -12,13 +12,20 @@ import { SPACE } from '@/theme';
 import { CatalogueUpdateNotice } from './CatalogueUpdateNotice';
 
 function FinishedCard({ race }: { race: PlannedRace }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <RowGroup>
-      <Column style={styles.result}>
-        <RaceResult race={race} predictedSec={usePredictedFinishSec(race)} />
-      </Column>
-      <PosterLink raceId={race.id} />
-    </RowGroup>
+    <Card style={styles.result}>
+      <RaceResult race={race} predictedSec={usePredictedFinishSec(race)}>
+        <Button
+          isCompact
+          variant="surface"
+          label={t('poster.title')}
+          aria-label={t('poster.shareResult')}
+          onPress={() => navigation.navigate('Poster', { raceId: race.id })}
+        />
+      </RaceResult>
+    </Card>
   );
 }
 
@@ -67,5 +74,5 @@ export function RaceStatusBanner({ race }: { race: PlannedRace }): ReactNode {
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: SPACE.gutter, marginBottom: SPACE.sm },
-  result: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  result: { padding: SPACE.md },
 });
