@@ -1,37 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { buildRaceFields, buildRaceGpx } from '../support/catalogue';
 import { getRelativeDate } from '../support/records';
 import { openTab, pickDate, pickFile, signInByMail } from './actions';
-import { API_URL, createAccountApi, type AccountApi } from './api';
-import { expectAccessible } from './checks';
-import { test as base, createEmailAddress, expect } from './fixtures';
-import { saveScreenshots } from './screenshots';
-
-const ADMIN_OPTIONS = {
-  path: `${API_URL}/admin`,
-  contextOptions: { viewport: { width: 1440, height: 900 } },
-};
-
-const test = base.extend<{ editor: { page: Page; api: AccountApi } }>({
-  editor: async ({ openPhone }, provideFixture) => {
-    const email = createEmailAddress();
-    const api = await createAccountApi({ email, editor: true });
-    const page = await openPhone(ADMIN_OPTIONS);
-    await signInByMail(page, email);
-    await provideFixture({ page, api });
-  },
-});
-
-/** Tests share one catalogue, so each race gets a unique name. */
-function createRaceName() {
-  return `Summit Run ${randomUUID().replace(/\d|-/g, '')}`;
-}
-
-async function openRace(page: Page, name: string) {
-  await page.getByRole('textbox', { name: 'Search by race or city' }).fill(name);
-  await page.getByRole('button', { name }).click();
-}
+import { ADMIN_OPTIONS, ADMIN_VIEWPORTS, test } from './adminFixtures';
+import { createCatalogueRace, createRaceName, openCatalogueRace } from './catalogue';
+import { checkScreen } from './checks';
+import { createEmailAddress, expect } from './fixtures';
+import { getButton } from './locators';
 
 async function selectOption(page: Page, label: string, optionName: string) {
   await page.getByRole('button', { name: label }).click();
@@ -65,14 +40,13 @@ test("an editor's new date reaches an athlete's copy only when they accept it", 
     await expect(page.getByRole('img', { name: /^Elevation profile over 10 km/ })).toBeVisible();
     await page.getByRole('textbox', { name: 'Checkpoint at' }).fill('Summit Refuge');
     await page.getByRole('checkbox', { name: 'Aid at' }).click();
-    await expectAccessible(page);
-    await saveScreenshots(page, 'admin-editor');
+    await checkScreen(page, 'admin-editor', ADMIN_VIEWPORTS);
     await saveRace(page);
   });
 
   await test.step('the athlete adds it', async () => {
     await openTab(athlete.page, 'Races');
-    await openRace(athlete.page, name);
+    await openCatalogueRace(athlete.page, name);
     await athlete.page.getByRole('button', { name: 'Add to my plan' }).click();
     await expect
       .poll(() => athlete.api.listRecords('course'))
@@ -90,8 +64,6 @@ test("an editor's new date reaches an athlete's copy only when they accept it", 
     await expect(athlete.page.getByRole('dialog', { name: 'What changed' })).toContainText(
       /DateWas: .+Now: /,
     );
-    await expectAccessible(athlete.page);
-    await saveScreenshots(athlete.page, 'race-changes');
     expect(await athlete.api.listRecords('plannedRace')).toMatchObject([{ date: firstDate }]);
   });
 
@@ -106,8 +78,8 @@ test("an editor's new date reaches an athlete's copy only when they accept it", 
 test("a second editor sees the first one's change and can combine both", async ({
   editor: { page, api },
 }) => {
-  const race = await api.requestJson('POST', '/races', buildRaceFields({ name: createRaceName() }));
-  await openRace(page, race.name);
+  const { race } = await createCatalogueRace(buildRaceFields());
+  await openCatalogueRace(page, race.name);
   await page.getByLabel('Website').fill('example.com/summit');
   await api.requestJson('PUT', `/races/${race.id}`, { ...race, city: 'Lund' });
 
@@ -115,7 +87,7 @@ test("a second editor sees the first one's change and can combine both", async (
   await expect(
     page.getByRole('dialog', { name: 'Another editor changed this race' }),
   ).toContainText('Now: Lund');
-  await saveScreenshots(page, 'admin-conflict');
+  await checkScreen(page, 'admin-conflict', ADMIN_VIEWPORTS);
   await page.getByRole('button', { name: 'Combine with mine' }).click();
   await saveRace(page);
 
@@ -126,35 +98,50 @@ test("a second editor sees the first one's change and can combine both", async (
 });
 
 test('copying to next year adds an unconfirmed edition', async ({ editor: { page, api } }) => {
-  const name = createRaceName();
-  await api.requestJson(
-    'POST',
-    '/races',
-    buildRaceFields({ name, date: '2060-05-02', isDateConfirmed: true }),
+  const { race } = await createCatalogueRace(
+    buildRaceFields({ date: '2060-05-02', isDateConfirmed: true }),
   );
-  await openRace(page, name);
+  await openCatalogueRace(page, race.name);
 
   await page.getByRole('button', { name: 'Copy to next year' }).click();
   await saveRace(page);
 
-  expect((await api.requestJson('GET', `/races?q=${name}`)).races).toMatchObject([
+  expect((await api.requestJson('GET', `/races?q=${race.name}`)).races).toMatchObject([
     { date: '2060-05-02', isDateConfirmed: true },
     { date: '2061-05-01', isDateConfirmed: false },
   ]);
 });
 
-test('a deleted race leaves the list', async ({ editor: { page, api } }) => {
-  const { name } = await api.requestJson(
-    'POST',
-    '/races',
-    buildRaceFields({ name: createRaceName() }),
-  );
-  await openRace(page, name);
+test('a deleted race leaves the list', async ({ editor: { page } }) => {
+  const { race } = await createCatalogueRace(buildRaceFields());
+  await openCatalogueRace(page, race.name);
 
   await page.getByRole('button', { name: 'Delete' }).click();
   await page.getByRole('button', { name: 'Delete race' }).click();
 
   await expect(page.getByText('No race matches.')).toBeVisible();
+  await checkScreen(page, 'admin-list-empty', ADMIN_VIEWPORTS);
+});
+
+test('a time zone can be removed', async ({ editor: { page, api } }) => {
+  const { race } = await createCatalogueRace(buildRaceFields({ timeZone: 'Europe/Stockholm' }));
+  await openCatalogueRace(page, race.name);
+
+  await selectOption(page, 'Time zone', 'None');
+  await saveRace(page);
+
+  expect(await api.requestJson('GET', `/races/${race.id}`)).toMatchObject({ timeZone: null });
+});
+
+test('a narrow window shows the form in place of the list', async ({ editor: { page } }) => {
+  const { race } = await createCatalogueRace(buildRaceFields());
+  await page.setViewportSize({ width: 600, height: 900 });
+  await openCatalogueRace(page, race.name);
+  await expect(page.getByRole('button', { name: 'New race' })).toBeHidden();
+
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('button', { name: race.name })).toBeVisible();
 });
 
 test('errors show beside their fields', async ({ editor: { page } }) => {
@@ -175,12 +162,17 @@ test('errors show beside their fields', async ({ editor: { page } }) => {
     'Please fill this in.',
     /That isn’t a GPX file/,
   ]);
+  await checkScreen(page, 'admin-errors', ADMIN_VIEWPORTS);
 });
 
 test('an account without the editor role gets no form', async ({ openPhone }) => {
   const page = await openPhone(ADMIN_OPTIONS);
+  await expect(page.getByText('Edit the race catalogue')).toBeVisible();
+  await checkScreen(page, 'admin-sign-in', ADMIN_VIEWPORTS);
+
   await signInByMail(page, createEmailAddress());
 
   await expect(page.getByText('This account isn’t an editor')).toBeVisible();
   await expect(page.getByRole('button', { name: 'New race' })).toBeHidden();
+  await checkScreen(page, 'admin-not-editor', ADMIN_VIEWPORTS);
 });
