@@ -15,7 +15,7 @@ export const races = {
   legKinds: {
     swim: 'Swim',
     roadRide: 'Road ride',
-    trailRide: 'Off-road ride',
+    trailRide: 'Trail ride',
     roadRun: 'Road run',
     trailRun: 'Trail run',
     other: 'Other',
