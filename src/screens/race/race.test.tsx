@@ -3,7 +3,7 @@ import { pickEventFields, reviseRace } from '@taperline/domain/races';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { resumeApp } from '../../../test/app/actions';
 import { renderApp } from '../../../test/app/renderApp';
-import { buildCatalogueRace } from '../../../test/support/catalogue';
+import { buildCatalogueRace, buildLegCourse } from '../../../test/support/catalogue';
 import { buildPacingPlan } from '../../../test/support/pacing';
 import { buildCreateChange, buildRecord, getRelativeDate } from '../../../test/support/records';
 
@@ -197,6 +197,18 @@ describe('a catalogue change', () => {
     const server = await reviewChange(format, 'Accept changes');
 
     await expectSyncedRace(server, { ...format, catalogueVersion: 2 });
+  });
+
+  it('warns that a removed course takes its checkpoints', async () => {
+    const race = buildRace({ catalogueRaceId: original.id, catalogueVersion: 1 });
+    const { user } = await renderRacePage(race, {
+      'GET /races/versions': () => ({ versions: [{ id: original.id, version: 2 }] }),
+      'GET /races/:id': () => reviseRace({ ...original, courses: [buildLegCourse()] }, original),
+    });
+
+    await user.press(await screen.findByRole('button', { name: 'Review' }));
+
+    expect(await screen.findByText(/checkpoints go with it/)).toBeOnTheScreen();
   });
 
   it('offers to adjust the plan to an accepted date', async () => {
