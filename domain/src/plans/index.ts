@@ -4,7 +4,7 @@ export * from './generatePlan';
 export * from './performance';
 export { getRecoveryEndDate } from './phases';
 export * from './planWeeks';
-export { listLibrarySessions } from './sessions/buildSession';
+export { listLibrarySessions } from './sessions/librarySessions';
 export * from './tracking/adjustment';
 export * from './tracking/fitnessGain';
 export * from './tracking/planChanges';

@@ -1,9 +1,7 @@
-import type { FieldsOf, UnitSystem, WorkoutPurpose, WorkoutStep } from '../../records';
+import type { FieldsOf, WorkoutPurpose, WorkoutStep } from '../../records';
 import { preventLineBreaks } from '../../text';
 import { estimateWorkout } from '../../workouts';
-import type { ZoneSettings } from '../../zones';
 import { buildEnduranceSteps, type SessionSize } from './enduranceSteps';
-import { ENDURANCE_SESSIONS, STRENGTH_SESSIONS } from './library';
 import type { EnduranceTemplate, SessionTemplate, StrengthTemplate } from './sessionTemplate';
 import type { TargetSettings } from './stepTargets';
 
@@ -12,16 +10,9 @@ export type SessionContent = Pick<
   'sport' | 'title' | 'steps' | 'estDurationMin' | 'estLoad' | 'purpose' | 'note'
 >;
 
-export interface LibrarySession extends SessionContent {
-  id: string;
-}
-
 const HARD_ROLES: EnduranceTemplate['roles'] = ['key', 'secondKey', 'steady'];
 const LABELLED_ROLES: EnduranceTemplate['roles'] = [...HARD_ROLES, 'runWalk'];
 const STRENGTH_ROUND_MIN = 10;
-const LIBRARY_DURATIONS_MIN = { easy: 45, hard: 60, long: 120, strength: 30 };
-const MAX_LIBRARY_SWIM_MIN = 60;
-const LIBRARY_PROGRESS = 0.5;
 
 function hasAnyRole(template: SessionTemplate, roles: EnduranceTemplate['roles']): boolean {
   return template.sport !== 'strength' && template.roles.some((role) => roles.includes(role));
@@ -61,17 +52,4 @@ export function buildSession(
     note: template.rationale,
   };
   return { content, intenseSec };
-}
-
-/** Returns every session of the library at a typical size, with the athlete's own targets. */
-export function listLibrarySessions(
-  zoneSettings: ZoneSettings,
-  units: UnitSystem = 'metric',
-): LibrarySession[] {
-  return [...ENDURANCE_SESSIONS, ...STRENGTH_SESSIONS].map((template) => {
-    const maxMin = template.sport === 'swim' ? MAX_LIBRARY_SWIM_MIN : Infinity;
-    const durationMin = Math.min(LIBRARY_DURATIONS_MIN[getTemplatePurpose(template)], maxMin);
-    const size = { durationMin, progress: LIBRARY_PROGRESS };
-    return { id: template.id, ...buildSession(template, size, { zoneSettings, units }).content };
-  });
 }
