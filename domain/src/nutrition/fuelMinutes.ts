@@ -12,17 +12,18 @@ const FINISH_MARGIN_MIN = 10;
  */
 export function listFuelMinutes(timeline: RaceTimeline): number[] {
   const windows = listFuelWindows(timeline);
+  const lastMinute = timeline.durationMin - FINISH_MARGIN_MIN;
   const aidMinutes = timeline.aidStations
     .map(({ minute }) => Math.round(minute))
-    .filter((minute) => !isInWater(timeline, minute));
-  const lastMinute = timeline.durationMin - FINISH_MARGIN_MIN;
+    .filter((minute) => minute <= lastMinute && !isInWater(timeline, minute));
 
   function snapToAidStation(minute: number): number {
-    const getOffset = (aidMinute: number): number => Math.abs(aidMinute - minute);
+    // The range is half-open, so that a station midway between two stops does not merge them.
+    const startMin = minute - FUEL_INTERVAL_MIN / 2;
     const candidates = aidMinutes.filter(
-      (aidMinute) => getOffset(aidMinute) <= FUEL_INTERVAL_MIN / 2 && aidMinute <= lastMinute,
+      (aidMinute) => aidMinute >= startMin && aidMinute < startMin + FUEL_INTERVAL_MIN,
     );
-    return least(candidates, getOffset) ?? minute;
+    return least(candidates, (aidMinute) => Math.abs(aidMinute - minute)) ?? minute;
   }
 
   const minutes = range(FIRST_FUEL_MINUTE, timeline.durationMin, FUEL_INTERVAL_MIN)

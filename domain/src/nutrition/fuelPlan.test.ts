@@ -10,7 +10,9 @@ import {
   getPredictedTimeline,
   listFuelToCarry,
   listFuelToPack,
+  listStartingProductIds,
   listTargetWarnings,
+  sumEntries,
 } from '.';
 
 function listMinutes(plan, isSelected) {
@@ -63,6 +65,18 @@ describe('schedule', () => {
     expect(plan.stops[2]).toMatchObject({ minute: 34, aidStationName: 'Bridge' });
   });
 
+  test('an aid station midway between two stops moves only one of them', () => {
+    const plan = buildTestFuelPlan({ aidStations: [{ name: 'Bridge', minute: 40 }] });
+    expect(plan.stops.slice(1, 5).map(({ minute }) => minute)).toEqual([10, 30, 40, 70]);
+  });
+
+  test('drinks supply carbohydrate at the stops between large foods', () => {
+    const productIds = listStartingProductIds(480);
+    const { stops } = buildTestFuelPlan({ durationMin: 480, intensity: 'hard', productIds });
+    const stopsWithoutCarbs = stops.filter(({ entries }) => sumEntries(entries).carbG === 0);
+    expect(stopsWithoutCarbs.map(({ minute }) => minute)).toEqual([-45]);
+  });
+
   test('a stop at an aid station has the distance of that station', () => {
     const legs = [buildTimedLeg('bike', 0, 240, 120)];
     const plan = buildTestFuelPlan({ legs, aidStations: [{ name: 'Bridge', minute: 34.4 }] });
@@ -73,9 +87,18 @@ describe('schedule', () => {
     expect(buildTestFuelPlan(TRIATHLON_TIMELINE).stops[1].minute).toBe(40);
   });
 
-  test('the default products meet every target of a 4 h race', () => {
-    expect(listTargetWarnings(buildTestFuelPlan())).toEqual([]);
-  });
+  test.each([
+    [240, 'moderate', 'medium'],
+    [480, 'hard', 'low'],
+    [480, 'easy', 'high'],
+  ])(
+    'the starting products meet every target of %d min, %s, at %s sweat',
+    (durationMin, intensity, sweat) => {
+      const productIds = listStartingProductIds(durationMin);
+      const plan = buildTestFuelPlan({ durationMin, intensity, sweat, productIds });
+      expect(listTargetWarnings(plan)).toEqual([]);
+    },
+  );
 
   test('a target that the products cannot meet is reported', () => {
     const plan = buildTestFuelPlan({ productIds: ['drinkMix'] });

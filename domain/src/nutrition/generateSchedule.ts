@@ -8,8 +8,8 @@ import { selectCarbServings, selectServings } from './selectServings';
 import { addServing, createSlots, sumDeficits, type Slot } from './slots';
 import type { RaceTimeline } from './timeline';
 
-/** Delays sports drinks and salt, so that they do not all share the first food's slot. */
-const LATE_DUE_FRACTION = 0.9;
+/** Delays salt, so that it does not share the first food's slot. */
+const SALT_DUE_FRACTION = 0.9;
 
 interface ScheduleRequest {
   timeline: RaceTimeline;
@@ -80,13 +80,17 @@ export function generateSchedule(request: ScheduleRequest): FuelItem[] {
     },
     sumDeficits(slots),
   );
-  // Both use the same weights, so that foods stay evenly spaced instead of bunching between drinks.
-  const carbSlots = weightByDeficit(slots, 'carbG');
-  distributeServings(carbSlots, drinks, 'carbG', LATE_DUE_FRACTION);
-  distributeServings(carbSlots, foods, 'carbG');
+  const foodSlots = weightByDeficit(slots, 'carbG');
+  distributeServings(foodSlots, foods, 'carbG');
+  // The remaining deficit moves drinks between foods, and the initial one keeps the fluid even.
+  const drinkSlots = foodSlots.map(({ slot, weight }) => ({
+    slot,
+    weight: weight + slot.deficit.carbG,
+  }));
+  distributeServings(drinkSlots, drinks, 'carbG');
 
   fillDeficit('plainDrink', 'fluidMl');
-  fillDeficit('salt', 'sodiumMg', LATE_DUE_FRACTION);
+  fillDeficit('salt', 'sodiumMg', SALT_DUE_FRACTION);
 
   return slots.flatMap(({ minute, servings }) =>
     servings.map(({ id }) => ({ minute, productId: id })),

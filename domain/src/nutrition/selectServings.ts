@@ -1,4 +1,4 @@
-import { least, range } from 'd3-array';
+import { cumsum, least, range } from 'd3-array';
 import type { Nutrients } from '../records';
 import { sumNutrient, type NutrientName } from './nutrients';
 import type { Product } from './products';
@@ -45,6 +45,14 @@ interface CarbSources {
   foods: readonly Product[];
 }
 
+/** Returns how many of the `drinks` servings can replace `foods` before sodium exceeds `deficit`. */
+function countDrinksWithinSodium({ drinks, foods }: CarbSources, deficit: Nutrients): number {
+  const foodMgPerGram = sumNutrient(foods, 'sodiumMg') / sumNutrient(foods, 'carbG');
+  const maxExtraMg = Math.max(deficit.sodiumMg - deficit.carbG * foodMgPerGram, 0);
+  const extraTotalsMg = cumsum(drinks, ({ sodiumMg, carbG }) => sodiumMg - carbG * foodMgPerGram);
+  return [...extraTotalsMg].findLastIndex((extraMg) => extraMg <= maxExtraMg) + 1;
+}
+
 /**
  * Returns the servings of drinks and foods whose carbohydrate is nearest to `deficit.carbG`.
  * Without `hasPlainDrink`, the drinks also have to supply the fluid.
@@ -53,9 +61,12 @@ export function selectCarbServings(
   products: CarbSources & { hasPlainDrink: boolean },
   deficit: Nutrients,
 ): CarbSources {
-  const allowedDrinks = selectServings(products.drinks, 'fluidMl', deficit.fluidMl);
-  const drinkFraction =
-    products.foods.length > 0 && products.hasPlainDrink ? DRINK_CARB_FRACTION : 1;
+  const areDrinksOptional = products.foods.length > 0 && products.hasPlainDrink;
+  const fluidDrinks = selectServings(products.drinks, 'fluidMl', deficit.fluidMl);
+  const allowedDrinks = areDrinksOptional
+    ? fluidDrinks.slice(0, countDrinksWithinSodium({ ...products, drinks: fluidDrinks }, deficit))
+    : fluidDrinks;
+  const drinkFraction = areDrinksOptional ? DRINK_CARB_FRACTION : 1;
   const preferredCount = Math.min(
     selectServings(products.drinks, 'carbG', deficit.carbG * drinkFraction).length,
     allowedDrinks.length,
