@@ -8,7 +8,7 @@ import { PHONE_INSETS } from '../adapters/SimulatedSafeAreaProvider';
 export function SystemBars(): ReactNode {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.overlay}>
+    <View aria-hidden id="system-bars" style={styles.overlay}>
       <Row justify="space-between" style={styles.statusBar}>
         <Text variant="strong">9:41</Text>
         <Row gap="xs">
