@@ -6,10 +6,10 @@ import {
 } from '../../../test/support/nutrition';
 import {
   listCaffeineWarnings,
+  listTargetWarnings,
   mergeHourEdit,
   reconcilePlan,
-  removeFuelItem,
-  replaceFuelItem,
+  replaceFuelItems,
   revisePlan,
 } from '.';
 
@@ -25,21 +25,25 @@ describe('item edits', () => {
   const firstGel = plan.entries.find(({ productId }) => productId === 'gel');
 
   test('removing a serving leaves the others in place', () => {
-    const edited = buildTestFuelPlan(removeFuelItem(plan.fields, firstGel));
+    const edited = buildTestFuelPlan(replaceFuelItems(plan.fields, [firstGel], []));
     expect(listMinutes(edited, 'gel')).toEqual(gelMinutes.slice(1));
   });
 
   test('moving a serving changes only its minute', () => {
     const edited = buildTestFuelPlan(
-      replaceFuelItem(plan.fields, firstGel, { minute: 3, productId: 'gel' }),
+      replaceFuelItems(plan.fields, [firstGel], [{ minute: 3, productId: 'gel' }]),
     );
     expect(listMinutes(edited, 'gel')).toEqual([3, ...gelMinutes.slice(1)]);
   });
 
-  test('removing an added serving leaves no edit', () => {
-    const edited = buildTestFuelPlan({ addedItems: [{ minute: 65, productId: 'banana' }] });
-    const banana = edited.entries.find(({ productId }) => productId === 'banana');
-    expect(removeFuelItem(edited.fields, banana)).toEqual({ addedItems: [], removedItems: [] });
+  test('removing added servings leaves no edit', () => {
+    const banana = { minute: 65, productId: 'banana' };
+    const edited = buildTestFuelPlan({ addedItems: [banana, banana] });
+    const bananas = edited.entries.filter(({ productId }) => productId === 'banana');
+    expect(replaceFuelItems(edited.fields, bananas, [])).toEqual({
+      addedItems: [],
+      removedItems: [],
+    });
   });
 
   test('an added serving over the caffeine cap is reported', () => {
@@ -66,6 +70,11 @@ describe('hour edits', () => {
   test('the schedule follows an edited hour', () => {
     const plan = buildTestFuelPlan({ hourEdits: [{ hour: 1, carbG: 0 }] });
     expect(listMinutes(plan, 'gel')[0]).toBe(70);
+  });
+
+  test('caffeine that an edited hour puts over the cap is not reported as a shortfall', () => {
+    const plan = buildTestFuelPlan({ hourEdits: [{ hour: 2, caffeineMg: 300 }] });
+    expect(listTargetWarnings(plan)).toEqual([]);
   });
 
   test('a second edit of an hour keeps the first', () => {

@@ -9,7 +9,7 @@ export {
 } from './carbohydrate';
 export * from './fuelPlan';
 export * from './fuelWarnings';
-export { addFuelItem, removeFuelItem, replaceFuelItem } from './itemEdits';
+export { replaceFuelItems } from './itemEdits';
 export { buildNutrients, NUTRIENT_NAMES, type NutrientName } from './nutrients';
 export * from './packing';
 export * from './planFields';

@@ -45,24 +45,21 @@ export function applyItemEdits(
   return sort([...keptItems, ...addedItems], ({ minute }) => minute);
 }
 
-export function addFuelItem({ addedItems, removedItems }: ItemEdits, item: FuelItem): ItemEdits {
-  return { addedItems: [...addedItems, item], removedItems };
-}
-
-export function removeFuelItem(
+/** Returns the edits after `items` are removed and `replacements` added. Either list can be empty. */
+export function replaceFuelItems(
   { addedItems, removedItems }: ItemEdits,
-  { minute, productId, addedIndex }: ScheduledItem,
+  items: readonly ScheduledItem[],
+  replacements: readonly FuelItem[],
 ): ItemEdits {
-  return addedIndex === null
-    ? { addedItems, removedItems: [...removedItems, { minute, productId }] }
-    : { addedItems: addedItems.filter((_, index) => index !== addedIndex), removedItems };
-}
-
-/** Moves `item`, swaps its product, or both. */
-export function replaceFuelItem(
-  edits: ItemEdits,
-  item: ScheduledItem,
-  replacement: FuelItem,
-): ItemEdits {
-  return addFuelItem(removeFuelItem(edits, item), replacement);
+  const addedIndexes = items.map(({ addedIndex }) => addedIndex);
+  const generatedItems = items
+    .filter(({ addedIndex }) => addedIndex === null)
+    .map(({ minute, productId }) => ({ minute, productId }));
+  return {
+    addedItems: [
+      ...addedItems.filter((_, index) => !addedIndexes.includes(index)),
+      ...replacements,
+    ],
+    removedItems: [...removedItems, ...generatedItems],
+  };
 }

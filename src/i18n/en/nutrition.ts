@@ -10,10 +10,10 @@ export const nutrition = {
     caffeineMg: 'Caffeine',
   },
   amounts: {
-    carbG: '{{amount}} carbs',
+    carbG: '{{amount}}\u00A0carbs',
     fluidMl: '{{amount}}',
-    sodiumMg: '{{amount}} sodium',
-    caffeineMg: '{{amount}} caffeine',
+    sodiumMg: '{{amount}}\u00A0sodium',
+    caffeineMg: '{{amount}}\u00A0caffeine',
   },
   intensities: { easy: 'Easy', moderate: 'Moderate', hard: 'Hard' },
   sweatLevels: { low: 'Low', medium: 'Medium', high: 'High' },
@@ -53,7 +53,7 @@ export const nutrition = {
     caffeineHint: 'Before the start and in the final third',
   },
   targets: {
-    sweat: '{{level}} sweat',
+    sweat: '{{level}}\u00A0sweat',
     carbG: 'Carbohydrate',
     fluidMl: 'Fluid, up to',
     sodiumMg: 'Sodium',
@@ -67,8 +67,8 @@ export const nutrition = {
     caffeineOverCap: '{{total}} mg of caffeine is over your limit of {{cap}} mg.',
     caffeineDoseTooHigh:
       '{{dose}} mg of caffeine at {{time}} is too much at once. Keep to {{max}} mg.',
-    underTarget: '{{nutrient}} is {{amount}} under target with these products. {{remedy}}',
-    overTarget: '{{nutrient}} is {{amount}} over target with these products.',
+    underTarget: '{{nutrient}} is {{amount}} under target. {{remedy}}',
+    overTarget: '{{nutrient}} is {{amount}} over target. Swap a product, or remove a serving.',
     remedies: {
       carbG: 'Add a gel, a bar or chews.',
       fluidMl: 'Add water or a drink.',
@@ -98,7 +98,7 @@ export const nutrition = {
     },
     before: 'Before',
     until: 'To {{time}}',
-    showAll: 'Show all {{count}} hours',
+    showAll: 'Show every hour',
     target: 'Target',
     planned: 'Planned',
     hint: 'Tap an hour to change it. Planned is what your products add up to.',
@@ -122,6 +122,7 @@ export const nutrition = {
     add: 'Add serving',
     edit: 'Move or swap',
     product: 'Product',
+    servingCount: 'Servings',
     when: 'When',
     beforeStart: 'Before start',
     afterStart: 'After start',
@@ -174,6 +175,7 @@ export const nutrition = {
     title: 'Products',
     introduction:
       'Tick what you’ll use in this race. Products you add are kept for all your races.',
+    choose: 'Choose products',
     own: 'Your products',
     generic: 'Generic products',
     add: 'Add product',

@@ -5,6 +5,7 @@ import {
   Button,
   CheckRow,
   IconButton,
+  ReadOnlyNotice,
   RowGroup,
   ScreenBody,
   Text,
@@ -71,7 +72,11 @@ function ProductList({ plan, products }: FuelPlanBodyProps): ReactNode {
         )
       }
     >
-      <Text tone="secondary">{t('nutrition.products.introduction')}</Text>
+      {isPro ? (
+        <Text tone="secondary">{t('nutrition.products.introduction')}</Text>
+      ) : (
+        <ReadOnlyNotice raceId={plan.fields.plannedRaceId} />
+      )}
       {ownProducts.length > 0 && (
         <RowGroup title={t('nutrition.products.own')}>{ownProducts.map(renderProduct)}</RowGroup>
       )}

@@ -3,11 +3,12 @@ import type { TimedLeg } from '@taperline/domain/records';
 import { formatMinutes } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup, ScreenBody, StatusMessage, Text } from '@/components/common';
+import { ListRow, RowGroup, ScreenBody, Text } from '@/components/common';
 import { formatCheckpointName, formatLegName } from '@/i18n/races';
 import { joinFacts } from '@/i18n/text';
 import type { ScreenProps } from '@/navigation/routes';
 import { FuelPlanScreen, type FuelPlanBodyProps } from './FuelPlanScreen';
+import { NoFuelMessage } from './NoFuelMessage';
 import { ProductCountList } from './ProductCountList';
 
 function LegGroup({ legs, carry }: { legs: readonly TimedLeg[]; carry: LegCarry }): ReactNode {
@@ -49,7 +50,7 @@ function CarryList({ plan }: FuelPlanBodyProps): ReactNode {
   return (
     <ScreenBody>
       {legCarries.length === 0 ? (
-        <StatusMessage icon="bag-handle-outline" message={t('nutrition.carry.empty')} />
+        <NoFuelMessage plan={plan} icon="bag-handle-outline" message={t('nutrition.carry.empty')} />
       ) : (
         <Text tone="secondary">
           {t(

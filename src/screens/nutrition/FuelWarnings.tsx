@@ -35,7 +35,7 @@ function describeWarning(warning: FuelWarning, units: UnitFormatter): string {
   }
 }
 
-function WarningList({
+function WarningNotice({
   warnings,
   tone,
 }: {
@@ -43,13 +43,12 @@ function WarningList({
   tone: 'error' | 'warning';
 }): ReactNode {
   const units = useUnits();
-  return warnings
-    .map((warning) => describeWarning(warning, units))
-    .map((message) => <Notice key={message} tone={tone} message={message} />);
+  const lines = warnings.map((warning) => describeWarning(warning, units));
+  return lines.length > 0 && <Notice tone={tone} message={lines.join('\n')} />;
 }
 
 export function CaffeineWarnings({ plan }: { plan: FuelPlan }): ReactNode {
-  return <WarningList tone="error" warnings={listCaffeineWarnings(plan)} />;
+  return <WarningNotice tone="error" warnings={listCaffeineWarnings(plan)} />;
 }
 
 export function FuelWarnings({ plan }: { plan: FuelPlan }): ReactNode {
@@ -57,7 +56,7 @@ export function FuelWarnings({ plan }: { plan: FuelPlan }): ReactNode {
   return (
     <>
       <CaffeineWarnings plan={plan} />
-      <WarningList tone="warning" warnings={listTargetWarnings(plan)} />
+      <WarningNotice tone="warning" warnings={listTargetWarnings(plan)} />
       {plan.carbShortfallG > 0 && (
         <Notice
           icon="swim"

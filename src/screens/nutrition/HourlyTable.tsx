@@ -21,7 +21,7 @@ import { HourSheet } from './HourSheet';
 /** A longer table starts collapsed, so that the packing list stays within reach. */
 const MAX_EXPANDED_ROW_COUNT = 9;
 const COLLAPSED_ROW_COUNT = 5;
-const COLUMN_FLEX: Nutrients = { carbG: 0.95, fluidMl: 1.15, sodiumMg: 1.3, caffeineMg: 1 };
+const COLUMN_FLEX: Nutrients = { carbG: 1.05, fluidMl: 1.3, sodiumMg: 1.3, caffeineMg: 0.9 };
 
 export function HourlyTable({
   plan,
@@ -41,7 +41,7 @@ export function HourlyTable({
   const editedHours = new Set(fields.hourEdits.map(({ hour }) => hour));
 
   const columns: TableColumn[] = [
-    { title: t('nutrition.hourly.hour'), flex: 1.35 },
+    { title: t('nutrition.hourly.hour'), flex: 1.45 },
     ...NUTRIENT_NAMES.map((name) => ({
       title: t(`nutrition.hourly.columns.${name}`, {
         unit: preventLineBreaks(getNutrientUnit(name, units)),
@@ -76,7 +76,7 @@ export function HourlyTable({
       ))}
       {isCollapsible && (
         <ExpandButton
-          label={t('nutrition.hourly.showAll', { count: fields.hourly.at(-1)?.hour })}
+          label={t('nutrition.hourly.showAll')}
           isExpanded={isExpanded}
           onChange={setIsExpanded}
         />

@@ -105,6 +105,14 @@ test('a new product joins the packing list', async () => {
   expect(await screen.findByLabelText('Rice cake × 3')).toBeOnTheScreen();
 });
 
+test('a drink to carry is listed with its total volume', async () => {
+  const { user } = await openNutritionTab();
+
+  await user.press(await findButton(/^What to carry/));
+
+  expect(await screen.findByText('× 7 · 1,400 ml')).toBeOnTheScreen();
+});
+
 test('a saved plan is read-only without Pro', async () => {
   await openNutritionTab({ isPro: false });
 
@@ -169,6 +177,25 @@ describe('the schedule', () => {
     await user.press(await findButton('Save'));
 
     expect(await screen.findByText('0:17')).toBeOnTheScreen();
+  });
+
+  test('moves equal servings of one stop as one row', async () => {
+    const user = await openServing(/^Caffeine tablet × 2/);
+
+    await user.paste(screen.getByLabelText('Minutes'), '55');
+    await user.press(await findButton('Save'));
+
+    expect(await screen.findByText('−0:55')).toBeOnTheScreen();
+    expect(screen.queryByText('−0:45')).toBeNull();
+  });
+
+  test('changes the number of servings in a row', async () => {
+    const user = await openServing(/^Caffeine tablet × 2/);
+
+    await user.paste(screen.getByLabelText('Servings'), '3');
+    await user.press(await findButton('Save'));
+
+    expect(await findButton(/^Caffeine tablet × 3/)).toHaveTextContent(/150 mg caffeine/);
   });
 
   test('refuses a time in the water', async () => {

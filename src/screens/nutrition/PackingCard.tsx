@@ -75,8 +75,9 @@ export function PackingCard({
 
 const styles = StyleSheet.create({
   grid: { rowGap: SPACE.md },
-  product: { flexGrow: 1, width: '50%', minWidth: 140, paddingRight: SPACE.xs },
+  product: { flexGrow: 1, width: '50%', minWidth: 140, paddingRight: SPACE.sm },
   count: {
+    alignSelf: 'flex-start',
     minWidth: 40,
     minHeight: 40,
     paddingHorizontal: SPACE.xs,

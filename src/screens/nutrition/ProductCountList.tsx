@@ -1,27 +1,33 @@
-import { getMainNutrient, WATER_PRODUCT_ID, type ProductCount } from '@taperline/domain/nutrition';
+import {
+  getMainNutrient,
+  isDrink,
+  WATER_PRODUCT_ID,
+  type ProductCount,
+} from '@taperline/domain/nutrition';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Swatch } from '@/components/charts';
 import { Column, Row, Text } from '@/components/common';
+import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 import { SPACE, useTheme } from '@/theme';
 import { getNutrientColor } from './formatting';
 
-const DOT_SIZE = 8;
-
 function ProductCountRow({ product, count }: ProductCount): ReactNode {
   const units = useUnits();
   const { colors } = useTheme();
-  const backgroundColor = getNutrientColor(colors, getMainNutrient(product));
-  const amount =
-    product.id === WATER_PRODUCT_ID
-      ? units.formatQuantity('fluid', product.fluidMl * count)
-      : `× ${count}`;
+  const amount = joinFacts(
+    product.id !== WATER_PRODUCT_ID && `× ${count}`,
+    isDrink(product) && units.formatQuantity('fluid', product.fluidMl * count),
+  );
   return (
     <Row gap="sm">
-      <View style={[styles.dot, { backgroundColor }]} />
-      <Text variant="caption" tone="secondary" style={styles.name}>
-        {product.name}
-      </Text>
+      <Swatch color={getNutrientColor(colors, getMainNutrient(product))} />
+      <Column fill>
+        <Text variant="caption" tone="secondary">
+          {product.name}
+        </Text>
+      </Column>
       <Text variant="label" weight={700} isTabular>
         {amount}
       </Text>
@@ -39,8 +45,4 @@ export function ProductCountList({ counts }: { counts: readonly ProductCount[] }
   );
 }
 
-const styles = StyleSheet.create({
-  list: { paddingVertical: SPACE.xs },
-  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
-  name: { flex: 1 },
-});
+const styles = StyleSheet.create({ list: { paddingVertical: SPACE.xs } });

@@ -19,15 +19,16 @@ import { useTheme } from '@/theme';
 import { getNutrientColor } from './formatting';
 
 const LANE_HEIGHT = 24;
-const LANE_LABEL_WIDTH = 50;
 const MAX_MARK_WIDTH = 9;
-const MIN_MARK_WIDTH = 2;
+const MIN_MARK_WIDTH = 1.5;
+const MIN_DOT_RADIUS = 1.5;
+/** A mark is as wide as this time, which leaves a gap before the next stop. */
+const MARK_DURATION_MIN = 10;
 const MAX_HOUR_TICK_COUNT = 3;
 /** The time before the start is not to scale: it takes this fraction of the race's length. */
 const PRE_START_FRACTION = 0.25;
-/** Fractions of the race's length: the space before the first mark, and the last hour label. */
+/** The space before the first mark, as a fraction of the race's length. */
 const MARGIN_FRACTION = 0.05;
-const LAST_TICK_FRACTION = 0.72;
 
 interface Lane {
   nutrient: NutrientName;
@@ -54,7 +55,7 @@ function buildTimeAxis({ entries, fields: { durationMin } }: FuelPlan, startLabe
   const firstMinute = entries[0]?.minute ?? 0;
   const preStartX = firstMinute < 0 ? -durationMin * PRE_START_FRACTION : 0;
   const stepMin = Math.ceil(durationMin / 60 / (MAX_HOUR_TICK_COUNT + 1)) * 60;
-  const tickMinutes = [...range(stepMin, durationMin * LAST_TICK_FRACTION, stepMin), durationMin];
+  const tickMinutes = [...range(stepMin, durationMin, stepMin), durationMin];
   return {
     domain: [preStartX - durationMin * MARGIN_FRACTION, durationMin],
     ticks: [
@@ -67,10 +68,9 @@ function buildTimeAxis({ entries, fields: { durationMin } }: FuelPlan, startLabe
 
 function LaneMarks({ nutrient, minutes, laneIndex }: Lane & { laneIndex: number }): ReactNode {
   const { colors } = useTheme();
-  const { scaleX, scaleY, left, right } = useChartScales();
+  const { scaleX, scaleY } = useChartScales();
   const fill = getNutrientColor(colors, nutrient);
-  const spacing = (right - left) / minutes.length;
-  const width = clampValue(spacing / 2, MIN_MARK_WIDTH, MAX_MARK_WIDTH);
+  const width = clampValue(scaleX(MARK_DURATION_MIN) - scaleX(0), MIN_MARK_WIDTH, MAX_MARK_WIDTH);
   const y = scaleY(laneIndex);
 
   return minutes.map((minute) => {
@@ -97,7 +97,9 @@ function LaneMarks({ nutrient, minutes, laneIndex }: Lane & { laneIndex: number 
           />
         );
       default:
-        return <Circle key={minute} cx={x} cy={y} r={width / 2} fill={fill} />;
+        return (
+          <Circle key={minute} cx={x} cy={y} r={Math.max(width / 2, MIN_DOT_RADIUS)} fill={fill} />
+        );
     }
   });
 }
@@ -138,7 +140,7 @@ export function TimelineCard({ plan }: { plan: FuelPlan }): ReactNode {
         height={height}
         xAxis={buildTimeAxis(plan, t('nutrition.start'))}
         yAxis={laneAxis}
-        insets={{ left: LANE_LABEL_WIDTH, top: 0 }}
+        insets={{ top: 0 }}
       >
         {swims.map(({ startMin, endMin }) => (
           <ChartBand key={startMin} from={startMin} to={endMin} color={colors.sports.swim} />

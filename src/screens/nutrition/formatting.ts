@@ -1,4 +1,5 @@
-import { NUTRIENT_NAMES, type NutrientName, type Product } from '@taperline/domain/nutrition';
+import { NUTRIENT_NAMES, type NutrientName } from '@taperline/domain/nutrition';
+import type { Nutrients } from '@taperline/domain/records';
 import type { UnitFormatter } from '@taperline/domain/units';
 import { i18n } from '@/i18n';
 import type { Palette } from '@/theme';
@@ -21,20 +22,20 @@ export function formatNutrientAmount(
   amount: number,
   units: UnitFormatter,
 ): string {
-  return `${formatNutrientValue(nutrient, amount, units)} ${getNutrientUnit(nutrient, units)}`;
+  return `${formatNutrientValue(nutrient, amount, units)}\u00A0${getNutrientUnit(nutrient, units)}`;
 }
 
-/** Lists what one serving holds of `nutrients`, such as `25 g carbs · 50 mg sodium`. */
+/** Lists what `serving` holds of `nutrients`, such as `25 g carbs · 50 mg sodium`. */
 export function describeServing(
-  product: Product,
+  serving: Nutrients,
   units: UnitFormatter,
   nutrients: readonly NutrientName[] = NUTRIENT_NAMES,
 ): string {
   return nutrients
-    .filter((nutrient) => product[nutrient] > 0)
+    .filter((nutrient) => serving[nutrient] > 0)
     .map((nutrient) =>
       i18n.t(`nutrition.amounts.${nutrient}`, {
-        amount: formatNutrientAmount(nutrient, product[nutrient], units),
+        amount: formatNutrientAmount(nutrient, serving[nutrient], units),
       }),
     )
     .join(' · ');

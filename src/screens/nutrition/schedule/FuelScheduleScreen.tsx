@@ -1,4 +1,5 @@
-import type { FuelEntry, FuelPlan } from '@taperline/domain/nutrition';
+import type { FuelPlan } from '@taperline/domain/nutrition';
+import type { FuelItem } from '@taperline/domain/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -6,8 +7,8 @@ import {
   Button,
   Column,
   PAGE_CONTENT_STYLE,
+  ReadOnlyNotice,
   ScreenBody,
-  StatusMessage,
   useAsyncAction,
 } from '@/components/common';
 import { useIsPro } from '@/hooks';
@@ -15,6 +16,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { requestConfirmation } from '@/stores/confirmations';
 import { FuelPlanScreen, type FuelPlanBodyProps } from '../FuelPlanScreen';
 import { FuelWarnings } from '../FuelWarnings';
+import { NoFuelMessage } from '../NoFuelMessage';
 import { usePlanWriter } from '../usePlanWriter';
 import { ServingSheet } from './ServingSheet';
 import { StopCard } from './StopCard';
@@ -45,7 +47,7 @@ function ResetButton({ plan: { fields } }: { plan: FuelPlan }): ReactNode {
 function StopList({ plan, products }: FuelPlanBodyProps): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
-  const [sheet, setSheet] = useState<{ entry?: FuelEntry } | null>(null);
+  const [sheet, setSheet] = useState<{ item?: FuelItem } | null>(null);
   return (
     <ScreenBody
       isScrollable={false}
@@ -63,21 +65,22 @@ function StopList({ plan, products }: FuelPlanBodyProps): ReactNode {
       <FlatList
         data={plan.stops}
         keyExtractor={({ minute }) => String(minute)}
-        renderItem={({ item }) => (
+        renderItem={({ item: stop }) => (
           <StopCard
-            stop={item}
+            stop={stop}
             legs={plan.fields.legs}
-            onEdit={isPro ? (entry) => setSheet({ entry }) : undefined}
+            onEdit={isPro ? (item) => setSheet({ item }) : undefined}
           />
         )}
         ListHeaderComponent={
           <Column gap="md">
+            {!isPro && <ReadOnlyNotice raceId={plan.fields.plannedRaceId} />}
             <TotalsCard plan={plan} />
-            <FuelWarnings plan={plan} />
+            {plan.stops.length > 0 && <FuelWarnings plan={plan} />}
           </Column>
         }
         ListEmptyComponent={
-          <StatusMessage icon="time-outline" message={t('nutrition.schedule.empty')} />
+          <NoFuelMessage plan={plan} icon="time-outline" message={t('nutrition.schedule.empty')} />
         }
         ListFooterComponent={isPro ? <ResetButton plan={plan} /> : null}
         contentContainerStyle={PAGE_CONTENT_STYLE}
@@ -86,7 +89,7 @@ function StopList({ plan, products }: FuelPlanBodyProps): ReactNode {
         <ServingSheet
           plan={plan}
           products={products}
-          entry={sheet.entry}
+          item={sheet.item}
           onClose={() => setSheet(null)}
         />
       )}

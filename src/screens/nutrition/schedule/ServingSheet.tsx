@@ -1,78 +1,87 @@
 import {
-  addFuelItem,
   buildFuelPlan,
-  removeFuelItem,
-  replaceFuelItem,
-  type FuelEntry,
+  replaceFuelItems,
   type NutritionPlanFields,
 } from '@taperline/domain/nutrition';
 import type { FuelItem } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, useAsyncAction } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Button, Column, Row, useAsyncAction } from '@/components/common';
 import { FormSheet, NumberField, SegmentedField, SelectField, useForm } from '@/components/forms';
 import type { FuelPlanBodyProps } from '../FuelPlanScreen';
 import { CaffeineWarnings } from '../FuelWarnings';
 import { usePlanWriter } from '../usePlanWriter';
-import { convertItemToValues, convertValuesToItem, createServingSchema } from './servingSchema';
+import { convertItemToValues, convertValuesToItems, createServingSchema } from './servingSchema';
 
-const NEW_SERVING_VALUES = { productId: 'gel', isBeforeStart: false, hours: 0, minutes: null };
+const NEW_SERVING_VALUES = {
+  productId: 'gel',
+  servingCount: 1,
+  isBeforeStart: false,
+  hours: 0,
+  minutes: null,
+};
 
 interface ServingSheetProps extends FuelPlanBodyProps {
-  /** Omit to add a serving. */
-  entry?: FuelEntry;
+  /** Selects every serving of one product at one minute. Omit to add servings. */
+  item?: FuelItem;
   onClose: () => void;
 }
 
 export function ServingSheet({
-  plan: { fields },
+  plan: { fields, entries },
   products,
-  entry,
+  item,
   onClose,
 }: ServingSheetProps): ReactNode {
   const { t } = useTranslation();
   const writePlan = usePlanWriter();
   const schema = createServingSchema(fields);
+  const selectedEntries = entries.filter(
+    ({ minute, productId }) => minute === item?.minute && productId === item.productId,
+  );
 
-  function applyItem(item: FuelItem): NutritionPlanFields {
-    return {
-      ...fields,
-      ...(entry ? replaceFuelItem(fields, entry, item) : addFuelItem(fields, item)),
-    };
+  function replaceSelectedEntries(replacements: FuelItem[]): NutritionPlanFields {
+    return { ...fields, ...replaceFuelItems(fields, selectedEntries, replacements) };
+  }
+
+  async function saveItems(items: FuelItem[]): Promise<void> {
+    await writePlan(replaceSelectedEntries(items));
+    onClose();
   }
 
   const form = useForm({
     schema,
-    initialValues: entry ? convertItemToValues(entry) : NEW_SERVING_VALUES,
-    onSubmit: async (values) => {
-      const item = convertValuesToItem(values);
-      const isUnchanged = item.minute === entry?.minute && item.productId === entry.productId;
-      if (!isUnchanged) await writePlan(applyItem(item));
-      onClose();
-    },
+    initialValues: item ? convertItemToValues(item, selectedEntries.length) : NEW_SERVING_VALUES,
+    onSubmit: (values, editedValues) =>
+      Object.keys(editedValues).length > 0 ? saveItems(convertValuesToItems(values)) : onClose(),
   });
-  const [removeEntry] = useAsyncAction(async (removedEntry: FuelEntry) => {
-    await writePlan({ ...fields, ...removeFuelItem(fields, removedEntry) });
-    onClose();
-  }, t('common.errors.save'));
+  const [removeServings] = useAsyncAction(() => saveItems([]), t('common.errors.save'));
 
-  // While the form is submitting, `fields` may already hold the item.
+  // While the form is submitting, `fields` may already hold the items.
   const previewPlan =
     !form.isSubmitting && schema.isValidSync(form.values)
-      ? buildFuelPlan(applyItem(convertValuesToItem(form.values)), products)
+      ? buildFuelPlan(replaceSelectedEntries(convertValuesToItems(form.values)), products)
       : null;
 
   return (
     <FormSheet
-      title={t(entry ? 'nutrition.schedule.edit' : 'nutrition.schedule.add')}
+      title={t(item ? 'nutrition.schedule.edit' : 'nutrition.schedule.add')}
       form={form}
       onClose={onClose}
     >
-      <SelectField
-        name="productId"
-        label={t('nutrition.schedule.product')}
-        options={products.map(({ id, name }) => ({ value: id, label: name }))}
-      />
+      {previewPlan && <CaffeineWarnings plan={previewPlan} />}
+      <Row gap="md" align="flex-start">
+        <SelectField
+          fill
+          name="productId"
+          label={t('nutrition.schedule.product')}
+          options={products.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+        <Column style={styles.servingCount}>
+          <NumberField name="servingCount" label={t('nutrition.schedule.servingCount')} />
+        </Column>
+      </Row>
       <SegmentedField
         name="isBeforeStart"
         label={t('nutrition.schedule.when')}
@@ -85,15 +94,16 @@ export function ServingSheet({
         <NumberField fill name="hours" label={t('nutrition.schedule.hours')} />
         <NumberField fill name="minutes" label={t('nutrition.schedule.minutes')} />
       </Row>
-      {previewPlan && <CaffeineWarnings plan={previewPlan} />}
-      {entry && (
+      {item && (
         <Button
           variant="surface"
           tone="error"
           label={t('common.actions.remove')}
-          onPress={() => removeEntry(entry)}
+          onPress={() => removeServings()}
         />
       )}
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({ servingCount: { width: '28%' } });

@@ -1,5 +1,11 @@
-import { getMainNutrient, type FuelEntry, type FuelStop } from '@taperline/domain/nutrition';
-import type { TimedLeg } from '@taperline/domain/records';
+import {
+  buildNutrients,
+  countProducts,
+  getMainNutrient,
+  type FuelStop,
+  type ProductCount,
+} from '@taperline/domain/nutrition';
+import type { FuelItem, TimedLeg } from '@taperline/domain/records';
 import { formatHoursAndMinutes } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,11 +17,31 @@ import { useUnits } from '@/i18n/units';
 import { SPACE, useTheme } from '@/theme';
 import { describeServing, getNutrientColor } from '../formatting';
 
+function ServingsRow({
+  product,
+  count,
+  onPress,
+}: ProductCount & { onPress?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const units = useUnits();
+  const nutrient = getMainNutrient(product);
+  const totals = buildNutrients((name) => product[name] * count);
+  return (
+    <ListRow
+      leading={<Swatch color={getNutrientColor(colors, nutrient)} />}
+      title={count > 1 ? t('nutrition.productCount', { name: product.name, count }) : product.name}
+      hint={describeServing(totals, units, [nutrient])}
+      onPress={onPress}
+    />
+  );
+}
+
 interface StopCardProps {
   stop: FuelStop;
   legs: readonly TimedLeg[];
   /** Omit for a read-only plan. */
-  onEdit?: (entry: FuelEntry) => void;
+  onEdit?: (item: FuelItem) => void;
 }
 
 export function StopCard({
@@ -24,9 +50,8 @@ export function StopCard({
   onEdit,
 }: StopCardProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const units = useUnits();
-  const locationLines = [
+  const locationParts = [
     minute < 0 && t('nutrition.schedule.beforeStart'),
     position && legs.length > 1 && formatLegName(legs, position.legIndex),
     position && units.formatQuantity('distance', position.km),
@@ -34,28 +59,27 @@ export function StopCard({
 
   return (
     <Card isFlush>
+      {aidStationName !== null && (
+        <Text variant="micro" weight={700} tone="brand" numberOfLines={1} style={styles.station}>
+          {formatCheckpointName(aidStationName)}
+        </Text>
+      )}
       <Row align="flex-start">
         <Column accessible style={styles.time}>
           <Text variant="section" isTabular maxFontSizeMultiplier={1.3}>
             {formatHoursAndMinutes(minute)}
           </Text>
           <Text variant="micro" tone="secondary">
-            {locationLines.filter(Boolean).join(' ')}
+            {locationParts.filter(Boolean).join(' ')}
           </Text>
-          {aidStationName !== null && (
-            <Text variant="micro" weight={700} tone="brand" numberOfLines={2}>
-              {formatCheckpointName(aidStationName)}
-            </Text>
-          )}
         </Column>
         <Column fill>
-          {entries.map((entry, index) => (
-            <ListRow
-              key={index}
-              leading={<Swatch color={getNutrientColor(colors, getMainNutrient(entry.product))} />}
-              title={entry.product.name}
-              hint={describeServing(entry.product, units, [getMainNutrient(entry.product)])}
-              onPress={onEdit && (() => onEdit(entry))}
+          {countProducts(entries).map(({ product, count }) => (
+            <ServingsRow
+              key={product.id}
+              product={product}
+              count={count}
+              onPress={onEdit && (() => onEdit({ minute, productId: product.id }))}
             />
           ))}
         </Column>
@@ -65,5 +89,7 @@ export function StopCard({
 }
 
 const styles = StyleSheet.create({
-  time: { width: 92, paddingLeft: SPACE.lg, paddingVertical: SPACE.sm },
+  station: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, marginBottom: -SPACE.xs },
+  // The negative margin takes back most of the rows' own padding.
+  time: { width: 92, marginRight: -SPACE.md, paddingLeft: SPACE.lg, paddingVertical: SPACE.sm },
 });

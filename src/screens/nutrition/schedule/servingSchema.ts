@@ -11,6 +11,7 @@ import { i18n } from '@/i18n';
 
 const baseSchema = yup.object({
   productId: productIdField,
+  servingCount: defineInteger(1, 99),
   isBeforeStart: yup.boolean().defined(),
   hours: defineInteger(0, 999),
   minutes: defineInteger(0, 59),
@@ -18,24 +19,28 @@ const baseSchema = yup.object({
 
 type ServingValues = yup.InferType<typeof baseSchema>;
 
-export function convertItemToValues({ minute, productId }: FuelItem): ServingValues {
+export function convertItemToValues(
+  { minute, productId }: FuelItem,
+  servingCount: number,
+): ServingValues {
   const offsetMin = Math.abs(minute);
   return {
     productId,
+    servingCount,
     isBeforeStart: minute < 0,
     hours: Math.floor(offsetMin / 60),
     minutes: offsetMin % 60,
   };
 }
 
-export function convertValuesToItem({
-  productId,
-  isBeforeStart,
-  hours,
-  minutes,
-}: ServingValues): FuelItem {
+function getRaceMinute({ isBeforeStart, hours, minutes }: ServingValues): number {
   const offsetMin = hours * 60 + minutes;
-  return { productId, minute: isBeforeStart ? -offsetMin : offsetMin };
+  return isBeforeStart ? -offsetMin : offsetMin;
+}
+
+export function convertValuesToItems(values: ServingValues): FuelItem[] {
+  const item = { productId: values.productId, minute: getRaceMinute(values) };
+  return Array.from({ length: values.servingCount }, () => item);
 }
 
 function describeInvalidMinute(timeline: RaceTimeline, minute: number): string | null {
@@ -53,7 +58,7 @@ function describeInvalidMinute(timeline: RaceTimeline, minute: number): string |
 export function createServingSchema(timeline: RaceTimeline): typeof baseSchema {
   return baseSchema.test('validMinute', (values, { createError }) => {
     if (!baseSchema.isValidSync(values)) return true;
-    const message = describeInvalidMinute(timeline, convertValuesToItem(values).minute);
+    const message = describeInvalidMinute(timeline, getRaceMinute(values));
     return message === null || createError({ path: 'minutes', message });
   });
 }
