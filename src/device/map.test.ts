@@ -18,6 +18,16 @@ describe('computeContentRegion', () => {
     expect(region).toEqual({ center: { lat: 42, lon: -71 }, latitudeSpan: 5, longitudeSpan: 2.5 });
   });
 
+  test('leaves out the far side of a loop when there is a pin', () => {
+    const start = { lat: 40, lon: -72 };
+    const region = computeContentRegion({
+      routes: [{ points: [start, { lat: 50, lon: -60 }, start] }],
+      markers: [{ id: 'hotel', variant: 'pin', position: { lat: 42, lon: -70 } }],
+    });
+
+    expect(region.center).toEqual({ lat: 41, lon: -71 });
+  });
+
   test('spans the short side of a route that crosses the antimeridian', () => {
     const points = [
       { lat: -17, lon: 179 },

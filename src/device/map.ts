@@ -31,6 +31,8 @@ export interface MapProps {
   style?: StyleProp<ViewStyle>;
 }
 
+type MapContent = Pick<MapProps, 'routes' | 'markers' | 'initialCenter'>;
+
 export interface MapRegion {
   center: Position;
   latitudeSpan: number;
@@ -46,17 +48,19 @@ const MARGIN_FACTOR = 1.25;
 /** About 1 km, the view around a single position. */
 const MIN_SPAN_DEGREES = 0.01;
 
-/** Returns the region that shows every route and marker, with a margin. */
-export function computeContentRegion({
-  routes = [],
-  markers = [],
-  initialCenter,
-}: Pick<MapProps, 'routes' | 'markers' | 'initialCenter'>): MapRegion {
-  const positions = [
-    ...routes.flatMap((route) => route.points),
-    ...markers.map((marker) => marker.position),
-  ];
-  const origin = positions[0] ?? initialCenter;
+/** With pins, only the ends of the routes count: at the scale of a long loop, pins would overlap. */
+function listFittedPositions({ routes = [], markers = [] }: MapContent): Position[] {
+  const pins = markers.filter(({ variant }) => variant === 'pin');
+  if (pins.length === 0)
+    return [...routes.flatMap(({ points }) => points), ...markers.map(({ position }) => position)];
+  const routeEnds = routes.flatMap(({ points }) => [...points.slice(0, 1), ...points.slice(-1)]);
+  return [...routeEnds, ...pins.map(({ position }) => position)];
+}
+
+/** Returns the region that shows `content`, with a margin. */
+export function computeContentRegion(content: MapContent): MapRegion {
+  const positions = listFittedPositions(content);
+  const origin = positions[0] ?? content.initialCenter;
   if (!origin) return WORLD_REGION;
 
   const [south = origin.lat, north = origin.lat] = extent(positions, ({ lat }) => lat);
