@@ -34,7 +34,7 @@ export function CheckRow({
   }
 
   return (
-    <Row style={styles.row}>
+    <Row style={{ paddingRight: children ? SPACE.xs : SPACE.md }}>
       <Touchable
         role="checkbox"
         aria-label={title}
@@ -66,7 +66,6 @@ export function CheckRow({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingRight: SPACE.xs },
   checkbox: {
     flex: 1,
     flexDirection: 'row',

@@ -1,9 +1,14 @@
-import { countDaysBetween, getLocalDate, type CalendarDate } from '@taperline/domain/dates';
+import {
+  countDaysBetween,
+  getLocalDate,
+  getLocalTime,
+  type CalendarDate,
+} from '@taperline/domain/dates';
 import type { ChecklistItem } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Text } from '@/components/common';
-import { formatCalendarDate } from '@/i18n/dates';
+import { formatCalendarDate, formatTimeOfDay } from '@/i18n/dates';
 
 interface TaskStatusProps {
   /** With `dueAt` resolved, as `listTasks` returns it. */
@@ -38,6 +43,10 @@ export function TaskStatus({
 
   const dueDate = getLocalDate(new Date(dueAt));
   const dayCount = countDaysBetween(today, dueDate);
-  const label = t('raceWeek.status.due', { count: dayCount, date: formatCalendarDate(dueDate) });
+  const label = t('raceWeek.status.due', {
+    count: dayCount,
+    date: formatCalendarDate(dueDate),
+    time: formatTimeOfDay(getLocalTime(new Date(dueAt))),
+  });
   return dayCount <= 1 ? <Badge tone="warning" label={label} /> : renderMutedText(label);
 }

@@ -41,7 +41,7 @@ export const raceWeek = {
     doneOn: 'Done {{date}}',
     undated: 'No date',
     overdue: 'Overdue',
-    due_zero: 'Due today',
+    due_zero: 'Today {{time}}',
     due_one: 'Due tomorrow',
     due_other: 'Due {{date}}',
   },

@@ -1,5 +1,6 @@
 import { buildDueInstant } from '@taperline/domain/raceWeek';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { endOfToday } from 'date-fns';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import {
   cancelAllScheduledNotificationsAsync,
@@ -84,6 +85,19 @@ describe('tasks', () => {
     await user.press(await findButton('Save'));
 
     expect(await screen.findByHintText('Edit Book train')).toHaveTextContent(/^Due tomorrow/);
+  });
+
+  test('a task that is due today shows its time', async () => {
+    const dueAt = endOfToday().toISOString();
+    const task = buildRecord('checklistItem', {
+      plannedRaceId: race.id,
+      kind: 'task',
+      text: 'Book train',
+      dueAt,
+    });
+    await openRaceWeek({ records: [task] });
+
+    expect(await screen.findByHintText('Edit Book train')).toHaveTextContent(/^Today (23|11):59/);
   });
 
   test('Home shows an overdue task first in race week', async () => {

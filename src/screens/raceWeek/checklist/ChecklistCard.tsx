@@ -1,6 +1,6 @@
 import type { FuelLine, RaceWeek } from '@taperline/domain/raceWeek';
 import type { ChecklistItem } from '@taperline/domain/records';
-import { Children, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CheckRow, ListRow, Row, Text, TextButton, useAsyncAction } from '@/components/common';
@@ -10,13 +10,14 @@ import { SPACE } from '@/theme';
 import { SectionCard } from '../SectionCard';
 import { ItemSheet } from './ItemSheet';
 
+/** A longer item takes a whole row of the grid. */
+const MAX_HALF_WIDTH_TEXT_LENGTH = 20;
+
 function ChecklistGroup({
   title,
-  isGrid,
   children,
 }: {
   title: string | false;
-  isGrid: boolean;
   children: ReactNode;
 }): ReactNode {
   return (
@@ -26,12 +27,29 @@ function ChecklistGroup({
           {title}
         </Text>
       ) : null}
-      <Row wrap>
-        {Children.map(children, (child) => (
-          <View style={isGrid ? styles.halfWidth : styles.fullWidth}>{child}</View>
-        ))}
-      </Row>
+      {children}
     </>
+  );
+}
+
+function ItemGrid({ items }: { items: readonly ChecklistItem[] }): ReactNode {
+  const setItemDone = useItemToggle();
+  return (
+    <Row wrap>
+      {items.map(({ id, text, done }) => (
+        <View
+          key={id}
+          style={text.length > MAX_HALF_WIDTH_TEXT_LENGTH ? styles.fullWidth : styles.halfWidth}
+        >
+          <CheckRow
+            title={text}
+            titleTone={done ? 'secondary' : 'default'}
+            isChecked={done}
+            onChange={(isChecked) => setItemDone(id, isChecked)}
+          />
+        </View>
+      ))}
+    </Row>
   );
 }
 
@@ -73,24 +91,13 @@ export function ChecklistCard({
   raceWeek: RaceWeek;
 }): ReactNode {
   const { t } = useTranslation();
-  const setItemDone = useItemToggle();
   const [isEditing, setIsEditing] = useState(false);
   const [sheet, setSheet] = useState<{ item?: ChecklistItem } | null>(null);
   const { sections, fuelLines, progress } = raceWeek;
   const hasSeveralGroups = sections.length > 1 || fuelLines.length > 0;
 
-  function renderItem(item: ChecklistItem): ReactNode {
-    if (isEditing)
-      return <ListRow key={item.id} title={item.text} onPress={() => setSheet({ item })} />;
-    return (
-      <CheckRow
-        key={item.id}
-        title={item.text}
-        titleTone={item.done ? 'secondary' : 'default'}
-        isChecked={item.done}
-        onChange={(done) => setItemDone(item.id, done)}
-      />
-    );
+  function renderEditableItem(item: ChecklistItem): ReactNode {
+    return <ListRow key={item.id} title={item.text} onPress={() => setSheet({ item })} />;
   }
 
   return (
@@ -100,25 +107,23 @@ export function ChecklistCard({
       addLabel={t('raceWeek.checklist.add')}
       onAdd={() => setSheet({})}
       action={
-        <TextButton
-          tone="secondary"
-          label={t(isEditing ? 'common.actions.done' : 'common.actions.edit')}
-          onPress={() => setIsEditing(!isEditing)}
-        />
+        (sections.length > 0 || isEditing) && (
+          <TextButton
+            tone="secondary"
+            label={t(isEditing ? 'common.actions.done' : 'common.actions.edit')}
+            onPress={() => setIsEditing(!isEditing)}
+          />
+        )
       }
       emptyMessage={progress.checklist.totalCount === 0 && t('raceWeek.checklist.empty')}
     >
       {sections.map(({ name, items }) => (
-        <ChecklistGroup
-          key={name}
-          title={hasSeveralGroups && t(`raceWeek.sections.${name}`)}
-          isGrid={!isEditing}
-        >
-          {items.map(renderItem)}
+        <ChecklistGroup key={name} title={hasSeveralGroups && t(`raceWeek.sections.${name}`)}>
+          {isEditing ? items.map(renderEditableItem) : <ItemGrid items={items} />}
         </ChecklistGroup>
       ))}
       {fuelLines.length > 0 && !isEditing && (
-        <ChecklistGroup title={t('raceWeek.sections.fuel')} isGrid={false}>
+        <ChecklistGroup title={t('raceWeek.sections.fuel')}>
           {fuelLines.map((line) => (
             <FuelRow key={line.id} raceId={raceId} line={line} />
           ))}
