@@ -15,6 +15,7 @@ export type PosterSubject =
   | { type: 'milestone'; id: string; race: PlannedRace | undefined; milestone: Milestone };
 
 export interface PosterLibrary {
+  /** Upcoming races come soonest first, and then past ones latest first. */
   subjects: PosterSubject[];
   /** The saved posters, newest first. */
   posters: Poster[];
@@ -40,11 +41,14 @@ export function usePosterLibrary(): UseQueryResult<PosterLibrary> {
     kinds: ['poster', 'plannedRace', 'trainingPlan', 'workout', 'activity'],
     read: async (store) => {
       const posters = await store.listRecords('poster', { orderBy: 'updatedAt', descending: true });
-      const races = await store.listRecords('plannedRace', {
+      const racesByDate = await store.listRecords('plannedRace', {
         where: { status: ['planned', 'racing', 'finished'] },
         orderBy: 'date',
-        descending: true,
       });
+      const races = [
+        ...racesByDate.filter(({ date }) => date >= today),
+        ...racesByDate.filter(({ date }) => date < today).reverse(),
+      ];
       const plans = await store.listRecords('trainingPlan', {
         where: { id: races.flatMap((race) => race.activePlanId ?? []) },
       });

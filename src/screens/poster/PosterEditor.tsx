@@ -1,74 +1,56 @@
 import { MAX_ATHLETE_NAME_LENGTH, POSTER_SIZES } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  FailureMessage,
-  Row,
-  ScreenBody,
-  SegmentedControl,
-  useAsyncAction,
-} from '@/components/common';
+import { FailureMessage, Row, SegmentedControl } from '@/components/common';
 import { FieldFrame, TextBox } from '@/components/forms';
-import { PosterCapture } from './PosterCapture';
+import type { PosterDesign } from './artwork/PosterArtwork';
 import { PosterPreview } from './PosterPreview';
 import { TemplatePicker } from './TemplatePicker';
-import { usePosterEditor, type PosterEditorInput } from './usePosterEditor';
+import type { PosterEditorState } from './usePosterEditor';
 
-export function PosterEditor(input: PosterEditorInput): ReactNode {
+interface PosterEditorProps {
+  design: PosterDesign;
+  editor: PosterEditorState;
+}
+
+export function PosterEditor({
+  design,
+  editor: { image, options, updateOptions },
+}: PosterEditorProps): ReactNode {
   const { t } = useTranslation();
-  const editor = usePosterEditor(input);
-  const { design, options, imageStatus, updateOptions } = editor;
-  const [sharePoster, isSharing] = useAsyncAction(editor.sharePoster, t('poster.shareFailed'));
   return (
     <>
-      {imageStatus === 'pending' && (
-        <PosterCapture key={editor.designKey} design={design} onFinish={editor.finishCapture} />
+      {image.status === 'failed' ? (
+        <FailureMessage message={t('poster.drawFailed')} onRetry={image.retryCapture} />
+      ) : (
+        <PosterPreview design={design} uri={image.uri} />
       )}
-      <ScreenBody
-        footer={
-          <Button
-            isLarge
-            icon="share-outline"
-            label={t('poster.share')}
-            disabled={imageStatus !== 'ready'}
-            isBusy={isSharing}
-            onPress={sharePoster}
+      <TemplatePicker
+        content={design.content}
+        value={options.template}
+        onChange={(template) => updateOptions({ template })}
+      />
+      <Row gap="md" align="flex-start">
+        <FieldFrame label={t('poster.size')}>
+          <SegmentedControl
+            variant="choice"
+            label={t('poster.size')}
+            options={POSTER_SIZES.map((value) => ({ value, label: t(`poster.sizes.${value}`) }))}
+            value={options.size}
+            onChange={(size) => updateOptions({ size })}
           />
-        }
-      >
-        {imageStatus === 'failed' ? (
-          <FailureMessage message={t('poster.drawFailed')} onRetry={editor.retryCapture} />
-        ) : (
-          <PosterPreview design={design} uri={editor.imageUri} />
-        )}
-        <TemplatePicker
-          content={design.content}
-          value={options.template}
-          onChange={(template) => updateOptions({ template })}
+        </FieldFrame>
+        <TextBox
+          fill
+          label={t('poster.athleteName')}
+          placeholder={t('poster.optional')}
+          autoCapitalize="words"
+          autoComplete="name"
+          maxLength={MAX_ATHLETE_NAME_LENGTH}
+          value={options.athleteName}
+          onChangeText={(athleteName) => updateOptions({ athleteName })}
         />
-        <Row gap="md" align="flex-start">
-          <FieldFrame label={t('poster.size')}>
-            <SegmentedControl
-              variant="choice"
-              label={t('poster.size')}
-              options={POSTER_SIZES.map((value) => ({ value, label: t(`poster.sizes.${value}`) }))}
-              value={options.size}
-              onChange={(size) => updateOptions({ size })}
-            />
-          </FieldFrame>
-          <TextBox
-            fill
-            label={t('poster.athleteName')}
-            placeholder={t('poster.optional')}
-            autoCapitalize="words"
-            autoComplete="name"
-            maxLength={MAX_ATHLETE_NAME_LENGTH}
-            value={options.athleteName}
-            onChangeText={(athleteName) => updateOptions({ athleteName })}
-          />
-        </Row>
-      </ScreenBody>
+      </Row>
     </>
   );
 }

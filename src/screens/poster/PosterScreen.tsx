@@ -1,120 +1,104 @@
-import { useNavigation } from '@react-navigation/native';
-import { POSTER_SUBJECT_TYPES, type PosterSubjectType } from '@taperline/domain/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
-  Column,
+  AsyncContent,
+  Button,
   combineLoadables,
-  PendingContent,
-  Row,
   Screen,
   ScreenBody,
-  SegmentedControl,
   StatusMessage,
   TitleBar,
+  useAsyncAction,
 } from '@/components/common';
-import { Select } from '@/components/forms';
 import { usePosterLibrary, type PosterSubject } from '@/hooks/usePosterLibrary';
 import { useMainCourse } from '@/hooks/useRaces';
 import type { ScreenProps } from '@/navigation/routes';
 import { RACE_FINDER_PARAMS } from '@/navigation/tabParams';
-import { SPACE } from '@/theme';
-import { formatSubjectLabel } from './posterContent';
+import { PosterCapture } from './PosterCapture';
 import { PosterEditor } from './PosterEditor';
 import { SavedPostersButton } from './SavedPostersButton';
+import { SubjectPicker, type SubjectSelection } from './SubjectPicker';
+import { usePosterEditor } from './usePosterEditor';
 
-function PosterBody({
-  type,
-  subject,
-}: {
-  type: PosterSubjectType;
-  subject: PosterSubject | undefined;
-}): ReactNode {
+function getDefaultSelection(
+  subjects: readonly PosterSubject[],
+  raceId?: string,
+): SubjectSelection {
+  const hasMilestone = subjects.some(({ type }) => type === 'milestone');
+  return raceId === undefined && hasMilestone
+    ? { type: 'milestone' }
+    : { type: 'race', id: raceId };
+}
+
+export function PosterScreen({ navigation, route }: ScreenProps<'Poster'>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const source = combineLoadables({
-    library: usePosterLibrary(),
-    course: useMainCourse({ id: subject?.race?.id ?? '' }),
-  });
+  const library = usePosterLibrary();
+  const allSubjects = library.data?.subjects ?? [];
+  const [selection, setSelection] = useState<SubjectSelection>();
+  const { type, id } = selection ?? getDefaultSelection(allSubjects, route.params?.raceId);
+  const subjects = allSubjects.filter((candidate) => candidate.type === type);
+  const subject = subjects.find((candidate) => candidate.id === id) ?? subjects[0];
+
+  const course = useMainCourse({ id: subject?.race?.id ?? '' });
+  const editor = usePosterEditor({ subject, course: course.data, posters: library.data?.posters });
+  const { design, image } = editor;
+  const [sharePoster, isSharing] = useAsyncAction(editor.sharePoster, t('poster.shareFailed'));
+
+  function openSavedPoster(savedSubject: PosterSubject): void {
+    setSelection(savedSubject);
+    editor.resetOptions();
+  }
 
   function openRaceFinder(): void {
     navigation.navigate('Tabs', RACE_FINDER_PARAMS, { pop: true });
   }
 
-  if (source.data && subject) {
-    return (
-      <PosterEditor
-        key={subject.id}
-        subject={subject}
-        course={source.data.course}
-        posters={source.data.library.posters}
-      />
-    );
-  }
-  return (
-    <ScreenBody>
-      {source.data ? (
-        <StatusMessage
-          icon="image-outline"
-          message={t(`poster.empty.${type}`)}
-          action={{ label: t('poster.empty.action'), onPress: openRaceFinder }}
-        />
-      ) : (
-        <PendingContent source={source} skeletonHeights={[430, 100]} />
-      )}
-    </ScreenBody>
-  );
-}
-
-export function PosterScreen({ navigation, route }: ScreenProps<'Poster'>): ReactNode {
-  const { t } = useTranslation();
-  const library = usePosterLibrary().data;
-  const [selection, setSelection] = useState<{ type: PosterSubjectType; id?: string }>({
-    type: route.params ? 'race' : 'milestone',
-    id: route.params?.raceId,
-  });
-  const subjects = library?.subjects.filter(({ type }) => type === selection.type) ?? [];
-  const subject = subjects.find(({ id }) => id === selection.id) ?? subjects[0];
-
   return (
     <Screen>
       <TitleBar title={t('poster.title')} onBack={navigation.goBack}>
-        {library && <SavedPostersButton library={library} onSelect={setSelection} />}
+        {library.data && <SavedPostersButton library={library.data} onSelect={openSavedPoster} />}
       </TitleBar>
-      <Row wrap gap="sm" style={styles.subjectPicker}>
-        <SegmentedControl
-          label={t('poster.subjectType')}
-          options={POSTER_SUBJECT_TYPES.map((value) => ({
-            value,
-            label: t(`poster.subjectTypes.${value}`),
-          }))}
-          value={selection.type}
-          onChange={(type) => setSelection({ type })}
-          style={styles.subjectTypes}
-        />
-        {subject && (
-          <Column style={styles.subjects}>
-            <Select
-              isLabelHidden
-              label={t(`poster.subjectTypes.${subject.type}`)}
-              options={subjects.map((option) => ({
-                value: option.id,
-                label: formatSubjectLabel(option),
-              }))}
-              value={subject.id}
-              onChange={(id) => setSelection({ type: subject.type, id })}
+      {design && image.status === 'pending' && (
+        <PosterCapture key={image.designKey} design={design} onFinish={image.finishCapture} />
+      )}
+      <ScreenBody
+        footer={
+          subject && (
+            <Button
+              isLarge
+              icon="share-outline"
+              label={t('poster.share')}
+              disabled={!editor.canShare}
+              isBusy={isSharing}
+              onPress={sharePoster}
             />
-          </Column>
+          )
+        }
+      >
+        {library.data && (
+          <SubjectPicker
+            selection={{ type, id: subject?.id }}
+            subjects={subjects}
+            onChange={setSelection}
+          />
         )}
-      </Row>
-      <PosterBody type={selection.type} subject={subject} />
+        <AsyncContent
+          source={combineLoadables({ library, course })}
+          skeletonHeights={library.data ? [430, 100] : [48, 430, 100]}
+        >
+          {() =>
+            design ? (
+              <PosterEditor design={design} editor={editor} />
+            ) : (
+              <StatusMessage
+                icon="image-outline"
+                message={t(`poster.empty.${type}`)}
+                action={{ label: t('poster.empty.action'), onPress: openRaceFinder }}
+              />
+            )
+          }
+        </AsyncContent>
+      </ScreenBody>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  subjectPicker: { marginHorizontal: SPACE.gutter, marginBottom: SPACE.sm },
-  subjectTypes: { flexGrow: 1 },
-  subjects: { flexGrow: 4, flexBasis: 170 },
-});

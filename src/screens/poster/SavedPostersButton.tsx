@@ -34,9 +34,9 @@ export function SavedPostersButton({
     );
   });
 
-  const rows = posters.flatMap(({ id, subjectId }) => {
+  const rows = posters.flatMap(({ id, subjectId, size }) => {
     const subject = subjects.find((candidate) => candidate.id === subjectId);
-    return subject ? [{ id, subject, name: formatSubjectLabel(subject) }] : [];
+    return subject ? [{ id, subject, size, name: formatSubjectLabel(subject) }] : [];
   });
 
   function openPoster(subject: PosterSubject): void {
@@ -57,10 +57,16 @@ export function SavedPostersButton({
             <StatusMessage icon="images-outline" message={t('poster.saved.empty')} />
           ) : (
             <RowGroup>
-              {rows.map(({ id, subject, name }) => (
+              {rows.map(({ id, subject, size, name }) => (
                 <Row key={id}>
                   <Column fill>
-                    <ListRow title={name} onPress={() => openPoster(subject)} />
+                    <ListRow
+                      title={name}
+                      maxTitleLineCount={2}
+                      hint={t(`poster.sizes.${size}`)}
+                      trailing={false}
+                      onPress={() => openPoster(subject)}
+                    />
                   </Column>
                   <IconButton
                     icon="trash-outline"

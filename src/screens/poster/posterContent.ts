@@ -20,7 +20,7 @@ export interface PosterContent extends PosterText {
   course: Course | null;
   /** Drawn as bars when there is no course. */
   weeklySec: readonly number[];
-  /** Drawn as icons when there is neither a course nor training time. */
+  /** Drawn as icons when there is no course and too few weeks have training. */
   sports: LegSport[];
 }
 
@@ -127,6 +127,8 @@ function describeMilestone(
 
 export function formatSubjectLabel({ race, milestone }: PosterSubject): string {
   if (!milestone) return joinFacts(race.name, race.date.slice(0, 4));
+  if (milestone.kind === 'daysToGo')
+    return joinFacts(i18n.t('common.daysToGo', { count: milestone.value }), race?.name);
   return joinFacts(
     formatMilestoneTitle(milestone),
     race?.name,
@@ -139,10 +141,11 @@ export function buildPosterContent(
   details: Pick<PosterContent, 'athleteName' | 'course'>,
   units: UnitFormatter,
 ): PosterContent {
+  const milestoneSports = milestone?.sport ? [milestone.sport] : [];
   return {
     ...(milestone ? describeMilestone(milestone, race, units) : describeRace(race, units)),
     ...details,
     weeklySec: milestone?.weeklySec ?? [],
-    sports: race ? listSports(getRaceLegs(race)) : [],
+    sports: race ? listSports(getRaceLegs(race)) : milestoneSports,
   };
 }

@@ -13,6 +13,7 @@ import { useUnits } from '@/i18n/units';
 import type { PosterDesign } from './artwork/PosterArtwork';
 import { TEMPLATE_NAMES, type TemplateName } from './artwork/templates';
 import { buildPosterContent } from './posterContent';
+import { usePosterImage, type PosterImage } from './usePosterImage';
 
 const NAME_DEBOUNCE_MS = 400;
 
@@ -22,29 +23,27 @@ interface PosterOptions {
   athleteName: string;
 }
 
-export interface PosterEditorInput {
-  subject: PosterSubject;
-  course: Course | null;
-  posters: readonly Poster[];
+/** A property is undefined while it loads. */
+interface PosterEditorInput {
+  subject?: PosterSubject;
+  course?: Course | null;
+  posters?: readonly Poster[];
 }
 
-interface PosterEditorState {
+export interface PosterEditorState {
   options: PosterOptions;
+  /** An edited option also applies to the next subject, until `resetOptions` is called. */
   updateOptions: (changes: Partial<PosterOptions>) => void;
-  design: PosterDesign;
-  /** Changes whenever the image would. */
-  designKey: string;
-  imageStatus: 'pending' | 'ready' | 'failed';
-  /** While a capture is pending, this is the previous design's image. */
-  imageUri: string | null;
-  finishCapture: (uri: string | null) => void;
-  retryCapture: () => void;
+  resetOptions: () => void;
+  design: PosterDesign | null;
+  image: PosterImage;
+  canShare: boolean;
   sharePoster: () => Promise<void>;
 }
 
 /** Returns the options of the subject's saved poster, else those of the newest poster. */
-function getInitialOptions(subject: PosterSubject, posters: readonly Poster[]): PosterOptions {
-  const poster = posters.find(({ subjectId }) => subjectId === subject.id) ?? posters[0];
+function getSavedOptions({ subject, posters = [] }: PosterEditorInput): PosterOptions {
+  const poster = posters.find(({ subjectId }) => subjectId === subject?.id) ?? posters[0];
   return {
     template: TEMPLATE_NAMES.find((name) => name === poster?.template) ?? 'ember',
     size: poster?.size ?? 'feed',
@@ -52,30 +51,28 @@ function getInitialOptions(subject: PosterSubject, posters: readonly Poster[]): 
   };
 }
 
-export function usePosterEditor({
-  subject,
-  course,
-  posters,
-}: PosterEditorInput): PosterEditorState {
+export function usePosterEditor(input: PosterEditorInput): PosterEditorState {
+  const { subject, course } = input;
   const units = useUnits();
   const shareSheet = useDevice('shareSheet');
   const writeRecords = useRecordWriter();
-  const [options, setOptions] = useState(() => getInitialOptions(subject, posters));
-  const [capture, setCapture] = useState<{ designKey: string; uri: string | null } | null>(null);
+  const [editedOptions, setEditedOptions] = useState<Partial<PosterOptions>>({});
+  const debouncedName = useDebouncedValue(editedOptions.athleteName, NAME_DEBOUNCE_MS);
+  const savedOptions = getSavedOptions(input);
+  const options = { ...savedOptions, ...editedOptions };
 
-  const athleteName = useDebouncedValue(options.athleteName, NAME_DEBOUNCE_MS);
-  const content = buildPosterContent(subject, { course, athleteName: athleteName.trim() }, units);
-  const { template, size } = options;
-  const designKey = JSON.stringify({ ...content, course: course?.updatedAt, template, size });
-  const imageUri = capture?.uri ?? null;
-
-  function getImageStatus(): PosterEditorState['imageStatus'] {
-    if (capture?.designKey !== designKey || athleteName !== options.athleteName) return 'pending';
-    return imageUri === null ? 'failed' : 'ready';
+  function buildDesign(): PosterDesign | null {
+    if (!subject || course === undefined) return null;
+    const athleteName = (debouncedName ?? savedOptions.athleteName).trim();
+    const content = buildPosterContent(subject, { course, athleteName }, units);
+    return { content, template: options.template, size: options.size };
   }
 
+  const design = buildDesign();
+  const image = usePosterImage(design);
+
   async function sharePoster(): Promise<void> {
-    if (imageUri === null) return;
+    if (!subject || image.uri === null) return;
     const { type: subjectType, id: subjectId, milestone } = subject;
     const fields = { ...options, subjectType, subjectId, milestone };
     await writeRecords([
@@ -84,19 +81,17 @@ export function usePosterEditor({
     await shareSheet.shareFile({
       name: 'taperline-poster.png',
       mimeType: 'image/png',
-      content: { uri: imageUri },
+      content: { uri: image.uri },
     });
   }
 
   return {
     options,
-    updateOptions: (changes) => setOptions({ ...options, ...changes }),
-    design: { content, template, size },
-    designKey,
-    imageStatus: getImageStatus(),
-    imageUri,
-    finishCapture: (uri) => setCapture({ designKey, uri }),
-    retryCapture: () => setCapture(null),
+    updateOptions: (changes) => setEditedOptions({ ...editedOptions, ...changes }),
+    resetOptions: () => setEditedOptions({}),
+    design,
+    image,
+    canShare: image.status === 'ready' && debouncedName === editedOptions.athleteName,
     sharePoster,
   };
 }

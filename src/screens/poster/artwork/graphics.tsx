@@ -14,6 +14,8 @@ import { DESIGN_MARGIN, DESIGN_WIDTH, useCanvas } from './canvas';
 const TERRAIN_POINT_COUNT = 400;
 /** A smaller elevation range is drawn lower, so that a flat course looks flat. */
 const FULL_HEIGHT_RANGE_M = 80;
+/** With training in fewer weeks, the bar chart would be nearly empty. */
+const MIN_CHARTED_WEEK_COUNT = 4;
 
 interface Size {
   width: number;
@@ -82,7 +84,8 @@ export function PosterGraphic({
         {...size}
       />
     );
-  if (weeklySec.some((durationSec) => durationSec > 0))
+  const trainedWeekCount = weeklySec.filter((durationSec) => durationSec > 0).length;
+  if (trainedWeekCount >= MIN_CHARTED_WEEK_COUNT || sports.length === 0)
     return <WeeklyBars weeklySec={weeklySec} {...size} />;
   return <SportIcons sports={sports} {...size} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { Column, Row } from '@/components/common';
 import { joinFacts } from '@/i18n/text';
 import type { PosterContent } from '../posterContent';
@@ -25,8 +25,17 @@ function MainPanel({ align, children }: { align?: 'center'; children: ReactNode 
     paddingBottom: 8 * scale,
   };
   return (
-    <Column fill align={align} justify="space-between" style={padding}>
+    <Column fill align={align} style={padding}>
       {children}
+    </Column>
+  );
+}
+
+/** Takes the free height of its column. */
+function CenteredGraphic(props: ComponentProps<typeof PosterGraphic>): ReactNode {
+  return (
+    <Column fill justify="center">
+      <PosterGraphic {...props} />
     </Column>
   );
 }
@@ -77,13 +86,11 @@ function EmberTemplate({ content, contentHeight }: TemplateProps): ReactNode {
           ) : (
             <>
               <EmberHeading content={content} width={CONTENT_WIDTH} height={76} />
-              <Column fill justify="center">
-                <PosterGraphic
-                  content={content}
-                  width={CONTENT_WIDTH}
-                  height={contentHeight - 256 - nameHeight}
-                />
-              </Column>
+              <CenteredGraphic
+                content={content}
+                width={CONTENT_WIDTH}
+                height={contentHeight - 256 - nameHeight}
+              />
             </>
           )}
         </Column>
@@ -112,7 +119,7 @@ function NightTemplate({ content, contentHeight }: TemplateProps): ReactNode {
           <PosterEyebrow text={content.eyebrow} />
           <PosterFigure content={content} width={CONTENT_WIDTH} maxSize={68} />
         </Column>
-        <PosterGraphic content={content} width={CONTENT_WIDTH} height={contentHeight - 255} />
+        <CenteredGraphic content={content} width={CONTENT_WIDTH} height={contentHeight - 255} />
       </MainPanel>
       <TerrainPanel course={content.course}>
         <Column>
@@ -133,7 +140,11 @@ function PaperTemplate({ content, contentHeight }: TemplateProps): ReactNode {
   return (
     <>
       <MainPanel align="center">
-        <PosterGraphic content={content} width={CONTENT_WIDTH - 40} height={contentHeight - 235} />
+        <CenteredGraphic
+          content={content}
+          width={CONTENT_WIDTH - 40}
+          height={contentHeight - 235}
+        />
         <Column align="center" style={{ gap: 3 * scale }}>
           <PosterEyebrow text={content.eyebrow} color={palette.accent} />
           <PosterTitle
