@@ -3,9 +3,8 @@ import { buildFinishedMarathon } from '../support/posters';
 import { getRelativeDate } from '../support/records';
 import { buildWorkout } from '../support/trainingRecords';
 import { openTab } from './actions';
-import { expectAccessible } from './checks';
+import { checkScreen } from './checks';
 import { expect, test } from './fixtures';
-import { saveScreenshots } from './screenshots';
 
 async function openPosters(page, subjectType) {
   await openTab(page, 'You');
@@ -53,8 +52,7 @@ test('acceptance 12: a finished race’s poster opens the share sheet with its i
   await expect(
     page.getByRole('img', { name: 'Poster: Harbour City Marathon · 3:24:18' }),
   ).toBeVisible();
-  await expectAccessible(page);
-  await saveScreenshots(page, 'poster');
+  await checkScreen(page, 'poster-without-course');
 
   const png = await sharePoster(page);
 

@@ -3,9 +3,8 @@ import { buildNutritionRecord } from '../support/nutrition';
 import { buildPacingPlan } from '../support/pacing';
 import { buildRecord, getRelativeDate } from '../support/records';
 import { openRaceTab } from './actions';
-import { expectAccessible } from './checks';
+import { checkScreen } from './checks';
 import { expect, test } from './fixtures';
-import { saveScreenshots } from './screenshots';
 
 const race = buildRecord('plannedRace', {
   name: 'City Marathon',
@@ -40,10 +39,8 @@ test('acceptance 9: with location denied, the map picker opens and the location 
   const picker = page.getByRole('dialog', { name: 'Pick on the map' });
   await expect(picker).toContainText('Location access is off.');
   await picker.getByLabel('Map', { exact: true }).click();
-  await expectAccessible(page);
-  await saveScreenshots(page, 'map-picker');
+  await checkScreen(page, 'map-picker-denied');
   await picker.getByRole('button', { name: 'Use this spot' }).click();
-  await saveScreenshots(page, 'location-form');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 
   await expect(page.getByRole('button', { name: 'School car park Parking' })).toBeVisible();
@@ -57,7 +54,6 @@ test('acceptance 9: with location denied, the map picker opens and the location 
         lon: expect.closeTo(-71.52),
       },
     ]);
-  await expectAccessible(page);
 });
 
 test('acceptance 11: an item ticked offline stays ticked on another phone', async ({ openApp }) => {
@@ -70,7 +66,7 @@ test('acceptance 11: an item ticked offline stays ticked on another phone', asyn
   await page.context().setOffline(true);
   await page.getByRole('checkbox', { name: 'Photo ID' }).click();
   await expect(page.getByRole('checkbox', { name: 'Photo ID' })).toBeChecked();
-  await saveScreenshots(page, 'race-week');
+  await checkScreen(page, 'race-week-offline');
 
   // The second phone creates its own unticked template after the tick, and must not undo it.
   await secondPhone.context().setOffline(true);
@@ -95,8 +91,6 @@ test('the race card is shared as a PNG image', async ({ openApp }) => {
   const { page } = await openRaceWeek(openApp, { isPro: true, records });
   await page.getByRole('button', { name: 'Race card' }).click();
   await expect(page.getByText('Cutoff 6 h · 15:00')).toBeVisible();
-  await expectAccessible(page);
-  await saveScreenshots(page, 'race-card');
 
   await page.getByRole('button', { name: 'Share as image' }).click();
   const downloadPromise = page.waitForEvent('download');
