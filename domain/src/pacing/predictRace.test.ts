@@ -79,6 +79,11 @@ describe('the starting effort', () => {
       buildPrediction({ race: { distanceKm: 10, goalType: 'time', goalTimeSec: 2400 } }).finishSec,
     ).toBeCloseTo(2400);
   });
+
+  it('meets a goal that falls between two whole paces', () => {
+    const race = { distanceKm: 42.195, goalType: 'time', goalTimeSec: 12_600 } as const;
+    expect(buildPrediction({ race }).goalMarginSec).toBe(0);
+  });
 });
 
 describe('an effort that cannot be held', () => {

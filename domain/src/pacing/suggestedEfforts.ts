@@ -46,8 +46,10 @@ export function suggestEfforts(context: PacingContext, settings: PacingSettings)
       ),
     );
   }
-  const result = planEfforts(efforts, getFallbackGoalSec(context));
-  return efforts.map(({ sport, effortType }) =>
-    stepEffort(getEquivalentEffort(result, sport, effortType), 0, athlete.units ?? 'metric'),
-  );
+  const goalSec = getFallbackGoalSec(context);
+  if (goalSec === null)
+    return efforts.map((effort) => stepEffort(effort, 0, athlete.units ?? 'metric'));
+  // Rounded efforts would miss the goal that they come from.
+  const result = planEfforts(efforts, goalSec);
+  return efforts.map(({ sport, effortType }) => getEquivalentEffort(result, sport, effortType));
 }
