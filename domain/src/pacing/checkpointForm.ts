@@ -1,7 +1,8 @@
 import { least, range } from 'd3-array';
+import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import * as yup from 'yup';
-import { addCalendarDays } from '../dates';
+import { addCalendarDays, getLocalTime, getTimeInZone } from '../dates';
 import { getInstantAtRace, getRaceStart, getRaceTimeRange, type RaceSchedule } from '../races';
 import {
   defineEnum,
@@ -44,12 +45,10 @@ const baseSchema = yup.object({
 
 /** Returns the least time in which anyone could reach `km` of the leg at `legIndex`. */
 function getMinCutoffMin(legs: readonly PacedLeg[], legIndex: number, km: number): number {
-  const coveredLegs = legs
-    .slice(0, legIndex + 1)
-    .map((leg) => ({
-      sport: leg.sport,
-      km: leg.legIndex === legIndex ? Math.min(km, leg.distanceKm) : leg.distanceKm,
-    }));
+  const coveredLegs = legs.slice(0, legIndex + 1).map((leg) => ({
+    sport: leg.sport,
+    km: leg.legIndex === legIndex ? Math.min(km, leg.distanceKm) : leg.distanceKm,
+  }));
   return Math.ceil(getRaceTimeRange(coveredLegs).minSec / 60);
 }
 
@@ -67,6 +66,14 @@ export function defineCheckpointForm(legs: readonly PacedLeg[]): typeof baseSche
           : hiddenField,
     ),
   });
+}
+
+/** Returns `cutoffMin` as `HH:mm` on the clock at the race, or null with no start time or cutoff. */
+export function getCutoffTime(race: RaceSchedule, cutoffMin: number | null): string | null {
+  const start = getRaceStart(race);
+  if (!start || cutoffMin === null) return null;
+  const instant = addMinutes(start, cutoffMin);
+  return race.timeZone ? getTimeInZone(instant, race.timeZone) : getLocalTime(instant);
 }
 
 type CutoffValues = Pick<

@@ -89,7 +89,7 @@ export const pacing = {
     add: 'Add checkpoint',
     edit: 'Edit checkpoint',
     remove: 'Remove checkpoint',
-    removed: 'Checkpoint removed',
+    removal: { title: 'Remove this checkpoint?', message: 'Its cutoff and stop go with it.' },
     empty: 'Add aid stations and cutoffs to see when you will reach them.',
     unnamed: 'Checkpoint',
     finish: 'Finish',
@@ -103,7 +103,7 @@ export const pacing = {
     setStartTime: 'Set start',
     noLocation: 'Add a course to see whether it will be dark.',
     fields: {
-      name: 'Name',
+      name: 'Name (optional)',
       distance: 'Distance',
       distanceHint: 'From the start of this leg',
       aid: 'Aid station',

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { DEFAULT_WEIGHT_KG, type RacePrediction } from '@taperline/domain/pacing';
-import { formatClockTime, formatMinutes } from '@taperline/domain/units';
+import { formatMinutes } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common';
 import { formatCheckpointName } from '@/i18n/races';
 import { useUnits } from '@/i18n/units';
 import { CourseNotices } from './CourseNotices';
-import { formatEffort } from './formatting';
+import { formatCutoffMargin, formatEffort } from './formatting';
 import type { PacingEditor } from './usePacingEditor';
 
 /** Names the first cutoff that is missed, since the race ends there. */
@@ -27,7 +27,7 @@ function CutoffNotice({ prediction }: { prediction: RacePrediction }): ReactNode
       tone="warning"
       message={t('pacing.warnings.missedCutoff', {
         name,
-        time: formatClockTime(-missed.cutoffMarginSec),
+        time: formatCutoffMargin(missed.cutoffMarginSec),
       })}
     />
   );

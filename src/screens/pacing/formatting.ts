@@ -2,6 +2,7 @@ import type { LegSport, SportEffort } from '@taperline/domain/records';
 import {
   convertSportPace,
   formatClockTime,
+  formatMinutes,
   getSpeedQuantity,
   type UnitFormatter,
 } from '@taperline/domain/units';
@@ -75,6 +76,11 @@ const SIGN_SYMBOLS = { [-1]: '−', 0: '', 1: '+' };
 export function formatGrade(gradePct: number, units: UnitFormatter): string {
   const magnitude = Math.abs(gradePct).toFixed(1).replace('.', units.decimalSeparator);
   return `${SIGN_SYMBOLS[getGradeSign(gradePct)]}${magnitude}%`;
+}
+
+/** Formats the size of a margin in whole minutes, rounded against the athlete. */
+export function formatCutoffMargin(marginSec: number): string {
+  return formatMinutes(Math.abs(Math.floor(marginSec / 60)));
 }
 
 export function listLegOptions(legs: readonly { sport: LegSport }[]): Option<number>[] {

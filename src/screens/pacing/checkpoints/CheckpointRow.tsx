@@ -5,12 +5,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Column, Figure, ListRow, Row, Text } from '@/components/common';
 import { formatRaceClock } from '@/i18n/races';
+import { formatCutoffMargin } from '../formatting';
 
 const TIGHT_MARGIN_SEC = 15 * 60;
 
 function CutoffBadge({ marginSec }: { marginSec: number }): ReactNode {
   const { t } = useTranslation();
-  const time = formatClockTime(Math.abs(marginSec));
+  const time = formatCutoffMargin(marginSec);
   if (marginSec < 0)
     return <Badge tone="error" label={t('pacing.checkpoints.afterCutoff', { time })} />;
   return (

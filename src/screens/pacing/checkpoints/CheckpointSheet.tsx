@@ -1,11 +1,12 @@
 import {
   defineCheckpointForm,
+  getCutoffTime,
   getFormCutoffMin,
   type PredictedCheckpoint,
 } from '@taperline/domain/pacing';
 import type { Checkpoint } from '@taperline/domain/records';
 import { maxIndex } from 'd3-array';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row, useAsyncAction } from '@/components/common';
 import {
@@ -17,7 +18,7 @@ import {
   TextField,
   useForm,
 } from '@/components/forms';
-import { presentToast } from '@/stores/toasts';
+import { requestConfirmation } from '@/stores/confirmations';
 import { listLegOptions } from '../formatting';
 import type { PacingEditor } from '../usePacingEditor';
 import { CutoffFields } from './CutoffFields';
@@ -34,8 +35,18 @@ export function CheckpointSheet({ editor, checkpoint, onClose }: CheckpointSheet
   const { t } = useTranslation();
   const { race, legs, prediction } = editor;
   const writeCheckpoints = useCheckpointWriter(editor);
-  const listOtherCheckpoints = (legIndex: number): Checkpoint[] =>
-    legs[legIndex]?.checkpoints.filter((_, index) => index !== checkpoint?.checkpointIndex) ?? [];
+  const [original] = useState(
+    checkpoint && legs[checkpoint.legIndex]?.checkpoints[checkpoint.checkpointIndex],
+  );
+
+  /** Matches by value, because a sync can change the indexes while the sheet is open. */
+  function listOtherCheckpoints(legIndex: number): Checkpoint[] {
+    const checkpoints = legs[legIndex]?.checkpoints ?? [];
+    const editedIndex = checkpoints.findIndex(
+      ({ name, km }) => name === original?.name && km === original.km,
+    );
+    return checkpoints.filter((_, index) => index !== editedIndex);
+  }
 
   const form = useForm({
     schema: defineCheckpointForm(prediction.legs),
@@ -45,7 +56,7 @@ export function CheckpointSheet({ editor, checkpoint, onClose }: CheckpointSheet
       km: checkpoint?.km ?? null,
       aid: checkpoint ? (checkpoint.aid ?? false) : true,
       cutoffType: race.startTime && !checkpoint?.cutoffMin ? 'timeOfDay' : 'raceTime',
-      cutoffTime: null,
+      cutoffTime: getCutoffTime(race, checkpoint?.cutoffMin ?? null),
       cutoffMin: checkpoint?.cutoffMin ?? null,
       stopSec: checkpoint?.stopSec || null,
     },
@@ -65,8 +76,14 @@ export function CheckpointSheet({ editor, checkpoint, onClose }: CheckpointSheet
   });
 
   const [removeCheckpoint, isRemoving] = useAsyncAction(async (legIndex: number) => {
+    const isConfirmed = await requestConfirmation({
+      title: t('pacing.checkpoints.removal.title'),
+      message: t('pacing.checkpoints.removal.message'),
+      confirmLabel: t('common.actions.remove'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     await writeCheckpoints(legIndex, listOtherCheckpoints(legIndex));
-    presentToast({ message: t('pacing.checkpoints.removed') });
     onClose();
   }, t('common.errors.save'));
 

@@ -43,8 +43,8 @@ export function DarkPeriods({ editor }: { editor: PacingEditor }): ReactNode {
           key={startSec}
           icon="moon"
           title={t('pacing.darkness.range', {
-            from: units.formatValue('distance', getKmAtElapsedSec(legs, startSec), 0),
-            to: units.formatQuantity('distance', getKmAtElapsedSec(legs, endSec), 0),
+            from: units.formatValue('distance', getKmAtElapsedSec(legs, startSec)),
+            to: units.formatQuantity('distance', getKmAtElapsedSec(legs, endSec)),
           })}
           hint={joinFacts(
             t('pacing.darkness.range', {
