@@ -12,21 +12,21 @@ export function FinishSummary({ prediction }: { prediction: RacePrediction }): R
   const finishTime = formatClockTime(finishSec);
   return (
     <Column>
-      <Text variant="eyebrow" tone="muted" role="heading">
-        {title}
-      </Text>
+      <Row wrap gap="xs" justify="space-between">
+        <Text variant="eyebrow" tone="muted" role="heading">
+          {title}
+        </Text>
+        {legs.length === 1 && (
+          <Text variant="caption" tone="secondary">
+            {t('pacing.finish.halfway', { time: formatClockTime(halfwaySec) })}
+          </Text>
+        )}
+      </Row>
       <Row wrap gap="xs" justify="space-between">
         <Column accessible role="status" aria-live="polite" aria-label={`${title}, ${finishTime}`}>
           <Figure variant="hero" value={finishTime} />
         </Column>
-        <Column gap="xs" align="flex-start">
-          {goalMarginSec !== null && <MarginBadge reference="goal" marginSec={goalMarginSec} />}
-          {legs.length === 1 && (
-            <Text variant="caption" tone="secondary">
-              {t('pacing.finish.halfway', { time: formatClockTime(halfwaySec) })}
-            </Text>
-          )}
-        </Column>
+        {goalMarginSec !== null && <MarginBadge reference="goal" marginSec={goalMarginSec} />}
       </Row>
     </Column>
   );

@@ -229,6 +229,9 @@ describe('course warnings', () => {
 });
 
 describe('checkpoints', () => {
+  const hut = { name: 'Hut', km: 4, cutoffMin: 45 };
+  const hutCourse = buildClimbCourse(race.id, { checkpoints: [hut] });
+
   it('takes a cutoff after midnight as a time of day', async () => {
     const nightRace = { ...buildHillRace({ startTime: '23:30', timeZone: 'UTC' }), id: race.id };
     const { pressButton } = await openPacing([nightRace, plan]);
@@ -236,7 +239,7 @@ describe('checkpoints', () => {
     await fillField('Distance', '6');
     await fillField('Cutoff (optional)', '0015');
     await pressButton('Save');
-    expect(await screen.findByText('15:00 before cutoff')).toBeOnTheScreen();
+    expect(await screen.findByText('15 min before cutoff')).toBeOnTheScreen();
   });
 
   it('shows the margin to a typed cutoff on a leg with no course', async () => {
@@ -245,7 +248,7 @@ describe('checkpoints', () => {
     await fillField('Distance', '6');
     await fillField('Cutoff (optional)', '0:45:00');
     await pressButton('Save');
-    expect(await screen.findByText('15:00 before cutoff')).toBeOnTheScreen();
+    expect(await screen.findByText('15 min before cutoff')).toBeOnTheScreen();
   });
 
   it('refuses a distance past the finish', async () => {
@@ -257,16 +260,52 @@ describe('checkpoints', () => {
   });
 
   it("adds a stop at a course's checkpoint to the finish", async () => {
-    const checkpoints = [{ name: 'Hut', km: 4 }];
-    const { pressButton } = await openPacing([
-      race,
-      buildClimbCourse(race.id, { checkpoints }),
-      plan,
-    ]);
+    const { pressButton } = await openPacing([race, hutCourse, plan]);
     await pressButton(/Hut/);
     await fillField('Stop (optional)', '5');
     await pressButton('Save');
     expect(await findFinish('1:03:15')).toBeOnTheScreen();
+  });
+
+  it('counts a cutoff missed by seconds as a minute', async () => {
+    const lateCourse = buildClimbCourse(race.id, { checkpoints: [{ ...hut, cutoffMin: 23 }] });
+    await openPacing([race, lateCourse, plan]);
+    expect(await screen.findByText('1 min past cutoff')).toBeOnTheScreen();
+  });
+
+  it('keeps a saved cutoff when it is shown as a time of day', async () => {
+    const timedRace = { ...buildHillRace({ startTime: '09:00', timeZone: 'UTC' }), id: race.id };
+    const { user, pressButton, listSaved } = await openPacing([timedRace, hutCourse, plan]);
+    await pressButton(/Hut/);
+    await user.press(await screen.findByRole('radio', { name: 'Time of day' }));
+    await fillField('Stop (optional)', '5');
+    await pressButton('Save');
+    await waitFor(() =>
+      expect(listSaved('course')[0].checkpoints).toMatchObject([{ cutoffMin: 45, stopSec: 300 }]),
+    );
+  });
+
+  it('keeps a checkpoint that another phone added while the sheet was open', async () => {
+    const { server, pressButton, listSaved } = await openPacing([race, hutCourse, plan]);
+    const bridge = { name: 'Bridge', km: 2 };
+    await pressButton(/Hut/);
+    await fillField('Stop (optional)', '5');
+    server.writeRecord({ ...buildCreateChange(hutCourse), fields: { checkpoints: [bridge, hut] } });
+    await resumeApp();
+    await screen.findByText('Bridge', { includeHiddenElements: true });
+
+    await pressButton('Save');
+
+    const expected = [bridge, { ...hut, stopSec: 300 }];
+    await waitFor(() => expect(listSaved('course')[0].checkpoints).toMatchObject(expected));
+  });
+
+  it('removes a checkpoint after a confirmation', async () => {
+    const { pressButton, listSaved } = await openPacing([race, hutCourse, plan]);
+    await pressButton(/Hut/);
+    await pressButton('Remove checkpoint');
+    await pressButton('Remove');
+    await waitFor(() => expect(listSaved('course')[0].checkpoints).toEqual([]));
   });
 });
 
@@ -290,6 +329,29 @@ describe('legs', () => {
   it("asks before a removed leg's course is lost", async () => {
     await removeLeg(2);
     expect(await screen.findByText('Remove a course?')).toBeOnTheScreen();
+  });
+
+  it("changes one of a triathlon's transitions and keeps the other", async () => {
+    const { pressButton, listSaved } = await openPacing([triathlon]);
+    await pressButton(/^Transitions/);
+    await fillField('T1 · Swim to Bike', '5');
+    await pressButton('Save');
+    await waitFor(() =>
+      expect(listSaved('pacingPlan')).toMatchObject([{ transitionSec: [300, 180] }]),
+    );
+  });
+
+  it('has no default transition for a race of one leg', async () => {
+    const { pressButton } = await openPacing([race, plan]);
+    await pressButton('Distance, terrain and legs');
+    await screen.findByLabelText('Leg 1 distance');
+    expect(screen.queryByLabelText('Default transition')).toBeNull();
+  });
+
+  it('does not call a swim flat', async () => {
+    const { user } = await openPacing([triathlon]);
+    await user.press(await screen.findByRole('tab', { name: 'Swim' }));
+    expect(screen.queryByText(/^No course yet/)).toBeNull();
   });
 
   it('reads a pasted list of swimrun legs', async () => {

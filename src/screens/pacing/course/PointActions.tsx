@@ -59,7 +59,7 @@ export function PointActions({
   const { points, setPoints } = drawing;
   const isEmpty = points.length === 0;
   return (
-    <Row wrap style={{ columnGap: SPACE.sm }}>
+    <Row wrap style={{ columnGap: SPACE.xs }}>
       <Chip
         icon="trending-up"
         label={t('courses.drawing.elevation')}

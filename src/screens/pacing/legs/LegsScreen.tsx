@@ -47,6 +47,7 @@ function LegsForm({ pacing: { race, legs, settings } }: { pacing: RacePacing }):
     },
   });
   const draftLegs: Draft<TrackedLeg>[] = form.values.disciplines;
+  const showsTransition = draftLegs.length > 1 || Boolean(form.errors.defaultTransitionSec);
   const entrySheetProps = {
     legs: draftLegs.map((leg) => ({ ...leg, km: leg.km || 0 })),
     onSubmit: (disciplines: RaceLeg[]) =>
@@ -79,12 +80,14 @@ function LegsForm({ pacing: { race, legs, settings } }: { pacing: RacePacing }):
           />
         </Row>
       )}
-      <DurationField
-        name="defaultTransitionSec"
-        scale="minutes"
-        label={t('pacing.transitions.default')}
-        hint={t('pacing.transitions.defaultHint')}
-      />
+      {showsTransition && (
+        <DurationField
+          name="defaultTransitionSec"
+          scale="minutes"
+          label={t('pacing.transitions.default')}
+          hint={t('pacing.transitions.defaultHint')}
+        />
+      )}
       <RaceLegsField
         name="disciplines"
         getLegNote={getCourseNote}

@@ -8,6 +8,9 @@ import { DurationField, FormSheet, useForm } from '@/components/forms';
 import { formatLegName } from '@/i18n/races';
 import type { PacingEditor } from '../usePacingEditor';
 
+/** A triathlon's two transitions are quicker to type than a default and its exceptions. */
+const MIN_COUNT_WITH_DEFAULT = 3;
+
 const transitionsSchema = yup.object({
   defaultSec: transitionSecSchema,
   /** Null where a transition takes `defaultSec`. */
@@ -24,11 +27,14 @@ export function TransitionsSheet({
   const { t } = useTranslation();
   const { race, legs, settings } = editor;
   const usualSec = getUsualTransitionSec(race.sport, settings.transitionSec);
+  const hasDefault = settings.transitionSec.length >= MIN_COUNT_WITH_DEFAULT;
   const form = useForm({
     schema: transitionsSchema,
     initialValues: {
       defaultSec: usualSec,
-      overrideSec: settings.transitionSec.map((sec) => (sec === usualSec ? null : sec)),
+      overrideSec: settings.transitionSec.map((sec) =>
+        hasDefault && sec === usualSec ? null : sec,
+      ),
     },
     onSubmit: ({ defaultSec, overrideSec }) =>
       editor
@@ -37,12 +43,14 @@ export function TransitionsSheet({
   });
   return (
     <FormSheet title={t('pacing.transitions.title')} form={form} onClose={onClose}>
-      <DurationField
-        name="defaultSec"
-        scale="minutes"
-        label={t('pacing.transitions.default')}
-        hint={t('pacing.transitions.defaultHint')}
-      />
+      {hasDefault && (
+        <DurationField
+          name="defaultSec"
+          scale="minutes"
+          label={t('pacing.transitions.default')}
+          hint={t('pacing.transitions.defaultHint')}
+        />
+      )}
       {form.values.overrideSec.map((_, index) => (
         <DurationField
           key={index}

@@ -4,25 +4,15 @@ import { bisectLeft, maxIndex } from 'd3-array';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Legend } from '@/components/charts';
-import {
-  Button,
-  Card,
-  CardHeader,
-  Divider,
-  Notice,
-  Row,
-  SegmentedControl,
-  Text,
-} from '@/components/common';
+import { Button, Card, Divider, Notice, Row, SegmentedControl, Text } from '@/components/common';
 import { Select } from '@/components/forms';
 import { useUnits } from '@/i18n/units';
 import { SPACE } from '@/theme';
-import { getPaceTerm, listLegOptions } from '../formatting';
+import { listLegOptions } from '../formatting';
 import type { PacingEditor } from '../usePacingEditor';
 import { PaceChart } from './PaceChart';
-import { hasTenths, SegmentHeader, SegmentRow } from './SegmentRow';
-import { usePaceColors } from './usePaceColors';
+import { formatSegmentTimes } from './segmentFigures';
+import { SegmentHeader, SegmentRow } from './SegmentRow';
 
 const SHOWN_SEGMENT_COUNT = 7;
 const MAX_TAB_COUNT = 4;
@@ -32,7 +22,6 @@ function LegDetail({ editor, leg }: { editor: PacingEditor; leg: PacedLeg }): Re
   const { t } = useTranslation();
   const navigation = useNavigation();
   const units = useUnits();
-  const colors = usePaceColors();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const { race, prediction, isReadOnly } = editor;
   const { legIndex, sport } = leg;
@@ -45,7 +34,9 @@ function LegDetail({ editor, leg }: { editor: PacingEditor; leg: PacedLeg }): Re
     selectedIndex ?? slowestIndex ?? 0,
     SHOWN_SEGMENT_COUNT,
   );
+  const times = formatSegmentTimes(shownSegments, units);
   const defaultWindow = slowestIndex === null ? 'first' : 'slowest';
+  const openCourse = (): void => navigation.navigate('Course', { raceId: race.id, legIndex });
 
   function selectKm(legKm: number): void {
     const endKms = segments.map((segment) => segment.legKm);
@@ -54,31 +45,22 @@ function LegDetail({ editor, leg }: { editor: PacingEditor; leg: PacedLeg }): Re
 
   return (
     <>
-      {hasCourse ? (
-        <Card>
-          <CardHeader
-            title={t(`pacing.chart.titles.${getPaceTerm(sport)}.${units.system}`)}
-            detail={
-              <Legend
-                items={[
-                  { label: t('pacing.chart.slower'), color: colors.slower },
-                  { label: t('pacing.chart.faster'), color: colors.faster },
-                ]}
-              />
-            }
-          />
-          <PaceChart
-            leg={leg}
-            segments={segments}
-            shownSegments={shownSegments}
-            onSelectKm={selectKm}
-          />
-        </Card>
-      ) : (
+      {hasCourse && (
+        <PaceChart
+          leg={leg}
+          segments={segments}
+          shownSegments={shownSegments}
+          onSelectKm={selectKm}
+        />
+      )}
+      {!hasCourse && sport !== 'swim' && (
         <Notice
           message={t('courses.flat', {
             distance: units.formatQuantity('distance', leg.distanceKm, 2),
           })}
+          action={
+            isReadOnly ? undefined : { label: t('pacing.segments.addCourse'), onPress: openCourse }
+          }
         />
       )}
       <Card isFlush>
@@ -88,12 +70,12 @@ function LegDetail({ editor, leg }: { editor: PacingEditor; leg: PacedLeg }): Re
           </Text>
         )}
         <SegmentHeader sport={sport} />
-        {shownSegments.map((segment) => (
+        {shownSegments.map((segment, index) => (
           <SegmentRow
             key={segment.km}
             sport={sport}
             segment={segment}
-            showsTenths={hasTenths(shownSegments)}
+            time={times[index]!}
             isSlowest={segment === slowestSegment}
           />
         ))}
@@ -101,17 +83,19 @@ function LegDetail({ editor, leg }: { editor: PacingEditor; leg: PacedLeg }): Re
         <Row>
           <Button
             fill
+            isCompact
             variant="ghost"
             tone="brand"
             label={t('pacing.segments.all', { count: prediction.splits.length })}
             onPress={() => navigation.navigate('Segments', { raceId: race.id })}
           />
-          {!isReadOnly && (
+          {hasCourse && !isReadOnly && (
             <Button
               fill
+              isCompact
               variant="ghost"
-              label={t(hasCourse ? 'pacing.segments.changeCourse' : 'pacing.segments.addCourse')}
-              onPress={() => navigation.navigate('Course', { raceId: race.id, legIndex })}
+              label={t('pacing.segments.changeCourse')}
+              onPress={openCourse}
             />
           )}
         </Row>

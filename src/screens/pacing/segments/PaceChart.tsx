@@ -10,13 +10,14 @@ import {
   ChartBars,
   ChartFrame,
   ChartLine,
+  Legend,
   type Axis,
   type ChartBar,
   type ChartFrameProps,
 } from '@/components/charts';
-import { Column } from '@/components/common';
+import { Card, CardHeader, Column } from '@/components/common';
 import { useUnits } from '@/i18n/units';
-import { formatPaceFigure, formatSportPace } from '../formatting';
+import { formatPaceFigure, formatSportPace, getPaceTerm } from '../formatting';
 import { usePaceColors } from './usePaceColors';
 
 const INSETS = { left: 54 };
@@ -133,19 +134,32 @@ function PacePanel({
 
 /** A leg's profile above the time that each segment gains or loses against the flat pace. */
 export function PaceChart({ leg, segments, shownSegments, onSelectKm }: PaceChartProps): ReactNode {
+  const { t } = useTranslation();
+  const { system } = useUnits();
+  const colors = usePaceColors();
   const first = shownSegments[0];
   const last = shownSegments.at(-1);
   const band = first && last && shownSegments.length < segments.length && (
     <ChartBand from={first.legKm - first.lengthKm} to={last.legKm} />
   );
+  const legendItems = [
+    { label: t('pacing.chart.slower'), color: colors.slower },
+    { label: t('pacing.chart.faster'), color: colors.faster },
+  ];
   return (
-    <Column gap="sm">
-      <ProfilePanel leg={leg} onScrub={onSelectKm}>
-        {band}
-      </ProfilePanel>
-      <PacePanel leg={leg} segments={segments} onScrub={onSelectKm}>
-        {band}
-      </PacePanel>
-    </Column>
+    <Card>
+      <CardHeader
+        title={t(`pacing.chart.titles.${getPaceTerm(leg.sport)}.${system}`)}
+        detail={<Legend items={legendItems} />}
+      />
+      <Column gap="sm">
+        <ProfilePanel leg={leg} onScrub={onSelectKm}>
+          {band}
+        </ProfilePanel>
+        <PacePanel leg={leg} segments={segments} onScrub={onSelectKm}>
+          {band}
+        </PacePanel>
+      </Column>
+    </Card>
   );
 }

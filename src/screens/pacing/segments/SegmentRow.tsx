@@ -5,13 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TableHeader, TableRow, Text, type TableColumn, type TextProps } from '@/components/common';
 import { useUnits } from '@/i18n/units';
-import {
-  formatGrade,
-  formatPaceFigure,
-  formatSportPace,
-  getGradeSign,
-  getPaceTerm,
-} from '../formatting';
+import { formatGrade, formatSportPace, getGradeSign, getPaceTerm } from '../formatting';
 import { usePaceColors } from './usePaceColors';
 
 interface SegmentTableProps {
@@ -23,11 +17,11 @@ interface SegmentTableProps {
 function useSegmentColumns({ sport, hasPaceColumn }: SegmentTableProps): TableColumn[] {
   const { t } = useTranslation();
   return [
-    { title: t('pacing.segments.distance'), flex: 1.6 },
+    { title: t('pacing.segments.distance'), flex: hasPaceColumn ? 1.3 : 1.5 },
     { title: t('pacing.segments.grade') },
-    ...(hasPaceColumn ? [{ title: t(`pacing.segments.${getPaceTerm(sport)}`), flex: 1.1 }] : []),
-    { title: t('pacing.segments.time'), flex: 1.1 },
-    { title: t('pacing.segments.cumulative'), flex: 1.45 },
+    ...(hasPaceColumn ? [{ title: t(`pacing.segments.${getPaceTerm(sport)}`), flex: 1.25 }] : []),
+    { title: t('pacing.segments.time'), flex: 1.25 },
+    { title: t('pacing.segments.cumulative'), flex: 1.4 },
   ];
 }
 
@@ -39,33 +33,30 @@ function CellText(props: TextProps): ReactNode {
   return <Text variant="label" isTabular maxFontSizeMultiplier={1.2} {...props} />;
 }
 
-interface SegmentRowProps extends SegmentTableProps {
+interface SegmentRowProps {
+  sport: LegSport;
   segment: PacingSegment;
+  /** Without it, the row has no pace column. */
+  pace?: string;
+  time: string;
   isSlowest: boolean;
-  /** Pads a whole second with `.0`, so that it lines up with rows that have tenths. */
-  showsTenths: boolean;
-}
-
-export function hasTenths(segments: readonly PacingSegment[]): boolean {
-  return segments.some(({ timeSec }) => Math.round(timeSec * 10) % 10 !== 0);
 }
 
 export const SegmentRow = memo(function SegmentRow({
+  sport,
   segment,
+  pace,
+  time,
   isSlowest,
-  showsTenths,
-  ...table
 }: SegmentRowProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
   const colors = usePaceColors();
-  const columns = useSegmentColumns(table);
-  const { sport, hasPaceColumn } = table;
+  const columns = useSegmentColumns({ sport, hasPaceColumn: pace !== undefined });
   const grade = formatGrade(segment.gradePct, units);
   const gradeColor = { [-1]: colors.faster, 0: colors.even, 1: colors.slowerText }[
     getGradeSign(segment.gradePct)
   ];
-  const time = formatClockTime(segment.timeSec, 1);
   const cumulative = formatClockTime(segment.elapsedSec);
   const label = t('pacing.segments.row', {
     distance: units.formatQuantity('distance', segment.legKm, 2),
@@ -74,8 +65,6 @@ export const SegmentRow = memo(function SegmentRow({
     time,
     cumulative,
   });
-  const alignFigure = (text: string): string =>
-    showsTenths ? text.replace(/:\d\d$/, '$&.0') : text;
   const cells = [
     <CellText key="distance" weight={400} tone="secondary">
       <CellText weight={700}>{units.formatValue('distance', segment.legKm, 2)}</CellText>
@@ -89,10 +78,8 @@ export const SegmentRow = memo(function SegmentRow({
     <CellText key="grade" color={gradeColor}>
       {grade}
     </CellText>,
-    ...(hasPaceColumn
-      ? [alignFigure(formatPaceFigure(sport, segment.paceSecPerKm, units, 1))]
-      : []),
-    alignFigure(time),
+    ...(pace === undefined ? [] : [pace]),
+    time,
     cumulative,
   ];
   return (

@@ -4,7 +4,7 @@ import {
   type PacedLeg,
   type PacingSegment,
 } from '@taperline/domain/pacing';
-import { formatClockTime } from '@taperline/domain/units';
+import { formatClockTime, type UnitFormatter } from '@taperline/domain/units';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
@@ -12,9 +12,11 @@ import { Row, Screen, ScreenBody, SportIcon, Text, TitleBar } from '@/components
 import { RacePacingLoader } from '@/hooks/raceLoaders';
 import type { RacePacing } from '@/hooks/useRacePrediction';
 import { formatLegName } from '@/i18n/races';
+import { useUnits } from '@/i18n/units';
 import type { ScreenProps } from '@/navigation/routes';
 import { defineStyles, SPACE } from '@/theme';
-import { hasTenths, SegmentHeader, SegmentRow } from './SegmentRow';
+import { formatSegmentPaces } from './segmentFigures';
+import { SegmentHeader, SegmentRow } from './SegmentRow';
 
 /** Enough rows to fill the tallest phone. */
 const INITIAL_ROW_COUNT = 28;
@@ -24,12 +26,13 @@ interface LegSection {
   leg: PacedLeg;
   data: PacingSegment[];
   slowestIndex: number | null;
-  showsTenths: boolean;
+  /** The formatted pace of each segment in `data`. */
+  paces: string[];
   /** Undefined after the last leg. */
   transitionSec: number | undefined;
 }
 
-function listSections(pacing: RacePacing): LegSection[] {
+function listSections(pacing: RacePacing, units: UnitFormatter): LegSection[] {
   const { legs, splits } = predictRace(pacing, pacing.settings);
   return legs.map((leg, legIndex) => {
     const data = splits.filter((segment) => segment.legIndex === legIndex);
@@ -38,7 +41,7 @@ function listSections(pacing: RacePacing): LegSection[] {
       leg,
       data,
       slowestIndex: findSlowestIndex(data),
-      showsTenths: hasTenths(data),
+      paces: formatSegmentPaces(leg.sport, data, units),
       transitionSec: pacing.settings.transitionSec[legIndex],
     };
   });
@@ -80,7 +83,8 @@ function SectionFooter({
 }
 
 function SegmentList({ pacing }: { pacing: RacePacing }): ReactNode {
-  const sections = useMemo(() => listSections(pacing), [pacing]);
+  const units = useUnits();
+  const sections = useMemo(() => listSections(pacing, units), [pacing, units]);
   return (
     <SectionList
       stickySectionHeadersEnabled
@@ -96,10 +100,10 @@ function SegmentList({ pacing }: { pacing: RacePacing }): ReactNode {
       )}
       renderItem={({ item, index, section }) => (
         <SegmentRow
-          hasPaceColumn
           sport={section.leg.sport}
           segment={item}
-          showsTenths={section.showsTenths}
+          pace={section.paces[index]}
+          time={formatClockTime(item.timeSec)}
           isSlowest={index === section.slowestIndex}
         />
       )}
