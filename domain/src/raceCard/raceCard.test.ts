@@ -44,6 +44,20 @@ describe('rows', () => {
     expect(rows.filter(({ kind }) => kind === 'checkpoint')).toMatchObject([{ name: 'Bridge' }]);
   });
 
+  test.each([
+    [true, 300],
+    [false, 0],
+  ])('with includesStops %s, a checkpoint has a stop of %d s', (includesStops, expectedSec) => {
+    const flatLegCheckpoints = [{ ...BRIDGE, stopSec: 300 }];
+    const { rows } = buildRaceCard(predictFlatRace({}, { flatLegCheckpoints, includesStops }));
+    expect(rows.find(({ name }) => name === 'Bridge').stopSec).toBe(expectedSec);
+  });
+
+  test('a finish at night is dark', () => {
+    const prediction = predictFlatRace({ startTime: '20:00', timeZone: 'UTC', lat: 46, lon: 7 });
+    expect(buildRaceCard(prediction).rows.at(-1).isDark).toBe(true);
+  });
+
   test('the end of a leg has the transition that follows it', () => {
     const { rows } = buildRaceCard(predictFlatRace(TRIATHLON, { transitionSec: [240, 120] }));
     expect(rows[0].transitionSec).toBeCloseTo(240);

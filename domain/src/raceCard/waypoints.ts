@@ -16,6 +16,8 @@ export interface Waypoint {
   /** Minutes from the start of the race. */
   cutoffMin?: number | null;
   cutoffMarginSec?: number | null;
+  /** The stop at a checkpoint, if the prediction counts it. */
+  stopSec?: number;
   /** The transition that follows a `legEnd`. */
   transitionSec?: number;
   isDark?: boolean | null;
@@ -79,6 +81,7 @@ function listLegEnds({ legs, finish }: RacePrediction, raceCutoffMin: number | n
           elapsedSec: finish.elapsedSec,
           cutoffMin: raceCutoffMin,
           cutoffMarginSec: finish.cutoffMarginSec,
+          isDark: finish.isDark,
         },
       ];
     }
@@ -106,6 +109,7 @@ export function listWaypoints(
   const checkpoints = selectCheckpoints(prediction).map((checkpoint): Waypoint => ({
     ...checkpoint,
     kind: 'checkpoint',
+    stopSec: prediction.allowanceSec.stops > 0 ? checkpoint.stopSec : 0,
   }));
   const waypoints = sort(
     [

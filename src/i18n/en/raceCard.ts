@@ -1,6 +1,10 @@
 export const raceCard = {
   title: 'Race card',
   summary: 'Splits, cutoffs and fuel on one page',
+  pro: {
+    title: 'Your race on one page',
+    message: 'Splits, cutoffs and fuel for your wrist, your top tube or your crew.',
+  },
   needsPacing: 'Your race card takes its splits from your pacing plan.',
   openPacing: 'Set your pacing',
   needsFuel: 'This card has no fuel yet.',
@@ -12,7 +16,6 @@ export const raceCard = {
   timeColumns: 'Time of day · Race time',
   cutoff: 'Cutoff {{time}}',
   transition: 'Transition {{time}}',
-  dark: 'dark',
   missed: 'too late',
   fuelKey: 'Take each line’s fuel on the way there',
   share: 'Share as image',

@@ -48,7 +48,11 @@ function RaceCardBody({ race }: { race: PlannedRace }): ReactNode {
         />
       )}
       {source.data && !isPro && (
-        <ProNotice title={t('raceCard.title')} message={t('raceCard.summary')} raceId={race.id} />
+        <ProNotice
+          title={t('raceCard.pro.title')}
+          message={t('raceCard.pro.message')}
+          raceId={race.id}
+        />
       )}
     </ScreenBody>
   );
