@@ -13,7 +13,12 @@ export function StackNavigator({ children }: { children: ReactNode }): ReactNode
     <NativeStack.Navigator
       // From iOS 26, a swipe anywhere goes back by default, also on a chart or a map.
       screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-      screenLayout={(screen) => <CrashBoundary>{screen.children}</CrashBoundary>}
+      screenLayout={({ navigation, route, children: screen }) => {
+        const isPushed = navigation.getState().routes[0]?.key !== route.key;
+        return (
+          <CrashBoundary onBack={isPushed ? navigation.goBack : undefined}>{screen}</CrashBoundary>
+        );
+      }}
     >
       {children}
     </NativeStack.Navigator>
