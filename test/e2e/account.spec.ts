@@ -2,9 +2,8 @@ import { buildRecord } from '../support/records';
 import { SAMPLE_WORKOUT } from '../support/sampleFields';
 import { openTab, signInByMail } from './actions';
 import { API_URL, createAccountApi } from './api';
-import { expectAccessible } from './checks';
+import { checkScreen } from './checks';
 import { createEmailAddress, expect, test } from './fixtures';
-import { saveScreenshots } from './screenshots';
 
 async function saveWeight(page, weight) {
   await openTab(page, 'You');
@@ -24,8 +23,7 @@ test('acceptance 1: a new account signs in, passes Onboarding and reaches an emp
 }) => {
   const page = await openPhone();
   await expect(page.getByText('Arrive ready on race day.')).toBeVisible();
-  await expectAccessible(page);
-  await saveScreenshots(page, 'welcome');
+  await checkScreen(page, 'welcome');
 
   await signInByMail(page, createEmailAddress());
 
@@ -44,8 +42,7 @@ test('Onboarding stores imperial answers in metric and shows them again as typed
   await page.getByRole('radio', { name: 'Intermediate' }).click();
   await page.getByRole('textbox', { name: 'Weight' }).fill('160');
   await page.getByRole('textbox', { name: 'Run threshold pace' }).fill('731');
-  await expectAccessible(page);
-  await saveScreenshots(page, 'onboarding');
+  await checkScreen(page, 'onboarding');
   await page.getByRole('button', { name: 'Continue' }).click();
 
   await openTab(page, 'You');
@@ -68,14 +65,16 @@ test('a failed submission scrolls to the first invalid field', async ({ openApp 
   await expect(page.getByRole('alert')).toBeInViewport();
 });
 
-test('an imperial range error gives whole limits', async ({ openApp }) => {
+test('an imperial range error gives whole limits that are in range', async ({ openApp }) => {
   const { page } = await openApp({ profile: null });
   await page.getByRole('radio', { name: /Imperial/ }).click();
   await page.getByRole('textbox', { name: 'Weight' }).fill('16');
+  await page.getByRole('textbox', { name: 'Run threshold pace' }).fill('313');
 
   await page.getByRole('button', { name: 'Continue' }).click();
 
   await expect(page.getByText('Enter 67 to 440.')).toBeVisible();
+  await expect(page.getByText('Enter 3:14 to 24:08.')).toBeVisible();
 });
 
 test('signing in offline shows the retry message', async ({ openPhone }) => {
@@ -88,6 +87,7 @@ test('signing in offline shows the retry message', async ({ openPhone }) => {
 
   await expect(page.getByRole('alert')).toContainText('Check your connection and try again');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await checkScreen(page, 'welcome-offline');
 });
 
 test('an offline edit is counted as waiting and sent on reconnect', async ({ openApp }) => {
@@ -97,7 +97,7 @@ test('an offline edit is counted as waiting and sent on reconnect', async ({ ope
 
   await saveWeight(page, '68');
   await expect(page.getByText('Offline · 1 change waiting')).toBeVisible();
-  await saveScreenshots(page, 'offline');
+  await checkScreen(page, 'you-offline');
 
   await page.context().setOffline(false);
   await expect.poll(() => readServerWeight(api)).toBe(68);
@@ -118,6 +118,7 @@ test('a 401 returns to Welcome, and the next sign-in sends the unsent edit', asy
   });
   await page.context().setOffline(false);
   await expect(page.getByText('Please sign in again')).toBeVisible();
+  await checkScreen(page, 'welcome-expired');
   await signInByMail(page, email);
 
   const renewedApi = await createAccountApi({ email });
@@ -149,7 +150,7 @@ test('a first sync of two pages shows progress and resumes after a restart', asy
 
   await signInByMail(page, email);
   await expect(page.getByText('1,000 of 1,200 items')).toBeVisible();
-  await saveScreenshots(page, 'first-sync');
+  await checkScreen(page, 'first-sync');
   const pullPromise = page.waitForRequest(
     (request) => request.method() === 'GET' && request.url().includes('/sync'),
   );

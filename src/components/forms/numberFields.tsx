@@ -45,11 +45,12 @@ export function QuantityField({
   const decimalCodec = useDecimalCodec();
   const parseText = (text: string): number[] => parseQuantity(text, quantity, units.system);
 
-  /** Shows a converted limit such as 66.139 lb as 67. */
+  /** Shows a converted limit such as 66.139 lb as 67, or 193.1 s/mi as 3:14. */
   function formatLimit(value: number, roundInward: (value: number) => number): string {
     const limit = Number(
       convertToDisplay(quantity, value, units.system).toFixed(MAX_EDITED_DECIMALS),
     );
+    if (isPaceQuantity(quantity)) return formatClockTime(roundInward(limit));
     return decimalCodec.formatValue(
       Math.abs(limit) < MIN_ROUNDED_LIMIT ? limit : roundInward(limit),
     );
@@ -58,6 +59,7 @@ export function QuantityField({
   const codec: NumberCodec = isPaceQuantity(quantity)
     ? {
         parseText,
+        formatLimit,
         formatValue: (value) => units.formatValue(quantity, value),
         malformedMessage: t('forms.errors.minutes'),
       }
