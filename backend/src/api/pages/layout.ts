@@ -50,7 +50,8 @@ export function sendErrorPage(
   reply: FastifyReply,
 ): void {
   const { message } = prepareErrorReply(error, reply);
-  const content = html`<p>Close this page and start again from the app.</p>
-    <p class="error">${message}</p>`;
-  sendPage(reply, renderPage('That did not work', content));
+  // A validation message names a query parameter, which means nothing to an athlete.
+  const reason = error.validation ? 'This link is incomplete or damaged.' : message;
+  const content = html`<p>${reason} Close this page and start again from the app.</p>`;
+  sendPage(reply, renderPage('That didn’t work', content));
 }
