@@ -1,8 +1,7 @@
 import { buildMarathonSeason, buildWorkout } from '../support/trainingRecords';
 import { openTab } from './actions';
-import { expectAccessible } from './checks';
+import { checkScreen } from './checks';
 import { expect, test } from './fixtures';
-import { saveScreenshots } from './screenshots';
 
 test('a workout marked as done adds its estimate to the load', async ({ openApp }) => {
   const { page } = await openApp({ records: [buildWorkout()] });
@@ -25,7 +24,6 @@ test('the Load view charts a season', async ({ openApp }) => {
   await expect(page.getByRole('heading', { name: 'Daily load' })).toBeVisible();
   await expect(page.getByRole('img', { name: /^Daily load.*Highest day: 98/ })).toBeVisible();
   await expect(page.getByRole('img', { name: /^Low \d+%, Moderate 0%, High \d+%/ })).toBeVisible();
-  await expect(page.getByText('At Lakeside Marathon, if you train as planned')).toBeVisible();
-  await saveScreenshots(page, 'load');
-  await expectAccessible(page);
+  await expect(page.getByText('On the start line, if you train as planned')).toBeVisible();
+  await checkScreen(page, 'load-season');
 });

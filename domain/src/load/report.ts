@@ -64,3 +64,11 @@ export function buildLoadReport(
     intensity: computeIntensitySplit(recentSessions, settings),
   };
 }
+
+/** Returns false when every chart of the report is 0 throughout. */
+export function hasAnyLoad({ dailyLoads, history, projection }: LoadReport): boolean {
+  return (
+    dailyLoads.some((day) => day.plannedLoad > 0) ||
+    [...history, ...projection].some((day) => day.fitness > 0)
+  );
+}

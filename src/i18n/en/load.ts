@@ -4,7 +4,9 @@ export const load = {
   plannedToday: '+{{load}} planned today',
   previousWeek: '{{load}} the week before',
   weeklyAverage: '{{load}} a week on average',
-  empty: 'Tick off a workout or import an activity, and your load shows here.',
+  emptyTitle: 'No training load yet',
+  empty: 'Tick off a workout or add an activity, and your load shows here.',
+  addActivity: 'Add your training',
   daily: {
     title: 'Daily load',
     recent: 'Last 7 days',
@@ -14,13 +16,13 @@ export const load = {
   measures: {
     fitness: { name: 'Fitness', meaning: 'The 42-day trend of your daily load.' },
     fatigue: { name: 'Fatigue', meaning: 'The 7-day trend of your daily load.' },
-    form: { name: 'Form', meaning: 'Fitness minus fatigue. Above 0, you’re fresh.' },
+    form: { name: 'Form', meaning: 'Yesterday’s fitness minus fatigue. Above 0, you’re fresh.' },
   },
   trend: {
     measure: 'Trend',
     today: 'Today',
     change: '{{change}} since {{date}}',
-    raceDay: 'At {{name}}, if you train as planned',
+    startLine: 'On the start line, if you train as planned',
   },
   intensity: {
     title: 'Intensity',

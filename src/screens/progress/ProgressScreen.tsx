@@ -20,7 +20,11 @@ export function ProgressScreen({ route, navigation }: ScreenProps<'Progress'>): 
           onChange={(nextView) => navigation.setParams({ view: nextView })}
         />
       </LargeTitleBar>
-      {view === 'load' ? <LoadView /> : <ActivitiesView />}
+      {view === 'load' ? (
+        <LoadView onAddActivity={() => navigation.setParams({ view: 'activities' })} />
+      ) : (
+        <ActivitiesView />
+      )}
     </Screen>
   );
 }

@@ -23,16 +23,13 @@ export function DailyLoadCard({
       ? { value: index, label: formatCalendarDate(date, 'dayMonth') }
       : [],
   );
+  const legendItems = [
+    { label: t('load.daily.recent'), color: colors.brandStroke },
+    { label: t('load.daily.planned'), color: colors.brandStroke, isOutlined: true },
+  ];
   return (
     <Card>
-      <CardHeader title={t('load.daily.title')}>
-        <Legend
-          items={[
-            { label: t('load.daily.recent'), color: colors.brandStroke },
-            { label: t('load.daily.planned'), color: colors.brandStroke, isOutlined: true },
-          ]}
-        />
-      </CardHeader>
+      <CardHeader title={t('load.daily.title')} detail={<Legend items={legendItems} />} />
       <DailyLoadChart
         hasValueAxis
         dailyLoads={dailyLoads}

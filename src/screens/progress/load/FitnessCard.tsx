@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Badge,
   Card,
+  Column,
   Divider,
   Figure,
   FigureRow,
@@ -12,34 +13,38 @@ import {
   Text,
 } from '@/components/common';
 import { formatCalendarDate } from '@/i18n/dates';
-import { FITNESS_MEASURES, FitnessChart, type FitnessMeasure } from './FitnessChart';
+import { FitnessChart } from './FitnessChart';
+import {
+  FITNESS_MEASURES,
+  formatMeasure,
+  formatSignedInteger,
+  type FitnessMeasure,
+} from './fitnessMeasures';
 
-function formatSignedInteger(value: number): string {
-  const rounded = Math.round(value);
-  if (rounded === 0) return '0';
-  return `${rounded > 0 ? '+' : '−'}${Math.abs(rounded)}`;
-}
-
-function formatMeasure(day: DailyFitness, measure: FitnessMeasure): string {
-  return measure === 'form' ? formatSignedInteger(day.form) : String(Math.round(day[measure]));
-}
-
-function RaceDayFigures({
-  raceDay,
-  raceName,
-}: {
-  raceDay: DailyFitness;
+interface StartLineFiguresProps {
+  dayBeforeRace: DailyFitness;
   raceName: string;
-}): ReactNode {
+}
+
+function StartLineFigures({ dayBeforeRace, raceName }: StartLineFiguresProps): ReactNode {
   const { t } = useTranslation();
+  const { fitness, fatigue } = dayBeforeRace;
+  const values = { fitness, fatigue, form: fitness - fatigue };
   const figures = FITNESS_MEASURES.map((measure) => ({
     label: t(`load.measures.${measure}.name`),
-    value: formatMeasure(raceDay, measure),
+    value: formatMeasure(measure, values[measure]),
   }));
   return (
     <>
       <Divider />
-      <Text variant="label">{t('load.trend.raceDay', { name: raceName })}</Text>
+      <Column>
+        <Text variant="strong" numberOfLines={1}>
+          {raceName}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {t('load.trend.startLine')}
+        </Text>
+      </Column>
       <FigureRow figures={figures} />
     </>
   );
@@ -56,11 +61,11 @@ export function FitnessCard({ history, projection, raceName }: FitnessCardProps)
   const [measure, setMeasure] = useState<FitnessMeasure>('fitness');
   const firstDay = history[0];
   const currentDay = history.at(-1);
-  const raceDay = projection.at(-1);
+  const dayBeforeRace = projection.at(-2);
   if (!firstDay || !currentDay) return null;
 
   const name = t(`load.measures.${measure}.name`);
-  const currentValue = formatMeasure(currentDay, measure);
+  const currentValue = formatMeasure(measure, currentDay[measure]);
   const change = Math.round(currentDay[measure]) - Math.round(firstDay[measure]);
   const changeText = t('load.trend.change', {
     change: formatSignedInteger(change),
@@ -98,7 +103,9 @@ export function FitnessCard({ history, projection, raceName }: FitnessCardProps)
       <Text variant="caption" tone="secondary">
         {t(`load.measures.${measure}.meaning`)}
       </Text>
-      {raceDay && raceName ? <RaceDayFigures raceDay={raceDay} raceName={raceName} /> : null}
+      {dayBeforeRace && raceName ? (
+        <StartLineFigures dayBeforeRace={dayBeforeRace} raceName={raceName} />
+      ) : null}
     </Card>
   );
 }

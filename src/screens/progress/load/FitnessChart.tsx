@@ -10,11 +10,8 @@ import {
   ChartRule,
 } from '@/components/charts';
 import { formatCalendarDate } from '@/i18n/dates';
-import { useUnits } from '@/i18n/units';
 import { SPACE, useTheme } from '@/theme';
-
-export const FITNESS_MEASURES = ['fitness', 'fatigue', 'form'] as const;
-export type FitnessMeasure = (typeof FITNESS_MEASURES)[number];
+import { formatMeasure, type FitnessMeasure } from './fitnessMeasures';
 
 const AXIS_STEP = 5;
 
@@ -42,12 +39,15 @@ export function FitnessChart({
 }: FitnessChartProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatNumber } = useUnits();
   const days = [...history, ...projection.slice(1)];
   const points = days.map((day, index) => ({ x: index, y: day[measure] }));
   const todayIndex = history.length - 1;
   const lastIndex = days.length - 1;
-  const yAxis = buildValueAxis(getAxisValues(days, measure), formatNumber, { step: AXIS_STEP });
+  const yAxis = buildValueAxis(
+    getAxisValues(days, measure),
+    (value) => formatMeasure(measure, value),
+    { step: AXIS_STEP },
+  );
   const ticks = days.flatMap(({ date }, index) =>
     index === 0 || index === lastIndex
       ? { value: index, label: formatCalendarDate(date, 'dayMonth') }
