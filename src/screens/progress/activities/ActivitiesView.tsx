@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import {
   Column,
+  FailureMessage,
   ListRow,
   PAGE_CONTENT_STYLE,
   PendingContent,
@@ -72,15 +73,16 @@ export function ActivitiesView(): ReactNode {
   const today = useToday();
   const refresh = usePullToRefresh();
   const [sport, setSport] = useState<ActivitySport>();
-  const [importFile, importState] = useActivityImport();
-  const addActions = useAddActions(importFile);
+  const activityImport = useActivityImport();
+  const addActions = useAddActions(activityImport.importFile);
   const source = useActivityPages(sport);
   const sections = source.data?.pages.flatMap(({ weeks, matchedWorkouts }) =>
     weeks.map((week) => ({ week, matchedWorkouts })),
   );
 
   function loadNextPage(): void {
-    if (source.hasNextPage && !source.isFetching) void source.fetchNextPage();
+    if (source.hasNextPage && !source.isFetching && !source.isFetchNextPageError)
+      void source.fetchNextPage();
   }
 
   function renderEmptyList(): ReactNode {
@@ -100,7 +102,7 @@ export function ActivitiesView(): ReactNode {
   return (
     <ScreenBody isScrollable={false}>
       <ActivityToolbar sport={sport} addActions={addActions} onSportChange={setSport} />
-      <ImportNotice state={importState} />
+      <ImportNotice state={activityImport.state} onDismiss={activityImport.dismissFailure} />
       <FlatList
         key={sport}
         data={sections}
@@ -109,6 +111,11 @@ export function ActivitiesView(): ReactNode {
         initialNumToRender={INITIAL_WEEK_COUNT}
         contentContainerStyle={LIST_CONTENT_STYLE}
         ListEmptyComponent={<Column fill>{renderEmptyList()}</Column>}
+        ListFooterComponent={
+          source.isFetchNextPageError ? (
+            <FailureMessage onRetry={() => void source.fetchNextPage()} />
+          ) : null
+        }
         onEndReached={loadNextPage}
         {...refresh}
       />

@@ -11,7 +11,12 @@ const SIZE_LIMITS = {
   fitMegabytes: MAX_FIT_FILE_BYTES / 1024 ** 2,
 };
 
-export function ImportNotice({ state }: { state: ImportState }): ReactNode {
+interface ImportNoticeProps {
+  state: ImportState;
+  onDismiss: () => void;
+}
+
+export function ImportNotice({ state, onDismiss }: ImportNoticeProps): ReactNode {
   const { t } = useTranslation();
   if (state.status === 'idle') return null;
   return (
@@ -22,7 +27,11 @@ export function ImportNotice({ state }: { state: ImportState }): ReactNode {
           message={t('activities.import.uploading', { fileName: state.fileName })}
         />
       ) : (
-        <Notice tone="error" message={t(`activities.import.errors.${state.code}`, SIZE_LIMITS)} />
+        <Notice
+          tone="error"
+          message={t(`activities.import.errors.${state.code}`, SIZE_LIMITS)}
+          action={{ label: t('common.actions.close'), onPress: onDismiss }}
+        />
       )}
     </View>
   );

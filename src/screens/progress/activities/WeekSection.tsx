@@ -15,7 +15,6 @@ import { CardHeader, Column, Row, RowGroup, SportIcon, Text } from '@/components
 import { describeDistance, formatFigure } from '@/i18n/activities';
 import { formatCalendarDate } from '@/i18n/dates';
 import { useUnits } from '@/i18n/units';
-import { formatWorkoutVolume } from '@/i18n/workouts';
 import { SPACE } from '@/theme';
 import { ActivityRow } from './ActivityRow';
 
@@ -55,7 +54,11 @@ export const WeekSection = memo(function WeekSection({
   today,
 }: WeekSectionProps): ReactNode {
   const { t } = useTranslation();
-  const volume = formatWorkoutVolume({ durationSec: week.durationSec, load: week.load });
+  const { formatNumber } = useUnits();
+  const volume = t('workouts.volume', {
+    duration: formatMinutes(week.durationSec / 60),
+    load: formatNumber(week.load),
+  });
   return (
     <Column gap="xs">
       <CardHeader title={formatWeekTitle(week.startDate, today, t)} detail={volume} />

@@ -22,6 +22,12 @@ export type ImportState =
   | { status: 'uploading'; fileName: string }
   | { status: 'failed'; code: FailureCode };
 
+interface ActivityImport {
+  state: ImportState;
+  importFile: () => Promise<void>;
+  dismissFailure: () => void;
+}
+
 function getFailureCode(error: unknown): FailureCode {
   if (isConnectionError(error)) return 'offline';
   const serverCode = error instanceof RequestError ? error.code : undefined;
@@ -29,7 +35,7 @@ function getFailureCode(error: unknown): FailureCode {
 }
 
 /** Picks and uploads an activity file, and opens the activity if the file held just one. */
-export function useActivityImport(): [importFile: () => Promise<void>, state: ImportState] {
+export function useActivityImport(): ActivityImport {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { http, sync } = useAccount();
@@ -76,5 +82,5 @@ export function useActivityImport(): [importFile: () => Promise<void>, state: Im
     }
   }
 
-  return [importFile, state];
+  return { state, importFile, dismissFailure: () => setState({ status: 'idle' }) };
 }
