@@ -25,9 +25,9 @@ export function formatActivitySource(source: ActivitySource): string {
 
 type Span = Pick<Activity, 'sport' | 'distanceM' | 'durationSec'>;
 
-/** Returns null when `span` has no distance. */
+/** Returns null when `distanceM` is 0. */
 export function describeDistance(
-  { sport, distanceM }: Span,
+  { sport, distanceM }: Omit<Span, 'durationSec'>,
   units: UnitFormatter,
   fractionDigits = 2,
 ): FigureText | null {
@@ -46,5 +46,5 @@ export function describeSpeed(span: Span, units: UnitFormatter): FigureText | nu
 }
 
 export function formatFigure(figure: FigureText | null): string | null {
-  return figure && `${figure.value} ${figure.unit}`;
+  return figure && `${figure.value}\u00a0${figure.unit}`;
 }

@@ -5,9 +5,8 @@ import { addNoise, buildRawSamples, buildTempoSamples } from '../support/recordi
 import { getRelativeDate } from '../support/records';
 import { buildWorkout } from '../support/trainingRecords';
 import { openTab, pickDate, pickFile } from './actions';
-import { expectAccessible } from './checks';
+import { checkScreen } from './checks';
 import { expect, test } from './fixtures';
-import { saveScreenshots } from './screenshots';
 
 const YESTERDAY = getRelativeDate(-1);
 const START = { startTime: new Date(`${YESTERDAY}T06:42`).toISOString() };
@@ -35,56 +34,43 @@ test('an imported run is analysed and matched, and opens again offline', async (
   const { page } = await openApp({ profile: THRESHOLDS, records: [buildTempoWorkout(YESTERDAY)] });
   await openActivities(page);
   await expect(page.getByText('No activities yet')).toBeVisible();
-  await saveScreenshots(page, 'activities-empty');
+  await checkScreen(page, 'activities-empty');
 
   await importFile(page, 'tempo.tcx', TEMPO_TCX);
   await expect(page.getByRole('heading', { name: 'Tempo 3 × 10 min' })).toBeVisible();
   await expect(page.getByText('6:42 · from a file')).toBeVisible();
   await expect(page.getByText(/^Intervals 5:0[01] · 5:0[01] · 5:0[01]/)).toBeVisible();
-  await expectAccessible(page);
-  await saveScreenshots(page, 'activity');
+  await checkScreen(page, 'activity');
 
   await page.getByRole('img', { name: /^Pace over time/ }).click();
   await expect(page.getByText(/\/km at \d\d:\d\d/)).toBeVisible();
   await expect(page.getByText(/bpm at \d\d:\d\d/)).toBeVisible();
-  await saveScreenshots(page, 'activity-cursor');
-  await getButton(page, 'Interval details').scrollIntoViewIfNeeded();
-  await saveScreenshots(page, 'activity-splits');
-  await getButton(page, 'Delete activity').scrollIntoViewIfNeeded();
-  await saveScreenshots(page, 'activity-details');
+  await checkScreen(page, 'activity-cursor');
 
   await getButton(page, 'Back').click();
   await page.context().setOffline(true);
   await getButton(page, 'Tempo 3 × 10 min').click();
   await getButton(page, 'Interval details').click();
   await expect(page.getByLabel(/^Hard effort/)).toHaveCount(3);
-  await expectAccessible(page);
-  await saveScreenshots(page, 'activity-intervals');
+  await checkScreen(page, 'activity-intervals');
 });
 
-test('a long ride fits a small phone in imperial units', async ({ openApp }) => {
+test('a long ride is scored from power and shown in imperial units', async ({ openApp }) => {
   const hour = [
     { durationSec: 2700, speed: 8.3, power: 170, hr: 132 },
     { durationSec: 900, speed: 9.8, power: 245, hr: 161 },
   ];
   const samples = addNoise(buildRawSamples(...hour, ...hour, ...hour, ...hour));
-  const { page } = await openApp({
-    profile: { ...THRESHOLDS, units: 'imperial' },
-    contextOptions: { viewport: { width: 320, height: 640 } },
-  });
+  const { page } = await openApp({ profile: { ...THRESHOLDS, units: 'imperial' } });
   await openActivities(page);
-  await saveScreenshots(page, 'activities-small');
 
   await importFile(page, 'ride.tcx', buildTcx([samples], { ...START, sport: 'Biking' }));
 
   await expect(page.getByText('77.62 mi', { exact: true }).last()).toBeVisible();
   await expect(page.getByRole('img', { name: /^Power over time/ })).toBeVisible();
-  await saveScreenshots(page, 'ride');
-  await page.getByRole('heading', { name: 'Elevation' }).scrollIntoViewIfNeeded();
-  await saveScreenshots(page, 'ride-power');
-  await page.getByRole('heading', { name: '2 mi splits' }).scrollIntoViewIfNeeded();
-  await saveScreenshots(page, 'ride-splits');
+  await expect(page.getByRole('img', { name: '38 splits' })).toContainText(/10\s*20\s*30.*70/);
   await expect(page.getByText(/^From power, at \d+% of your FTP/)).toBeVisible();
+  await checkScreen(page, 'activity-ride');
 });
 
 test('a damaged file stores nothing, and a repeated one adds nothing', async ({ openApp }) => {
@@ -94,6 +80,7 @@ test('a damaged file stores nothing, and a repeated one adds nothing', async ({ 
 
   await importFile(page, 'run.gpx', gpx.slice(0, 5000));
   await expect(page.getByText('This file is damaged or cut short.')).toBeVisible();
+  await checkScreen(page, 'import-refused');
   expect(await api.listRecords('activity')).toHaveLength(0);
 
   await importFile(page, 'run.gpx', gpx);
@@ -112,13 +99,12 @@ test('an activity logged offline marks its workout as done, and syncs', async ({
   await pickDate(getButton(page, /^Date/), YESTERDAY);
   await page.getByLabel('Minutes').fill('50');
   await page.getByLabel('Distance').fill('10');
-  await expectAccessible(page);
-  await saveScreenshots(page, 'activity-form');
+  await checkScreen(page, 'activity-form');
   await getButton(page, 'Save').click();
   await getButton(page, 'Easy run').click();
   await expect(getButton(page, 'Matched')).toBeVisible();
   await expect(page.getByText('5:00 /km')).toBeVisible();
-  await saveScreenshots(page, 'activity-manual');
+  await checkScreen(page, 'activity-manual');
 
   await page.context().setOffline(false);
   await expect.poll(() => api.listRecords('activity')).toHaveLength(1);
@@ -140,8 +126,7 @@ test('the list filters by sport and loads older weeks on scrolling', async ({ op
   });
   await openActivities(page);
   await expect(page.getByRole('heading', { name: 'Last week' })).toBeVisible();
-  await expectAccessible(page);
-  await saveScreenshots(page, 'activities');
+  await checkScreen(page, 'activities-weeks');
 
   await page.getByRole('heading', { name: 'This week' }).hover();
   await expect(async () => {

@@ -19,6 +19,7 @@ export function ActivityLoader({ activityId, children }: ActivityLoaderProps): R
       title={t('activities.title')}
       missingMessage={t('activities.missing')}
       source={source}
+      skeletonHeights={[60, 72, 290]}
     />
   );
 }

@@ -5,6 +5,7 @@ import { formatClockTime } from '@taperline/domain/units';
 import { getMetricQuantity } from '@taperline/domain/zones';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ShareBar, Swatch } from '@/components/charts';
 import { Card, CardHeader, Column, Row, Text } from '@/components/common';
 import { useZoneSettings } from '@/hooks';
@@ -47,7 +48,7 @@ function ZoneCard({
       />
       <Row wrap gap="xs" justify="space-between">
         {zones.map(({ name, color, value, share }) => (
-          <Column key={name} accessible>
+          <Column key={name} accessible style={styles.zone}>
             <Row gap="xs">
               <Swatch color={color} />
               <Text variant="micro" tone="secondary">
@@ -87,3 +88,6 @@ export function ZoneCards({
     <ZoneCard key={distribution.metric} sport={sport} distribution={distribution} />
   ));
 }
+
+// The minimum width aligns the zones of one card with those of the next.
+const styles = StyleSheet.create({ zone: { minWidth: 44 } });

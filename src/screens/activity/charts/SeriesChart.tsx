@@ -10,7 +10,8 @@ import type { ChartQuantity, ChartSeries } from './chartSeries';
 
 const PLOT_HEIGHT = 96;
 const TIME_LABEL_HEIGHT = 14;
-const PLOT_INSETS = { left: 38 };
+/** Aligns the stacked charts, and fits an elevation of five digits. */
+const PLOT_INSETS = { left: 44 };
 
 export interface Cursor {
   sampleIndex: number;

@@ -50,6 +50,7 @@ export function MatchCard({ activity, workout, onChange }: MatchCardProps): Reac
     <Card isFlush>
       <ListRow
         title={workout.title}
+        maxTitleLineCount={2}
         hint={t('activities.match.plannedFor', { date: formatCalendarDate(workout.date) })}
         leading={<SportDisc sport={workout.sport} />}
         trailing={

@@ -54,6 +54,7 @@ export function MatchSheet({ activity, workout, onClose }: MatchSheetProps): Rea
           <ListRow
             key={option.id}
             title={option.title}
+            maxTitleLineCount={2}
             hint={joinFacts(formatCalendarDate(option.date), formatMinutes(option.estDurationMin))}
             leading={<SportDisc sport={option.sport} />}
             onPress={() => selectWorkout(option)}

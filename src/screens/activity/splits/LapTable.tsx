@@ -1,16 +1,17 @@
-import type { Interval } from '@taperline/domain/analysis';
+import { computeAverageSpeed, type Interval } from '@taperline/domain/analysis';
 import type { ActivitySport, Lap } from '@taperline/domain/records';
 import {
+  convertSpeed,
   convertToDisplay,
   formatClockTime,
   getSpeedQuantity,
+  type Quantity,
   type UnitFormatter,
 } from '@taperline/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { TableHeader, TableRow, type TableColumn } from '@/components/common';
-import { describeSpeed } from '@/i18n/activities';
 import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
 
@@ -24,16 +25,36 @@ interface LapColumn extends TableColumn {
 const INITIAL_ROW_COUNT = 24;
 const EMPTY_CELL = '–';
 
-/** Keeps trailing zeros, so that the column lines up. */
+/** Keeps trailing zeros, so that a column lines up. */
+function formatFixedValue(
+  quantity: Quantity,
+  storedValue: number,
+  decimals: number,
+  units: UnitFormatter,
+): string {
+  const value = convertToDisplay(quantity, storedValue, units.system);
+  return value.toFixed(decimals).replace('.', units.decimalSeparator);
+}
+
 function formatLapDistance(
   { distanceM }: Lap,
   sport: ActivitySport,
   units: UnitFormatter,
 ): string | undefined {
   if (distanceM === 0) return undefined;
-  if (sport === 'swim') return units.formatValue('swimDistance', distanceM);
-  const distance = convertToDisplay('distance', distanceM / 1000, units.system);
-  return distance.toFixed(2).replace('.', units.decimalSeparator);
+  return sport === 'swim'
+    ? units.formatValue('swimDistance', distanceM)
+    : formatFixedValue('distance', distanceM / 1000, 2, units);
+}
+
+function formatLapSpeed(lap: Lap, sport: ActivitySport, units: UnitFormatter): string | undefined {
+  const speedMps = computeAverageSpeed(lap);
+  if (speedMps === null) return undefined;
+  const quantity = getSpeedQuantity(sport);
+  const value = convertSpeed(sport, speedMps);
+  return quantity === 'speed'
+    ? formatFixedValue(quantity, value, 1, units)
+    : units.formatValue(quantity, value);
 }
 
 /** Returns the columns for which at least one of `laps` has a value. */
@@ -56,7 +77,7 @@ function useLapColumns(laps: readonly Lap[], sport: ActivitySport): LapColumn[] 
     {
       title: units.getSymbol(getSpeedQuantity(sport)),
       flex: 1.2,
-      formatCell: (lap) => describeSpeed({ ...lap, sport }, units)?.value,
+      formatCell: (lap) => formatLapSpeed(lap, sport, units),
     },
     { title: units.getSymbol('heartRate'), formatCell: (lap) => formatReading(lap.avgHr) },
     { title: units.getSymbol('power'), formatCell: (lap) => formatReading(lap.avgPowerW) },

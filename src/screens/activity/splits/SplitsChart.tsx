@@ -11,7 +11,7 @@ import {
   ChartLabel,
   useMeasuredWidth,
 } from '@/components/charts';
-import { describeSpeed, formatFigure } from '@/i18n/activities';
+import { describeDistance, describeSpeed, formatFigure } from '@/i18n/activities';
 import { useUnits } from '@/i18n/units';
 import { applyOpacity, useTheme } from '@/theme';
 
@@ -39,34 +39,37 @@ export function SplitsChart({
     x: index,
     y: computeAverageSpeed(split) ?? 0,
     color: index === fastestIndex ? colors.brandStroke : applyOpacity(colors.brandStroke, 0.32),
-    figure: describeSpeed({ ...split, sport }, units),
+    speed: describeSpeed({ ...split, sport }, units),
   }));
   const [slowestMps = 0, fastestMps = 0] = extent(bars, ({ y }) => y);
   const fitsAllLabels = width >= bars.length * MIN_LABELLED_BAR_WIDTH;
-  const splitTicks = ticks(1, bars.length, fitsAllLabels ? bars.length : 6)
+  const distanceTicks = ticks(1, bars.length, fitsAllLabels ? bars.length : 6)
     .filter(Number.isInteger)
-    .map((number) => ({ value: number - 1, label: String(number) }));
+    .map((splitCount) => {
+      const distanceM = splitCount * splits[0]!.distanceM;
+      return { value: splitCount - 1, label: describeDistance({ sport, distanceM }, units)!.value };
+    });
 
   return (
     <View onLayout={onLayout}>
       <ChartFrame
         label={t('activities.splits.label', {
           count: bars.length,
-          fastest: formatFigure(bars[fastestIndex]?.figure ?? null),
+          fastest: formatFigure(bars[fastestIndex]?.speed ?? null),
         })}
         height={CHART_HEIGHT}
-        xAxis={buildIndexAxis(bars.length, splitTicks)}
+        xAxis={buildIndexAxis(bars.length, distanceTicks)}
         yAxis={{ domain: [slowestMps * BASELINE_SPEED_SHARE, fastestMps] }}
         insets={PLOT_INSETS}
         overlay={bars
           .filter(({ x }) => fitsAllLabels || x === fastestIndex)
-          .map(({ x, y, figure }) => (
+          .map(({ x, y, speed }) => (
             <ChartLabel
               key={x}
               isEmphasized
               x={x}
               y={y}
-              text={figure?.value ?? ''}
+              text={(fitsAllLabels ? speed?.value : formatFigure(speed)) ?? ''}
               tone={x === fastestIndex ? 'brand' : 'default'}
             />
           ))}
