@@ -1,8 +1,7 @@
 import { buildRecord, getRelativeDate } from '../support/records';
 import { SAMPLE_RACE } from '../support/sampleFields';
-import { expectAccessible } from './checks';
+import { checkScreen } from './checks';
 import { expect, test } from './fixtures';
-import { saveScreenshots } from './screenshots';
 
 async function openPaywall(openApp, options = {}) {
   const race = buildRecord('plannedRace', {
@@ -25,8 +24,7 @@ test('acceptance 3: a free athlete who opens Pacing sees the paywall and gets no
   const { page, api, headline } = await openPaywall(openApp);
 
   await expect(headline).toBeVisible();
-  await expectAccessible(page);
-  await saveScreenshots(page, 'paywall');
+  await checkScreen(page, 'paywall');
   expect(await api.listRecords('pacingPlan')).toEqual([]);
 });
 

@@ -19,6 +19,15 @@ import { ProFeatureList } from './ProFeatureList';
 import { PurchaseActions } from './PurchaseActions';
 
 const MAX_HEADLINE_NAME_LENGTH = 36;
+/** A longer word would be broken across two lines of a 320 dp screen. */
+const MAX_HEADLINE_WORD_LENGTH = 16;
+
+function fitsHeadline(raceName: string): boolean {
+  return (
+    raceName.length <= MAX_HEADLINE_NAME_LENGTH &&
+    raceName.split(/[ -]/).every((word) => word.length <= MAX_HEADLINE_WORD_LENGTH)
+  );
+}
 
 function PaywallHeadline({ raceId }: { raceId: string | null }): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +35,7 @@ function PaywallHeadline({ raceId }: { raceId: string | null }): ReactNode {
   const race = useRecord('plannedRace', raceId).data;
   const dayCount = race ? countDaysBetween(today, race.date) : -1;
   const isUpcoming = dayCount >= 0;
-  const isNameShown = race && isUpcoming && race.name.length <= MAX_HEADLINE_NAME_LENGTH;
+  const isNameShown = race && isUpcoming && fitsHeadline(race.name);
   return (
     <Column gap="sm">
       <Text variant={isNameShown ? 'headline' : 'display'} role="heading">

@@ -16,10 +16,12 @@ export function PurchaseActions(): ReactNode {
   }
 
   if (!isAvailable) return <Notice message={t('subscription.unavailable')} />;
+  // An unconfirmed purchase has been paid for, so it must not be offered again.
+  const isUnconfirmed = failure === 'unconfirmed';
   return (
     <>
       {failure && <Notice tone="error" message={t(`subscription.failures.${failure}`)} />}
-      {!isPro && (
+      {!isPro && !isUnconfirmed && (
         <Button
           isLarge
           label={t('subscription.purchase')}
@@ -28,7 +30,7 @@ export function PurchaseActions(): ReactNode {
         />
       )}
       <Button
-        variant="ghost"
+        variant={isUnconfirmed ? 'brand' : 'ghost'}
         label={t('subscription.restore')}
         isBusy={runningAction === 'restore'}
         onPress={() => unlockPro('restore')}

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Screen, ScreenBody, TitleBar } from '@/components/common';
-import { useIsPro, usePullToRefresh } from '@/hooks';
-import { useSubscriptionLabel } from '@/hooks/useSubscriptionLabel';
+import { usePullToRefresh } from '@/hooks';
+import { useSubscription } from '@/hooks/useSubscription';
 import type { ScreenProps } from '@/navigation/routes';
 import { ProFeatureList } from './ProFeatureList';
 import { PurchaseActions } from './PurchaseActions';
 
 export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>): ReactNode {
   const { t } = useTranslation();
-  const isPro = useIsPro();
-  const label = useSubscriptionLabel();
+  const { status, label } = useSubscription();
   const refresh = usePullToRefresh();
   return (
     <Screen>
@@ -18,9 +17,9 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>):
       <ScreenBody refresh={refresh} footer={<PurchaseActions />}>
         <RowGroup>
           <ListRow
-            icon={isPro ? 'star' : 'star-outline'}
+            icon={status === 'active' ? 'star' : 'star-outline'}
             title={label}
-            hint={t(isPro ? 'subscription.afterExpiry' : 'subscription.pitch')}
+            hint={t(`subscription.statusHints.${status}`)}
           />
         </RowGroup>
         <ProFeatureList />

@@ -42,6 +42,15 @@ test('a purchase that the server does not confirm unlocks nothing', async () => 
   expect(await screen.findByText(/We couldn’t confirm your purchase/)).toBeOnTheScreen();
 });
 
+test('an unconfirmed purchase is not offered again', async () => {
+  const { user } = await openPaywall(createBilling({ purchase: async () => PRO_STATUS }));
+
+  await user.press(await screen.findByRole('button', { name: 'Upgrade to Pro' }));
+  await screen.findByText(/We couldn’t confirm your purchase/);
+
+  expect(screen.queryByRole('button', { name: 'Upgrade to Pro' })).toBeNull();
+});
+
 test('a restore with no purchase stays on the paywall with a message', async () => {
   const { user } = await openPaywall(createBilling({}));
 

@@ -10,7 +10,7 @@ import {
 } from '@/components/common';
 import { usePullToRefresh } from '@/hooks';
 import { useSignOut } from '@/hooks/useSignOut';
-import { useSubscriptionLabel } from '@/hooks/useSubscriptionLabel';
+import { useSubscription } from '@/hooks/useSubscription';
 import type { ScreenProps } from '@/navigation/routes';
 import { DeleteAccountRow, ExportRow } from './AccountDataRows';
 import { ConnectionsSection } from './connections/ConnectionsSection';
@@ -22,7 +22,7 @@ export function YouScreen({ navigation }: ScreenProps<'You'>): ReactNode {
   const { t } = useTranslation();
   const refresh = usePullToRefresh();
   const signOut = useSignOut();
-  const subscriptionLabel = useSubscriptionLabel();
+  const subscription = useSubscription();
   const syncLabel = useSyncLabel();
   return (
     <Screen>
@@ -43,7 +43,7 @@ export function YouScreen({ navigation }: ScreenProps<'You'>): ReactNode {
           <ListRow
             icon="star-outline"
             title={t('subscription.title')}
-            value={subscriptionLabel}
+            value={subscription.label}
             onPress={() => navigation.navigate('Subscription')}
           />
           <ListRow

@@ -4,12 +4,18 @@ import { formatCalendarDate } from '@/i18n/dates';
 import { useSession } from '@/stores/session';
 import { useIsPro } from './useClock';
 
-/** Returns the state of the subscription in words, with its end date if it has one. */
-export function useSubscriptionLabel(): string {
+interface Subscription {
+  status: 'free' | 'active' | 'expired';
+  /** The status in words, with the end date if there is one. */
+  label: string;
+}
+
+export function useSubscription(): Subscription {
   const { t } = useTranslation();
   const isPro = useIsPro();
   const expiresAt = useSession((state) => state.session?.account.proExpiresAt);
-  if (!expiresAt) return t('subscription.status.free');
+  if (!expiresAt) return { status: 'free', label: t('subscription.status.free') };
+  const status = isPro ? 'active' : 'expired';
   const date = formatCalendarDate(getLocalDate(new Date(expiresAt)), 'dayMonthYear');
-  return t(isPro ? 'subscription.status.active' : 'subscription.status.expired', { date });
+  return { status, label: t(`subscription.status.${status}`, { date }) };
 }
