@@ -3,6 +3,7 @@ import { removesDataOnDisconnect, type ConnectionAction } from '@taperline/domai
 import type { Provider } from '@taperline/domain/records';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '@/components/common';
+import { useUnits } from '@/i18n/units';
 import {
   deleteConnection,
   fetchConnections,
@@ -37,6 +38,7 @@ export function useProviderAction(
   provider: Provider,
 ): [runAction: (action: ProviderAction) => Promise<void>, isRunning: boolean] {
   const { t } = useTranslation();
+  const { formatNumber } = useUnits();
   const { http } = useAccount();
   const queryClient = useQueryClient();
   const { connectProvider } = useConnectionFlow();
@@ -50,7 +52,11 @@ export function useProviderAction(
     const isConfirmed = await requestConfirmation({
       title: t('connections.disconnectTitle', textValues),
       message: removesActivities
-        ? t('connections.disconnectRemoves', { ...textValues, count })
+        ? t('connections.disconnectRemoves', {
+            ...textValues,
+            count,
+            countText: formatNumber(count),
+          })
         : t('connections.disconnectKeeps'),
       confirmLabel: t('connections.actions.disconnect'),
       isDestructive: removesActivities,

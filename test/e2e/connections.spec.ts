@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import { openTab } from './actions';
-import { expectAccessible } from './checks';
+import { checkScreen } from './checks';
 import { expect, test } from './fixtures';
-import { saveScreenshots } from './screenshots';
 
 const IMPORT_TIMEOUT = { timeout: 60_000 };
 
@@ -41,19 +40,17 @@ test('acceptance 10: syncing Strava twice duplicates no activity', async ({ open
   expect(await api.listRecords('activity')).toHaveLength(activityCount);
   await expect(page.getByText(/^Synced /)).toBeVisible();
   await expect(page.getByText(`${activityCount} activities imported`)).toBeVisible();
-  await expectAccessible(page);
-  await saveScreenshots(page, 'connections');
+  await checkScreen(page, 'connections-synced');
 });
 
 test('disconnecting Strava says how many activities it removes', async ({ openApp }) => {
   const { page, api, activityCount } = await connectStrava(openApp);
   await page.getByRole('button', { name: 'Back' }).click();
   await openTab(page, 'You');
-  await saveScreenshots(page, 'you-connected');
 
   await page.getByRole('button', { name: 'Disconnect Strava' }).click();
   await expect(page.getByText(`This removes ${activityCount} activities`)).toBeVisible();
-  await saveScreenshots(page, 'disconnect');
+  await checkScreen(page, 'disconnect');
   await page.getByRole('button', { name: 'Disconnect', exact: true }).click();
 
   await expect(page.getByRole('button', { name: 'Connect with Strava' })).toBeVisible();

@@ -129,7 +129,7 @@ const useStyles = defineStyles((colors) => ({
   text: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   label: { flexShrink: 1, textAlign: 'center' },
   large: { minHeight: 56 },
-  compact: { minWidth: 96, minHeight: 44, paddingHorizontal: SPACE.md },
+  compact: { minWidth: 92, minHeight: 44, paddingHorizontal: SPACE.md },
   fill: { flex: 1, paddingHorizontal: SPACE.sm },
   brand: { backgroundColor: colors.brand },
   surface: { backgroundColor: colors.input },

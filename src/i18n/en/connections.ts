@@ -7,6 +7,7 @@ export const connections = {
   manage: 'Manage connections',
   loadFailed: 'We couldn’t load your connections. Check that you’re online.',
   offline: 'You’re offline. This is the last status that we saw.',
+  refreshFailed: 'We couldn’t check just now. This is the last status that we saw.',
   providers: { strava: 'Strava', suunto: 'Suunto', oura: 'Oura', wahoo: 'Wahoo' },
   descriptions: {
     strava: 'Activities with their graphs and laps. Powered by Strava.',
@@ -30,6 +31,8 @@ export const connections = {
     sync: 'Sync now with {{provider}}',
   },
   status: {
+    loading: 'Checking…',
+    unknown: 'Couldn’t check',
     unavailable: 'Unavailable',
     disconnected: 'Not connected',
     connected: 'Connected',
@@ -56,7 +59,7 @@ export const connections = {
   },
   nextTry: 'Next try: {{time}}.',
   activityCount_one: '{{count}} activity imported',
-  activityCount_other: '{{count}} activities imported',
+  activityCount_other: '{{countText}} activities imported',
   failedActivities_one: 'We couldn’t read {{count}} activity. We keep trying for a week.',
   failedActivities_other: 'We couldn’t read {{count}} activities. We keep trying for a week.',
   connected: '{{provider}} is connected. Your activities are on their way.',
@@ -68,5 +71,5 @@ export const connections = {
   disconnectRemoves_one:
     'This removes {{count}} activity from Taperline, as {{provider}}’s terms require. Done workouts, race results and copies from other sources stay. Connect again to bring it back.',
   disconnectRemoves_other:
-    'This removes {{count}} activities from Taperline, as {{provider}}’s terms require. Done workouts, race results and copies from other sources stay. Connect again to bring them back.',
+    'This removes {{countText}} activities from Taperline, as {{provider}}’s terms require. Done workouts, race results and copies from other sources stay. Connect again to bring them back.',
 };

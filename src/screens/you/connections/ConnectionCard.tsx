@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Notice, Row, Text } from '@/components/common';
 import { useToday } from '@/hooks';
+import { useUnits } from '@/i18n/units';
 import { SPACE } from '@/theme';
 import { ConnectionRow } from './ConnectionRow';
-import { describeError } from './formatting';
+import { describeError, describeStatus } from './formatting';
 import { ProviderActionButton } from './ProviderActionButton';
 
 function ConnectionActions({ connection }: { connection: Connection }): ReactNode {
@@ -35,17 +36,24 @@ function ConnectionActions({ connection }: { connection: Connection }): ReactNod
 
 export function ConnectionCard({ connection }: { connection: Connection }): ReactNode {
   const { t } = useTranslation();
+  const { formatNumber } = useUnits();
+  const today = useToday();
   const { provider, status, activityCount, failedActivityCount } = connection;
-  const errorMessage = describeError(connection, useToday());
+  const errorMessage = describeError(connection, today);
   return (
     <Card isFlush style={styles.card}>
-      <ConnectionRow connection={connection} />
+      <ConnectionRow provider={provider} status={describeStatus(connection, today)} />
       <Column gap="md" style={styles.body}>
         <Text variant="caption" tone="secondary">
           {t(`connections.descriptions.${provider}`)}
         </Text>
         {activityCount > 0 && (
-          <Text variant="label">{t('connections.activityCount', { count: activityCount })}</Text>
+          <Text variant="label">
+            {t('connections.activityCount', {
+              count: activityCount,
+              countText: formatNumber(activityCount),
+            })}
+          </Text>
         )}
         {errorMessage ? (
           <Notice tone={status === 'error' ? 'error' : 'warning'} message={errorMessage} />

@@ -1,10 +1,8 @@
-import type { Connection } from '@taperline/domain/connections';
 import type { Provider } from '@taperline/domain/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Text, type IconName } from '@/components/common';
-import { useToday } from '@/hooks';
-import { describeStatus } from './formatting';
+import type { StatusLabel } from './formatting';
 
 const PROVIDER_ICONS: Record<Provider, IconName> = {
   strava: 'pulse-outline',
@@ -14,17 +12,17 @@ const PROVIDER_ICONS: Record<Provider, IconName> = {
 };
 
 interface ConnectionRowProps {
-  connection: Connection;
+  provider: Provider;
+  status: StatusLabel;
   trailing?: ReactNode;
 }
 
-export function ConnectionRow({ connection, trailing }: ConnectionRowProps): ReactNode {
+export function ConnectionRow({ provider, status, trailing }: ConnectionRowProps): ReactNode {
   const { t } = useTranslation();
-  const status = describeStatus(connection, useToday());
   return (
     <ListRow
-      icon={PROVIDER_ICONS[connection.provider]}
-      title={t(`connections.providers.${connection.provider}`)}
+      icon={PROVIDER_ICONS[provider]}
+      title={t(`connections.providers.${provider}`)}
       hint={
         <Text variant="caption" tone={status.tone} aria-live="polite">
           {status.text}

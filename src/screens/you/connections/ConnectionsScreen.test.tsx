@@ -1,9 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser';
 import { openLink } from '../../../../test/app/actions';
+import { buildErrorResponse } from '../../../../test/app/fakeApi';
 import { renderApp } from '../../../../test/app/renderApp';
 
 const AUTHORIZATION_URL = 'http://localhost:4000/connections/strava/authorize?state=abc';
+const YOU_ROUTE = { name: 'Tabs', params: { screen: 'YouTab' } };
 
 const CONNECTED_STRAVA = {
   provider: 'strava',
@@ -89,15 +91,29 @@ it('offers no action for an unavailable provider', async () => {
 });
 
 it('shows the last known status when offline', async () => {
-  const { server, user } = await renderConnections(
-    {},
-    { name: 'Tabs', params: { screen: 'YouTab' } },
-  );
-  await screen.findByText('Strava');
+  const { server, user } = await renderConnections({}, YOU_ROUTE);
+  await screen.findByText(/^Synced /);
   server.isOffline = true;
   await user.press(screen.getByText('Manage connections'));
   await screen.findByText(/the last status that we saw/);
   expect(screen.getByText('42 activities imported')).toBeOnTheScreen();
+});
+
+it('marks the status as outdated after a server error', async () => {
+  const { server, user } = await renderConnections({}, YOU_ROUTE);
+  await screen.findByText(/^Synced /);
+  server.handlers['GET /connections'] = () => buildErrorResponse(503, 'unavailable');
+
+  await user.press(screen.getByText('Manage connections'));
+
+  expect(await screen.findByText(/^We couldn’t check just now/)).toBeOnTheScreen();
+});
+
+it('lists every provider on You when no status can be loaded', async () => {
+  const handlers = { 'GET /connections': () => buildErrorResponse(503, 'unavailable') };
+  await renderApp({ route: YOU_ROUTE, handlers });
+
+  expect(await screen.findAllByText('Couldn’t check')).toHaveLength(4);
 });
 
 it('links a Wahoo connection to the athlete’s Wahoo account', async () => {

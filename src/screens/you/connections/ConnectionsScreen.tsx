@@ -23,18 +23,25 @@ export function ConnectionsScreen({ navigation }: ScreenProps<'Connections'>): R
     <Screen>
       <TitleBar title={t('connections.title')} onBack={navigation.goBack} />
       <ScreenBody refresh={{ refreshing, onRefresh }}>
+        <Text tone="secondary">
+          {t('connections.intro', { dayCount: INITIAL_IMPORT_DAY_COUNT })}
+        </Text>
         <AsyncContent
           source={connectionList}
-          skeletonHeights={[60, 160, 160, 160]}
+          skeletonHeights={[160, 160, 160, 160]}
           errorMessage={t('connections.loadFailed')}
         >
           {({ connections, isFromCache }) => (
             <>
-              <Text tone="secondary">
-                {t('connections.intro', { dayCount: INITIAL_IMPORT_DAY_COUNT })}
-              </Text>
               {isFromCache && (
                 <Notice icon="cloud-offline-outline" message={t('connections.offline')} />
+              )}
+              {connectionList.isError && (
+                <Notice
+                  tone="warning"
+                  message={t('connections.refreshFailed')}
+                  action={{ label: t('common.actions.retry'), onPress: onRefresh }}
+                />
               )}
               {connections.map((connection) => (
                 <ConnectionCard key={connection.provider} connection={connection} />

@@ -4,7 +4,7 @@ import type { Tone } from '@/components/common';
 import { i18n } from '@/i18n';
 import { formatCalendarDate, formatTimeOfDay } from '@/i18n/dates';
 
-interface StatusLabel {
+export interface StatusLabel {
   text: string;
   tone: Tone;
 }
