@@ -1,8 +1,7 @@
 import { json } from 'node:stream/consumers';
 import { openTab } from './actions';
-import { expectAccessible } from './checks';
+import { checkScreen } from './checks';
 import { expect, test } from './fixtures';
-import { saveScreenshots } from './screenshots';
 
 const PROFILE = {
   experience: 'intermediate',
@@ -22,10 +21,9 @@ async function openSettings(openApp, options = {}) {
 
 test('units and theme survive a restart', async ({ openApp }) => {
   const { page } = await openSettings(openApp);
-  await expectAccessible(page);
-  await saveScreenshots(page, 'you');
 
   await page.getByRole('button', { name: 'Units and theme' }).click();
+  await checkScreen(page, 'display-sheet');
   await page.getByRole('radio', { name: 'Dark' }).click();
   await page.getByRole('radio', { name: /Imperial/ }).click();
   await expect(page.getByText('6:50 /mi')).toBeVisible();
@@ -40,11 +38,10 @@ test('zones edited on one phone reach another', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Training zones' }).click();
   await page.getByRole('button', { name: 'Edit Run pace zones' }).click();
   await page.getByRole('textbox', { name: 'Z3 starts at' }).fill('500');
-  await saveScreenshots(page, 'zone-sheet');
+  await checkScreen(page, 'zone-sheet');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect.poll(() => api.listRecords('zone')).toHaveLength(5);
-  await expectAccessible(page);
-  await saveScreenshots(page, 'zones');
+  await checkScreen(page, 'zones');
 
   const { page: otherPage } = await openSettings(openApp, { email });
   await otherPage.getByRole('button', { name: 'Training zones' }).click();
@@ -61,7 +58,7 @@ test('the calculator reads 3:10 as hours for a marathon', async ({ openApp }) =>
   await page.getByRole('textbox', { name: 'Finish time' }).fill('3:10');
 
   await expect(page.getByText('4:14 /km')).toBeVisible();
-  await saveScreenshots(page, 'calculator');
+  await checkScreen(page, 'calculator');
 });
 
 test('the export is one JSON file with the records on the server', async ({ openApp }) => {

@@ -14,7 +14,6 @@ import {
   Badge,
   Card,
   CardHeader,
-  Column,
   Figure,
   Row,
   Text,
@@ -39,14 +38,14 @@ function ZoneRow({ range, quantity }: { range: ZoneRange; quantity: Quantity }):
       <Row style={styles.badge}>
         <Badge label={t('common.zone', { index })} tint={getZoneColor(colors, index)} />
       </Row>
-      <Column fill>
-        <Text>{name}</Text>
-      </Column>
-      <Figure
-        variant="strong"
-        value={`${formatValue(quantity, lower)}–${formatValue(quantity, upper)}`}
-        unit={getSymbol(quantity)}
-      />
+      <Row fill wrap justify="space-between">
+        <Text variant="label">{name}</Text>
+        <Figure
+          variant="strong"
+          value={`${formatValue(quantity, lower)}–${formatValue(quantity, upper)}`}
+          unit={getSymbol(quantity)}
+        />
+      </Row>
     </Row>
   );
 }

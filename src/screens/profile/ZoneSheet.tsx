@@ -74,6 +74,7 @@ export function ZoneSheet({ title, sport, metric, ranges, onClose }: ZoneSheetPr
               fill
               name={`boundaries[${index}]`}
               quantity={getMetricQuantity(sport, metric)}
+              placeholder={metric === 'pace' ? t('forms.placeholders.minutes') : undefined}
               label={
                 index < ZONE_COUNT
                   ? t('zones.start', { index: index + 1 })
