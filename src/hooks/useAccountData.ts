@@ -30,15 +30,20 @@ export function useAccountDeletion(): AsyncAction {
   const { t } = useTranslation();
   const { sessionManager } = useAppServices();
   const { session, http } = useAccount();
-  return useAsyncAction(async () => {
+  const [deleteAccount, isDeleting] = useAsyncAction(async () => {
+    await requestAccountDeletion(http);
+    await sessionManager.endSession(session, { reason: 'deleted', clearsData: true });
+  }, t('you.deletion.failed'));
+
+  async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('you.deletion.title'),
       message: t('you.deletion.message'),
       confirmLabel: t('you.deletion.confirm'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await requestAccountDeletion(http);
-    await sessionManager.endSession(session, { reason: 'deleted', clearsData: true });
-  }, t('you.deletion.failed'));
+    if (isConfirmed) await deleteAccount();
+  }
+
+  return [confirmDeletion, isDeleting];
 }

@@ -6,7 +6,8 @@ import { useSyncStatus } from '@/stores/syncStatus';
 import { useAccount } from './useServices';
 
 export interface RefusedRecord extends RecordRef {
-  name: string | null;
+  /** Empty for a record without a name or title. */
+  name: string;
   /** `unknown` is a code from a newer server. */
   reason: RefusalCode | 'unknown';
 }
@@ -20,7 +21,7 @@ async function describeRefusal(
   return {
     kind,
     id,
-    name: typeof name === 'string' ? name : null,
+    name: typeof name === 'string' ? name : '',
     reason: REFUSAL_CODES.find((code) => code === refusalCode) ?? 'unknown',
   };
 }

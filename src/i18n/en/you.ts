@@ -18,6 +18,7 @@ export const you = {
     message:
       'Your races, plans, workouts and activities will be erased from all your phones and from our server. This can’t be undone, so export your data first if you want a copy.',
     confirm: 'Delete everything',
+    running: 'Deleting…',
     failed: 'We couldn’t confirm the deletion. Check your connection and try again.',
   },
   display: {

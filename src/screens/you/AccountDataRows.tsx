@@ -24,6 +24,7 @@ export function DeleteAccountRow(): ReactNode {
       isDestructive
       icon="trash-outline"
       title={t('you.deletion.action')}
+      value={isDeleting ? t('you.deletion.running') : undefined}
       onPress={isDeleting ? undefined : deleteAccount}
     />
   );

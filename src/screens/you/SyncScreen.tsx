@@ -23,7 +23,7 @@ import { useSyncLabel } from './useSyncLabel';
 function RefusedRow({ record }: { record: RefusedRecord }): ReactNode {
   const { t } = useTranslation();
   const { replica } = useAccount();
-  const name = record.name ?? t(`sync.kinds.${record.kind}`);
+  const name = record.name || t(`sync.kinds.${record.kind}`);
 
   const [requestDiscard] = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -38,6 +38,7 @@ function RefusedRow({ record }: { record: RefusedRecord }): ReactNode {
   return (
     <ListRow
       title={name}
+      maxTitleLineCount={2}
       hint={t(`sync.refused.reasons.${record.reason}`)}
       trailing={
         <TextButton

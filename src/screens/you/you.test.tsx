@@ -125,6 +125,13 @@ describe('sync', () => {
     });
   }
 
+  function refuseChanges({ body }) {
+    return {
+      results: body.changes.map(({ id }) => ({ id, status: 'refused', code: 'invalid_change' })),
+      serverTime: new Date().toISOString(),
+    };
+  }
+
   test('runs on reconnect', async () => {
     await editOffline();
     server.isOffline = false;
@@ -152,10 +159,7 @@ describe('sync', () => {
   });
 
   test('lists a refused change with its reason until it is discarded', async () => {
-    server.handlers['POST /sync'] = () => ({
-      results: [{ id: PROFILE_ID, status: 'refused', code: 'invalid_change' }],
-      serverTime: new Date().toISOString(),
-    });
+    server.handlers['POST /sync'] = refuseChanges;
     await chooseImperialUnits();
     await pressText('1 change not accepted');
     expect(await screen.findByText(/a value that we can’t store/)).toBeOnTheScreen();
@@ -164,6 +168,18 @@ describe('sync', () => {
     await user.press(await screen.findByLabelText('Discard'));
 
     expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+  });
+
+  test('names a refused record that has no title by its kind', async () => {
+    server.handlers['POST /sync'] = refuseChanges;
+    for (const text of ['Progress', 'Activities', 'Log by hand']) await pressText(text);
+    await fillField('Minutes', '50');
+    await pressText('Save');
+    await pressText('You');
+
+    await pressText('1 change not accepted');
+
+    expect(await screen.findByLabelText('Discard the change to Activity')).toBeOnTheScreen();
   });
 });
 
@@ -225,6 +241,18 @@ describe('deleting the account', () => {
 
     expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
     await waitFor(async () => expect(await countLocalRows('profiles')).toBe(0));
+  });
+
+  test('shows progress until the server answers', async () => {
+    let sendResponse;
+    server.handlers['DELETE /me'] = () => new Promise((resolve) => (sendResponse = resolve));
+
+    await pressText('Delete account');
+    await pressText('Delete everything');
+
+    expect(await screen.findByText('Deleting…')).toBeOnTheScreen();
+    sendResponse();
+    await screen.findByText('Your account has been deleted.');
   });
 
   test('deletes the last exported file', async () => {
