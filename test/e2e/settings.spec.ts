@@ -87,3 +87,16 @@ test('deleting the account also closes it on another phone', async ({ openApp })
   await otherPage.reload();
   await expect(otherPage.getByText('Your account has been deleted.')).toBeVisible();
 });
+
+test('a converted weight has one decimal, and a typed one keeps two', async ({ openApp }) => {
+  const { page, email } = await openApp({ profile: { units: 'imperial', weightKg: 70 } });
+  await openTab(page, 'You');
+  await page.getByRole('button', { name: email }).click();
+  const weightField = page.getByRole('textbox', { name: 'Weight' });
+  await expect(weightField).toHaveValue('154.3');
+
+  await weightField.fill('154,25');
+  await weightField.blur();
+
+  await expect(weightField).toHaveValue('154.25');
+});

@@ -16,6 +16,14 @@ import { NumericField, type NumberCodec, type NumericFieldProps } from './Numeri
 const MAX_EDITED_DECIMALS = 3;
 const MIN_ROUNDED_LIMIT = 10;
 
+/** Shortens a converted weight or volume, such as 154.324 lb. A typed 70.25 keeps its digits. */
+function roundConvertedValue(quantity: Quantity, displayValue: number): number {
+  if (quantity !== 'weight' && quantity !== 'fluid') return displayValue;
+  const roundValue = (decimals: number): number => Number(displayValue.toFixed(decimals));
+  const hasAtMostTwoDecimals = roundValue(2) === roundValue(6);
+  return hasAtMostTwoDecimals ? displayValue : roundValue(1);
+}
+
 function useDecimalCodec(): NumberCodec {
   const { t } = useTranslation();
   const { decimalSeparator } = useUnits();
@@ -68,7 +76,9 @@ export function QuantityField({
         parseText,
         formatLimit,
         formatValue: (value) =>
-          decimalCodec.formatValue(convertToDisplay(quantity, value, units.system)),
+          decimalCodec.formatValue(
+            roundConvertedValue(quantity, convertToDisplay(quantity, value, units.system)),
+          ),
       };
   return <NumericField codec={codec} unit={units.getSymbol(quantity)} {...props} />;
 }
