@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { PlannedRace } from '@taperline/domain/records';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,18 +24,26 @@ interface RaceTabsProps {
   onSelect: (name: RaceTabName) => void;
 }
 
-/** Returns which tabs would show a free athlete nothing: the Pro ones with no saved plan. */
-function useLockedTabs(raceId: string): Partial<Record<RaceTabName, boolean>> {
+/** Returns a function that resolves to true for a Pro tab in which a free athlete has no saved plan. */
+function useTabLockCheck(raceId: string): (name: RaceTabName) => Promise<boolean> {
   const isPro = useIsPro();
-  const pacingPlan = useRaceRecord('pacingPlan', raceId);
-  const nutritionPlan = useRaceRecord('nutritionPlan', raceId);
-  return isPro ? {} : { pacing: !pacingPlan.data, nutrition: !nutritionPlan.data };
+  const planQueries: Partial<Record<RaceTabName, UseQueryResult>> = {
+    pacing: useRaceRecord('pacingPlan', raceId),
+    nutrition: useRaceRecord('nutritionPlan', raceId),
+  };
+  return async (name) => {
+    const planQuery = planQueries[name];
+    if (isPro || !planQuery) return false;
+    // The first read may still be pending when the tab is pressed.
+    const { data: savedPlan } = await planQuery.refetch();
+    return savedPlan === null;
+  };
 }
 
 export function RaceTabs({ race, tabs, selectedName, onSelect }: RaceTabsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const lockedTabs = useLockedTabs(race.id);
+  const isTabLocked = useTabLockCheck(race.id);
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const selectedTab = tabs.find((tab) => tab.name === selectedName);
   usePacingPlanRefresh(race);
@@ -43,7 +52,7 @@ export function RaceTabs({ race, tabs, selectedName, onSelect }: RaceTabsProps):
   async function selectTab(name: RaceTabName): Promise<void> {
     if (hasUnsavedChanges && name !== selectedName && !(await confirmDiscard())) return;
     onSelect(name);
-    if (lockedTabs[name]) navigation.navigate('Paywall', { raceId: race.id });
+    if (await isTabLocked(name)) navigation.navigate('Paywall', { raceId: race.id });
   }
 
   return (
