@@ -116,7 +116,7 @@ const useStyles = defineStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.cardBorder,
   },
-  title: { minWidth: 232 },
+  title: { minWidth: 280 },
   actions: { flexShrink: 1, marginLeft: 'auto' },
   content: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.lg, padding: SPACE.gutter },
   column: { flexGrow: 1, flexShrink: 1, flexBasis: 380 },
