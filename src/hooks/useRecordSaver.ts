@@ -6,7 +6,9 @@ import { createRecordId, useRecordWriter } from './useRecords';
 
 /**
  * Returns a form's save function, which resolves to the record's id. It creates a record when
- * `record` is absent, and otherwise writes only the fields changed since the form opened.
+ * `record` is absent, and otherwise writes only the fields changed since the form opened. It
+ * compares record fields instead of taking the form's `editedValues`, because a form can hold them
+ * in another shape, such as `dueDate` and `dueTime` for `dueAt`.
  */
 export function useRecordSaver<Kind extends RecordKind>(
   kind: Kind,
