@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import type { CatalogueRace, CatalogueRaceFields } from '@taperline/domain/races';
+import { pickDate } from './actions';
 import { API_URL, createAccountApi, type AccountApi } from './api';
 import { createEmailAddress } from './fixtures';
 
@@ -33,4 +34,11 @@ export async function deleteCatalogueRace(editorApi: AccountApi, id: string) {
     headers: { authorization: `Bearer ${editorApi.token}` },
   });
   expect(response.status).toBe(204);
+}
+
+/** Sets the Race Finder's first date, which may be in the past. */
+export async function filterRacesFrom(page: Page, date: string) {
+  await page.getByRole('button', { name: 'Dates' }).click();
+  await pickDate(page.getByRole('dialog').getByRole('button', { name: /^From/ }), date);
+  await page.getByRole('button', { name: 'Show races' }).click();
 }

@@ -1,11 +1,19 @@
 import { getRelativeDate } from '../support/records';
 import { openTab, pickDate } from './actions';
-import { searchRaces } from './catalogue';
+import { filterRacesFrom, searchRaces } from './catalogue';
 import { checkScreen } from './checks';
 import { expect, test } from './fixtures';
 
 // Demo races are always upcoming, whatever today's date is.
 const MARATHON_NAME = 'Three Bridges Marathon';
+
+/** The starter races have fixed dates, so the filter has to include past ones. */
+async function openWholeCatalogue(openApp) {
+  const { page } = await openApp();
+  await openTab(page, 'Races');
+  await filterRacesFrom(page, '2020-01-01');
+  return page;
+}
 
 test('acceptance 2: an added catalogue marathon is listed as planned, with a countdown', async ({
   openApp,
@@ -30,6 +38,28 @@ test('acceptance 2: an added catalogue marathon is listed as planned, with a cou
   await expect
     .poll(() => api.listRecords('course'))
     .toMatchObject([{ source: 'catalogue', totalKm: 42.195 }]);
+});
+
+test('Race Finder loads the next page at the end of the list', async ({ openApp }) => {
+  const page = await openWholeCatalogue(openApp);
+  await page.getByText('20+ races').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    expect(await page.getByText(/^[4-9]0\+ races$/).count()).toBe(1);
+  }).toPass();
+});
+
+test('Race Finder combines an unaccented name with a country', async ({ openApp }) => {
+  const page = await openWholeCatalogue(openApp);
+
+  await searchRaces(page, 'otillo');
+  await page.getByRole('button', { name: /^Country/ }).click();
+  await page.getByRole('textbox', { name: 'Search', exact: true }).fill('switz');
+  await page.getByRole('radio', { name: 'Switzerland' }).click();
+
+  await expect(page.getByRole('button', { name: 'ÖTILLÖ' })).toContainText(['Engadin']);
+  await expect(page.getByText('1 race', { exact: true })).toBeVisible();
 });
 
 test('a preset fills in the legs of a custom race', async ({ openApp }) => {

@@ -3,6 +3,7 @@ import { openTab, pickDate } from '../actions';
 import {
   createCatalogueRace,
   deleteCatalogueRace,
+  filterRacesFrom,
   openCatalogueRace,
   searchRaces,
 } from '../catalogue';
@@ -76,9 +77,7 @@ test('Race Detail explains a past race without a course', async ({ openApp }) =>
   const { race } = await createCatalogueRace({ ...WINTER_TRIATHLON, date: getRelativeDate(-30) });
   const { page } = await openApp();
   await openTab(page, 'Races');
-  await page.getByRole('button', { name: 'Dates' }).click();
-  await pickDate(page.getByRole('dialog').getByRole('button', { name: /^From/ }), race.date);
-  await page.getByRole('button', { name: 'Show races' }).click();
+  await filterRacesFrom(page, race.date);
 
   await openCatalogueRace(page, race.name);
 
