@@ -6,6 +6,7 @@ export const raceCard = {
     message: 'Splits, cutoffs and fuel for your wrist, your top tube or your crew.',
   },
   needsPacing: 'Your race card takes its splits from your pacing plan.',
+  needsLegs: 'Your race card needs this race’s swims and runs in order. Set them in Pacing.',
   openPacing: 'Set your pacing',
   needsFuel: 'This card has no fuel yet.',
   addFuel: 'Plan fuel',

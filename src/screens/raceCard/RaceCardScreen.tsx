@@ -26,13 +26,15 @@ function RaceCardBody({ race }: { race: PlannedRace }): ReactNode {
   const source = combineLoadables({ prediction: useRacePrediction(race), fuel: useFuelPlan(race) });
   const openRaceTab = (tab: RaceTabName): void =>
     navigation.navigate('Race', { raceId: race.id, tab }, { pop: true });
+  // One total for each sport would give splits in an order that the race does not have.
+  const needsLegs = hasLegTotals(race);
 
-  if (source.data?.prediction) {
+  if (source.data?.prediction && !needsLegs) {
     return (
       <RaceCardPreview
         race={race}
         prediction={source.data.prediction}
-        fuelPlan={hasLegTotals(race) ? null : source.data.fuel.plan}
+        fuelPlan={source.data.fuel.plan}
         onAddFuel={() => openRaceTab('nutrition')}
       />
     );
@@ -43,7 +45,7 @@ function RaceCardBody({ race }: { race: PlannedRace }): ReactNode {
       {source.data && isPro && (
         <StatusMessage
           icon="speedometer-outline"
-          message={t('raceCard.needsPacing')}
+          message={t(needsLegs ? 'raceCard.needsLegs' : 'raceCard.needsPacing')}
           action={{ label: t('raceCard.openPacing'), onPress: () => openRaceTab('pacing') }}
         />
       )}

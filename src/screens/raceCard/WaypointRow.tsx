@@ -86,7 +86,7 @@ export function WaypointRow({
       ) : null}
       <Row wrap align="baseline" justify="space-between">
         <Figure isTabular={false} {...units.formatParts('distance', km)} />
-        <Row gap="md" align="baseline">
+        <Row gap="sm" align="baseline">
           {localTime ? (
             <Text variant="section" weight={600} tone="secondary">
               {localTime}
