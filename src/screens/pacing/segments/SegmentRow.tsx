@@ -17,10 +17,10 @@ interface SegmentTableProps {
 function useSegmentColumns({ sport, hasPaceColumn }: SegmentTableProps): TableColumn[] {
   const { t } = useTranslation();
   return [
-    { title: t('pacing.segments.distance'), flex: hasPaceColumn ? 1.3 : 1.5 },
+    { title: t('pacing.segments.distance'), flex: 1.5 },
     { title: t('pacing.segments.grade') },
     ...(hasPaceColumn ? [{ title: t(`pacing.segments.${getPaceTerm(sport)}`), flex: 1.25 }] : []),
-    { title: t('pacing.segments.time'), flex: 1.25 },
+    { title: t('pacing.segments.time'), flex: hasPaceColumn ? 1.1 : 1.25 },
     { title: t('pacing.segments.cumulative'), flex: 1.4 },
   ];
 }
