@@ -1,32 +1,29 @@
-import type { Page } from '@playwright/test';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
 import { interceptQueries } from './interception';
 import { buildMountainUltra, buildSwimrun, buildTriathlon, openPacedRace } from './pacedRaces';
 
-async function submitOutOfRange(page: Page, label: string, text: string) {
-  await page.getByRole('textbox', { name: label, exact: true }).fill(text);
-  await getButton(page, 'Save').click();
-  await expect(page.getByText(/^Enter \S+ to/)).toBeVisible();
-}
+test("each of a triathlon's sheets states the range of a refused value", async ({ openApp }) => {
+  const { page } = await openPacedRace(openApp, buildTriathlon());
 
-for (const [name, trigger, label, text] of [
-  ['effort', /^Swim pace/, 'Pace', '0:10'],
-  ['target', /^Target finish/, 'Time', '1:00:00'],
-  ['transitions', /^Transitions/, 'T1 · Swim to Bike', '30h'],
-  ['allowances', 'Allowances', 'Fading', '150'],
-  ['new-checkpoint', /^Add checkpoint/, 'Distance', '200'],
-] as const) {
-  test(`the ${name} sheet states the range of "${label}"`, async ({ openApp }) => {
-    const { page } = await openPacedRace(openApp, buildTriathlon());
-
+  for (const [name, trigger, label, text] of [
+    ['effort', /^Swim pace/, 'Pace', '0:10'],
+    ['target', /^Target finish/, 'Time', '1:00:00'],
+    ['transitions', /^Transitions/, 'T1 · Swim to Bike', '30h'],
+    ['allowances', 'Allowances', 'Fading', '150'],
+    ['new-checkpoint', /^Add checkpoint/, 'Distance', '200'],
+  ] as const) {
     await getButton(page, trigger).click();
-    await submitOutOfRange(page, label, text);
-
+    await page.getByRole('textbox', { name: label, exact: true }).fill(text);
+    await getButton(page, 'Save').click();
+    await expect(page.getByText(/^Enter \S+ to/)).toBeVisible();
     await checkScreen(page, `pacing-sheet-${name}`);
-  });
-}
+
+    await getButton(page, 'Close').click();
+    await getButton(page, 'Discard').click();
+  }
+});
 
 test('the checkpoint sheet keeps its values after a failed save, and asks before a removal', async ({
   openApp,
