@@ -1,3 +1,4 @@
+import { formatMinutes } from '@taperline/domain/units';
 import type { WorkoutEstimate } from '@taperline/domain/workouts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,14 +26,14 @@ export function EditorFooter({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useUnits();
-  const durationMin = estimate.durationSec / 60;
+  const durationMin = Math.round(estimate.durationSec / 60);
+  const duration =
+    durationMin > 60
+      ? { value: formatMinutes(durationMin) }
+      : { value: formatNumber(durationMin), unit: t('common.minuteUnit') };
   return (
     <Row gap="gutter">
-      <EstimateFigure
-        label={t('builder.estimatedDuration')}
-        value={formatNumber(durationMin)}
-        unit={t('common.minuteUnit')}
-      />
+      <EstimateFigure label={t('builder.estimatedDuration')} {...duration} />
       <EstimateFigure label={t('builder.estimatedLoad')} value={formatNumber(estimate.load)} />
       <Button
         fill

@@ -69,7 +69,7 @@ test('updates the duration with the repeat count', async () => {
 
   await user.press(await findButton('Increase Repeats'));
 
-  expect(await screen.findByLabelText('Est. duration: 67 min')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Est. duration: 1 h 07')).toBeOnTheScreen();
 });
 
 test('rounds the estimated distance of a swim to pool lengths', async () => {
@@ -82,15 +82,15 @@ test('rounds the estimated distance of a swim to pool lengths', async () => {
 });
 
 test.each([
-  ['Duplicate', 75],
-  ['Remove', 45],
-])('"%s" on the warm-up gives %i minutes', async (action, expectedMinutes) => {
+  ['Duplicate', '1 h 15'],
+  ['Remove', '45 min'],
+])('"%s" on the warm-up gives %s', async (action, expectedDuration) => {
   const { user } = await renderSavedWorkout(buildWorkout(THRESHOLD_RUN));
   await user.press(await findButton('Options for Warm-up'));
 
   await user.press(await findButton(action));
 
-  expect(await screen.findByLabelText(`Est. duration: ${expectedMinutes} min`)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(`Est. duration: ${expectedDuration}`)).toBeOnTheScreen();
 });
 
 test('starts from an earlier workout in another sport', async () => {

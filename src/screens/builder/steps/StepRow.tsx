@@ -62,8 +62,8 @@ export function StepRow({ editor, step, path }: StepRowProps): ReactNode {
       <Touchable onPress={() => editor.openSheet(path)} style={styles.content}>
         <View style={[styles.zoneBar, { backgroundColor: color }]} />
         <Column fill>
-          <Row gap="sm">
-            <Column fill>
+          <Row wrap justify="space-between" style={styles.summary}>
+            <Column style={styles.description}>
               <Text variant="strong" numberOfLines={3}>
                 {title}
               </Text>
@@ -103,5 +103,7 @@ const useStyles = defineStyles((colors) => ({
     paddingLeft: SPACE.md,
     paddingVertical: SPACE.sm,
   },
+  summary: { columnGap: SPACE.sm },
+  description: { flexShrink: 1 },
   zoneBar: { alignSelf: 'stretch', width: 4, marginVertical: 2, borderRadius: RADIUS.round },
 }));
