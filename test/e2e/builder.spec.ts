@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 import { buildWorkout, THRESHOLD_RUN } from '../support/trainingRecords';
 import { openTab } from './actions';
-import { expectAccessible } from './checks';
+import { checkScreen } from './checks';
 import { startDrag } from './dragging';
 import { expect, test } from './fixtures';
 import { getButton } from './locators';
-import { saveScreenshots } from './screenshots';
 
 const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
@@ -20,7 +19,7 @@ test('acceptance 8: a 60 min run in Z2 without thresholds has a load of 49', asy
 }) => {
   const { page } = await openApp();
   await openNewWorkout(page, 'Easy hour');
-  await saveScreenshots(page, 'builder-empty');
+  await checkScreen(page, 'builder-empty');
 
   await getButton(page, 'Add step').click();
   await getField(page, 'Duration').fill('60');
@@ -42,7 +41,7 @@ test('a workout typed in miles reads back unchanged on another phone', async ({ 
   await openTab(page, 'Pace');
   await getField(page, 'From').fill('7:31');
   await getField(page, 'To').fill('803');
-  await saveScreenshots(page, 'builder-range');
+  await checkScreen(page, 'builder-range');
   await getButton(page, 'Done').click();
   await getButton(page, 'Save').click();
   await expect.poll(() => api.listRecords('workout')).toHaveLength(1);
@@ -65,7 +64,7 @@ test('a strength session saves its exercises and its edited duration', async ({ 
   await getButton(page, 'Add exercise').click();
   await page.getByRole('radio', { name: 'Squat', exact: true }).click();
   await getField(page, 'Load').fill('62,5');
-  await saveScreenshots(page, 'builder-exercise');
+  await checkScreen(page, 'builder-exercise');
   await getButton(page, 'Done').click();
   await getButton(page, 'Add exercise').click();
   await getField(page, 'Exercise').fill('Sled push');
@@ -73,7 +72,7 @@ test('a strength session saves its exercises and its edited duration', async ({ 
   await getButton(page, 'Done').click();
   await expect(page.getByRole('group', { name: 'Est. duration: 14 min' })).toBeVisible();
   await getField(page, 'Duration').fill('40');
-  await saveScreenshots(page, 'builder-strength');
+  await checkScreen(page, 'builder-strength');
   await getButton(page, 'Save').click();
 
   const steps = [
@@ -92,15 +91,13 @@ test('a zone shows the athlete’s own pace', async ({ openApp }) => {
   });
   await getButton(page, /^Threshold/).click();
   await expect(getButton(page, 'Interval Z4 · 4:12–4:31 /km 5:00')).toBeVisible();
-  await saveScreenshots(page, 'builder');
-  await expectAccessible(page);
+  await checkScreen(page, 'builder');
 
   await getButton(page, /^Interval/).click();
   await page.getByRole('radio', { name: 'Z3' }).click();
 
   await expect(page.getByRole('dialog')).toContainText('Tempo · Z3 · 4:31–4:50 /km');
-  await saveScreenshots(page, 'builder-step');
-  await expectAccessible(page);
+  await checkScreen(page, 'builder-step');
 });
 
 test('dragging reorders the steps', async ({ openApp }) => {
@@ -119,7 +116,7 @@ test('a workout starts from a session of the library', async ({ openApp }) => {
   await openNewWorkout(page);
 
   await getButton(page, /^Session library/).click();
-  await saveScreenshots(page, 'builder-library');
+  await checkScreen(page, 'builder-library');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Threshold/ })
@@ -149,6 +146,9 @@ test('a new swim step is in yards for imperial units', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Swim' }).click();
 
   await getButton(page, 'Add step').click();
+  await openTab(page, 'Pace');
+  await checkScreen(page, 'builder-swim-step');
+  await openTab(page, 'Zone');
   await getButton(page, 'Done').click();
 
   await expect(getButton(page, 'Interval Z2 · Endurance 200 yd')).toBeVisible();
@@ -159,6 +159,7 @@ test('leaving with unsaved changes asks first', async ({ openApp }) => {
   await openNewWorkout(page, 'Hills');
 
   await getButton(page, 'Back').click();
+  await checkScreen(page, 'builder-discard');
   await getButton(page, 'Keep editing').click();
 
   await expect(getField(page, 'Title')).toHaveValue('Hills');
@@ -168,7 +169,9 @@ test('declining a change of sport keeps the steps', async ({ openApp }) => {
   const { page } = await openApp({ records: [buildWorkout(THRESHOLD_RUN)] });
   await getButton(page, /^Threshold/).click();
   await getButton(page, 'Sport, Run').click();
+  await checkScreen(page, 'builder-sports');
   await page.getByRole('radio', { name: 'Strength' }).click();
+  await checkScreen(page, 'builder-sport-change');
 
   await getButton(page, 'Cancel').click();
 

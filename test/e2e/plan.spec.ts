@@ -1,8 +1,7 @@
 import { addCalendarDays } from '@taperline/domain/dates';
 import { buildRecord, getRelativeDate } from '../support/records';
-import { expectAccessible } from './checks';
+import { checkScreen } from './checks';
 import { expect, test } from './fixtures';
-import { saveScreenshots } from './screenshots';
 
 function buildMarathon() {
   return buildRecord('plannedRace', {
@@ -30,8 +29,7 @@ test('acceptance 4: a race 16 weeks away gets four phases and workouts on the ca
   await pressButton(page, 'Create plan');
   await page.getByRole('radio', { name: 'Target time' }).click();
   await page.getByLabel('Finish time').fill('3:15');
-  await expectAccessible(page);
-  await saveScreenshots(page, 'plan-generator');
+  await checkScreen(page, 'plan-generator-time');
   await pressButton(page, 'Generate plan');
 
   await expect(page.getByText('On track for 3:15:00')).toBeVisible();
@@ -45,8 +43,7 @@ test('acceptance 4: a race 16 weeks away gets four phases and workouts on the ca
     startDate: addCalendarDays(race.fields.date, -13),
     weeks: 2,
   });
-  await expectAccessible(page);
-  await saveScreenshots(page, 'plan-tab');
+  await checkScreen(page, 'plan-tab');
 
   await pressButton(page, 'Open calendar');
   await expect(
@@ -72,6 +69,5 @@ test('a free athlete who skipped onboarding goes from the paywall to a plan', as
     .toMatchObject([{ experience: 'intermediate', weeklyHours: 8 }]);
   await pressButton(page, /^Build/);
   await expect(page.getByRole('heading', { name: 'Week 8' })).toBeVisible();
-  await expectAccessible(page);
-  await saveScreenshots(page, 'plan-block');
+  await checkScreen(page, 'plan-block');
 });
