@@ -15,10 +15,11 @@ import { NumericField, type NumberCodec, type NumericFieldProps } from './Numeri
 
 const MAX_EDITED_DECIMALS = 3;
 const MIN_ROUNDED_LIMIT = 10;
+const ONE_DECIMAL_QUANTITIES: Quantity[] = ['weight', 'fluid', 'power', 'speed'];
 
-/** Shortens a converted weight or volume, such as 154.324 lb. A typed 70.25 keeps its digits. */
+/** Shortens a converted or computed value, such as 154.324 lb. A typed 70.25 keeps its digits. */
 function roundConvertedValue(quantity: Quantity, displayValue: number): number {
-  if (quantity !== 'weight' && quantity !== 'fluid') return displayValue;
+  if (!ONE_DECIMAL_QUANTITIES.includes(quantity)) return displayValue;
   const roundValue = (decimals: number): number => Number(displayValue.toFixed(decimals));
   const hasAtMostTwoDecimals = roundValue(2) === roundValue(6);
   return hasAtMostTwoDecimals ? displayValue : roundValue(1);
