@@ -28,7 +28,8 @@ interface StartLineFiguresProps {
 
 function StartLineFigures({ dayBeforeRace, raceName }: StartLineFiguresProps): ReactNode {
   const { t } = useTranslation();
-  const { fitness, fatigue } = dayBeforeRace;
+  const fitness = Math.round(dayBeforeRace.fitness);
+  const fatigue = Math.round(dayBeforeRace.fatigue);
   const values = { fitness, fatigue, form: fitness - fatigue };
   const figures = FITNESS_MEASURES.map((measure) => ({
     label: t(`load.measures.${measure}.name`),
