@@ -63,21 +63,21 @@ function RefusedChanges(): ReactNode {
   }, t('sync.failedToast'));
 
   return (
-    <>
-      <AsyncContent source={refusedRecords} skeletonHeights={[96]}>
-        {(records) => (
+    <AsyncContent source={refusedRecords} skeletonHeights={[96]}>
+      {(records) => (
+        <>
           <RowGroup title={t('sync.refused.title')}>
             {records.map((record) => (
               <RefusedRow key={record.id} record={record} />
             ))}
           </RowGroup>
-        )}
-      </AsyncContent>
-      <Text variant="caption" tone="secondary">
-        {t('sync.refused.explanation')}
-      </Text>
-      <Button variant="surface" label={t('sync.refused.retry')} onPress={resendChanges} />
-    </>
+          <Text variant="caption" tone="secondary">
+            {t('sync.refused.explanation')}
+          </Text>
+          <Button variant="surface" label={t('sync.refused.retry')} onPress={resendChanges} />
+        </>
+      )}
+    </AsyncContent>
   );
 }
 
