@@ -7,6 +7,8 @@ import { describeDistance, describeSpeed } from '@/i18n/activities';
 import { useUnits } from '@/i18n/units';
 import { MatchButton } from './match/MatchButton';
 
+const MAX_FIGURE_COUNT = 4;
+
 interface ActivityTotalsProps {
   activity: Activity;
   isMatched: boolean;
@@ -31,13 +33,11 @@ export function ActivityTotals({
     ...units.formatParts(quantity, value),
   });
   const speedName = getSpeedQuantity(sport) === 'speed' ? 'speed' : 'pace';
-  // The unit of a swim's pace takes the width of a figure.
-  const maxFigureCount = sport === 'swim' ? 3 : 4;
   const figures: LabelledFigure[] = [];
   if (distance) figures.push({ label: t('activities.figures.time'), ...time });
   if (speed) figures.push({ label: t(`activities.figures.${speedName}`), ...speed });
   if (avgPowerW && (sport === 'bike' || !speed)) figures.push(describeAverage('power', avgPowerW));
-  if (avgHr && figures.length < maxFigureCount - 1)
+  if (avgHr && figures.length < MAX_FIGURE_COUNT - 1)
     figures.push(describeAverage('heartRate', avgHr));
   figures.push({ label: t('activities.figures.load'), value: units.formatNumber(load) });
 
