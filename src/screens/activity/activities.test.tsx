@@ -107,9 +107,9 @@ describe('an imported activity', () => {
   test('moves one cursor through every chart', async () => {
     await renderActivity(TEMPO.record);
     const chart = await screen.findByLabelText(/^Pace over time/);
-    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 338 } } });
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 344 } } });
 
-    fireGestureHandler(getByGestureTestId('chart-tap'), [{ state: State.ACTIVE, x: 188 }]);
+    fireGestureHandler(getByGestureTestId('chart-tap'), [{ state: State.ACTIVE, x: 194 }]);
 
     expect(await screen.findByText('5:00/km at 28:00')).toBeOnTheScreen();
     expect(screen.getByText('158 bpm at 28:00')).toBeOnTheScreen();
