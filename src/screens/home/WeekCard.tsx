@@ -106,7 +106,7 @@ export function WeekCard({ days }: { days: readonly CalendarDay[] }): ReactNode 
 const useStyles = defineStyles((colors) => ({
   card: { gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
   days: { marginHorizontal: -SPACE.md },
-  caption: { letterSpacing: -0.5 },
+  caption: { letterSpacing: -0.65 },
   day: { paddingVertical: SPACE.sm, borderRadius: RADIUS.input },
   today: { backgroundColor: colors.brand },
 }));
