@@ -15,6 +15,8 @@ interface TaskStatusProps {
   task: ChecklistItem;
   today: CalendarDate;
   isOverdue: boolean;
+  /** No task is due once its race has an outcome or is cancelled. */
+  isRaceClosed?: boolean;
 }
 
 function renderMutedText(text: string): ReactNode {
@@ -30,6 +32,7 @@ export function TaskStatus({
   task: { done, doneAt, dueAt },
   today,
   isOverdue,
+  isRaceClosed,
 }: TaskStatusProps): ReactNode {
   const { t } = useTranslation();
   if (done) {
@@ -38,6 +41,7 @@ export function TaskStatus({
       date ? t('raceWeek.status.doneOn', { date }) : t('raceWeek.status.done'),
     );
   }
+  if (isRaceClosed) return renderMutedText(t('raceWeek.status.notDone'));
   if (dueAt === null) return renderMutedText(t('raceWeek.status.undated'));
   if (isOverdue) return <Badge tone="error" label={t('raceWeek.status.overdue')} />;
 

@@ -39,6 +39,7 @@ export const raceWeek = {
   status: {
     done: 'Done',
     doneOn: 'Done {{date}}',
+    notDone: 'Not done',
     undated: 'No date',
     overdue: 'Overdue',
     due_zero: 'Today {{time}}',

@@ -100,6 +100,22 @@ describe('tasks', () => {
     expect(await screen.findByHintText('Edit Book train')).toHaveTextContent(/^Today (23|11):59/);
   });
 
+  test('no task of a finished race is overdue', async () => {
+    const finishedRace = buildRecord('plannedRace', { ...race.fields, status: 'finished' });
+    const task = buildRecord('checklistItem', {
+      plannedRaceId: finishedRace.id,
+      kind: 'task',
+      text: 'Book train',
+      dueAt: buildDueInstant(getRelativeDate(-1)),
+    });
+    await renderApp({
+      records: [finishedRace, task],
+      route: { name: 'Race', params: { raceId: finishedRace.id, tab: 'raceWeek' } },
+    });
+
+    expect(await screen.findByHintText('Edit Book train')).toHaveTextContent(/^Not done/);
+  });
+
   test('Home shows an overdue task first in race week', async () => {
     const imminentRace = buildRace(6);
     const dueAt = buildDueInstant(getRelativeDate(-1));

@@ -43,7 +43,7 @@ export function RaceWeekTab({ race }: { race: PlannedRace }): ReactNode {
                 />
               )}
               <ChecklistCard raceId={race.id} raceWeek={raceWeek} />
-              <TasksCard raceId={race.id} raceWeek={raceWeek} />
+              <TasksCard race={race} raceWeek={raceWeek} />
               <LocationsCard race={race} locations={locations} courses={courses} />
               <Card isFlush>
                 <RaceCardLink raceId={race.id} />

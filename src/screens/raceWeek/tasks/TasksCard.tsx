@@ -1,5 +1,6 @@
+import { isRaceOpen } from '@taperline/domain/races';
 import { isOverdue, type RaceWeek } from '@taperline/domain/raceWeek';
-import type { ChecklistItem } from '@taperline/domain/records';
+import type { ChecklistItem, PlannedRace } from '@taperline/domain/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,7 +13,13 @@ import { SectionCard } from '../SectionCard';
 import { RemindersRow } from './RemindersRow';
 import { TaskSheet } from './TaskSheet';
 
-function TaskRow({ task, onEdit }: { task: ChecklistItem; onEdit: () => void }): ReactNode {
+interface TaskRowProps {
+  race: PlannedRace;
+  task: ChecklistItem;
+  onEdit: () => void;
+}
+
+function TaskRow({ race, task, onEdit }: TaskRowProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const setItemDone = useItemToggle();
@@ -30,7 +37,12 @@ function TaskRow({ task, onEdit }: { task: ChecklistItem; onEdit: () => void }):
           onPress={onEdit}
           style={styles.status}
         >
-          <TaskStatus task={task} today={today} isOverdue={isTaskOverdue} />
+          <TaskStatus
+            task={task}
+            today={today}
+            isOverdue={isTaskOverdue}
+            isRaceClosed={!isRaceOpen(race)}
+          />
           <Icon name="chevron-forward" size={16} tone="muted" />
         </Touchable>
       </CheckRow>
@@ -40,10 +52,10 @@ function TaskRow({ task, onEdit }: { task: ChecklistItem; onEdit: () => void }):
 }
 
 export function TasksCard({
-  raceId,
+  race,
   raceWeek: { tasks, progress },
 }: {
-  raceId: string;
+  race: PlannedRace;
   raceWeek: RaceWeek;
 }): ReactNode {
   const { t } = useTranslation();
@@ -57,10 +69,10 @@ export function TasksCard({
       emptyMessage={tasks.length === 0 && t('raceWeek.tasks.empty')}
     >
       {tasks.map((task) => (
-        <TaskRow key={task.id} task={task} onEdit={() => setSheet({ task })} />
+        <TaskRow key={task.id} race={race} task={task} onEdit={() => setSheet({ task })} />
       ))}
       <RemindersRow />
-      {sheet && <TaskSheet raceId={raceId} task={sheet.task} onClose={() => setSheet(null)} />}
+      {sheet && <TaskSheet raceId={race.id} task={sheet.task} onClose={() => setSheet(null)} />}
     </SectionCard>
   );
 }
