@@ -37,6 +37,8 @@ test('ten missed days prompt a lighter restart', async ({ openApp }) => {
 test('Home offers an adjustment after ten missed days', async ({ openApp }) => {
   const { records } = buildGeneratedPlan({ lastDoneDay: -11 });
   const { page } = await openApp({ isPro: true, profile: RUNNER, records });
+  await expect(page.getByRole('button', { name: 'Adjust', exact: true })).toBeVisible();
+  await checkScreen(page, 'home-adjustment');
   await page.getByRole('button', { name: 'Adjust', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Remove Missed days' })).toBeVisible();
 });

@@ -1,10 +1,13 @@
+import { buildLegCourse, buildRaceFields } from '../../support/catalogue';
 import { buildClimbGpx, buildHillRace } from '../../support/pacing';
 import { pickFile } from '../actions';
+import { createCatalogueRace } from '../catalogue';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
 import { interceptQueries } from './interception';
 import { LONG_NAME } from './longNames';
+import { buildRaceCopy } from './longRaces';
 import { buildMountainUltra, buildSwimrun, openPacedRace } from './pacedRaces';
 import { checkOfflineState } from './stateChecks';
 
@@ -90,4 +93,15 @@ test('the map stays usable through each step of a drawing', async ({ openApp }) 
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Fill in other elevations')).toBeVisible();
   await checkScreen(page, 'course-drawing');
+});
+
+test('Course offers the catalogue’s course for a copy that lacks it', async ({ openApp }) => {
+  const fields = buildRaceFields({ name: LONG_NAME, courses: [buildLegCourse()] });
+  const race = buildRaceCopy((await createCatalogueRace(fields)).race);
+  const { page } = await openPacedRace(openApp, { race, records: [race] });
+
+  await getButton(page, 'Add course').click();
+
+  await expect(getButton(page, /^Use the catalogue course/)).toBeVisible();
+  await checkScreen(page, 'course-catalogue');
 });

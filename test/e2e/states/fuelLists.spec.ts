@@ -48,6 +48,7 @@ test('what to carry is listed until the race is removed on another phone', async
   const app = await openFuelList(openApp, 'What to carry', { profile: { units: 'imperial' } });
   await expect(app.page.getByText('Aid station 2 to Aid station 3')).toHaveCount(2);
   await checkScreen(app.page, 'fuel-carry');
+  await checkOfflineState(app.page, 'fuel-carry');
 
   await deleteRemotely(app, triathlon.race);
 
@@ -59,6 +60,7 @@ test('deleting the athlete’s own product asks first', async ({ openApp }) => {
   const { page } = await openFuelList(openApp, 'Products', { profile: { units: 'imperial' } });
   await expect(page.getByRole('checkbox', { name: LONG_PRODUCT_NAME })).toBeChecked();
   await checkScreen(page, 'fuel-products');
+  await checkOfflineState(page, 'fuel-products');
 
   await getButton(page, `Edit ${LONG_PRODUCT_NAME}`).click();
   await checkScreen(page, 'fuel-product');

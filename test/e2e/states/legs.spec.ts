@@ -5,6 +5,7 @@ import { getButton } from '../locators';
 import { interceptQueries } from './interception';
 import { LONG_CITY } from './longNames';
 import { buildMarathon, buildSwimrun, buildTriathlon, openPacedRace } from './pacedRaces';
+import { checkOfflineState } from './stateChecks';
 
 test('Legs asks before a removed leg loses its course', async ({ openApp }) => {
   const { page } = await openPacedRace(openApp, buildTriathlon());
@@ -46,6 +47,7 @@ test('Legs lists 40 legs, and names the pasted line that it cannot read', async 
   await getButton(page, 'Edit legs').click();
   await expect(page.getByLabel('Leg 40 distance')).toBeVisible();
   await checkScreen(page, 'legs-swimrun');
+  await checkOfflineState(page, 'legs');
 
   await getButton(page, 'Paste a list').click();
   await page.getByLabel('Every leg, in order').fill(`Run 1.2 km\nSwim to ${LONG_CITY}`);

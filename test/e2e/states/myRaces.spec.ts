@@ -43,6 +43,7 @@ test('the race form shows each error beside its field', async ({ openApp }) => {
   const { page } = await openApp();
   await page.getByRole('button', { name: 'Add custom race' }).click();
   await checkScreen(page, 'race-form-empty');
+  await checkOfflineState(page, 'race-form');
   await page.getByRole('radio', { name: 'Swimrun' }).click();
   await page.getByRole('button', { name: 'Add leg' }).click();
   await page.getByLabel('Start time').fill('2500');

@@ -84,6 +84,7 @@ test('Segments says that its race was deleted on another phone', async ({ openAp
   const marathon = buildMarathon();
   const app = await openPacedRace(openApp, marathon);
   await getButton(app.page, 'All 43 segments').click();
+  await checkOfflineState(app.page, 'segments');
 
   await deleteRemotely(app, marathon.race);
 

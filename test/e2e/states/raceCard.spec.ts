@@ -62,3 +62,11 @@ for (const [name, isPro, action] of [
     await checkScreen(page, `race-card-${name}`);
   });
 }
+
+test('the card of a swimrun that has only totals asks for its legs', async ({ openApp }) => {
+  const race = buildHillRace({ sport: 'swimrun', distanceKm: 40 });
+  const page = await openRaceCard(openApp, { race, records: [race, buildPacingPlan(race.id)] });
+
+  await expect(page.getByText('needs this race’s swims and runs in order')).toBeVisible();
+  await checkScreen(page, 'race-card-totals');
+});

@@ -42,6 +42,27 @@ test('a past race asks for its result, and then shows a DNF', async ({ openApp }
   await checkScreen(page, 'race-page-dnf');
 });
 
+test('the result form loads from Home, and keeps a time that fails to save', async ({
+  openApp,
+}) => {
+  const { race } = buildPacedUltra({ date: getRelativeDate(-5) });
+  const { page } = await openApp({ records: [race] });
+  await expect(getButton(page, 'Add result')).toBeVisible();
+  const interception = await interceptQueries(page, /FROM planned_races/);
+  await getButton(page, 'Add result').click();
+  await checkLoadingStates('race-result', interception, getButton(page, 'Save result'));
+  await checkOfflineState(page, 'race-result');
+
+  await page.getByRole('textbox').fill('40:45:12');
+  const writeInterception = await interceptQueries(page, /INTO planned_races/);
+  await writeInterception.failReads();
+  await getButton(page, 'Save result').click();
+
+  await expect(page.getByText('We couldn’t save that.')).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveValue('40:45:12');
+  await checkScreen(page, 'race-result-unsaved');
+});
+
 test('a cancelled race fits its notice and the removal sheet', async ({ openApp }) => {
   const { race } = buildPacedUltra({ status: 'cancelled' });
   const { page } = await openMyRaces(openApp, { records: [race] });
