@@ -4,6 +4,7 @@ import {
   getLocalTime,
   type CalendarDate,
 } from '@taperline/domain/dates';
+import { preventLineBreaks } from '@taperline/domain/text';
 import { DEVICE_LOCALE } from './locale';
 
 /** Each comment is an example in en-GB. */
@@ -56,7 +57,7 @@ export function formatDateRange(
   to: CalendarDate,
   style: DateStyle = 'dayMonth',
 ): string {
-  return `${formatUtc(from, style)} – ${formatUtc(to, style)}`;
+  return [from, to].map((date) => preventLineBreaks(formatUtc(date, style))).join(' – ');
 }
 
 /** Formats an ISO weekday, where Monday is 1. */
