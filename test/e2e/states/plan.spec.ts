@@ -36,14 +36,14 @@ test('the Plan tab recovers from a failed read, and works offline', async ({ ope
 test('the Plan tab shows the same finish as Pacing', async ({ openApp }) => {
   const { page } = await openPlanTab(openApp, buildTriathlonPlan(LONG_NAME), TRIATHLETE);
   await openTab(page, 'Pacing');
-  const finishTime = await page
-    .getByText(/^\d\d:\d\d:\d\d$/)
-    .first()
-    .innerText();
+  await expect(page.getByText('Predicted finish')).toBeVisible();
+  const visibleTimes = page.getByText(/^\d\d:\d\d:\d\d$/).filter({ visible: true });
+  const finishTime = await visibleTimes.first().innerText();
 
   await openTab(page, 'Plan');
 
   await expect(page.getByText('At your pacing').locator('..')).toContainText(finishTime);
+  await expect(page.getByText('Fitness gained').locator('..')).toContainText('+');
   await checkScreen(page, 'plan-paced');
 });
 
