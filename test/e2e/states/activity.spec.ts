@@ -7,7 +7,7 @@ import { API_URL, createAccountApi } from '../api';
 import { checkScreen } from '../checks';
 import { createEmailAddress, expect, test } from '../fixtures';
 import { getButton } from '../locators';
-import { interceptQueries, interceptRequests } from './interception';
+import { failWrites, interceptQueries, interceptRequests } from './interception';
 import { LONG_NAME } from './longNames';
 import { deleteRemotely } from './remoteChanges';
 import { checkLoadingStates } from './stateChecks';
@@ -142,7 +142,7 @@ test('the activity form shows its errors, and keeps its input after a failed sav
 
   await page.getByRole('textbox', { name: 'Seconds' }).fill('15');
   await page.getByRole('textbox', { name: 'Avg heart rate' }).fill('150');
-  await (await interceptQueries(page, /INTO outbox/)).failReads();
+  await failWrites(page, 'outbox');
   await getButton(page, 'Save').click();
   await expect(page.getByText('We couldn’t save that.')).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Avg heart rate' })).toHaveValue('150');

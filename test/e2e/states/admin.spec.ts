@@ -21,11 +21,11 @@ test('the list loads and recovers from an outage', async ({ editor: { page } }) 
   await expect(getButton(page, 'New race')).toBeVisible();
   await checkScreen(page, 'admin-list-loading', ADMIN_VIEWPORTS);
 
-  await interception.failReads();
+  await interception.failCalls();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await checkScreen(page, 'admin-list-failed', ADMIN_VIEWPORTS);
 
-  await interception.restoreReads();
+  await interception.restoreCalls();
   await getButton(page, 'Try again').click();
   await expect(page.getByText(/^\d+\+? races$/)).toBeVisible();
   await checkScreen(page, 'admin-list', ADMIN_VIEWPORTS);

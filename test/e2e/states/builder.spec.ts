@@ -6,7 +6,7 @@ import { openTab } from '../actions';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
-import { interceptQueries } from './interception';
+import { failWrites, interceptQueries } from './interception';
 import { LONG_NAME } from './longNames';
 import { deleteRemotely } from './remoteChanges';
 import { checkLoadingStates, checkOfflineState } from './stateChecks';
@@ -100,8 +100,7 @@ test('a workout that another phone deletes can be saved again', async ({ openApp
 test('a failed save keeps the input', async ({ openApp }) => {
   const { page } = await openWorkout(openApp, buildWorkout());
   await page.getByLabel('Title').fill('Renamed');
-  const interception = await interceptQueries(page, /(INTO|UPDATE) workouts/);
-  await interception.failReads();
+  await failWrites(page, 'workouts');
 
   await getButton(page, 'Save').click();
 

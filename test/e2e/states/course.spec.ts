@@ -5,7 +5,7 @@ import { createCatalogueRace } from '../catalogue';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
-import { interceptQueries } from './interception';
+import { failWrites } from './interception';
 import { LONG_NAME } from './longNames';
 import { buildRaceCopy } from './longRaces';
 import { buildMountainUltra, buildSwimrun, openPacedRace } from './pacedRaces';
@@ -41,8 +41,7 @@ test('the review of a course survives an invalid lap count and a failed save', a
   await checkScreen(page, 'course-review-invalid');
 
   await page.getByRole('textbox', { name: 'Laps' }).fill('3');
-  const interception = await interceptQueries(page, /INTO courses/);
-  await interception.failReads();
+  await failWrites(page, 'courses');
   await getButton(page, 'Use this course').click();
   await expect(page.getByText('We couldn’t save that')).toBeInViewport();
   await checkScreen(page, 'course-review-failed');

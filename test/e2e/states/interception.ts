@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import { API_URL } from '../api';
 
-/** Holds the reads of a screen, so that it stays in its loading state. */
+/** Holds a screen's calls to SQLite or the API, so that it stays in its loading state. */
 export interface Interception {
-  /** Fails the held reads, and those that follow. */
-  failReads(): Promise<void>;
-  restoreReads(): Promise<void>;
+  /** Fails the held calls, and those that follow. */
+  failCalls(): Promise<void>;
+  restoreCalls(): Promise<void>;
 }
 
 /** Intercepts the SQLite statements that match `sqlPattern`, on their way to expo-sqlite's worker. */
@@ -24,14 +24,20 @@ export async function interceptQueries(
       postMessage.call(this, message);
     };
     return {
-      failReads: failure.resolve,
-      restoreReads: () => void (Worker.prototype.postMessage = postMessage),
+      failCalls: failure.resolve,
+      restoreCalls: () => void (Worker.prototype.postMessage = postMessage),
     };
   }, sqlPattern);
   return {
-    failReads: () => controls.evaluate(({ failReads }) => failReads()),
-    restoreReads: () => controls.evaluate(({ restoreReads }) => restoreReads()),
+    failCalls: () => controls.evaluate(({ failCalls }) => failCalls()),
+    restoreCalls: () => controls.evaluate(({ restoreCalls }) => restoreCalls()),
   };
+}
+
+export async function failWrites(page: Page, tableName: string): Promise<Interception> {
+  const interception = await interceptQueries(page, new RegExp(`(INTO|UPDATE) ${tableName}`));
+  await interception.failCalls();
+  return interception;
 }
 
 /** Intercepts the API requests whose path starts with `pathPrefix`. A failure is a 503. */
@@ -43,5 +49,5 @@ export async function interceptRequests(page: Page, pathPrefix: string): Promise
     await release;
     await route.fulfill({ status: 503, json: { code: 'unavailable', message: 'Unavailable.' } });
   });
-  return { failReads: async () => releaseRequests(), restoreReads: () => page.unroute(matchesUrl) };
+  return { failCalls: async () => releaseRequests(), restoreCalls: () => page.unroute(matchesUrl) };
 }

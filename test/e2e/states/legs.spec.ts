@@ -2,7 +2,7 @@ import { buildHillRace } from '../../support/pacing';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
-import { interceptQueries } from './interception';
+import { failWrites } from './interception';
 import { LONG_CITY } from './longNames';
 import { buildMarathon, buildSwimrun, buildTriathlon, openPacedRace } from './pacedRaces';
 import { checkOfflineState } from './stateChecks';
@@ -32,8 +32,7 @@ test('Legs keeps a typed distance after a failed save', async ({ openApp }) => {
   await getButton(page, 'Distance, terrain and legs').click();
   await page.getByLabel('Leg 1 distance').fill('42.695');
 
-  const interception = await interceptQueries(page, /INTO planned_races/);
-  await interception.failReads();
+  await failWrites(page, 'planned_races');
   await getButton(page, 'Save').click();
 
   await expect(page.getByText('We couldn’t save that')).toBeVisible();

@@ -4,7 +4,7 @@ import { openTab } from '../actions';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
-import { interceptQueries } from './interception';
+import { failWrites, interceptQueries } from './interception';
 import { LONG_NAME } from './longNames';
 import { buildPacedUltra } from './longRaces';
 import { openMyRaces } from './myRaces';
@@ -62,7 +62,7 @@ test('the race form keeps its values after a failed save', async ({ openApp }) =
   await page.getByRole('button', { name: 'Race options' }).click();
   await page.getByRole('button', { name: 'Edit race' }).click();
   await page.getByLabel('Race name').fill(LONG_NAME);
-  await (await interceptQueries(page, /INTO planned_races/)).failReads();
+  await failWrites(page, 'planned_races');
 
   await getButton(page, 'Save').click();
 

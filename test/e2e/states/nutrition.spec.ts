@@ -5,7 +5,7 @@ import { createAccountApi } from '../api';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
-import { interceptQueries } from './interception';
+import { failWrites, interceptQueries } from './interception';
 import { LONG_NAME } from './longNames';
 import { buildLongTriathlon } from './longTriathlon';
 import { openMyRaces } from './myRaces';
@@ -62,7 +62,7 @@ test('the paywall stays closed while it is unknown whether a plan is saved', asy
   const interception = await interceptQueries(page, /FROM nutrition_plans/);
 
   await openRaceTab(page, 'Hill Race', 'Nutrition');
-  await interception.failReads();
+  await interception.failCalls();
 
   await expect(getButton(page, 'Try again')).toBeVisible();
   await expect(getButton(page, 'Upgrade to Pro')).toBeHidden();
@@ -77,13 +77,12 @@ test('the setup form builds a plan after a validation error and a failed save', 
   await checkScreen(page, 'nutrition-setup-invalid');
 
   await page.getByLabel('Race duration').fill('45:45:00');
-  const interception = await interceptQueries(page, /INTO nutrition_plans/);
-  await interception.failReads();
+  const interception = await failWrites(page, 'nutrition_plans');
   await getButton(page, 'Build fuel plan').click();
   await expect(page.getByText('We couldn’t save that.')).toBeVisible();
   await checkScreen(page, 'nutrition-setup-failed');
 
-  await interception.restoreReads();
+  await interception.restoreCalls();
   await getButton(page, 'Build fuel plan').click();
   await expect(page.getByText('45 h 45 · Moderate')).toBeVisible();
   await checkScreen(page, 'nutrition-ultra');

@@ -1,7 +1,7 @@
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
-import { interceptQueries } from './interception';
+import { failWrites } from './interception';
 import { buildMountainUltra, buildSwimrun, buildTriathlon, openPacedRace } from './pacedRaces';
 
 test("each of a triathlon's sheets states the range of a refused value", async ({ openApp }) => {
@@ -32,8 +32,7 @@ test('the checkpoint sheet keeps its values after a failed save, and asks before
   await getButton(page, /^Refuge/).click();
   await page.getByLabel('Stop (optional)').fill('12:30');
 
-  const interception = await interceptQueries(page, /INTO courses/);
-  await interception.failReads();
+  await failWrites(page, 'courses');
   await getButton(page, 'Save').click();
 
   await expect(page.getByText('We couldn’t save that')).toBeVisible();

@@ -6,7 +6,7 @@ import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
 import { openPlanTab } from '../planTab';
-import { interceptQueries, interceptRequests } from './interception';
+import { failWrites, interceptQueries, interceptRequests } from './interception';
 import { LONG_NAME } from './longNames';
 import { deleteRemotely } from './remoteChanges';
 import { checkLoadingStates } from './stateChecks';
@@ -105,20 +105,19 @@ test('an adjustment survives a failed request and a failed save', async ({ openA
   const page = await openAdjustment(openApp);
   await getButton(page, 'Travel').click();
   const requests = await interceptRequests(page, '/plans');
-  await requests.failReads();
+  await requests.failCalls();
   await getButton(page, 'Preview changes').click();
   await expect(page.getByText('We couldn’t make your plan.')).toBeVisible();
   await checkScreen(page, 'plan-adjust-failed');
 
-  await requests.restoreReads();
+  await requests.restoreCalls();
   await getButton(page, 'Try again').click();
-  const writes = await interceptQueries(page, /INTO workouts/);
-  await writes.failReads();
+  const writes = await failWrites(page, 'workouts');
   await getButton(page, 'Apply changes').click();
   await expect(page.getByText('We couldn’t save that.')).toBeVisible();
   await checkScreen(page, 'plan-preview-failed');
 
-  await writes.restoreReads();
+  await writes.restoreCalls();
   await getButton(page, 'Apply changes').click();
   await expect(page.getByText('You adjusted this plan.')).toBeVisible();
 });

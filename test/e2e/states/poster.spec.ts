@@ -4,7 +4,7 @@ import { openTab } from '../actions';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
-import { interceptQueries } from './interception';
+import { failWrites, interceptQueries } from './interception';
 import { LONG_NAME } from './longNames';
 import { buildLongTriathlon } from './longTriathlon';
 import { deleteRemotely } from './remoteChanges';
@@ -73,8 +73,7 @@ test('a milestone’s story reports a failure to share', async ({ openApp }) => 
   await page.getByRole('button', { name: 'days to go · Lakeside Marathon' }).click();
   await page.getByRole('radio', { name: 'Biggest week' }).click();
 
-  const interception = await interceptQueries(page, /INTO posters/);
-  await interception.failReads();
+  await failWrites(page, 'posters');
   await getButton(page, 'Share poster').click();
 
   await expect(page.getByText('We couldn’t share the poster.')).toBeVisible();

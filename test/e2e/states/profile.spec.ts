@@ -2,7 +2,7 @@ import { openTab } from '../actions';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
-import { interceptQueries } from './interception';
+import { failWrites } from './interception';
 import { checkOfflineState } from './stateChecks';
 
 async function fillFields(page, valuesByLabel: Record<string, string>) {
@@ -20,7 +20,7 @@ async function openSetting(openApp, name: string, profile = {}) {
 test('Onboarding keeps its answers after a failed save', async ({ openApp }) => {
   const { page } = await openApp({ profile: null });
   await fillFields(page, { Weight: '72' });
-  await (await interceptQueries(page, /INTO outbox/)).failReads();
+  await failWrites(page, 'outbox');
 
   await getButton(page, 'Continue').click();
 

@@ -89,7 +89,7 @@ test('an import shows its file, then its failure until that is closed', async ({
   await pickFile(page.getByRole('button', { name: 'Import a file' }), `${LONG_NAME}.fit`, 'data');
   await expect(page.getByText(/^Importing /)).toBeVisible();
   await checkScreen(page, 'import-loading');
-  await interception.failReads();
+  await interception.failCalls();
 
   await expect(page.getByRole('alert')).toContainText('We couldn’t import that file.');
   await page.getByRole('button', { name: 'Close' }).click();

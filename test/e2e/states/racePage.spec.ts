@@ -3,7 +3,7 @@ import { createCatalogueRace } from '../catalogue';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
-import { interceptQueries } from './interception';
+import { failWrites, interceptQueries } from './interception';
 import { LONG_NAME } from './longNames';
 import { buildLongTriathlon, buildPacedUltra, buildRaceCopy, WINTER_TRIATHLON } from './longRaces';
 import { openMyRaces } from './myRaces';
@@ -54,8 +54,7 @@ test('the result form loads from Home, and keeps a time that fails to save', asy
   await checkOfflineState(page, 'race-result');
 
   await page.getByRole('textbox').fill('40:45:12');
-  const writeInterception = await interceptQueries(page, /INTO planned_races/);
-  await writeInterception.failReads();
+  await failWrites(page, 'planned_races');
   await getButton(page, 'Save result').click();
 
   await expect(page.getByText('We couldn’t save that.')).toBeVisible();

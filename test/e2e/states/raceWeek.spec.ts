@@ -6,7 +6,7 @@ import { openRaceTab } from '../actions';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
-import { interceptQueries } from './interception';
+import { failWrites, interceptQueries } from './interception';
 import { LONG_CITY, LONG_NAME } from './longNames';
 import { buildLongTriathlon } from './longTriathlon';
 import { openMyRaces } from './myRaces';
@@ -89,8 +89,7 @@ test('an item keeps its typed text after a failed save', async ({ openApp }) => 
   await getButton(page, LONG_ITEM_TEXT).click();
   await page.getByLabel('What to bring').fill('Medical certificate');
 
-  const interception = await interceptQueries(page, /INTO checklist_items/);
-  await interception.failReads();
+  await failWrites(page, 'checklist_items');
   await getButton(page, 'Save').click();
 
   await expect(page.getByText('We couldn’t save that.')).toBeVisible();

@@ -49,12 +49,12 @@ test('the first sync says why it stopped, and continues on reconnect', async ({ 
   await expect(page.getByText('This happens once on each phone.')).toBeVisible();
   await checkScreen(page, 'first-sync-loading');
 
-  await interception.failReads();
+  await interception.failCalls();
   await expect(page.getByText(/^We couldn’t get your training/)).toBeVisible();
   await checkScreen(page, 'first-sync-failed');
 
   await page.context().setOffline(true);
-  await interception.restoreReads();
+  await interception.restoreCalls();
   await getButton(page, 'Try again').click();
   await expect(page.getByText(/^We need a connection/)).toBeVisible();
   await checkScreen(page, 'first-sync-offline');

@@ -15,12 +15,12 @@ export async function checkLoadingStates(
   await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
   await checkScreen(page, `${name}-loading`);
 
-  await interception.failReads();
+  await interception.failCalls();
   const retryButton = page.getByRole('button', { name: 'Try again' });
   await expect(retryButton).toBeVisible();
   await checkScreen(page, `${name}-failed`);
 
-  await interception.restoreReads();
+  await interception.restoreCalls();
   await retryButton.click();
   await expect(content).toBeVisible();
   await checkScreen(page, name);

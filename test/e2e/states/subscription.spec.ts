@@ -21,7 +21,7 @@ test('the paywall omits a name with a long word, and reports an unconfirmed purc
 
   await getButton(page, 'Upgrade to Pro').click();
   await checkScreen(page, 'paywall-loading');
-  await interception.failReads();
+  await interception.failCalls();
 
   await expect(page.getByRole('alert')).toContainText('We couldn’t confirm your purchase');
   await checkScreen(page, 'paywall-failed');

@@ -54,7 +54,7 @@ test('an export shows that it is running, then that it failed', async ({ openApp
 
   await page.getByRole('button', { name: 'Export my data' }).click();
   await expect(page.getByText('Preparing…')).toBeVisible();
-  await interception.failReads();
+  await interception.failCalls();
 
   await expect(page.getByText(/^We couldn’t export your data/)).toBeVisible();
   await checkScreen(page, 'export-failed');
@@ -77,7 +77,7 @@ test('Sync and signing out count a change that the server failed to take', async
   await openTab(page, 'You');
   await page.getByRole('button', { name: 'Up to date' }).click();
   await checkScreen(page, 'sync');
-  await (await interceptRequests(page, '/sync')).failReads();
+  await (await interceptRequests(page, '/sync')).failCalls();
 
   await markWorkoutDone(page);
   await openTab(page, 'You');
