@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { WorkoutShapeChart } from '@/components/charts';
 import { Card, Column, Icon, Row, SportDisc, Text } from '@/components/common';
-import { WORKOUT_STATUS_ICONS } from '@/components/workouts';
+import { WorkoutStatusLabel } from '@/components/workouts';
 import { useZoneSettings } from '@/hooks';
 import { joinFacts } from '@/i18n/text';
 import { useUnits } from '@/i18n/units';
@@ -70,20 +70,6 @@ function StrengthOutline({ steps }: { steps: WorkoutStep[] }): ReactNode {
   );
 }
 
-function StatusIcon({ status }: Pick<Workout, 'status'>): ReactNode {
-  const { t } = useTranslation();
-  if (status === 'planned') return <Icon name="chevron-forward" size={18} tone="muted" />;
-  const tone = status === 'done' ? 'success' : 'secondary';
-  return (
-    <Column align="center">
-      <Icon name={WORKOUT_STATUS_ICONS[status]} size={22} tone={tone} />
-      <Text variant="micro" weight={600} tone={tone}>
-        {t(`workouts.status.${status}`)}
-      </Text>
-    </Column>
-  );
-}
-
 export function WorkoutCard({ workout, day }: { workout: Workout; day: CalendarDay }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -104,7 +90,11 @@ export function WorkoutCard({ workout, day }: { workout: Workout; day: CalendarD
             {t(`common.sports.${sport}`)} · {formatWorkoutVolume(getWorkoutVolume(workout, day))}
           </Text>
         </Column>
-        <StatusIcon status={status} />
+        {status === 'planned' ? (
+          <Icon name="chevron-forward" size={18} tone="muted" />
+        ) : (
+          <WorkoutStatusLabel status={status} />
+        )}
       </Row>
       {sport === 'strength' ? (
         <StrengthOutline steps={steps} />
