@@ -124,6 +124,12 @@ export function listElements(xml: string, tagName: string): string[] {
 
 /** Returns a function that reads the text of the first element named one of `tagNames`, with any prefix. */
 export function createTextReader(...tagNames: string[]): (xml: string) => string | undefined {
-  const pattern = new RegExp(`[<:](?:${tagNames.join('|')})(?:\\s[^<>]*)?>([^<]*)`, 'i');
-  return (xml) => pattern.exec(xml)?.[1];
+  const pattern = new RegExp(`[<:](?:${tagNames.join('|')})(?:\\s[^<>]*)?>`, 'gi');
+  // Unlike `exec`, `test` allocates no match, which counts for the fields of every sample.
+  return (xml) => {
+    pattern.lastIndex = 0;
+    if (!pattern.test(xml)) return undefined;
+    const endIndex = xml.indexOf('<', pattern.lastIndex);
+    return xml.slice(pattern.lastIndex, endIndex < 0 ? undefined : endIndex);
+  };
 }

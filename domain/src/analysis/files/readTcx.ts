@@ -23,10 +23,11 @@ const readPower = createTextReader('Watts');
 const readAveragePower = createTextReader('AvgWatts');
 
 function readSamples(xml: string, startMs: number): RawSample[] {
-  return listElements(xml, 'Trackpoint').flatMap((element) => {
+  const samples: RawSample[] = [];
+  for (const element of listElements(xml, 'Trackpoint')) {
     const time = parseXmlTime(readTime(element));
-    if (!time) return [];
-    return {
+    if (!time) continue;
+    samples.push({
       t: (time.epochMs - startMs) / 1000,
       hr: parseDecimal(readHeartRate(element)),
       speed: parseDecimal(readSpeed(element)),
@@ -35,8 +36,9 @@ function readSamples(xml: string, startMs: number): RawSample[] {
       distanceM: parseDecimal(readDistance(element)),
       lat: parseDecimal(readLatitude(element)),
       lon: parseDecimal(readLongitude(element)),
-    };
-  });
+    });
+  }
+  return samples;
 }
 
 function measureTrackSec(track: string): number {
