@@ -1,3 +1,4 @@
+import { createTaskQueue } from '@taperline/domain/concurrency';
 import { applyMigrations } from './migrations';
 import type { SqlConnection, SqlDriver } from './sql';
 
@@ -17,13 +18,7 @@ export interface Database {
  * statement issued during another caller's transaction would become part of that transaction.
  */
 export async function initializeDatabase(driver: SqlDriver): Promise<Database> {
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: SqlTask<Result>): Promise<Result> {
-    const result = queueTail.then(() => task(driver));
-    queueTail = Promise.allSettled([result]);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   async function runTransaction<Result>(task: SqlTask<Result>): Promise<Result> {
     let result!: Result;
@@ -35,5 +30,8 @@ export async function initializeDatabase(driver: SqlDriver): Promise<Database> {
 
   await driver.execAsync('PRAGMA journal_mode = WAL');
   await runTransaction(applyMigrations);
-  return { read: enqueueTask, transact: (task) => enqueueTask(() => runTransaction(task)) };
+  return {
+    read: (task) => enqueueTask(() => task(driver)),
+    transact: (task) => enqueueTask(() => runTransaction(task)),
+  };
 }

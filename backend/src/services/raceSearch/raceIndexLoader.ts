@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { createTaskQueue } from '@taperline/domain/concurrency';
 import {
   getCatalogueRevision,
   listChangesFrom,
@@ -48,14 +49,11 @@ async function updateIndex(
 /** Caches one index for the process. Updates run one at a time. */
 export function createRaceIndexLoader(database: Database): RaceIndexLoader {
   let state: IndexState = { index: new RaceIndex(), revision: null };
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
-  return (revision) => {
-    const result = queueTail.then(async () => {
+  return (revision) =>
+    enqueueTask(async () => {
       if (revision !== state.revision) state = await updateIndex(database, state);
       return state.index;
     });
-    queueTail = Promise.allSettled([result]);
-    return result;
-  };
 }
