@@ -5,7 +5,7 @@ import { checkScreen } from '../checks';
 import { expect } from '../fixtures';
 import { getButton } from '../locators';
 import { interceptRequests } from './interception';
-import { buildLongTriathlon } from './longRaces';
+import { buildCatalogueTriathlon } from './longRaces';
 
 async function editNewRace(page) {
   const { race } = await createCatalogueRace(buildRaceFields());
@@ -32,7 +32,7 @@ test('the list loads and recovers from an outage', async ({ editor: { page } }) 
 });
 
 test('the form and the delete dialog fit long texts', async ({ editor: { page } }) => {
-  const { race } = await createCatalogueRace(buildLongTriathlon());
+  const { race } = await createCatalogueRace(buildCatalogueTriathlon());
 
   await openCatalogueRace(page, race.name);
   await expect(page.getByRole('group', { name: 'Course of leg 3' })).toBeVisible();

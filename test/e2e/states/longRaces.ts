@@ -53,7 +53,7 @@ export const WINTER_TRIATHLON = {
 } as const;
 
 /** Builds a catalogue race with three courses and long texts. */
-export function buildLongTriathlon() {
+export function buildCatalogueTriathlon() {
   const { fields } = buildDemoRace('longTriathlon', getRelativeDate(400));
   return {
     ...fields,

@@ -10,7 +10,7 @@ import {
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { interceptRequests } from './interception';
-import { buildLongTriathlon, WINTER_TRIATHLON } from './longRaces';
+import { buildCatalogueTriathlon, WINTER_TRIATHLON } from './longRaces';
 import { checkLoadingStates, checkOfflineState } from './stateChecks';
 
 test('Race Finder loads and recovers from an outage', async ({ openApp }) => {
@@ -56,7 +56,7 @@ test('the date and country filters fit', async ({ openApp }) => {
 });
 
 test('Race Detail loads, recovers from an outage and fits long texts', async ({ openApp }) => {
-  const { race } = await createCatalogueRace(buildLongTriathlon());
+  const { race } = await createCatalogueRace(buildCatalogueTriathlon());
   const { page } = await openApp({
     profile: { units: 'imperial' },
     contextOptions: { locale: 'en-US' },

@@ -5,7 +5,12 @@ import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
 import { failWrites, interceptQueries } from './interception';
 import { LONG_NAME } from './longNames';
-import { buildLongTriathlon, buildPacedUltra, buildRaceCopy, WINTER_TRIATHLON } from './longRaces';
+import {
+  buildCatalogueTriathlon,
+  buildPacedUltra,
+  buildRaceCopy,
+  WINTER_TRIATHLON,
+} from './longRaces';
 import { openMyRaces } from './myRaces';
 import { deleteRemotely } from './remoteChanges';
 import { checkLoadingStates, checkOfflineState } from './stateChecks';
@@ -89,7 +94,7 @@ test('the race page says when another phone has removed the race', async ({ open
 });
 
 test('a change to every aspect of a catalogue race fits', async ({ openApp }) => {
-  const { race, editorApi } = await createCatalogueRace(buildLongTriathlon());
+  const { race, editorApi } = await createCatalogueRace(buildCatalogueTriathlon());
   await editorApi.requestJson('PUT', `/races/${race.id}`, WINTER_TRIATHLON);
   const { page } = await openApp({ records: [buildRaceCopy(race)] });
   await expect(page.getByText('has changed in the catalogue')).toBeVisible();
