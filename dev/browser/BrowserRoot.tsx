@@ -4,14 +4,16 @@ import { App } from '../../App';
 import { browserDevice } from './adapters';
 import { PhoneFrame } from './frame/PhoneFrame';
 import { API_URL } from './settings';
-import { useDatabaseLock } from './useDatabaseLock';
+import { useSqliteStatus } from './useSqliteStatus';
 
 export function BrowserRoot(): ReactNode {
-  const lockStatus = useDatabaseLock();
+  const sqliteStatus = useSqliteStatus();
+  // The frame waits too, because the demo logins in its dev panel reload the page.
+  if (sqliteStatus === 'starting') return null;
   return (
     <PhoneFrame>
-      {lockStatus === 'acquired' && <App device={browserDevice} apiUrl={API_URL} />}
-      {lockStatus === 'blocked' && (
+      {sqliteStatus === 'ready' && <App device={browserDevice} apiUrl={API_URL} />}
+      {sqliteStatus === 'blocked' && (
         <KitProvider>
           <Column fill justify="center">
             <StatusMessage

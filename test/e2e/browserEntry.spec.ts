@@ -1,3 +1,4 @@
+import type { BrowserContext, Page } from '@playwright/test';
 import { listSeedRecords } from '../support/records';
 import { openTab, signInByMail } from './actions';
 import { createAccountApi } from './api';
@@ -6,6 +7,32 @@ import { createEmailAddress, expect, test } from './fixtures';
 import { saveScreenshots } from './screenshots';
 
 const DESKTOP = { viewport: { width: 1280, height: 900 } };
+
+/** Runs in the SQLite worker: the second file of its pool takes 3 s to create. */
+function delayFileCreation() {
+  const { getFileHandle } = FileSystemDirectoryHandle.prototype;
+  let fileCount = 0;
+  FileSystemDirectoryHandle.prototype.getFileHandle = async function (name, options) {
+    fileCount += 1;
+    if (fileCount === 2) await new Promise((resolve) => setTimeout(resolve, 3000));
+    return getFileHandle.call(this, name, options);
+  };
+}
+
+async function delaySqliteFilePool(context: BrowserContext) {
+  await context.route('**/worker-*.js', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: `(${delayFileCreation})();${await response.text()}` });
+  });
+}
+
+function hasSqliteFile(page: Page) {
+  return page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const directory = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    return !(await directory.keys().next()).done;
+  });
+}
 
 test('a phone-sized window shows the app without the dev panel', async ({ openApp }) => {
   const { page } = await openApp();
@@ -27,6 +54,15 @@ test('a demo login in the dev panel signs in', async ({ openPhone }) => {
 
   await expect(page.getByText('pro@example.com')).toBeVisible();
   await saveScreenshots(page, 'dev-frame');
+});
+
+test('a demo login during the first start leaves a database that opens', async ({ openPhone }) => {
+  const page = await openPhone({ contextOptions: DESKTOP, configureContext: delaySqliteFilePool });
+  await expect.poll(() => hasSqliteFile(page), { intervals: [50] }).toBe(true);
+
+  await page.getByRole('complementary').getByRole('button', { name: /Free/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'About you' })).toBeVisible();
 });
 
 test('the auth popup completes a sign-in', async ({ openPhone }) => {

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 import { STORAGE_KEYS } from '../../dev/browser/storageKeys';
 import type { PurchaseOutcome } from '../../dev/common/localBilling';
 import { listSeedRecords, type AccountSeed } from '../support/records';
@@ -13,6 +19,8 @@ interface PhoneOptions {
   purchaseOutcome?: PurchaseOutcome;
   /** Overrides such as `viewport`, `locale`, or `geolocation` with `permissions`. */
   contextOptions?: BrowserContextOptions;
+  /** Runs before the first navigation, to intercept the requests of the first start. */
+  configureContext?: (context: BrowserContext) => Promise<void>;
 }
 
 interface AppOptions extends AccountSeed, Omit<PhoneOptions, 'token'> {
@@ -60,9 +68,12 @@ export const test = base.extend<Fixtures>({
         if (message.type() === 'error' && !message.text().startsWith(NETWORK_LOG_PREFIX))
           errors.push(message.text());
       });
+      await options.configureContext?.(context);
       const page = await context.newPage();
       pages.push(page);
       await page.goto(new URL(options.path ?? '/', APP_URL).href);
+      // The first render follows SQLite's start, which a reload must not interrupt.
+      await page.locator('#root > *').first().waitFor({ state: 'attached' });
       return page;
     });
 
