@@ -19,6 +19,11 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
+export async function openActivities(page: Page) {
+  await openTab(page, 'Progress');
+  await openTab(page, 'Activities');
+}
+
 /** Opens a tab of the next race from Home. */
 export async function openRaceTab(page: Page, raceName: string, tabName: string) {
   await page.getByRole('button', { name: raceName }).first().click();
@@ -45,9 +50,13 @@ export async function pickFile(trigger: Locator, name: string, content: string |
   });
 }
 
-/** Saves the file from the open share sheet and returns its text. */
-export async function readSharedText(page: Page) {
+/** Saves the file from the open share sheet and returns its bytes. */
+export async function readSharedFile(page: Page) {
   const downloadPromise = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Save file' }).click();
-  return readFile(await (await downloadPromise).path(), 'utf8');
+  return readFile(await (await downloadPromise).path());
+}
+
+export async function readSharedText(page: Page) {
+  return (await readSharedFile(page)).toString();
 }

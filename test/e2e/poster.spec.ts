@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { buildFinishedMarathon } from '../support/posters';
 import { getRelativeDate } from '../support/records';
 import { buildWorkout } from '../support/trainingRecords';
-import { openTab } from './actions';
+import { openTab, readSharedFile } from './actions';
 import { checkScreen } from './checks';
 import { expect, test } from './fixtures';
 
@@ -14,12 +13,7 @@ async function openPosters(page, subjectType) {
 
 async function sharePoster(page) {
   await page.getByRole('button', { name: 'Share poster' }).click();
-  const downloadPromise = page.waitForEvent('download');
-  await page
-    .getByRole('dialog', { name: 'Share' })
-    .getByRole('button', { name: 'Save file' })
-    .click();
-  return readFile(await (await downloadPromise).path());
+  return readSharedFile(page);
 }
 
 /** Returns the size of `png`, and the fraction of orange pixels in its top half and bottom fifth. */

@@ -2,7 +2,7 @@ import { encodeSessionFit } from '../../../dev/server/providers/sessionFit';
 import { buildLoggedActivity, buildTempoWorkout, THRESHOLDS } from '../../support/activityRecords';
 import { getRelativeDate, listSeedRecords } from '../../support/records';
 import { buildWorkout } from '../../support/trainingRecords';
-import { openTab } from '../actions';
+import { openActivities, openTab } from '../actions';
 import { API_URL, createAccountApi } from '../api';
 import { checkScreen } from '../checks';
 import { createEmailAddress, expect, test } from '../fixtures';
@@ -25,10 +25,9 @@ const RIDE_FIT = encodeSessionFit({
   blocks: Array(13).fill(RIDE_HOUR_BLOCKS).flat(),
 });
 
-async function openActivities(openApp, options) {
+async function openActivityList(openApp, options) {
   const app = await openApp(options);
-  await openTab(app.page, 'Progress');
-  await openTab(app.page, 'Activities');
+  await openActivities(app.page);
   await expect(getActivityRow(app.page)).toBeVisible();
   return app;
 }
@@ -46,7 +45,7 @@ async function openRideList(openApp) {
   body.append('file', new Blob([RIDE_FIT]), 'ride.fit');
   const headers = { authorization: `Bearer ${api.token}` };
   await fetch(`${API_URL}/activities/import`, { method: 'POST', headers, body });
-  return openActivities(openApp, { email });
+  return openActivityList(openApp, { email });
 }
 
 test('the graphs of a 13-hour ride recover from a failed download', async ({ openApp }) => {
@@ -86,7 +85,7 @@ test('a matched activity recovers from a failed read, and fits long titles', asy
   const workout = buildTempoWorkout(getRelativeDate(-1));
   Object.assign(workout.fields, { title: LONG_NAME, status: 'done', activityId: activity.id });
   const records = [activity, workout, buildWorkout({ title: LONG_NAME })];
-  const { page } = await openActivities(openApp, { records });
+  const { page } = await openActivityList(openApp, { records });
 
   const interception = await interceptQueries(page, /FROM activities/);
   await getActivityRow(page).click();
@@ -101,7 +100,7 @@ test('the match sheet recovers from a failed read, and says when no workout is o
   openApp,
 }) => {
   const swim = buildLoggedActivity(1, { sport: 'swim', distanceM: 3800, avgHr: 148, load: 112 });
-  const { page } = await openActivities(openApp, {
+  const { page } = await openActivityList(openApp, {
     profile: { units: 'imperial' },
     records: [swim],
   });
@@ -118,7 +117,7 @@ test('the match sheet recovers from a failed read, and says when no workout is o
 
 test('an activity that another phone deletes is shown as removed', async ({ openApp }) => {
   const activity = buildLoggedActivity(1);
-  const { page, api } = await openActivities(openApp, { records: [activity] });
+  const { page, api } = await openActivityList(openApp, { records: [activity] });
   await getActivityRow(page).click();
 
   await deleteRemotely({ page, api }, activity);
@@ -130,7 +129,7 @@ test('an activity that another phone deletes is shown as removed', async ({ open
 test('the activity form shows its errors, and keeps its input after a failed save', async ({
   openApp,
 }) => {
-  const { page } = await openActivities(openApp, { records: [buildLoggedActivity(1)] });
+  const { page } = await openActivityList(openApp, { records: [buildLoggedActivity(1)] });
   await getActivityRow(page).click();
   await page.getByRole('button', { name: 'Edit activity' }).click();
 

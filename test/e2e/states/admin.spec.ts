@@ -4,8 +4,8 @@ import { createCatalogueRace, deleteCatalogueRace, openCatalogueRace } from '../
 import { checkScreen } from '../checks';
 import { expect } from '../fixtures';
 import { getButton } from '../locators';
+import { buildCatalogueTriathlon } from './catalogueRaces';
 import { interceptRequests } from './interception';
-import { buildCatalogueTriathlon } from './longRaces';
 
 async function editNewRace(page) {
   const { race } = await createCatalogueRace(buildRaceFields());

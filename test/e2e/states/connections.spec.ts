@@ -20,7 +20,7 @@ function buildConnection(provider: string, fields: object) {
   };
 }
 
-async function openYouTab(openApp, connections: object[]) {
+async function openConnectionList(openApp, connections: object[]) {
   const { page } = await openApp();
   await page.route(`${API_URL}/connections`, (route) => route.fulfill({ json: { connections } }));
   await openTab(page, 'You');
@@ -42,7 +42,7 @@ test('Connections recovers from a failed request', async ({ openApp }) => {
 
 test('each problem with a connection is explained', async ({ openApp }) => {
   const backoffUntil = new Date(Date.now() + 900_000).toISOString();
-  const page = await openYouTab(openApp, [
+  const page = await openConnectionList(openApp, [
     buildConnection('strava', { errorCode: 'rate_limited', backoffUntil }),
     buildConnection('suunto', { status: 'expired', errorCode: 'unauthorized' }),
     buildConnection('oura', { status: 'error', errorCode: 'membership_lapsed' }),
@@ -59,7 +59,7 @@ test('each problem with a connection is explained', async ({ openApp }) => {
 
 test('Connections shows the last known statuses offline', async ({ openApp }) => {
   const unused = { status: 'disconnected', lastSyncAt: null, activityCount: 0 };
-  const page = await openYouTab(openApp, [
+  const page = await openConnectionList(openApp, [
     buildConnection('strava', { isSyncing: true }),
     buildConnection('suunto', { ...unused, isAvailable: false }),
     buildConnection('oura', { isAvailable: false }),

@@ -5,9 +5,9 @@ import { createCatalogueRace } from '../catalogue';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
+import { buildRaceCopy } from './catalogueRaces';
 import { failWrites } from './interception';
 import { LONG_NAME } from './longNames';
-import { buildRaceCopy } from './longRaces';
 import { buildMountainUltra, buildSwimrun, openPacedRace } from './pacedRaces';
 import { checkOfflineState } from './stateChecks';
 

@@ -1,11 +1,10 @@
-import { openTab } from '../actions';
+import { openActivities } from '../actions';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 
 test('a pushed screen that throws while rendering offers a way back', async ({ openApp }) => {
   const { page } = await openApp();
-  await openTab(page, 'Progress');
-  await openTab(page, 'Activities');
+  await openActivities(page);
   const logButton = page.getByRole('button', { name: 'Log by hand' });
   await expect(logButton).toBeVisible();
   // The activity form rounds its start time with `setMinutes`, and React logs what that throws.

@@ -4,12 +4,12 @@ import { openRaceTab } from '../actions';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
-import { LONG_NAME } from './longNames';
-import { buildLongTriathlon, LONG_PRODUCT_NAME } from './longTriathlon';
+import { LONG_NAME, LONG_PRODUCT_NAME } from './longNames';
+import { buildFuelledTriathlon } from './pacedRaces';
 import { deleteRemotely } from './remoteChanges';
 import { checkOfflineState } from './stateChecks';
 
-const triathlon = buildLongTriathlon();
+const triathlon = buildFuelledTriathlon();
 
 async function openFuelList(openApp, name, seed = {}) {
   const app = await openApp({ isPro: true, records: triathlon.records, ...seed });

@@ -18,7 +18,7 @@ import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
 import { interceptQueries } from './interception';
 import { LONG_NAME } from './longNames';
-import { buildPacedUltra } from './longRaces';
+import { buildPacedUltra } from './pacedRaces';
 import { checkLoadingStates, checkOfflineState } from './stateChecks';
 
 const US_ATHLETE = {

@@ -3,3 +3,5 @@ export const LONG_NAME =
   'Internationaler Großglockner-Hochalpenstraßenmarathon presented by Nationalparkverwaltung Hohe Tauern';
 
 export const LONG_CITY = 'Llanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch';
+export const LONG_PRODUCT_NAME =
+  'Hochleistungskohlenhydratkonzentrat Salted Watermelon with Electrolytes';

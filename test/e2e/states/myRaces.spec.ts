@@ -6,8 +6,8 @@ import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
 import { failWrites, interceptQueries } from './interception';
 import { LONG_NAME } from './longNames';
-import { buildPacedUltra } from './longRaces';
 import { openMyRaces } from './myRaces';
+import { buildPacedUltra } from './pacedRaces';
 import { checkLoadingStates, checkOfflineState } from './stateChecks';
 
 test('My races loads, recovers from a failure and says when it is empty', async ({ openApp }) => {

@@ -7,8 +7,8 @@ import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
 import { failWrites, interceptQueries } from './interception';
 import { LONG_NAME } from './longNames';
-import { buildLongTriathlon } from './longTriathlon';
 import { openMyRaces } from './myRaces';
+import { buildFuelledTriathlon } from './pacedRaces';
 import { checkLoadingStates, checkOfflineState } from './stateChecks';
 
 const ultra = buildHillRace({ distanceKm: 171 });
@@ -38,7 +38,7 @@ function openEditedUltraPlan(openApp) {
 test('a triathlon’s plan loads after a failure, and remains visible offline', async ({
   openApp,
 }) => {
-  const { page } = await openMyRaces(openApp, { records: buildLongTriathlon().records });
+  const { page } = await openMyRaces(openApp, { records: buildFuelledTriathlon().records });
 
   const interception = await interceptQueries(page, /FROM nutrition_plans/);
   await openRaceTab(page, LONG_NAME, 'Nutrition');

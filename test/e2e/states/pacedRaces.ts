@@ -1,17 +1,22 @@
 import { alternateLegs, sumLegDistances } from '@taperline/domain/races';
-import type { Checkpoint, NewFieldsOf } from '@taperline/domain/records';
+import type { NewFieldsOf } from '@taperline/domain/records';
 import { generateDemoCourse, type DemoLeg } from '../../../dev/server/demo/demoCourse';
+import { buildNutritionRecord } from '../../support/nutrition';
 import { buildHillRace, buildPacingPlan, buildClimbCourse } from '../../support/pacing';
-import type { AccountSeed } from '../../support/records';
+import { buildRecord, getRelativeDate, type AccountSeed } from '../../support/records';
 import { openRaceTab } from '../actions';
-import { LONG_CITY, LONG_NAME } from './longNames';
+import { LONG_CITY, LONG_NAME, LONG_PRODUCT_NAME } from './longNames';
+
+type RaceFields = Partial<NewFieldsOf<'plannedRace'>>;
 
 const START_POINT = { lat: 46, lon: 7, eleM: 1035 };
+const ULTRA_LEG = { sport: 'run', terrain: 'trail', km: 171.5 } as const;
+const ULTRA_FIELDS = { startTime: '17:45', cutoffMin: 2790, goalType: 'time' } as const;
 
 /** Returns a race, its pacing plan, and a course for each leg whose `reliefM` is over 0. */
 function buildPacedRace(
-  legs: (DemoLeg & { checkpoints?: Checkpoint[] })[],
-  raceFields: Partial<NewFieldsOf<'plannedRace'>>,
+  legs: (DemoLeg & { courseFields?: Partial<NewFieldsOf<'course'>> })[],
+  raceFields: RaceFields,
   planFields: Partial<NewFieldsOf<'pacingPlan'>>,
 ) {
   const race = buildHillRace({
@@ -24,10 +29,7 @@ function buildPacedRace(
   const courses = legs.flatMap((leg, legIndex) => {
     if (leg.reliefM === 0) return [];
     const course = generateDemoCourse(START_POINT, leg, legIndex);
-    return buildClimbCourse(race.id, {
-      ...course,
-      checkpoints: leg.checkpoints ?? course.checkpoints,
-    });
+    return buildClimbCourse(race.id, { ...course, ...leg.courseFields });
   });
   return { race, records: [race, ...courses, buildPacingPlan(race.id, planFields)] };
 }
@@ -52,12 +54,65 @@ export function buildTriathlon() {
   );
 }
 
+/** Builds a full-distance triathlon whose fuel plan has a product with a long name. */
+export function buildFuelledTriathlon(raceFields: RaceFields = {}) {
+  const checkpoints = [{ name: LONG_CITY, km: 45, aid: true }];
+  const { race, records } = buildPacedRace(
+    [
+      { sport: 'swim', km: 3.8, reliefM: 0 },
+      { sport: 'bike', km: 180, reliefM: 600, courseFields: { checkpoints } },
+      { sport: 'run', km: 42.2, reliefM: 60 },
+    ],
+    { sport: 'tri', city: LONG_CITY, country: 'GB', ascentM: 2450, ...raceFields },
+    {
+      sportEfforts: [
+        { sport: 'swim', effortType: 'pace', effortValue: 1210 },
+        { sport: 'bike', effortType: 'power', effortValue: 190 },
+        { sport: 'run', effortType: 'pace', effortValue: 352 },
+      ],
+    },
+  );
+  const product = buildRecord('fuelProduct', {
+    name: LONG_PRODUCT_NAME,
+    carbG: 40,
+    fluidMl: 60,
+    sodiumMg: 320,
+    caffeineMg: 0,
+  });
+  const nutritionPlan = buildNutritionRecord(race.id, {
+    durationSource: 'pacing',
+    intensity: 'hard',
+  });
+  nutritionPlan.fields.productIds = [...nutritionPlan.fields.productIds, 'bar', product.id];
+  return { race, records: [...records, product, nutritionPlan] };
+}
+
 export function buildSwimrun() {
   const legs = alternateLegs({ swimKm: 7, runKm: 33, runTerrain: 'trail' }, 20, 'runFirst');
   return buildPacedRace(
     legs.map((leg) => ({ ...leg, reliefM: 0 })),
     { sport: 'swimrun' },
     { usesSuggestedEfforts: true },
+  );
+}
+
+/** Builds a 171.5 km race with a goal of 39:30:00 and a prediction of 41:15:00. */
+export function buildPacedUltra(raceFields: RaceFields = {}) {
+  const courseFields = {
+    checkpoints: [{ name: LONG_CITY, km: 165, cutoffMin: 2700 }],
+    credit: '© OpenStreetMap contributors',
+  };
+  return buildPacedRace(
+    [{ ...ULTRA_LEG, reliefM: 1900, courseFields }],
+    {
+      ...ULTRA_FIELDS,
+      city: LONG_CITY,
+      country: 'GB',
+      date: getRelativeDate(120),
+      goalTimeSec: 142_200,
+      ...raceFields,
+    },
+    { effortType: 'time', effortValue: 148_500, finishSec: 148_500 },
   );
 }
 
@@ -72,8 +127,8 @@ export function buildMountainUltra() {
     { name: 'Champex-Lac', km: 127.4, aid: true, cutoffMin: 1590, stopSec: 1800 },
   ];
   return buildPacedRace(
-    [{ sport: 'run', terrain: 'trail', km: 171.5, reliefM: 3600, checkpoints }],
-    { startTime: '17:45', cutoffMin: 2790, goalType: 'time', goalTimeSec: 36 * 3600 },
+    [{ ...ULTRA_LEG, reliefM: 3600, courseFields: { checkpoints } }],
+    { ...ULTRA_FIELDS, goalTimeSec: 36 * 3600 },
     { effortValue: 540, fadePct: 30 },
   );
 }

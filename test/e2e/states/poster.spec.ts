@@ -6,11 +6,11 @@ import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
 import { failWrites, interceptQueries } from './interception';
 import { LONG_NAME } from './longNames';
-import { buildLongTriathlon } from './longTriathlon';
+import { buildFuelledTriathlon } from './pacedRaces';
 import { deleteRemotely } from './remoteChanges';
 import { checkLoadingStates, checkOfflineState } from './stateChecks';
 
-const triathlon = buildLongTriathlon({
+const triathlon = buildFuelledTriathlon({
   date: getRelativeDate(-100),
   status: 'finished',
   resultTimeSec: 42_345,

@@ -1,6 +1,6 @@
 import { buildLoggedActivity } from '../../support/activityRecords';
 import { buildMarathonSeason } from '../../support/trainingRecords';
-import { openTab, pickFile } from '../actions';
+import { openActivities, openTab, pickFile } from '../actions';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { interceptQueries, interceptRequests } from './interception';
@@ -71,8 +71,7 @@ test('Activities recovers from a failed read, and fits a week of every sport', a
 
 test('a sport without activities offers to show all sports', async ({ openApp }) => {
   const { page } = await openApp({ records: [buildLoggedActivity(1)] });
-  await openTab(page, 'Progress');
-  await openTab(page, 'Activities');
+  await openActivities(page);
 
   await page.getByRole('radio', { name: 'Strength' }).click();
 
@@ -82,8 +81,7 @@ test('a sport without activities offers to show all sports', async ({ openApp })
 
 test('an import shows its file, then its failure until that is closed', async ({ openApp }) => {
   const { page } = await openApp();
-  await openTab(page, 'Progress');
-  await openTab(page, 'Activities');
+  await openActivities(page);
   const interception = await interceptRequests(page, '/activities/import');
 
   await pickFile(page.getByRole('button', { name: 'Import a file' }), `${LONG_NAME}.fit`, 'data');

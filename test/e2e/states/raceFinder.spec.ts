@@ -9,8 +9,8 @@ import {
 } from '../catalogue';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
+import { buildCatalogueTriathlon, WINTER_TRIATHLON } from './catalogueRaces';
 import { interceptRequests } from './interception';
-import { buildCatalogueTriathlon, WINTER_TRIATHLON } from './longRaces';
 import { checkLoadingStates, checkOfflineState } from './stateChecks';
 
 test('Race Finder loads and recovers from an outage', async ({ openApp }) => {

@@ -3,15 +3,11 @@ import { createCatalogueRace } from '../catalogue';
 import { checkScreen } from '../checks';
 import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
+import { buildCatalogueTriathlon, buildRaceCopy, WINTER_TRIATHLON } from './catalogueRaces';
 import { failWrites, interceptQueries } from './interception';
 import { LONG_NAME } from './longNames';
-import {
-  buildCatalogueTriathlon,
-  buildPacedUltra,
-  buildRaceCopy,
-  WINTER_TRIATHLON,
-} from './longRaces';
 import { openMyRaces } from './myRaces';
+import { buildPacedUltra } from './pacedRaces';
 import { deleteRemotely } from './remoteChanges';
 import { checkLoadingStates, checkOfflineState } from './stateChecks';
 

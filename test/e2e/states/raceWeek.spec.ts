@@ -8,13 +8,13 @@ import { expect, test } from '../fixtures';
 import { getButton } from '../locators';
 import { failWrites, interceptQueries } from './interception';
 import { LONG_CITY, LONG_NAME } from './longNames';
-import { buildLongTriathlon } from './longTriathlon';
 import { openMyRaces } from './myRaces';
+import { buildFuelledTriathlon } from './pacedRaces';
 import { checkLoadingStates } from './stateChecks';
 
 const LONG_ITEM_TEXT = 'Reisekrankenversicherungsbescheinigung and the signed medical certificate';
 
-const triathlon = buildLongTriathlon({ date: getRelativeDate(6) });
+const triathlon = buildFuelledTriathlon({ date: getRelativeDate(6) });
 const plannedRaceId = triathlon.race.id;
 
 function buildTask(text, fields) {
@@ -37,7 +37,7 @@ const triathlonRecords = [
   buildLocation(`Grand Hotel ${LONG_CITY}`, 'hotel', 45.892, 6.16),
 ];
 
-async function openRaceWeek(openApp, records = triathlonRecords) {
+async function openChecklist(openApp, records = triathlonRecords) {
   const { page } = await openApp({ isPro: true, records });
   await openRaceTab(page, LONG_NAME, 'Race Week');
   await expect(page.getByRole('checkbox', { name: 'Photo ID' })).toBeVisible();
@@ -75,7 +75,7 @@ test('an edited fuel plan whose pacing has changed links to its update', async (
   const race = buildHillRace({ name: LONG_NAME, distanceKm: 42.195 });
   const hourEdits = [{ hour: 2, carbG: 50 }];
   const plan = buildNutritionRecord(race.id, { durationSource: 'pacing', hourEdits });
-  const page = await openRaceWeek(openApp, [race, plan, buildPacingPlan(race.id)]);
+  const page = await openChecklist(openApp, [race, plan, buildPacingPlan(race.id)]);
   await checkScreen(page, 'race-week-fuel-outdated');
 
   await getButton(page, 'Review').click();
@@ -84,7 +84,7 @@ test('an edited fuel plan whose pacing has changed links to its update', async (
 });
 
 test('an item keeps its typed text after a failed save', async ({ openApp }) => {
-  const page = await openRaceWeek(openApp);
+  const page = await openChecklist(openApp);
   await getButton(page, 'Edit').click();
   await getButton(page, LONG_ITEM_TEXT).click();
   await page.getByLabel('What to bring').fill('Medical certificate');
@@ -98,7 +98,7 @@ test('an item keeps its typed text after a failed save', async ({ openApp }) => 
 });
 
 test('a task needs a valid time', async ({ openApp }) => {
-  const page = await openRaceWeek(openApp);
+  const page = await openChecklist(openApp);
   await getButton(page, 'Overdue').click();
 
   await page.getByLabel('Due time').fill('25:00');
@@ -109,7 +109,7 @@ test('a task needs a valid time', async ({ openApp }) => {
 });
 
 test('a saved location opens on the map with its pin', async ({ openApp }) => {
-  const page = await openRaceWeek(openApp);
+  const page = await openChecklist(openApp);
   await getButton(page, `A Grand Hotel ${LONG_CITY} Hotel`).click();
   await checkScreen(page, 'location');
 
@@ -120,7 +120,7 @@ test('a saved location opens on the map with its pin', async ({ openApp }) => {
 });
 
 test('a new location needs a position', async ({ openApp }) => {
-  const page = await openRaceWeek(openApp, [buildHillRace({ name: LONG_NAME })]);
+  const page = await openChecklist(openApp, [buildHillRace({ name: LONG_NAME })]);
 
   await getButton(page, 'Add location').click();
   await getButton(page, 'Save').click();
