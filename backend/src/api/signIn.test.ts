@@ -65,7 +65,7 @@ describe('requesting a code', () => {
     expect(await getPage('known@example.com')).toBe(await getPage('unknown@example.com'));
   });
 
-  it.each(['a@example.com, b@example.com', 'a@example.com\nBcc: b@example.com', ''])(
+  it.each(['a@example.com, b@example.com', 'a@example.com\nBcc: b@example.com', 'alex@gmail', ''])(
     'refuses the address %j',
     async (email) => {
       expect((await flow.submitEmail({ email })).status).toBe(400);

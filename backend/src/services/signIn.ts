@@ -22,7 +22,16 @@ const CODES_PER_EMAIL_LIMIT = { maxRequestCount: 10, windowSec: 3600 };
 const CODES_PER_CLIENT_LIMIT = { maxRequestCount: 100, windowSec: 900 };
 const TRIES_PER_CLIENT_LIMIT = { maxRequestCount: 300, windowSec: 900 };
 
-const emailSchema = yup.string().trim().lowercase().email().max(254).required();
+/** yup accepts a domain without a dot, such as `alex@gmail`, which no code would reach. */
+const DOTTED_DOMAIN_PATTERN = /@[^@.]+\./;
+const emailSchema = yup
+  .string()
+  .trim()
+  .lowercase()
+  .email()
+  .matches(DOTTED_DOMAIN_PATTERN)
+  .max(254)
+  .required();
 
 export interface AuthorizationRequest {
   redirectUri: string;
