@@ -4,7 +4,7 @@ import { buildLoggedActivity, buildTempoWorkout, THRESHOLDS } from '../support/a
 import { addNoise, buildRawSamples, buildTempoSamples } from '../support/recordings';
 import { getRelativeDate } from '../support/records';
 import { buildWorkout } from '../support/trainingRecords';
-import { openTab, pickDate, pickFile } from './actions';
+import { openActivities, openTab, pickDate, pickFile, readSharedFile } from './actions';
 import { checkScreen } from './checks';
 import { expect, test } from './fixtures';
 
@@ -14,11 +14,6 @@ const TEMPO_TCX = buildTcx([addNoise(buildTempoSamples())], START);
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).last();
-}
-
-async function openActivities(page: Page) {
-  await openTab(page, 'Progress');
-  await openTab(page, 'Activities');
 }
 
 async function importFile(page: Page, name: string, content: string) {
@@ -53,6 +48,22 @@ test('an imported run is analysed and matched, and opens again offline', async (
   await getButton(page, 'Interval details').click();
   await expect(page.getByLabel(/^Hard effort/)).toHaveCount(3);
   await checkScreen(page, 'activity-intervals');
+});
+
+test('an activity is previewed with its title, and shared as a PNG', async ({ openApp }) => {
+  const { page } = await openApp({ profile: THRESHOLDS, records: [buildTempoWorkout(YESTERDAY)] });
+  await openActivities(page);
+  await importFile(page, 'tempo.tcx', TEMPO_TCX);
+
+  await getButton(page, 'Share').click();
+  const preview = page.getByRole('dialog', { name: 'Share activity' });
+  await expect(preview.getByText('Tempo 3 × 10 min')).toBeVisible();
+  await expect(preview.getByRole('img', { name: /^Pace over time/ })).toBeVisible();
+  await checkScreen(page, 'activity-share');
+  await getButton(page, 'Share image').click();
+
+  const png = await readSharedFile(page);
+  expect(png.subarray(1, 4).toString()).toBe('PNG');
 });
 
 test('a long ride is scored from power and shown in imperial units', async ({ openApp }) => {

@@ -134,6 +134,7 @@ export const activities = {
     saved: 'Matched to {{title}}.',
     cleared: 'Match removed.',
   },
+  share: { title: 'Share activity', confirm: 'Share image' },
   form: {
     addTitle: 'Log an activity',
     editTitle: 'Edit activity',

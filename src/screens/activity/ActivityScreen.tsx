@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { findIntervals, getActivityDate, getLocalStart } from '@taperline/domain/analysis';
+import { findIntervals, getLocalStart } from '@taperline/domain/analysis';
 import type { CalendarDate } from '@taperline/domain/dates';
 import type { Activity } from '@taperline/domain/records';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
-import { IconButton, Screen, ScreenBody, TitleBar, useAsyncAction } from '@/components/common';
-import { CaptureView, useImageSharer } from '@/components/sharing';
+import { IconButton, Screen, ScreenBody, TitleBar } from '@/components/common';
 import type { ActivityDetail } from '@/db/activityQueries';
 import { useToday } from '@/hooks';
 import { useSamples } from '@/hooks/useActivities';
@@ -14,12 +12,13 @@ import { formatActivitySource, formatActivityTitle } from '@/i18n/activities';
 import { formatCalendarDate, formatInstant, formatTimeOfDay } from '@/i18n/dates';
 import { joinFacts } from '@/i18n/text';
 import type { ScreenProps } from '@/navigation/routes';
-import { defineStyles, SPACE } from '@/theme';
 import { ActivityActions } from './ActivityActions';
 import { ActivityLoader } from './ActivityLoader';
+import { ActivityShareSheet } from './ActivityShareSheet';
 import { ActivityTotals } from './ActivityTotals';
 import { ChartsSection } from './charts/ChartsSection';
 import { DetailRows } from './DetailRows';
+import { MatchButton } from './match/MatchButton';
 import { MatchCard } from './match/MatchCard';
 import { MatchSheet } from './match/MatchSheet';
 import { SourceRows } from './SourceRows';
@@ -36,7 +35,6 @@ function formatStart(activity: Activity, today: CalendarDate): string {
 
 function ActivityAnalysis({ detail }: { detail: ActivityDetail }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
   const { activity, workout } = detail;
@@ -45,35 +43,25 @@ function ActivityAnalysis({ detail }: { detail: ActivityDetail }): ReactNode {
   const breakdown = useMemo(() => findIntervals(activity, samples), [activity, samples]);
   const [isMatchSheetOpen, setIsMatchSheetOpen] = useState(false);
   const openMatchSheet = (): void => setIsMatchSheetOpen(true);
-
-  const summaryRef = useRef<View>(null);
-  const shareImage = useImageSharer();
-  const [shareSummary] = useAsyncAction(() =>
-    shareImage(summaryRef, `${activity.sport}-${getActivityDate(activity)}`),
-  );
+  const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
+  const title = formatActivityTitle(activity, workout);
+  const subtitle = joinFacts(formatStart(activity, today), formatActivitySource(activity.provider));
 
   return (
     <Screen>
-      <TitleBar
-        title={formatActivityTitle(activity, workout)}
-        subtitle={joinFacts(formatStart(activity, today), formatActivitySource(activity.provider))}
-        onBack={navigation.goBack}
-      >
+      <TitleBar title={title} subtitle={subtitle} onBack={navigation.goBack}>
         <IconButton
           icon="share-outline"
           label={t('common.actions.share')}
-          onPress={() => shareSummary()}
+          onPress={() => setIsShareSheetOpen(true)}
         />
       </TitleBar>
       <ScreenBody>
-        <CaptureView ref={summaryRef} style={styles.summary}>
-          <ActivityTotals
-            activity={activity}
-            isMatched={workout !== null}
-            onMatchPress={openMatchSheet}
-          />
-          <ChartsSection activity={activity} source={sampleSource} breakdown={breakdown} />
-        </CaptureView>
+        <ActivityTotals
+          activity={activity}
+          trailing={<MatchButton isMatched={workout !== null} onPress={openMatchSheet} />}
+        />
+        <ChartsSection activity={activity} source={sampleSource} breakdown={breakdown} />
         <ZoneCards activity={activity} samples={samples} />
         <SplitsCard activity={activity} samples={samples} breakdown={breakdown} />
         {workout && <MatchCard activity={activity} workout={workout} onChange={openMatchSheet} />}
@@ -88,6 +76,16 @@ function ActivityAnalysis({ detail }: { detail: ActivityDetail }): ReactNode {
           onClose={() => setIsMatchSheetOpen(false)}
         />
       )}
+      {isShareSheetOpen && (
+        <ActivityShareSheet
+          title={title}
+          subtitle={subtitle}
+          activity={activity}
+          samples={samples}
+          breakdown={breakdown}
+          onClose={() => setIsShareSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }
@@ -99,8 +97,3 @@ export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactNode {
     </ActivityLoader>
   );
 }
-
-const useStyles = defineStyles((colors) => ({
-  // The padding frames the shared image, and the margin cancels it on screen.
-  summary: { gap: SPACE.md, padding: SPACE.md, margin: -SPACE.md, backgroundColor: colors.page },
-}));

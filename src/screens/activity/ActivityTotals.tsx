@@ -5,22 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { Card, Figure, FigureRow, Row, type LabelledFigure } from '@/components/common';
 import { describeDistance, describeSpeed } from '@/i18n/activities';
 import { useUnits } from '@/i18n/units';
-import { MatchButton } from './match/MatchButton';
 
 const MAX_FIGURE_COUNT = 4;
 
 interface ActivityTotalsProps {
   activity: Activity;
-  isMatched: boolean;
-  onMatchPress: () => void;
+  /** Shown beside the leading figure. */
+  trailing?: ReactNode;
 }
 
 /** The distance leads, or the time if there is no distance. Up to four figures follow. */
-export function ActivityTotals({
-  activity,
-  isMatched,
-  onMatchPress,
-}: ActivityTotalsProps): ReactNode {
+export function ActivityTotals({ activity, trailing }: ActivityTotalsProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
   const { sport, durationSec, avgHr, avgPowerW, load } = activity;
@@ -45,7 +40,7 @@ export function ActivityTotals({
     <>
       <Row wrap gap="sm" justify="space-between">
         <Figure variant="hero" {...(distance ?? time)} />
-        <MatchButton isMatched={isMatched} onPress={onMatchPress} />
+        {trailing}
       </Row>
       {figures.length > 1 && (
         <Card>

@@ -141,6 +141,7 @@ describe('an imported activity', () => {
     const { user } = await renderActivity(TEMPO.record);
 
     await user.press(await findButton('Share'));
+    await user.press(await findButton('Share image'));
 
     await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   });

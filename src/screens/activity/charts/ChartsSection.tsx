@@ -46,7 +46,7 @@ interface ChartsCardProps {
 }
 
 /** The charts share one time axis and one cursor. */
-function ChartsCard({ samples, sport, breakdown }: ChartsCardProps): ReactNode {
+export function ChartsCard({ samples, sport, breakdown }: ChartsCardProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
   const [cursor, setCursor] = useState<Cursor | null>(null);
