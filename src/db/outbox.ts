@@ -20,6 +20,7 @@ export interface OutboxEntry extends LocalChange {
 }
 
 export interface OutboxCounts {
+  /** The entries of one write, such as the five zones of a set, count as one. */
   pendingCount: number;
   refusedCount: number;
 }
@@ -70,12 +71,13 @@ export function listPendingBatch(
 }
 
 export async function countEntries({ connection, ownerId }: OwnerScope): Promise<OutboxCounts> {
-  const rows = await connection.getAllAsync<{ status: OutboxStatus; count: number }>(
-    'SELECT status, COUNT(*) AS count FROM outbox WHERE owner_id = ? GROUP BY status',
+  const [counts] = await connection.getAllAsync<OutboxCounts>(
+    `SELECT COUNT(DISTINCT device_time_ms) FILTER (WHERE status = 'pending') AS pendingCount,
+       COUNT(*) FILTER (WHERE status = 'refused') AS refusedCount
+     FROM outbox WHERE owner_id = ?`,
     [ownerId],
   );
-  const counts = new Map(rows.map(({ status, count }) => [status, count]));
-  return { pendingCount: counts.get('pending') ?? 0, refusedCount: counts.get('refused') ?? 0 };
+  return counts!;
 }
 
 export function appendChanges(
