@@ -56,6 +56,22 @@ describe('writing', () => {
 
     await phone.updateRecord('workout', id, SAMPLE_WORKOUT);
 
+    expect(await phone.replica.listChanges(['pending'])).toHaveLength(1);
+  });
+
+  it('queues new estimates of a workout without its steps', async () => {
+    const id = await phone.createRecord('workout', SAMPLE_WORKOUT);
+
+    await phone.updateRecord('workout', id, { estLoad: 68 });
+
+    expect((await getLastChange()).fields).toEqual({ estDurationMin: 60, estLoad: 68 });
+  });
+
+  it('counts the records of one write as one pending change', async () => {
+    await phone.writeRecords(
+      ['a', 'b'].map((id) => ({ action: 'create', kind: 'workout', id, fields: SAMPLE_WORKOUT })),
+    );
+
     expect((await phone.replica.countChanges()).pendingCount).toBe(1);
   });
 

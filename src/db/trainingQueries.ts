@@ -9,11 +9,14 @@ import { addCalendarDays, type DateRange } from '@taperline/domain/dates';
 import { MAX_PLAN_DAY_COUNT } from '@taperline/domain/plans';
 import {
   MAX_DURATION_SEC,
+  PROFILE_ID,
   WORKOUT_SPORTS,
   type Activity,
   type TrainingPlan,
   type Workout,
 } from '@taperline/domain/records';
+import { refreshEstimates } from '@taperline/domain/workouts';
+import type { ZoneSettings } from '@taperline/domain/zones';
 import { sort } from 'd3-array';
 import { secondsInDay } from 'date-fns/constants';
 import type { RecordStore } from './recordStore';
@@ -43,15 +46,32 @@ async function readPlanContext(
   };
 }
 
-/** Lists the workouts that the calendar shows in `range`, by date and then in a brick's order. */
+async function readZoneSettings(store: RecordStore): Promise<ZoneSettings> {
+  const profile = await store.getRecord('profile', PROFILE_ID);
+  return { ...profile, customZones: await store.listRecords('zone') };
+}
+
+/** Reads a workout with refreshed estimates. Returns null when it is absent or deleted. */
+export async function findWorkout(store: RecordStore, id: string): Promise<Workout | null> {
+  const workout = await store.getRecord('workout', id);
+  return workout && refreshEstimates(workout, await readZoneSettings(store));
+}
+
+/**
+ * Lists the workouts that the calendar shows in `range`, with refreshed estimates, by date and then
+ * in a brick's order.
+ */
 export async function listVisibleWorkouts(
   store: RecordStore,
   range: DateRange,
 ): Promise<Workout[]> {
   const workouts = await store.listRecords('workout', { where: { date: range } });
   const context = await readPlanContext(store, workouts);
+  const settings = await readZoneSettings(store);
   return sort(
-    workouts.filter((workout) => isWorkoutVisible(workout, context)),
+    workouts
+      .filter((workout) => isWorkoutVisible(workout, context))
+      .map((workout) => refreshEstimates(workout, settings)),
     (workout) => workout.date,
     (workout) => WORKOUT_SPORTS.indexOf(workout.sport),
     (workout) => workout.id,

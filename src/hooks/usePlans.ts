@@ -17,7 +17,7 @@ import {
 } from '@/db/planQueries';
 import { useToday } from './useClock';
 import { useRecordQuery, useRecords } from './useRecords';
-import { useTrainingLog } from './useWorkouts';
+import { TRAINING_KINDS, useTrainingLog, WORKOUT_KINDS } from './useWorkouts';
 
 export type { ActivePlan, PlanFormSource };
 
@@ -26,7 +26,7 @@ export function useActivePlan(raceId: string): UseQueryResult<ActivePlan | null>
   const today = useToday();
   return useRecordQuery({
     queryKey: ['activePlan', raceId, today],
-    kinds: ['plannedRace', 'trainingPlan', 'workout'],
+    kinds: WORKOUT_KINDS,
     read: (store) => readActivePlan(store, raceId, today),
   });
 }
@@ -47,7 +47,7 @@ export function usePlanFormSource(raceId: string): UseQueryResult<PlanFormSource
   const today = useToday();
   return useRecordQuery({
     queryKey: ['planFormSource', raceId, today],
-    kinds: ['plannedRace', 'trainingPlan', 'workout', 'activity'],
+    kinds: TRAINING_KINDS,
     read: (store) => readPlanFormSource(store, raceId, today),
   });
 }

@@ -9,6 +9,7 @@ import type { Milestone, PlannedRace, Poster } from '@taperline/domain/records';
 import { readTrainingLog } from '@/db/trainingQueries';
 import { useToday } from './useClock';
 import { useRecordQuery } from './useRecords';
+import { TRAINING_KINDS } from './useWorkouts';
 
 export type PosterSubject =
   | { type: 'race'; id: string; race: PlannedRace; milestone: null }
@@ -38,7 +39,7 @@ export function usePosterLibrary(): UseQueryResult<PosterLibrary> {
   const today = useToday();
   return useRecordQuery({
     queryKey: ['posterLibrary', today],
-    kinds: ['poster', 'plannedRace', 'trainingPlan', 'workout', 'activity'],
+    kinds: ['poster', ...TRAINING_KINDS],
     read: async (store) => {
       const posters = await store.listRecords('poster', { orderBy: 'updatedAt', descending: true });
       const racesByDate = await store.listRecords('plannedRace', {

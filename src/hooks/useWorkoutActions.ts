@@ -5,6 +5,7 @@ import {
 } from '@taperline/domain/calendar';
 import { getSurroundingRange, type CalendarDate } from '@taperline/domain/dates';
 import type { FieldsOf, Workout, WorkoutStatus } from '@taperline/domain/records';
+import { buildDoneFields } from '@taperline/domain/workouts';
 import { useTranslation } from 'react-i18next';
 import { playOutcomeHaptic, presentUndoToast, useAsyncAction } from '@/components/common';
 import type { RecordEdit } from '@/db';
@@ -35,9 +36,8 @@ export function useWorkoutActions(): WorkoutActions {
 
   const [setStatus] = useAsyncAction(async (workout: Workout, status: WorkoutStatus) => {
     // Only a done workout has a matched activity.
-    await store.writeRecords([
-      buildUpdate(workout, status === 'done' ? { status } : { status, activityId: null }),
-    ]);
+    const fields = status === 'done' ? buildDoneFields(workout) : { status, activityId: null };
+    await store.writeRecords([buildUpdate(workout, fields)]);
     if (status === 'done') playOutcomeHaptic('success');
   });
 

@@ -3,15 +3,27 @@ import type { CalendarDay } from '@taperline/domain/calendar';
 import type { DateRange } from '@taperline/domain/dates';
 import type { RecordKind, Workout } from '@taperline/domain/records';
 import {
+  findWorkout,
   listVisibleWorkouts,
   readCalendarDays,
   readTrainingLog,
   type StoredTrainingLog,
 } from '@/db/trainingQueries';
+import { useRecordQuery } from './useRecords';
 import { useScreenQuery } from './useScreenQuery';
 
-const WORKOUT_KINDS: RecordKind[] = ['workout', 'trainingPlan', 'plannedRace'];
+const ESTIMATE_KINDS: RecordKind[] = ['workout', 'profile', 'zone'];
+export const WORKOUT_KINDS: RecordKind[] = [...ESTIMATE_KINDS, 'trainingPlan', 'plannedRace'];
 export const TRAINING_KINDS: RecordKind[] = [...WORKOUT_KINDS, 'activity'];
+
+/** `data` is null when `id` is null or the workout is absent or deleted. */
+export function useWorkout(id: string | null): UseQueryResult<Workout | null> {
+  return useRecordQuery({
+    queryKey: ['workout', id],
+    kinds: ESTIMATE_KINDS,
+    read: async (store) => (id === null ? null : findWorkout(store, id)),
+  });
+}
 
 /** The workouts that the calendar shows in `range`, in date order. */
 export function useWorkouts(range: DateRange): UseQueryResult<Workout[]> {

@@ -5,6 +5,7 @@ import {
   type IdentifiedActivity,
 } from '@taperline/domain/analysis';
 import type { Activity, Workout } from '@taperline/domain/records';
+import { buildDoneFields } from '@taperline/domain/workouts';
 import type { RecordEdit, RecordStore } from '@/db';
 import {
   listActivitiesAround,
@@ -14,21 +15,21 @@ import {
 import { listVisibleWorkouts } from '@/db/trainingQueries';
 
 /** A workout is done with an activity, and planned again without one. */
-function buildLinkEdit(workoutId: string, activityId: string | null): RecordEdit {
-  const status = activityId ? 'done' : 'planned';
-  return { action: 'update', kind: 'workout', id: workoutId, fields: { status, activityId } };
+function buildLinkEdit(workout: Workout, activityId: string | null): RecordEdit {
+  const fields = activityId ? buildDoneFields(workout) : { status: 'planned' as const };
+  return { action: 'update', kind: 'workout', id: workout.id, fields: { ...fields, activityId } };
 }
 
-/** Moves the activity from `currentWorkout` to the workout `nextWorkoutId`. Either may be absent. */
+/** Moves the activity from `currentWorkout` to `nextWorkout`. Either may be absent. */
 export function buildMatchEdits(
   activityId: string,
   currentWorkout: Workout | null,
-  nextWorkoutId: string | null,
+  nextWorkout: Workout | null,
 ): RecordEdit[] {
-  if (currentWorkout?.id === nextWorkoutId) return [];
+  if (currentWorkout?.id === nextWorkout?.id) return [];
   return [
-    ...(currentWorkout ? [buildLinkEdit(currentWorkout.id, null)] : []),
-    ...(nextWorkoutId ? [buildLinkEdit(nextWorkoutId, activityId)] : []),
+    ...(currentWorkout ? [buildLinkEdit(currentWorkout, null)] : []),
+    ...(nextWorkout ? [buildLinkEdit(nextWorkout, activityId)] : []),
   ];
 }
 
@@ -42,7 +43,7 @@ export function buildSessionEdits(
     kind: 'activity',
     id,
   }));
-  if (workout) edits.push(buildLinkEdit(workout.id, action === 'restore' ? activity.id : null));
+  if (workout) edits.push(buildLinkEdit(workout, action === 'restore' ? activity.id : null));
   return edits;
 }
 
@@ -72,7 +73,7 @@ export async function saveManualActivity(
       [activity],
       workouts.filter((workout) => workout.id !== stored?.workout?.id),
     );
-    edits.push(...buildMatchEdits(id, stored?.workout ?? null, match?.workoutId ?? null));
+    edits.push(...buildMatchEdits(id, stored?.workout ?? null, match?.workout ?? null));
   }
   await store.writeRecords(edits);
 }

@@ -32,6 +32,20 @@ test('a skipped workout reaches the server', async ({ openApp }) => {
   await expect.poll(() => api.listRecords('workout')).toMatchObject([{ status: 'skipped' }]);
 });
 
+test('the load of a planned workout follows a new threshold', async ({ openApp }) => {
+  const { page } = await openApp({ records: [buildWorkout()] });
+  await openTab(page, 'Calendar');
+  await expect(page.getByLabel('Load: 0 of 49')).toBeVisible();
+
+  await openTab(page, 'You');
+  await page.getByRole('button', { name: /@example\.com/ }).click();
+  await page.getByRole('textbox', { name: 'Run threshold pace' }).fill('500');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await openTab(page, 'Calendar');
+
+  await expect(page.getByLabel('Load: 0 of 68')).toBeVisible();
+});
+
 test('the month view shows races and the phase', async ({ openApp }) => {
   const today = getRelativeDate(0);
   const race = buildRecord('plannedRace', {

@@ -44,6 +44,17 @@ describe('POST /activities/import', () => {
     ]);
   });
 
+  it('stores the load of a matched workout from the current threshold', async () => {
+    await pushChanges(user, createChange('workout', { date: '2027-01-12' }));
+    await pushChanges(user, createChange('profile', { thresholdPaceSecPerKm: 300 }));
+
+    await importFile(user, buildTcx([SAMPLES], { startTime: '2027-01-12T08:00:00Z' }));
+
+    expect(await listStoredRecords(server, user, 'workout')).toMatchObject([
+      { status: 'done', estLoad: expect.closeTo(68.39) },
+    ]);
+  });
+
   it('finishes a triathlon with the three legs of one file', async () => {
     await pushChanges(
       user,

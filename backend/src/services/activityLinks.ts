@@ -8,7 +8,9 @@ import { isWorkoutVisible } from '@taperline/domain/calendar';
 import { addCalendarDays, type CalendarDate } from '@taperline/domain/dates';
 import { findRecordedResult } from '@taperline/domain/races';
 import type { Activity, Workout } from '@taperline/domain/records';
+import { buildDoneFields, refreshEstimates } from '@taperline/domain/workouts';
 import { sort } from 'd3-array';
+import { loadZoneSettings } from './athleteSettings';
 import type { RecordTransaction } from './recordTransaction';
 
 /** Returns the local day of each activity, and the days before and after it. */
@@ -104,12 +106,15 @@ export async function completeWorkouts(
   newActivities: readonly IdentifiedActivity[],
 ): Promise<void> {
   const dates = newActivities.map((activity) => getLocalStart(activity).date);
-  const matches = matchWorkouts(newActivities, await listVisibleWorkouts(transaction, dates));
+  const storedWorkouts = await listVisibleWorkouts(transaction, dates);
+  if (storedWorkouts.length === 0) return;
+  const settings = await loadZoneSettings(transaction.database, transaction.userId);
+  const workouts = storedWorkouts.map((workout) => refreshEstimates(workout, settings));
   await transaction.writeInferredRecords(
-    matches.map(({ workoutId, activityId }) => ({
+    matchWorkouts(newActivities, workouts).map(({ workout, activityId }) => ({
       kind: 'workout',
-      id: workoutId,
-      fields: { status: 'done', activityId },
+      id: workout.id,
+      fields: { ...buildDoneFields(workout), activityId },
     })),
   );
 }

@@ -78,9 +78,9 @@ describe('matchWorkouts', () => {
 
     expect(
       matchWorkouts(activities, [createWorkout('long', 60), createWorkout('short', 30)]),
-    ).toEqual([
-      { workoutId: 'long', activityId: 'suunto' },
-      { workoutId: 'short', activityId: 'file' },
+    ).toMatchObject([
+      { workout: { id: 'long' }, activityId: 'suunto' },
+      { workout: { id: 'short' }, activityId: 'file' },
     ]);
   });
 

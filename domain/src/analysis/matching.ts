@@ -5,32 +5,28 @@ import type { Activity, Workout } from '../records';
 import { getActivityDate } from './activityTime';
 
 type MatchableActivity = Pick<Activity, 'id' | 'localDate' | 'sport' | 'durationSec'>;
-type MatchableWorkout = Pick<
-  Workout,
-  'id' | 'date' | 'sport' | 'estDurationMin' | 'status' | 'activityId'
->;
 
 export interface WorkoutMatch {
-  workoutId: string;
+  workout: Workout;
   activityId: string;
 }
 
 /** An activity matches a workout that is from half to twice as long. */
 const MIN_LENGTH_SIMILARITY = 0.5;
 
-function isMatchedTo(workout: MatchableWorkout, activityId: string): boolean {
+function isMatchedTo(workout: Workout, activityId: string): boolean {
   return workout.status === 'done' && workout.activityId === activityId;
 }
 
 /** A workout that was marked as done without an activity can still receive one. */
-function isAwaitingActivity({ status, activityId }: MatchableWorkout): boolean {
+function isAwaitingActivity({ status, activityId }: Workout): boolean {
   return status === 'planned' || (status === 'done' && activityId === null);
 }
 
 /** Pairs activities with workouts of the same local day and sport, the closest lengths first. */
 export function matchWorkouts(
   activities: readonly MatchableActivity[],
-  workouts: readonly MatchableWorkout[],
+  workouts: readonly Workout[],
 ): WorkoutMatch[] {
   const unmatchedActivities = activities.filter(
     ({ id }) => !workouts.some((workout) => isMatchedTo(workout, id)),
@@ -40,18 +36,18 @@ export function matchWorkouts(
       ([{ localDate, sport }, workout]) => localDate === workout.date && sport === workout.sport,
     )
     .map(([activity, workout]) => ({
-      workoutId: workout.id,
+      workout,
       activityId: activity.id,
       similarity: computeSimilarity(activity.durationSec, workout.estDurationMin * 60),
     }))
     .filter(({ similarity }) => similarity >= MIN_LENGTH_SIMILARITY);
 
   const matches: WorkoutMatch[] = [];
-  for (const { workoutId, activityId } of sort(candidates, ({ similarity }) => -similarity)) {
+  for (const { workout, activityId } of sort(candidates, ({ similarity }) => -similarity)) {
     const isAssigned = matches.some(
-      (match) => match.workoutId === workoutId || match.activityId === activityId,
+      (match) => match.workout === workout || match.activityId === activityId,
     );
-    if (!isAssigned) matches.push({ workoutId, activityId });
+    if (!isAssigned) matches.push({ workout, activityId });
   }
   return matches;
 }

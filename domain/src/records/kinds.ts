@@ -16,7 +16,7 @@ export interface KindDefinition<Shape extends FieldShape = FieldShape> {
   fields: Shape;
   /** Who may write the kind through sync. */
   writer: 'athlete' | 'proAthlete' | 'server';
-  /** Fields that depend on each other. A change to one of a group writes the whole group. */
+  /** Fields that depend on each other. A change to one writes the first group that lists it. */
   fieldGroups?: Extract<keyof Shape, string>[][];
 }
 
@@ -59,7 +59,11 @@ export const KIND_DEFINITIONS = {
     table: 'workouts',
     fields: workoutFields,
     writer: 'athlete',
-    fieldGroups: [['sport', 'steps', 'estDurationMin', 'estLoad', 'purpose']],
+    fieldGroups: [
+      // Estimates also change with the zones, which must not revert another phone's steps.
+      ['estDurationMin', 'estLoad'],
+      ['sport', 'steps', 'estDurationMin', 'estLoad', 'purpose'],
+    ],
   }),
   activity: defineKind({
     table: 'activities',

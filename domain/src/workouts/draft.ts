@@ -103,3 +103,14 @@ export function buildWorkoutUpdate(
   if (original.planId && Object.keys(update).length > 0) update.isEdited = true;
   return update;
 }
+
+/** Returns the estimates that saving `draft` gives `original`, or a new workout if that is null. */
+export function getSavedEstimates(
+  original: Workout | null,
+  draft: WorkoutDraft,
+  settings: ZoneSettings,
+): Pick<Workout, 'estDurationMin' | 'estLoad'> {
+  return original
+    ? { ...original, ...buildWorkoutUpdate(original, draft, settings) }
+    : buildContent(draft, settings);
+}

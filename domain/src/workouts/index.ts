@@ -1,3 +1,4 @@
+export * from './currentEstimates';
 export * from './distinctWorkouts';
 export * from './draft';
 export * from './draftProblems';

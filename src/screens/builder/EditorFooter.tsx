@@ -1,8 +1,10 @@
+import type { Workout } from '@taperline/domain/records';
 import { formatMinutes } from '@taperline/domain/units';
-import type { WorkoutEstimate } from '@taperline/domain/workouts';
+import { getSavedEstimates } from '@taperline/domain/workouts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Figure, Row, Text, type LabelledFigure } from '@/components/common';
+import { useZoneSettings } from '@/hooks';
 import { useUnits } from '@/i18n/units';
 import type { WorkoutForm } from './useWorkoutForm';
 
@@ -18,15 +20,16 @@ function EstimateFigure({ label, value, unit }: LabelledFigure): ReactNode {
 }
 
 export function EditorFooter({
-  estimate,
+  workout,
   form,
 }: {
-  estimate: WorkoutEstimate;
+  workout: Workout | null;
   form: WorkoutForm;
 }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useUnits();
-  const durationMin = Math.round(estimate.durationSec / 60);
+  const { estDurationMin, estLoad } = getSavedEstimates(workout, form.draft, useZoneSettings());
+  const durationMin = Math.round(estDurationMin);
   const duration =
     durationMin > 60
       ? { value: formatMinutes(durationMin) }
@@ -34,7 +37,7 @@ export function EditorFooter({
   return (
     <Row gap="gutter">
       <EstimateFigure label={t('builder.estimatedDuration')} {...duration} />
-      <EstimateFigure label={t('builder.estimatedLoad')} value={formatNumber(estimate.load)} />
+      <EstimateFigure label={t('builder.estimatedLoad')} value={formatNumber(estLoad)} />
       <Button
         fill
         isLarge

@@ -13,8 +13,9 @@ function renderNewWorkout(records = []) {
   return renderApp({ records, route: { name: 'WorkoutBuilder', params: {} } });
 }
 
-function renderSavedWorkout(workout) {
+function renderSavedWorkout(workout, profile) {
   return renderApp({
+    profile,
     records: [workout],
     route: { name: 'WorkoutBuilder', params: { workoutId: workout.id } },
   });
@@ -31,6 +32,18 @@ test('saves a 60-minute run in zone 2 with a load of 49', async () => {
 
   const fields = { title: 'Easy hour', estDurationMin: 60, estLoad: expect.closeTo(49) };
   await waitFor(() => expect(server.listRecords('workout')).toMatchObject([{ fields }]));
+});
+
+test('shows the load of a planned workout from the current threshold', async () => {
+  await renderSavedWorkout(buildWorkout(), { thresholdPaceSecPerKm: 300 });
+
+  expect(await screen.findByLabelText('Est. load: 68')).toBeOnTheScreen();
+});
+
+test('shows the stored load of a done workout', async () => {
+  await renderSavedWorkout(buildWorkout({ status: 'done' }), { thresholdPaceSecPerKm: 300 });
+
+  expect(await screen.findByLabelText('Est. load: 49')).toBeOnTheScreen();
 });
 
 test('shows an error for a missing title and for missing steps', async () => {

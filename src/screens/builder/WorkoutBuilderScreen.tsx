@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnavailableScreen } from '@/components/common';
-import { useRecord, useToday } from '@/hooks';
+import { useToday } from '@/hooks';
+import { useWorkout } from '@/hooks/useWorkouts';
 import type { ScreenProps } from '@/navigation/routes';
 import { WorkoutEditor } from './WorkoutEditor';
 
@@ -11,7 +12,7 @@ export function WorkoutBuilderScreen({ route }: ScreenProps<'WorkoutBuilder'>): 
   const today = useToday();
   const isFocused = useIsFocused();
   const { workoutId = null, date = today } = route.params;
-  const workoutQuery = useRecord('workout', workoutId);
+  const workoutQuery = useWorkout(workoutId);
   const workout = workoutQuery.data ?? null;
 
   // Once open, the editor keeps its input even if another device deletes the workout.

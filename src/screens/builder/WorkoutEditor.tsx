@@ -46,7 +46,7 @@ export function WorkoutEditor({ workout, isDeleted, defaultDate }: WorkoutEditor
       >
         <EditorMenuButton workout={workout} form={form} onOpenTemplates={setTemplateSource} />
       </TitleBar>
-      <DragScreenBody footer={<EditorFooter estimate={estimate} form={form} />}>
+      <DragScreenBody footer={<EditorFooter workout={workout} form={form} />}>
         {isDeleted && <Notice tone="warning" message={t('builder.deletedElsewhere')} />}
         {workout?.activityId ? <MatchedActivityRow activityId={workout.activityId} /> : null}
         <Form form={form}>

@@ -12,8 +12,8 @@ import {
   getWeekdayDate,
 } from '../../../test/support/trainingRecords';
 
-const renderCalendar = (records) =>
-  renderApp({ records, route: { name: 'Tabs', params: { screen: 'CalendarTab' } } });
+const renderCalendar = (records, profile) =>
+  renderApp({ records, profile, route: { name: 'Tabs', params: { screen: 'CalendarTab' } } });
 const findButton = (name) => screen.findByRole('button', { name });
 const readLastSharedText = () => new File(jest.mocked(shareAsync).mock.lastCall[0]).text();
 
@@ -23,6 +23,15 @@ test('adds a workout marked as done to the week’s totals', async () => {
   await user.press(await screen.findByRole('checkbox', { name: 'Easy run: Planned' }));
 
   expect(await screen.findByLabelText('Load: 49 of 49')).toBeOnTheScreen();
+});
+
+test('stores the load from the current threshold when a workout is marked as done', async () => {
+  const { user, server } = await renderCalendar([buildWorkout()], { thresholdPaceSecPerKm: 300 });
+
+  await user.press(await screen.findByRole('checkbox', { name: 'Easy run: Planned' }));
+
+  const fields = { status: 'done', estLoad: expect.closeTo(68.39) };
+  await waitFor(() => expect(server.listRecords('workout')).toMatchObject([{ fields }]));
 });
 
 test('shows the workouts of the next week', async () => {

@@ -32,7 +32,7 @@ export function MatchSheet({ activity, workout, onClose }: MatchSheetProps): Rea
   const writeRecords = useRecordWriter();
   const nearbyWorkouts = useWorkouts(getMatchRange(activity));
   const [selectWorkout] = useAsyncAction(async (selected: Workout | null) => {
-    await writeRecords(buildMatchEdits(activity.id, workout, selected?.id ?? null));
+    await writeRecords(buildMatchEdits(activity.id, workout, selected));
     onClose();
     presentToast({
       message: selected
