@@ -4,7 +4,7 @@ import { buildLoggedActivity, buildTempoWorkout, THRESHOLDS } from '../support/a
 import { addNoise, buildRawSamples, buildTempoSamples } from '../support/recordings';
 import { getRelativeDate } from '../support/records';
 import { buildWorkout } from '../support/trainingRecords';
-import { openActivities, openTab, pickDate, pickFile, readSharedFile } from './actions';
+import { openActivities, pickDate, pickFile, readSharedFile } from './actions';
 import { checkScreen } from './checks';
 import { expect, test } from './fixtures';
 
