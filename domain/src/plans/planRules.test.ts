@@ -12,7 +12,7 @@ import {
 import { buildPlanRequest, getPlanDate } from '../../../test/plans/requests';
 import { isInDateRange } from '../dates';
 import { workoutFields } from '../records';
-import { estimateWorkout } from '../workouts';
+import { estimateWorkout, refreshEstimates } from '../workouts';
 import { generatedPlanSchema, generatePlan } from './generatePlan';
 
 function assertForPlans(arbitrary, { seed = 1, numRuns }, assertPlan) {
@@ -81,6 +81,12 @@ it('gives each workout steps that add up to its duration', () => {
       const toleranceMin = workout.sport === 'swim' ? 1.5 : 0.05;
       expect(Math.abs(durationMin - workout.estDurationMin)).toBeLessThan(toleranceMin);
     }
+  });
+});
+
+it('gives estimates that a refresh with the same thresholds leaves unchanged', () => {
+  assertForPlans(requestArbitrary, { numRuns: 100 }, ({ request, workouts }) => {
+    expect(workouts.map((workout) => refreshEstimates(workout, request.profile))).toEqual(workouts);
   });
 });
 

@@ -30,7 +30,7 @@ describe('refreshEstimates', () => {
     expect(workout.estDurationMin).toBeCloseTo(48.37);
   });
 
-  it('keeps a duration that is within a minute of the estimate', () => {
+  it('keeps a duration that is within 90 seconds of the estimate', () => {
     const steps = [{ type: 'interval', durationSec: 3560, target: { zone: 2 } }];
 
     expect(refreshEstimates({ ...RUN, steps }, SETTINGS).estDurationMin).toBe(60);

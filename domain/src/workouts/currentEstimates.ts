@@ -3,7 +3,7 @@ import type { ZoneSettings } from '../zones';
 import { estimateWorkout } from './estimate';
 
 /** A generated swim is rounded to whole laps, and keeps the duration that was planned for it. */
-const DURATION_TOLERANCE_MIN = 1;
+const DURATION_TOLERANCE_MIN = 1.5;
 
 /** The duration of a strength session may be the athlete's own, and no zone affects its load. */
 function dependsOnZones({ sport, steps }: Workout): boolean {
