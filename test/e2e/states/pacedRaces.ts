@@ -56,7 +56,11 @@ export function buildTriathlon() {
 
 /** Builds a full-distance triathlon whose fuel plan has a product with a long name. */
 export function buildFuelledTriathlon(raceFields: RaceFields = {}) {
-  const checkpoints = [{ name: LONG_CITY, km: 45, aid: true }];
+  const checkpoints = [1, 2, 3, 4, 5].map((number) => ({
+    name: number === 1 ? LONG_CITY : `Aid station ${number}`,
+    km: 30 * number,
+    aid: true,
+  }));
   const { race, records } = buildPacedRace(
     [
       { sport: 'swim', km: 3.8, reliefM: 0 },
