@@ -53,7 +53,8 @@ export async function pickFile(trigger: Locator, name: string, content: string |
 /** Saves the file from the open share sheet and returns its bytes. */
 export async function readSharedFile(page: Page) {
   const downloadPromise = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Save file' }).click();
+  const shareSheet = page.getByRole('dialog', { name: 'Share', exact: true });
+  await shareSheet.getByRole('button', { name: 'Save file' }).click();
   return readFile(await (await downloadPromise).path());
 }
 

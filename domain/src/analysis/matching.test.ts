@@ -75,12 +75,12 @@ it('resolveDuplicates counts the copy that has samples', () => {
 describe('matchWorkouts', () => {
   it('pairs the closest lengths', () => {
     const activities = [createActivity('file', '06:00:00', 2100), SUUNTO_RUN];
+    const longWorkout = createWorkout('long', 60);
+    const shortWorkout = createWorkout('short', 30);
 
-    expect(
-      matchWorkouts(activities, [createWorkout('long', 60), createWorkout('short', 30)]),
-    ).toMatchObject([
-      { workout: { id: 'long' }, activityId: 'suunto' },
-      { workout: { id: 'short' }, activityId: 'file' },
+    expect(matchWorkouts(activities, [longWorkout, shortWorkout])).toEqual([
+      { workout: longWorkout, activityId: 'suunto' },
+      { workout: shortWorkout, activityId: 'file' },
     ]);
   });
 

@@ -13,7 +13,7 @@ const START_POINT = { lat: 46, lon: 7, eleM: 1035 };
 const ULTRA_LEG = { sport: 'run', terrain: 'trail', km: 171.5 } as const;
 const ULTRA_FIELDS = { startTime: '17:45', cutoffMin: 2790, goalType: 'time' } as const;
 
-/** Returns a race, its pacing plan, and a course for each leg whose `reliefM` is over 0. */
+/** Returns a race, its pacing plan, and a course for each leg with relief or `courseFields`. */
 function buildPacedRace(
   legs: (DemoLeg & { courseFields?: Partial<NewFieldsOf<'course'>> })[],
   raceFields: RaceFields,
@@ -27,7 +27,7 @@ function buildPacedRace(
     ...raceFields,
   });
   const courses = legs.flatMap((leg, legIndex) => {
-    if (leg.reliefM === 0) return [];
+    if (leg.reliefM === 0 && !leg.courseFields) return [];
     const course = generateDemoCourse(START_POINT, leg, legIndex);
     return buildClimbCourse(race.id, { ...course, ...leg.courseFields });
   });
@@ -63,7 +63,7 @@ export function buildFuelledTriathlon(raceFields: RaceFields = {}) {
   }));
   const { race, records } = buildPacedRace(
     [
-      { sport: 'swim', km: 3.8, reliefM: 0 },
+      { sport: 'swim', km: 3.8, reliefM: 0, courseFields: {} },
       { sport: 'bike', km: 180, reliefM: 600, courseFields: { checkpoints } },
       { sport: 'run', km: 42.2, reliefM: 60 },
     ],
